@@ -1,0 +1,14 @@
+export * from './bookings';
+export * from './charges';
+export * from './cycle';
+export * from './dates';
+export * from './days';
+export * from './english';
+export * from './ledger';
+export * from './refusals';
+export * from './submission';
+export * from './vocabulary';
+export * from './wire/fields';
+export type * from './wire/replies';
+export * from './wire/requests';
+export * from './wording';

@@ -1,0 +1,76 @@
+import type { IsoDate } from './dates';
+import type { Application, Brief } from './wire/replies';
+
+/** Why one field is refused. */
+export type FieldFault =
+  | {
+      code:
+        | 'required'
+        | 'not-valid'
+        | 'unusable-character'
+        | 'not-a-date'
+        | 'ends-before-start'
+        | 'half-day-not-allowed'
+        | 'half-day-spans-dates'
+        | 'unknown-leave-type'
+        | 'not-a-contact'
+        | 'not-a-cost'
+        | 'remarks-required'
+        | 'one-credential'
+        | 'wrong-password'
+        | 'password-is-code';
+    }
+  | { code: 'too-short' | 'too-long'; limit: number }
+  | { code: 'too-early' | 'too-late'; date: IsoDate };
+
+export type FieldFaults = Record<string, FieldFault>;
+
+/** Why a request is refused, with the values needed to say so in any language. */
+export type Refusal =
+  | {
+      code:
+        | 'malformed'
+        | 'bad-credentials'
+        | 'session-expired'
+        | 'own-application'
+        | 'no-service-record'
+        | 'not-found'
+        | 'too-large'
+        | 'no-reporting-officer'
+        | 'already-ended'
+        | 'key-reused'
+        | 'server-error'
+        | 'unavailable';
+    }
+  | { code: 'changed'; current: Application | null }
+  | { code: 'invalid'; faults: FieldFaults }
+  | { code: 'exceeds-maximum'; maximum: number }
+  | { code: 'insufficient-balance'; available: number; year: number }
+  | { code: 'overlap'; conflict: Brief }
+  | { code: 'slow-down'; retryAfterSeconds: number };
+
+export const REFUSAL_STATUS = {
+  malformed: 400,
+  'bad-credentials': 401,
+  'session-expired': 401,
+  'own-application': 403,
+  'no-service-record': 404,
+  'not-found': 404,
+  changed: 409,
+  'too-large': 413,
+  invalid: 422,
+  'exceeds-maximum': 422,
+  'no-reporting-officer': 422,
+  'insufficient-balance': 422,
+  overlap: 422,
+  'already-ended': 422,
+  'key-reused': 422,
+  'slow-down': 429,
+  'server-error': 500,
+  unavailable: 503,
+} as const satisfies Record<Refusal['code'], number>;
+
+export const invalid = (field: string, fault: FieldFault): Refusal => ({
+  code: 'invalid',
+  faults: { [field]: fault },
+});

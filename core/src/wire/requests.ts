@@ -1,0 +1,98 @@
+import * as z from 'zod';
+import type { FieldFault } from '../refusals';
+import { KINDS, LIMITS, SECTIONS, STATUSES, TRAVEL_MODES } from '../vocabulary';
+import { faulting, isoDate, limitedText, optionalText, queryInteger, requiredText } from './fields';
+
+const LARGEST_VERSION = 2 ** 31 - 1;
+const version = z.int().min(0).max(LARGEST_VERSION);
+
+function isContact(text: string | null): boolean {
+  if (text === null) return true;
+  const digits = text.replace(/\D/g, '').length;
+  return /^\(?\+?[\d ()-]+$/.test(text) && digits >= 6 && digits <= 15;
+}
+
+const isCost = (rupees: number) => Number.isInteger(rupees) && rupees >= 0 && rupees <= LIMITS.estimatedCost;
+
+export const leaveRequest = z.object({
+  leaveTypeCode: requiredText(LIMITS.code),
+  fromDate: isoDate,
+  toDate: isoDate,
+  halfDay: z.boolean().nullish().transform(Boolean),
+  reason: requiredText(LIMITS.longText, LIMITS.shortestReason),
+  leaveAddress: optionalText(LIMITS.leaveAddress),
+  contact: optionalText(40).refine(isContact, faulting({ code: 'not-a-contact' })),
+});
+
+export const tourRequest = z.object({
+  purpose: requiredText(LIMITS.longText),
+  destination: requiredText(LIMITS.destination),
+  fromDate: isoDate,
+  toDate: isoDate,
+  mode: z.enum(TRAVEL_MODES),
+  estimatedCost: z
+    .number()
+    .refine(isCost, faulting({ code: 'not-a-cost' }))
+    .nullish()
+    .transform((rupees) => rupees ?? null),
+});
+
+export const cancelRequest = z.object({ version, cancelReason: requiredText(LIMITS.longText) });
+
+export const decisionRequest = z
+  .object({ version, decision: z.enum(['approve', 'reject']), remarks: optionalText(LIMITS.longText) })
+  .refine(
+    ({ decision, remarks }) => decision === 'approve' || remarks !== null,
+    faulting({ code: 'remarks-required' }, 'remarks'),
+  );
+
+/** Passwords are never trimmed. */
+const password = (shortest: number) => limitedText(z.string(), shortest, LIMITS.longestPassword);
+
+export const loginRequest = z
+  .object({
+    employeeCode: requiredText(LIMITS.code),
+    password: password(1).nullish(),
+    oneTimeCode: requiredText(LIMITS.code).nullish(),
+  })
+  .refine(
+    (login) => (typeof login.password === 'string') !== (typeof login.oneTimeCode === 'string'),
+    faulting({ code: 'one-credential' }, 'password'),
+  );
+
+export const refreshRequest = z.object({ refreshToken: requiredText(500) });
+
+export const passwordRequest = z.object({
+  currentPassword: password(1).nullish(),
+  newPassword: password(LIMITS.shortestPassword),
+});
+
+/** The one rule for a new password that depends on whose it is. */
+export function newPasswordFault(newPassword: string, employeeCode: string): FieldFault | null {
+  return newPassword.trim().toUpperCase() === employeeCode.toUpperCase()
+    ? { code: 'password-is-code' }
+    : null;
+}
+
+const cursor = requiredText(200).optional();
+
+export const applicationsQuery = z.object({
+  status: z.enum(STATUSES).optional(),
+  id: z.guid().optional(),
+  limit: queryInteger(1, LIMITS.largestPage).default(LIMITS.defaultPage),
+  cursor,
+});
+export const approvalsQuery = applicationsQuery.extend({ kind: z.enum(KINDS) });
+export const deleteQuery = z.object({ version: queryInteger(0, LARGEST_VERSION) });
+export const serviceBookQuery = z.object({ section: z.enum(SECTIONS).optional() });
+export const ledgerQuery = z.object({ year: queryInteger(1000, 9999).optional() });
+export const changesQuery = z.object({ since: cursor });
+
+export type LeaveRequest = z.output<typeof leaveRequest>;
+export type TourRequest = z.output<typeof tourRequest>;
+export type CancelRequest = z.output<typeof cancelRequest>;
+export type DecisionRequest = z.output<typeof decisionRequest>;
+export type LoginRequest = z.output<typeof loginRequest>;
+export type PasswordRequest = z.output<typeof passwordRequest>;
+export type ApplicationsQuery = z.output<typeof applicationsQuery>;
+export type ApprovalsQuery = z.output<typeof approvalsQuery>;
