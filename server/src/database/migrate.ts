@@ -1,0 +1,33 @@
+import { CommandError } from '../cli/command-error.js';
+import type { Database } from './database.js';
+import { advisoryLocks } from './locks.js';
+import { personnel } from './migrations/001-personnel.js';
+import { accounts } from './migrations/002-accounts.js';
+import { applications } from './migrations/003-applications.js';
+import { changes } from './migrations/004-changes.js';
+
+const migrations = Object.entries({ personnel, accounts, applications, changes });
+
+/** Brings the schema up to date in one transaction. Processes that start together take turns. */
+export function migrate(database: Database): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await transaction.script(`
+      select pg_advisory_xact_lock(${advisoryLocks.migration}, 0);
+      create table if not exists schema_migrations (
+        name text primary key,
+        applied_at timestamptz not null default now()
+      )`);
+    const rows = await transaction.query<{ name: string }>('select name from schema_migrations');
+    const applied = new Set(rows.map(({ name }) => name));
+    if (applied.size > migrations.length) {
+      throw new CommandError(
+        'This database was set up by a newer version of employee-records. Upgrade first.',
+      );
+    }
+    for (const [name, statements] of migrations) {
+      if (applied.has(name)) continue;
+      await transaction.script(statements);
+      await transaction.query('insert into schema_migrations (name) values ($1)', [name]);
+    }
+  });
+}

@@ -1,0 +1,72 @@
+import { describe, expect, it } from 'vitest';
+import { DatabaseUnavailable, prepared } from '../src/database/database.js';
+import { migrate } from '../src/database/migrate.js';
+import { openPostgres } from '../src/database/postgres.js';
+import { freePort } from './support/cluster.js';
+import { createPostgresDatabase, describeOnBoth, hasPostgres } from './support/databases.js';
+
+describeOnBoth('the database', (context) => {
+  const types = async () =>
+    (await context.database.query<any>('select code from leave_types order by code')).map((row) => row.code);
+
+  it('reads dates as text, timestamps as ISO 8601 and numbers as numbers', async () => {
+    const rows = await context.database.query(
+      `select '2027-01-10'::date as day, $1::timestamptz as at, 7.5::numeric as days, count(*) as rows`,
+      ['2027-01-10T00:15:00.120+05:30'],
+    );
+    expect(rows).toEqual([{ day: '2027-01-10', at: '2027-01-09T18:45:00.120Z', days: 7.5, rows: 1 }]);
+  });
+
+  it('copies rows inside a transaction, and keeps none when it fails', async () => {
+    const copy = (rows: Iterable<string>) =>
+      context.database.transaction((transaction) => transaction.copyFrom('leave_types (code, name)', rows));
+    function* interrupted() {
+      yield 'ML\tMedical Leave\n';
+      throw new Error('interrupted');
+    }
+    await expect(copy(interrupted())).rejects.toThrow('interrupted');
+    await expect(copy(['HPL\tHalf Pay\n', 'hpl\tAgain\n'])).rejects.toThrow('leave_types_code');
+    await copy(['CL\tआकस्मिक\n', 'EL\tEarned Leave\n']);
+    expect(await types()).toEqual(['CL', 'EL']);
+  });
+
+  it('reports a failed write instead of the commit that follows it', async () => {
+    const nothing = [prepared('select 1'), []] as any;
+    const write = [prepared(`insert into leave_types values ('XL', 'x'), ('XL', 'x')`), []] as any;
+    const attempt = context.database.readThenWrite(nothing, nothing, () => ({ write, result: 'done' }));
+    await expect(attempt).rejects.toMatchObject({ code: '23505' });
+    expect(await types()).not.toContain('XL');
+  });
+
+  it('lets a personnel system insert an employee with plain SQL', async () => {
+    const insert = (code: string) =>
+      context.database.query(
+        `insert into employees (employee_code, name, designation, office, department)
+         values ($1, 'Meera', 'Clerk', 'Theog', 'Revenue') returning auth_subject, active`,
+        [code],
+      );
+    expect(await insert('Hp007')).toEqual([{ auth_subject: 'Hp007', active: true }]);
+    await expect(insert('HP007')).rejects.toMatchObject({ code: '23505' });
+  });
+
+  it.each(['update balance_ledger set change = 1', 'delete from balance_ledger', 'truncate balance_ledger'])(
+    'refuses to %s',
+    (statement) => expect(context.database.query(statement)).rejects.toThrow('append-only'),
+  );
+});
+
+describe.skipIf(!hasPostgres)('PostgreSQL', () => {
+  it('is migrated once when several processes start together', async () => {
+    const url = await createPostgresDatabase();
+    const processes = [1, 2, 3, 4].map(() => openPostgres(url));
+    await Promise.all(processes.map(migrate));
+    expect(await processes[0].query('select * from employees')).toEqual([]);
+    await Promise.all(processes.map((database) => database.close()));
+  });
+
+  it('is unavailable where nothing listens', async () => {
+    const database = openPostgres(`postgres://nobody@127.0.0.1:${await freePort()}/none`);
+    await expect(database.query('select 1')).rejects.toBeInstanceOf(DatabaseUnavailable);
+    await database.close();
+  });
+});

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, describe, inject } from 'vitest';
+import type { Database } from '../../src/database/database.js';
+import { openEmbedded } from '../../src/database/embedded.js';
+import { migrate } from '../../src/database/migrate.js';
+import { openPostgres } from '../../src/database/postgres.js';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    clusterUrl?: string;
+  }
+}
+
+export const hasPostgres = inject('clusterUrl') !== undefined;
+
+/** Makes an empty database, not yet migrated, and returns its address. */
+export async function createPostgresDatabase(clusterUrl = inject('clusterUrl')!): Promise<string> {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const cluster = openPostgres(clusterUrl);
+  await cluster.query(`create database ${name}`);
+  await cluster.close();
+  return new URL(name, clusterUrl).href;
+}
+
+/** Filled in before the first test of the suite. `url` is empty on PGlite. */
+export interface TestDatabase {
+  engine: 'PGlite' | 'PostgreSQL';
+  database: Database;
+  url: string;
+}
+
+type Suite = (context: TestDatabase) => void;
+
+function describeOn(engine: TestDatabase['engine'], title: string, suite: Suite) {
+  describe.skipIf(engine === 'PostgreSQL' && !hasPostgres)(`${title} on ${engine}`, () => {
+    const context = { engine, url: '' } as TestDatabase;
+    beforeAll(async () => {
+      if (engine === 'PostgreSQL') context.url = await createPostgresDatabase();
+      context.database = context.url ? openPostgres(context.url) : await openEmbedded();
+      await migrate(context.database);
+    });
+    afterAll(() => context.database.close());
+    suite(context);
+  });
+}
+
+/** Runs the suite on a fresh, migrated PostgreSQL database. */
+export const describeOnPostgres = (title: string, suite: Suite) => describeOn('PostgreSQL', title, suite);
+
+/** Runs the suite twice, on a fresh, migrated database of each engine. */
+export function describeOnBoth(title: string, suite: Suite) {
+  describeOn('PGlite', title, suite);
+  describeOn('PostgreSQL', title, suite);
+}
+
+/** Empties every table, the append-only ledger included. */
+export function emptyDatabase(database: Database) {
+  return database.transaction(async (transaction) => {
+    const tables = await transaction.query<{ name: string }>(
+      `select tablename as name from pg_tables where schemaname = 'public' and tablename <> 'schema_migrations'`,
+    );
+    await transaction.script(`
+      set local session_replication_role = replica;
+      ${tables.map(({ name }) => `delete from ${name};`).join('')}`);
+  });
+}
