@@ -3,7 +3,7 @@ export const accounts = `
 create table accounts (
   subject text primary key check (subject = upper(subject)),
   password_hash text,
-  code_hash bytea,
+  code_hash text,
   code_expires_at timestamptz(3),
   check ((code_hash is null) = (code_expires_at is null))
 );

@@ -1,0 +1,43 @@
+import { prepared, type Prepared } from '../database/database.js';
+import { Refused } from '../refused.js';
+import type { Records } from '../services.js';
+import { stillSignedIn } from './employee.js';
+import { hashToken } from './secrets.js';
+
+export interface Caller {
+  employeeId: string;
+  employeeCode: string;
+  sessionId: string;
+  subject: string;
+}
+
+/**
+ * A read that checks the session in the same statement. `caller` is the signed-in employee's row, and the
+ * statement must give at least one row for it: none means that the session is over. Its own values start at $3.
+ */
+export function callerQuery(select: string): Prepared {
+  return prepared(`
+    with caller as not materialized (
+      select e.*, t.session_id, t.subject from access_tokens t join employees e on ${stillSignedIn('t', 'e')}
+      where t.token_hash = $1 and t.expires_at > $2)
+    ${select}`);
+}
+
+export async function readAsCaller<Row>(
+  { database, now }: Records,
+  accessToken: string,
+  statement: Prepared,
+  values: unknown[] = [],
+): Promise<[Row, ...Row[]]> {
+  const rows = await database.query<Row>(statement, [hashToken(accessToken), now().toISOString(), ...values]);
+  if (rows.length === 0) throw new Refused({ code: 'session-expired' });
+  return rows as [Row, ...Row[]];
+}
+
+const whoIsCalling = callerQuery(`
+  select id as "employeeId", employee_code as "employeeCode", session_id as "sessionId", subject from caller`);
+
+export async function identify(records: Records, accessToken: string): Promise<Caller> {
+  const [caller] = await readAsCaller<Caller>(records, accessToken, whoIsCalling);
+  return caller;
+}

@@ -1,0 +1,33 @@
+import { dateInIndia, type Me } from '@employee-records/core';
+import type { Records } from '../services.js';
+import { callerQuery, readAsCaller } from './caller.js';
+import { employeeJson, reportingOfficerOf } from './employee.js';
+
+const countPending = (role: string, kind: string) =>
+  `(select count(*) from applications where ${role} = caller.id and kind = '${kind}' and status = 'pending')`;
+
+const readMeStatement = callerQuery(`
+  select ${employeeJson('caller')} as employee, ${reportingOfficerOf('caller')} as "reportingOfficer",
+    exists (select from employees where reporting_officer_id = caller.id and active and id <> caller.id)
+      as "hasSubordinates",
+    ${countPending('employee_id', 'leave')} as "pendingLeave",
+    ${countPending('employee_id', 'tour')} as "pendingTours",
+    ${countPending('approver_id', 'leave')} as "pendingLeaveApprovals",
+    ${countPending('approver_id', 'tour')} as "pendingTourApprovals"
+  from caller`);
+
+type MeRow = Pick<Me, 'employee' | 'reportingOfficer'> &
+  Omit<Me['counts'], 'pendingApprovals'> & { hasSubordinates: boolean };
+
+export async function readMe(records: Records, accessToken: string): Promise<Me> {
+  const [row] = await readAsCaller<MeRow>(records, accessToken, readMeStatement);
+  const { employee, reportingOfficer, hasSubordinates, ...counts } = row;
+  const pendingApprovals = counts.pendingLeaveApprovals + counts.pendingTourApprovals;
+  return {
+    employee,
+    reportingOfficer,
+    isOfficer: hasSubordinates || pendingApprovals > 0,
+    today: dateInIndia(records.now()),
+    counts: { ...counts, pendingApprovals },
+  };
+}

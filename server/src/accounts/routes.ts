@@ -1,0 +1,49 @@
+import { loginRequest, passwordRequest, refreshRequest } from '@employee-records/core';
+import { loginReply, me, tokens } from '@employee-records/core/replies';
+import { noContent, type Api } from '../http/api.js';
+import { bearerToken, checkedInQuery, open } from '../http/authentication.js';
+import type { Services } from '../services.js';
+import { readMe } from './me.js';
+
+export function accountRoutes(api: Api, services: Services): void {
+  const { accounts } = services;
+
+  api.post(
+    '/auth/login',
+    { config: open, schema: { summary: 'Sign in', body: loginRequest, response: { 200: loginReply } } },
+    (request) => accounts.login(request.body, request.ip),
+  );
+
+  api.post(
+    '/auth/refresh',
+    {
+      config: open,
+      schema: { summary: 'Renew the tokens', body: refreshRequest, response: { 200: tokens } },
+    },
+    (request) => accounts.refresh(request.body.refreshToken),
+  );
+
+  api.post(
+    '/auth/logout',
+    { schema: { summary: 'Sign out', response: noContent } },
+    async (request, reply) => {
+      await accounts.logout(request.caller);
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.post(
+    '/auth/password',
+    { schema: { summary: 'Set a new password', body: passwordRequest, response: noContent } },
+    async (request, reply) => {
+      await accounts.changePassword(request.caller, request.body);
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.get(
+    '/me',
+    { config: checkedInQuery, schema: { summary: 'The signed-in employee', response: { 200: me } } },
+    (request) => readMe(services, bearerToken(request)),
+  );
+}

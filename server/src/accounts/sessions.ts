@@ -1,0 +1,102 @@
+import { createHmac, randomBytes } from 'node:crypto';
+import type { Tokens } from '@employee-records/core';
+import { prepared, type Call, type Decision } from '../database/database.js';
+import { after, DAY, MINUTE } from '../durations.js';
+import { Refused } from '../refused.js';
+import type { Records } from '../services.js';
+import { stillSignedIn } from './employee.js';
+import { hashToken, randomToken } from './secrets.js';
+
+const ACCESS_LIFE = 15 * MINUTE;
+const REFRESH_LIFE = 30 * DAY;
+
+/** Ends a statement whose `session` is the row to issue for. Takes $1 to $4 from `issue`. */
+const insertAccessToken = `
+  insert into access_tokens (token_hash, session_id, employee_id, subject, expires_at)
+  select $1, id, employee_id, subject, $2 from session`;
+
+function issue(refreshToken: string, now: Date) {
+  const accessToken = randomToken();
+  return {
+    tokens: { accessToken, refreshToken },
+    values: [
+      hashToken(accessToken),
+      after(now, ACCESS_LIFE),
+      hashToken(refreshToken),
+      after(now, REFRESH_LIFE),
+    ],
+  };
+}
+
+const openStatement = prepared(`
+  with session as (
+    insert into sessions (refresh_hash, expires_at, family_hash, rotation_key, employee_id, subject, may_set_password)
+    values ($3, $4, $5, $6, $7, $8, $9::text is not null) returning *
+  ), spent_code as (
+    update accounts set code_hash = null, code_expires_at = null where subject = $8 and code_hash = $9
+  ), forgiven as (
+    delete from sign_in_failures where key = upper($10)
+  ) ${insertAccessToken}`);
+
+interface Entrant {
+  employeeId: string;
+  subject: string;
+  /** The hash of the one-time code that this sign-in uses up, if it is by code. */
+  codeHash: string | null;
+  throttleKey: string;
+}
+
+/** A refresh token is `family.secret`. The family stays for the whole session, and names it. */
+export function openSession(entrant: Entrant, now: Date): { tokens: Tokens; write: Call } {
+  const family = randomToken();
+  const { tokens, values } = issue(`${family}.${randomToken()}`, now);
+  const { employeeId, subject, codeHash, throttleKey } = entrant;
+  const session = [hashToken(family), randomBytes(32), employeeId, subject, codeHash, throttleKey];
+  return { tokens, write: [openStatement, [...values, ...session]] };
+}
+
+const lockSession = prepared('select from sessions where family_hash = $1 for update');
+
+const readSession = prepared(`
+  select s.id, s.rotation_key, ($2 in (s.refresh_hash, s.previous_refresh_hash)) is true as accepted
+  from sessions s join employees e on ${stillSignedIn('s', 'e')}
+  where s.family_hash = $1 and s.expires_at > $3`);
+
+const rotate = prepared(`
+  with session as (
+    update sessions set refresh_hash = $3, expires_at = $4, previous_refresh_hash = $5 where id = $6 returning *
+  ) ${insertAccessToken}`);
+
+const deleteSession = prepared('delete from sessions where id = $1');
+
+interface SessionRow {
+  id: string;
+  rotation_key: Uint8Array;
+  accepted: boolean;
+}
+
+/**
+ * A token's successor is derived from it, so repeating a refresh whose reply was lost gives the same one.
+ * Any older token of the family must be a copy, and ends the session.
+ */
+export async function refreshSession({ database, now }: Records, refreshToken: string): Promise<Tokens> {
+  const [family = ''] = refreshToken.split('.');
+  const presented = hashToken(refreshToken);
+  const renewed = await database.readThenWrite(
+    [lockSession, [hashToken(family)]],
+    [readSession, [hashToken(family), presented, now()]],
+    ([session]: SessionRow[]): Decision<Tokens | null> => {
+      if (!session) return { result: null };
+      if (!session.accepted) return { write: [deleteSession, [session.id]], result: null };
+      const secret = createHmac('sha256', session.rotation_key).update(refreshToken).digest('base64url');
+      const { tokens, values } = issue(`${family}.${secret}`, now());
+      return { write: [rotate, [...values, presented, session.id]], result: tokens };
+    },
+  );
+  if (!renewed) throw new Refused({ code: 'session-expired' });
+  return renewed;
+}
+
+export async function endSession({ database }: Records, sessionId: string): Promise<void> {
+  await database.query(deleteSession, [sessionId]);
+}

@@ -1,0 +1,142 @@
+import {
+  applicationsQuery,
+  approvalsQuery,
+  cancelRequest,
+  decisionRequest,
+  deleteQuery,
+  KINDS,
+  leaveRequest,
+  requiredText,
+  tourRequest,
+  type Kind,
+} from '@employee-records/core';
+import { application, approval, pageOf } from '@employee-records/core/replies';
+import * as z from 'zod';
+import type { Caller } from '../accounts/caller.js';
+import { noContent, type Api } from '../http/api.js';
+import { bearerToken, checkedInQuery } from '../http/authentication.js';
+import type { Records } from '../services.js';
+import { actOnApplication } from './act.js';
+import { listApprovals } from './approvals.js';
+import { listApplications } from './list.js';
+import { submitApplication, type SubmissionRequest } from './submit.js';
+import type { Actor } from './write.js';
+
+const requestSchemas = { leave: leaveRequest, tour: tourRequest };
+const headers = z.looseObject({ 'idempotency-key': requiredText(255).optional() });
+const aboutOne = { headers, params: z.object({ id: z.string() }) };
+
+const actorOf = (request: { caller: Caller; headers: z.infer<typeof headers> }): Actor => ({
+  employeeId: request.caller.employeeId,
+  idempotencyKey: request.headers['idempotency-key'],
+});
+
+function applicantRoutes(api: Api, records: Records, kind: Kind): void {
+  const path = `/${kind}-applications`;
+
+  api.get(
+    path,
+    {
+      config: checkedInQuery,
+      schema: {
+        summary: `The caller's ${kind} applications, latest submitted first`,
+        querystring: applicationsQuery,
+        response: { 200: pageOf(application) },
+      },
+    },
+    (request) => listApplications(records, bearerToken(request), kind, request.query),
+  );
+
+  api.post(
+    path,
+    {
+      schema: {
+        summary: `Apply for ${kind}`,
+        headers,
+        body: requestSchemas[kind],
+        response: { 201: application },
+      },
+    },
+    async (request, reply) => {
+      const submission = { kind, ...request.body } as SubmissionRequest;
+      const submitted = await submitApplication(records, actorOf(request), submission);
+      return reply.code(201).send(submitted);
+    },
+  );
+
+  api.delete(
+    `${path}/:id`,
+    {
+      schema: {
+        summary: `Delete a pending ${kind}`,
+        ...aboutOne,
+        querystring: deleteQuery,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      const target = { id: request.params.id, kind };
+      await actOnApplication(records, actorOf(request), target, { type: 'delete', ...request.query });
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.post(
+    `${path}/:id/cancel`,
+    {
+      schema: {
+        summary: `Cancel an approved ${kind}`,
+        ...aboutOne,
+        body: cancelRequest,
+        response: { 200: application },
+      },
+    },
+    (request) =>
+      actOnApplication(
+        records,
+        actorOf(request),
+        { id: request.params.id, kind },
+        { type: 'cancel', ...request.body },
+      ),
+  );
+}
+
+function officerRoutes(api: Api, records: Records): void {
+  api.get(
+    '/approvals',
+    {
+      config: checkedInQuery,
+      schema: {
+        summary: 'Applications sent to the caller',
+        querystring: approvalsQuery,
+        response: { 200: pageOf(approval) },
+      },
+    },
+    (request) => listApprovals(records, bearerToken(request), request.query),
+  );
+
+  api.post(
+    '/approvals/:id/decision',
+    {
+      schema: {
+        summary: 'Approve or reject',
+        ...aboutOne,
+        body: decisionRequest,
+        response: { 200: application },
+      },
+    },
+    (request) => {
+      const { decision, version, remarks } = request.body;
+      return actOnApplication(records, actorOf(request), request.params, {
+        type: decision,
+        version,
+        remarks,
+      });
+    },
+  );
+}
+
+export function applicationRoutes(api: Api, records: Records): void {
+  for (const kind of KINDS) applicantRoutes(api, records, kind);
+  officerRoutes(api, records);
+}

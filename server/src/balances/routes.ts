@@ -1,0 +1,36 @@
+import { dateInIndia, ledgerQuery, yearOf } from '@employee-records/core';
+import { balances, ledger } from '@employee-records/core/replies';
+import * as z from 'zod';
+import type { Api } from '../http/api.js';
+import { bearerToken, checkedInQuery } from '../http/authentication.js';
+import type { Records } from '../services.js';
+import { listBalances } from './balances.js';
+import { readLedger } from './ledger.js';
+
+export function balanceRoutes(api: Api, records: Records): void {
+  api.get(
+    '/leave-balances',
+    {
+      config: checkedInQuery,
+      schema: { summary: 'Balances from last year on', response: { 200: balances } },
+    },
+    async (request) => ({ items: await listBalances(records, bearerToken(request)) }),
+  );
+
+  api.get(
+    '/leave-balances/:type/ledger',
+    {
+      config: checkedInQuery,
+      schema: {
+        summary: "A balance's debits and credits, newest first",
+        params: z.object({ type: z.string() }),
+        querystring: ledgerQuery,
+        response: { 200: ledger },
+      },
+    },
+    (request) => {
+      const year = request.query.year ?? yearOf(dateInIndia(records.now()));
+      return readLedger(records, bearerToken(request), request.params.type, year);
+    },
+  );
+}

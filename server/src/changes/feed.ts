@@ -1,0 +1,52 @@
+import { dateInIndia, type Brief, type Change, type Changes } from '@employee-records/core';
+import { callerQuery, readAsCaller } from '../accounts/caller.js';
+import { briefJson } from '../applications/rows.js';
+import { prepared } from '../database/database.js';
+import type { Records } from '../services.js';
+
+const PAGE = 200;
+
+interface Place {
+  position: number;
+  mark: number;
+}
+
+const cursorAt = ({ position, mark }: Place) => `${position}.${mark}`;
+
+const readHead = callerQuery(`
+  select caller.id, coalesce(position, 0) as position, coalesce(mark, 0) as mark
+  from caller left join feed_heads on recipient_id = caller.id`);
+
+const readEvents = prepared(`
+  select c.position, c.mark, c.previous_mark, c.event, c.at, a.employee_id = $1 as mine, ${briefJson('a')} as brief
+  from changes c join applications a on a.id = c.application_id
+  where c.recipient_id = $1 and c.position > $2 and c.position <= $2 + ${PAGE}
+  order by c.position`);
+
+interface EventRow extends Place, Omit<Change, 'application'> {
+  previous_mark: number;
+  brief: Brief;
+}
+
+/** An item shows the status that the event left, whatever has happened since. */
+function toChange({ event, at, mine, brief }: EventRow): Change {
+  const status = event === 'submitted' || event === 'deleted' ? 'pending' : event;
+  return { event, application: { ...brief, status }, at, mine };
+}
+
+/** An idle poll, which is nearly every poll, reads the caller's head and nothing else. */
+export async function readChanges(records: Records, accessToken: string, since?: string): Promise<Changes> {
+  const [head] = await readAsCaller<Place & { id: string }>(records, accessToken, readHead);
+  const today = dateInIndia(records.now());
+  const idle = { items: [], cursor: cursorAt(head), more: false, reset: false, today };
+  if (since === undefined || since === idle.cursor) return idle;
+
+  const position = Number(/^\d{1,9}(?=\.)/.exec(since)?.[0]);
+  const rows =
+    position < head.position ? await records.database.query<EventRow>(readEvents, [head.id, position]) : [];
+  const [first, last] = [rows[0], rows.at(-1)];
+  if (!first || !last || cursorAt({ position: first.position - 1, mark: first.previous_mark }) !== since) {
+    return { ...idle, reset: true };
+  }
+  return { ...idle, items: rows.map(toChange), cursor: cursorAt(last), more: last.position < head.position };
+}

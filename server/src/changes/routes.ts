@@ -1,0 +1,21 @@
+import { changesQuery } from '@employee-records/core';
+import { changes } from '@employee-records/core/replies';
+import type { Api } from '../http/api.js';
+import { bearerToken, checkedInQuery } from '../http/authentication.js';
+import type { Records } from '../services.js';
+import { readChanges } from './feed.js';
+
+export function changeRoutes(api: Api, records: Records): void {
+  api.get(
+    '/changes',
+    {
+      config: checkedInQuery,
+      schema: {
+        summary: 'What has happened since a cursor, oldest first',
+        querystring: changesQuery,
+        response: { 200: changes },
+      },
+    },
+    (request) => readChanges(records, bearerToken(request), request.query.since),
+  );
+}

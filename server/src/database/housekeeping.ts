@@ -1,0 +1,43 @@
+import { FAILURE_MEMORY } from '../accounts/throttle.js';
+import { after, DAY, HOUR } from '../durations.js';
+import { logFailure } from '../log.js';
+import type { Records } from '../services.js';
+
+const BATCH = 5000;
+
+/** Each kind of row that is spent some time after the moment in one of its columns. */
+const spentRows = [
+  { table: 'access_tokens', column: 'expires_at', keptFor: 0 },
+  { table: 'sessions', column: 'expires_at', keptFor: 0 },
+  { table: 'sign_in_failures', column: 'last_failed_at', keptFor: FAILURE_MEMORY },
+  { table: 'idempotency_records', column: 'created_at', keptFor: 8 * DAY },
+  { table: 'changes', column: 'at', keptFor: 90 * DAY },
+  {
+    table: 'accounts',
+    column: 'code_expires_at',
+    keptFor: 0,
+    clear: 'update accounts set code_hash = null, code_expires_at = null',
+  },
+];
+
+/** Works in short batches and passes over locked rows, so it neither waits for a request nor delays one. */
+export async function clearSpentRows({ database, now }: Records): Promise<void> {
+  for (const { table, column, keptFor, clear = `delete from ${table}` } of spentRows) {
+    const statement = `${clear} where ctid = any(array(
+      select ctid from ${table} where ${column} < $1 limit ${BATCH} for update skip locked)) returning 1`;
+    let cleared;
+    do cleared = await database.query(statement, [after(now(), -keptFor)]);
+    while (cleared.length === BATCH);
+  }
+}
+
+/** Clears now and every hour, until the returned function is called. */
+export function startHousekeeping(records: Records): () => Promise<void> {
+  const clear = () => clearSpentRows(records).catch((error) => logFailure('housekeeping', error));
+  let running = clear();
+  const timer = setInterval(() => (running = running.then(clear)), HOUR);
+  return () => {
+    clearInterval(timer);
+    return running;
+  };
+}

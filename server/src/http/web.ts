@@ -1,0 +1,54 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import helmet from '@fastify/helmet';
+import serveFiles from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import type { Settings } from './settings.js';
+
+/** The page is kept to its own origin. Nothing asks for HTTPS, so the demo opens by a LAN address. */
+const directives = {
+  defaultSrc: ["'self'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:'],
+  fontSrc: ["'self'", 'data:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'self'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+const namedByContent = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const namesAFile = /\.\w+$/;
+
+/** The app's web build under `/app/`. Any address there that is no file is one of its screens. */
+export async function webRoutes(web: FastifyInstance, settings: Settings): Promise<void> {
+  const { webRoot, departmentName, helpContact } = settings;
+  const settingsJson = JSON.stringify({ departmentName, helpContact }).replaceAll('<', '\\u003c');
+
+  await web.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives },
+    strictTransportSecurity: false,
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    xFrameOptions: { action: 'deny' },
+  });
+  await web.register(serveFiles, {
+    root: webRoot,
+    serve: false,
+    suppressWarning: true,
+    setHeaders: (reply, path) =>
+      reply.header('cache-control', namedByContent.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
+  });
+
+  for (const path of ['/', '/app']) web.get(path, (_, reply) => reply.redirect('/app/'));
+
+  web.get('/app/settings.js', (_, reply) =>
+    reply.type('text/javascript; charset=utf-8').send(`globalThis.appSettings = ${settingsJson};\n`),
+  );
+
+  web.get<{ Params: { '*': string } }>('/app/*', ({ params: { '*': path } }, reply) => {
+    if (namesAFile.test(path)) return reply.sendFile(path);
+    if (existsSync(join(webRoot, 'index.html'))) return reply.sendFile('index.html');
+    return reply.code(404).send('The web app has not been built. Run "npm run build".');
+  });
+}
