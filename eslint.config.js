@@ -38,7 +38,10 @@ export default typescript.config(
       '@typescript-eslint/no-non-null-assertion': 'off',
     },
   },
-  { files: ['app/*.js', 'app/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['app/*.js', 'app/build/**', 'app/test/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['app/src/**'],
     plugins: { 'react-hooks': reactHooks },

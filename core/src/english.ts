@@ -32,6 +32,7 @@ export const english = {
   'one-credential': 'Give either a password or a one-time code.',
   'wrong-password': 'This is not your current password.',
   'password-is-code': 'The password cannot be your employee code.',
+  'passwords-differ': 'The two passwords are not the same.',
   'too-short': 'Use at least {{limit}} characters.',
   'too-long': 'Use at most {{limit}} characters.',
   'too-early': 'The first day cannot be earlier than {{date}}.',

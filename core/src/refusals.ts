@@ -18,7 +18,8 @@ export type FieldFault =
         | 'remarks-required'
         | 'one-credential'
         | 'wrong-password'
-        | 'password-is-code';
+        | 'password-is-code'
+        | 'passwords-differ';
     }
   | { code: 'too-short' | 'too-long'; limit: number }
   | { code: 'too-early' | 'too-late'; date: IsoDate };

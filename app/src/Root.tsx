@@ -1,0 +1,55 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Toaster } from './components/Toaster';
+import { Navigator } from './navigation/Navigator';
+import { config } from './services/config';
+import { createStore } from './store/createStore';
+import { useAction } from './store/hooks';
+import { useReachability } from './store/liveness';
+import { start } from './store/signIn';
+import { startStrings } from './strings';
+import { cardShadow, colour, COLUMN_WIDTH, paperTheme } from './theme';
+import { fontFiles } from './theme/fonts';
+
+startStrings(config.language);
+
+function Column() {
+  const dispatch = useAction();
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  useEffect(() => void dispatch(start), [dispatch]);
+  useReachability();
+  // A browser swaps the font in when it arrives, so a slow line need not wait for it.
+  const canDraw = fontsLoaded || fontError !== null || Platform.OS === 'web';
+  return (
+    <View style={styles.backdrop}>
+      <View style={styles.column}>
+        {canDraw && <Navigator />}
+        <Toaster />
+      </View>
+    </View>
+  );
+}
+
+export function Root() {
+  const [store] = useState(createStore);
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider>
+        <ThemeProvider theme={paperTheme}>
+          <StatusBar style="light" />
+          <Column />
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', backgroundColor: colour.tint },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden', boxShadow: cardShadow },
+});

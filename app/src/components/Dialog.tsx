@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colour, COLUMN_WIDTH, radius, space } from '../theme';
+import { Button, type ButtonProps } from './Button';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+  /** The way out, which Android's back button and Escape also take. */
+  dismiss: Pick<ButtonProps, 'label' | 'onPress'>;
+  confirm: ButtonProps;
+  /** As wide as the screen, for a calendar's 48-point days. */
+  wide?: boolean;
+}
+
+/** A question at the foot of the screen, within a thumb's reach. Open for as long as it is rendered. */
+export function Dialog({ title, children, dismiss, confirm, wide }: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={dismiss.onPress}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={[
+            styles.place,
+            !wide && styles.margins,
+            { marginTop: insets.top, marginBottom: insets.bottom },
+          ]}
+        >
+          <ScrollView
+            style={styles.sheet}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            <Text variant="heading" level={2}>
+              {title}
+            </Text>
+            {children}
+            <View style={styles.buttons}>
+              <Button look="outline" {...dismiss} style={styles.button} />
+              <Button {...confirm} style={styles.button} />
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colour.scrim },
+  place: { width: '100%', maxWidth: COLUMN_WIDTH, flexShrink: 1 },
+  margins: { padding: space.page },
+  sheet: { flexGrow: 0, backgroundColor: colour.card, borderRadius: radius.card },
+  content: { gap: space.gap, padding: space.page },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: 120 },
+});

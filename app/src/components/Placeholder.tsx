@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { useOnline } from '../store/hooks';
+import type { Source } from '../store/sources';
+import { colour, space } from '../theme';
+import { Button, type ButtonProps } from './Button';
+import { failureText } from './failureText';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  help?: string;
+  icon?: IconName;
+  action?: Pick<ButtonProps, 'label' | 'onPress'>;
+}
+
+/** What stands where there is nothing to list. */
+export function Placeholder({ title, help, icon = 'empty', action }: Props) {
+  return (
+    <View style={styles.middle}>
+      <Icon name={icon} size={56} colour={colour.outline} />
+      <View role="status">
+        <Text variant="strong" centred>
+          {title}
+        </Text>
+        {help !== undefined && (
+          <Text variant="small" centred>
+            {help}
+          </Text>
+        )}
+      </View>
+      {action && <Button look="outline" {...action} />}
+    </View>
+  );
+}
+
+/** Stands in for data that has never arrived, so that it is not mistaken for zero or for no records. */
+export function NotYet({ source }: { source: Source<unknown> }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (!online)
+    return (
+      <Placeholder icon="offline" title={t('network.notFetched')} help={t('network.notFetchedOffline')} />
+    );
+  if (source.failure) {
+    const retry = { label: t('common.retry'), onPress: source.refresh };
+    return (
+      <Placeholder
+        icon="alert"
+        title={t('network.notFetched')}
+        help={failureText(source.failure)}
+        action={retry}
+      />
+    );
+  }
+  return (
+    <View style={styles.middle}>
+      <ActivityIndicator size="large" aria-label={t('common.loading')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.gap,
+    padding: 2 * space.page,
+  },
+});

@@ -1,0 +1,25 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { typeScale } from '../theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  colour?: string;
+  centred?: boolean;
+  /** Marks it as a heading for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({ variant = 'body', colour, centred, level, style, ...rest }: Props) {
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[
+        typeScale[variant],
+        colour !== undefined && { color: colour },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { FieldFaults, Parsed } from '@employee-records/core';
+import type { FieldErrors, FieldValues, Path, Resolver, UseFormSetError } from 'react-hook-form';
+import { type Failure, refusalIn } from '../../store/outside';
+import { faultText } from '../../strings/format';
+
+const errorsOf = (faults: FieldFaults) =>
+  Object.entries(faults).map(
+    ([field, fault]) => [field, { type: fault.code, message: faultText(fault) }] as const,
+  );
+
+/** Checks a form with the schema that the server uses. */
+export function checkedBy<Values extends FieldValues, Output>(
+  parse: (values: Values) => Parsed<Output>,
+): Resolver<Values, unknown, Output> {
+  return (values) => {
+    const { value, faults } = parse(values);
+    return faults
+      ? { values: {}, errors: Object.fromEntries(errorsOf(faults)) as FieldErrors<Values> }
+      : { values: value, errors: {} };
+  };
+}
+
+/** Puts the server's word on each field beside that field. False if the failure is of another kind. */
+export function showBesideFields<Values extends FieldValues>(
+  failure: Failure | undefined,
+  setError: UseFormSetError<Values>,
+): boolean {
+  const refusal = refusalIn(failure);
+  if (refusal?.code !== 'invalid') return false;
+  for (const [field, error] of errorsOf(refusal.faults)) setError(field as Path<Values>, error);
+  return true;
+}

@@ -1,0 +1,38 @@
+import { type Kind, KINDS, type Section, SECTIONS } from '@employee-records/core';
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import type { Routes } from '../screens/routes';
+
+const withKind = (path: string) => ({
+  path,
+  parse: { kind: (text: string): Kind => KINDS.find((kind) => kind === text) ?? 'leave' },
+});
+
+const tabs = Object.fromEntries(SECTIONS.map((section) => [section, section])) as Record<Section, string>;
+
+/** Addresses for the browser's Back, reload and bookmarks. The phone app takes no outside links. */
+export const linking: LinkingOptions<Routes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    path: 'app',
+    initialRouteName: 'Home',
+    screens: {
+      SignIn: 'sign-in',
+      FirstPassword: 'first-password',
+      Home: 'home',
+      Account: 'profile',
+      Password: 'password',
+      Balances: 'balances',
+      Ledger: { path: 'balances/:type/:year', parse: { year: Number } },
+      Applications: withKind('my/:kind'),
+      Application: withKind('my/:kind/:id'),
+      NewLeave: 'apply/leave',
+      NewTour: 'apply/tour',
+      Approvals: withKind('approvals'),
+      Review: withKind('approvals/:kind/:id'),
+      Book: { path: 'service-book', screens: tabs },
+      BookSearch: 'search',
+    },
+  },
+};

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+
+export function DiscardDraft({ unconfirmed, onDiscard }: { unconfirmed: boolean; onDiscard(): void }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button look="link" label={t('form.discard')} onPress={() => setAsking(true)} />
+      {asking && (
+        <Dialog
+          title={t('form.discardTitle')}
+          dismiss={{ label: t('form.keepDraft'), onPress: () => setAsking(false) }}
+          confirm={{ label: t('form.discardConfirm'), look: 'danger', onPress: onDiscard }}
+        >
+          <Text>{t('form.discardBody')}</Text>
+          {unconfirmed && <Notice tone="warning" text={t('form.discardUnconfirmed')} />}
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { type IsoDate, type LeaveFacts, type Refusal, yearOf } from '@employee-records/core';
+import { t } from 'i18next';
+import { helpContact } from '../../store/outside';
+import type { useStack } from '../routes';
+
+interface Context {
+  today: IsoDate;
+  leave: LeaveFacts | undefined;
+  navigation: ReturnType<typeof useStack>;
+}
+
+/** What goes under a refusal's sentence: the year it is about, whom to ask, or a way to the conflict. */
+export function explain(refusal: Refusal | undefined, { today, leave, navigation }: Context) {
+  switch (refusal?.code) {
+    case 'insufficient-balance': {
+      const { year } = refusal;
+      if (!leave?.balances.some((balance) => balance.year === year))
+        return { detail: t('balances.noneForYear', { year }) };
+      return year === yearOf(today) ? {} : { detail: t('leave.shortYear', { year }) };
+    }
+    case 'no-reporting-officer':
+      return { detail: t('form.noOfficerHelp', { contact: helpContact() }) };
+    case 'overlap': {
+      const { kind, id } = refusal.conflict;
+      return {
+        action: {
+          label: t('form.viewConflict'),
+          onPress: () => navigation.push('Application', { kind, id }),
+        },
+      };
+    }
+    default:
+      return {};
+  }
+}

@@ -1,0 +1,135 @@
+import { KINDS, yearOf } from '@employee-records/core';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { layout } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { NotYet, Placeholder } from '../../components/Placeholder';
+import { Page, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useStored, useToday } from '../../store/hooks';
+import { useBalances, useMe } from '../../store/sources';
+import { colour, radius, space } from '../../theme';
+import { holdingsIn } from '../balances/holdings';
+import { FORM_ROUTE, type ScreenProps } from '../routes';
+import { Grid } from './Grid';
+import { ApprovalsTile, HoldingTile, LinkTile } from './tiles';
+
+const OVERLAP = 48;
+
+function Holdings() {
+  const { t } = useTranslation();
+  const [me, balances, today] = [useMe(), useBalances(), useToday()];
+  if (!balances.data || !today) {
+    return (
+      <Card>
+        <NotYet source={balances.data ? me : balances} />
+      </Card>
+    );
+  }
+  const year = yearOf(today);
+  if (balances.data.length === 0) {
+    return (
+      <Card>
+        <Placeholder title={t('balances.none')} help={t('balances.noneForYear', { year })} />
+      </Card>
+    );
+  }
+  return (
+    <Grid>
+      {holdingsIn(year, balances.data).map((holding) => (
+        <HoldingTile key={holding.type.code} holding={holding} year={year} />
+      ))}
+    </Grid>
+  );
+}
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const { t } = useTranslation();
+  const [me, balances, today] = [useMe(), useBalances(), useToday()];
+  const attempts = useStored((state) => state.drafts.attempts);
+  const { employee, counts, isOfficer } = me.data ?? {};
+  const pending = (count: number | undefined) =>
+    count === undefined ? undefined : count > 0 ? t('home.ownPending', { count }) : t('home.nonePending');
+
+  return (
+    <Screen bare title={t('home.title')} sources={[me, balances]}>
+      <Page contentContainerStyle={styles.page}>
+        <LinearGradient colors={[colour.primary, colour.heroEnd]} style={[layout.row, styles.hero]}>
+          <View style={layout.fill}>
+            <Text variant="title" level={1} colour={colour.onPrimary}>
+              {employee?.name ?? t('appName')}
+            </Text>
+            <Text variant="small" colour={colour.onPrimary}>
+              {employee?.designation}
+            </Text>
+            <Text variant="small" colour={colour.onPrimary}>
+              {employee?.office}
+            </Text>
+          </View>
+          <IconButton
+            onDark
+            icon="profile"
+            size={36}
+            label={t('profile.title')}
+            onPress={() => navigation.navigate('Account')}
+          />
+        </LinearGradient>
+        <View style={[layout.page, styles.cards]}>
+          <Holdings />
+          {KINDS.filter((kind) => attempts[kind]?.sending === false).map((kind) => (
+            <Notice
+              key={kind}
+              tone="warning"
+              text={t(`${kind}.unconfirmed`)}
+              action={{ label: t('common.view'), onPress: () => navigation.navigate(FORM_ROUTE[kind]) }}
+            />
+          ))}
+          {isOfficer && counts && <ApprovalsTile counts={counts} />}
+          <Grid>
+            <LinkTile
+              icon="leave"
+              title={t('leave.list')}
+              caption={pending(counts?.pendingLeave)}
+              onPress={() => navigation.navigate('Applications', { kind: 'leave' })}
+            />
+            <LinkTile
+              icon="tour"
+              title={t('tour.list')}
+              caption={pending(counts?.pendingTours)}
+              onPress={() => navigation.navigate('Applications', { kind: 'tour' })}
+            />
+            <LinkTile
+              icon="book"
+              title={t('book.title')}
+              caption={t('home.sections')}
+              onPress={() => navigation.navigate('Book')}
+            />
+            <LinkTile
+              icon="balance"
+              title={t('balances.title')}
+              caption={today && String(yearOf(today))}
+              onPress={() => navigation.navigate('Balances')}
+            />
+          </Grid>
+          <Button icon="plus" label={t('home.apply')} onPress={() => navigation.navigate('NewLeave')} />
+        </View>
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+  hero: {
+    padding: space.page,
+    paddingRight: space.tight,
+    paddingTop: 20,
+    paddingBottom: OVERLAP + space.page,
+    borderBottomLeftRadius: radius.hero,
+    borderBottomRightRadius: radius.hero,
+  },
+  cards: { marginTop: -OVERLAP, paddingTop: 0 },
+});

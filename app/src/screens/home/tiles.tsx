@@ -1,0 +1,102 @@
+import type { Me } from '@employee-records/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { Ring } from '../../components/Ring';
+import { Text } from '../../components/Text';
+import { figureText } from '../../strings/format';
+import { colour, space } from '../../theme';
+import type { Holding } from '../balances/holdings';
+import { useStack } from '../routes';
+
+export function HoldingTile({ holding: { type, balance }, year }: { holding: Holding; year: number }) {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  return (
+    <Card
+      hint={t('home.applyHint')}
+      onPress={() => navigation.navigate('NewLeave', { type: type.code })}
+      style={styles.holding}
+    >
+      <Text variant="smallStrong">{type.name}</Text>
+      <View style={styles.ringRow}>
+        {balance && <Ring balance={balance} size={52} />}
+        <View style={layout.fill}>
+          <Text variant="caption">
+            {balance
+              ? t('home.left', { available: figureText(balance.available), opening: balance.opening })
+              : t('home.notRecorded', { year })}
+          </Text>
+          {balance && balance.pending > 0 && (
+            <Text variant="caption" colour={colour.warning}>
+              {t('home.pending', { days: balance.pending })}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+export function ApprovalsTile({ counts }: Pick<Me, 'counts'>) {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const { pendingApprovals: count, pendingLeaveApprovals: leave, pendingTourApprovals: tours } = counts;
+  const split = t('home.approvalsSplit', {
+    leave: t('home.leaveCount', { count: leave }),
+    tours: t('home.tourCount', { count: tours }),
+  });
+  return (
+    <Card
+      onPress={() => navigation.navigate('Approvals', { kind: leave === 0 && tours > 0 ? 'tour' : 'leave' })}
+      style={layout.row}
+    >
+      <View aria-hidden style={[styles.badge, count > 0 && styles.waiting]}>
+        {count > 0 ? <Text variant="strong">{count}</Text> : <Icon name="check" />}
+      </View>
+      <View style={layout.fill}>
+        <Text variant="strong">{t('home.approvals', { count })}</Text>
+        <Text variant="small">{count > 0 ? split : t('home.nothingWaiting')}</Text>
+      </View>
+      <Icon name="right" />
+    </Card>
+  );
+}
+
+export function LinkTile({
+  icon,
+  title,
+  caption,
+  onPress,
+}: {
+  icon: IconName;
+  title: string;
+  caption?: string;
+  onPress(): void;
+}) {
+  return (
+    <Card onPress={onPress} style={styles.link}>
+      <Icon name={icon} size={28} />
+      <Text variant="strong">{title}</Text>
+      {caption !== undefined && <Text variant="small">{caption}</Text>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  holding: { flexGrow: 1, padding: space.gap, paddingTop: 10, gap: 4 },
+  ringRow: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  badge: {
+    minWidth: 40,
+    minHeight: 40,
+    paddingHorizontal: 6,
+    borderRadius: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colour.tint,
+  },
+  waiting: { backgroundColor: colour.accent },
+  link: { flexGrow: 1, gap: 0, paddingVertical: space.gap },
+});

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Dialog } from '../../components/Dialog';
+import { Facts } from '../../components/Facts';
+import { PersonLine } from '../../components/PersonLine';
+import { NotYet } from '../../components/Placeholder';
+import { Page, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAction } from '../../store/hooks';
+import { signOut } from '../../store/signIn';
+import { useMe } from '../../store/sources';
+import type { ScreenProps } from '../routes';
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
+  const { t } = useTranslation();
+  const dispatch = useAction();
+  const me = useMe();
+  const [leaving, setLeaving] = useState(false);
+  const { employee, reportingOfficer } = me.data ?? {};
+
+  return (
+    <Screen title={t('profile.title')} sources={[me]}>
+      <Page>
+        {employee ? (
+          <>
+            <Card>
+              <PersonLine name={employee.name} below={employee.designation} />
+              <Facts
+                facts={[
+                  [t('profile.employeeCode'), employee.employeeCode],
+                  [t('profile.office'), employee.office],
+                  [t('profile.department'), employee.department],
+                ]}
+              />
+            </Card>
+            <Card title={t('profile.officer')}>
+              {reportingOfficer ? (
+                <PersonLine name={reportingOfficer.name} below={reportingOfficer.designation} />
+              ) : (
+                <Text>{t('rules.no-reporting-officer')}</Text>
+              )}
+            </Card>
+          </>
+        ) : (
+          <NotYet source={me} />
+        )}
+        <Button icon="lock" label={t('password.change')} onPress={() => navigation.navigate('Password')} />
+        <Button
+          icon="signOut"
+          look="dangerOutline"
+          label={t('profile.signOut')}
+          onPress={() => setLeaving(true)}
+        />
+      </Page>
+      {leaving && (
+        <Dialog
+          title={t('profile.signOutTitle')}
+          dismiss={{ label: t('profile.stay'), onPress: () => setLeaving(false) }}
+          confirm={{ label: t('profile.signOut'), look: 'danger', onPress: () => dispatch(signOut) }}
+        >
+          <Text>{t('profile.signOutBody')}</Text>
+        </Dialog>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  type FieldFaults,
+  LIMITS,
+  newPasswordFault,
+  parseFields,
+  passwordRequest,
+} from '@employee-records/core';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { failureText } from '../../components/failureText';
+import { checkedBy, showBesideFields } from '../../components/form/rules';
+import { PasswordField } from '../../components/form/TextField';
+import { ConnectNotice } from '../../components/form/WriteStatus';
+import { Notice } from '../../components/Notice';
+import { Page, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAction, useOnline, useStored } from '../../store/hooks';
+import { type Failure, showToast } from '../../store/outside';
+import { savePassword, signOut } from '../../store/signIn';
+import type { ScreenProps } from '../routes';
+
+const blank = { currentPassword: '', newPassword: '', repeated: '' };
+
+/** Changes the password, or sets the first one after a one-time code. */
+export function PasswordScreen({ navigation, route }: ScreenProps<'Password' | 'FirstPassword'>) {
+  const { t } = useTranslation();
+  const dispatch = useAction();
+  const online = useOnline();
+  const first = route.name === 'FirstPassword';
+  const employeeCode = useStored(({ session }) =>
+    session.phase === 'signed-in' ? session.employeeCode : '',
+  );
+  const [failure, setFailure] = useState<Failure>();
+
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: blank,
+    resolver: checkedBy(({ currentPassword, newPassword, repeated }: typeof blank) => {
+      const parsed = parseFields(passwordRequest, first ? { newPassword } : { currentPassword, newPassword });
+      const faults: FieldFaults = { ...parsed.faults };
+      const ownCode = newPasswordFault(newPassword, employeeCode);
+      if (ownCode) faults.newPassword = ownCode;
+      if (repeated !== newPassword) faults.repeated = { code: 'passwords-differ' };
+      return Object.keys(faults).length > 0 ? { faults } : parsed;
+    }),
+  });
+
+  const submit = handleSubmit(async (request) => {
+    const result = await dispatch(savePassword(request));
+    setFailure(showBesideFields(result, setError) ? undefined : result);
+    if (result) return;
+    showToast(t('password.saved'));
+    if (!first) navigation.goBack();
+  });
+
+  return (
+    <Screen title={t(first ? 'password.choose' : 'password.change')}>
+      <Page>
+        <Card>
+          {first ? (
+            <Text>{t('password.chooseWhy')}</Text>
+          ) : (
+            <PasswordField
+              control={control}
+              name="currentPassword"
+              label={t('password.current')}
+              autoComplete="current-password"
+            />
+          )}
+          <PasswordField
+            control={control}
+            name="newPassword"
+            label={t('password.new')}
+            autoComplete="new-password"
+          />
+          <Text variant="caption">{t('password.rule', { limit: LIMITS.shortestPassword })}</Text>
+          <PasswordField
+            control={control}
+            name="repeated"
+            label={t('password.repeat')}
+            autoComplete="new-password"
+          />
+        </Card>
+        {failure && <Notice text={failureText(failure)} />}
+        <ConnectNotice />
+        <Button
+          label={t('password.save')}
+          busy={formState.isSubmitting}
+          disabled={!online}
+          onPress={submit}
+        />
+        {first && <Button look="link" label={t('profile.signOut')} onPress={() => dispatch(signOut)} />}
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { type Fact, Facts } from '../../components/Facts';
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { TimelineStop } from '../../components/Timeline';
+import type { BookEntry } from '../../store/outside';
+import { colour, radius, space } from '../../theme';
+import { datesOf, SECTION_LOOK } from './sections';
+
+function EntryCard({ entry, found }: { entry: BookEntry; found: boolean }) {
+  const { t } = useTranslation();
+  const { icon, layout: look } = SECTION_LOOK[entry.section];
+  const dates = datesOf(entry);
+  const facts = entry.details.map(([label, value]): Fact => [
+    label ?? t('book.details'),
+    value ?? t('book.blank'),
+  ]);
+  return (
+    <Card style={found && styles.found}>
+      {found && (
+        <Text variant="caption" colour={colour.warning}>
+          {t('book.foundEntry')}
+        </Text>
+      )}
+      <View style={layout.row}>
+        {(look === 'cards' || look === 'record') && (
+          <View style={styles.emblem}>
+            <Icon name={icon} size={22} />
+          </View>
+        )}
+        <View style={layout.fill}>
+          <Text variant={look === 'record' ? 'heading' : 'strong'} level={3} selectable>
+            {entry.title}
+          </Text>
+          {dates !== undefined && (
+            <Text variant="small" selectable>
+              {dates}
+            </Text>
+          )}
+        </View>
+      </View>
+      {facts.length > 0 && <Facts facts={facts} />}
+    </Card>
+  );
+}
+
+interface Props {
+  entry: BookEntry;
+  /** The entry above it in the list, if any. */
+  previous: BookEntry | undefined;
+  newest: boolean;
+  found: boolean;
+}
+
+const yearIn = (entry: BookEntry) => entry.fromDate?.slice(0, 4);
+
+/** An entry in its section's layout, under a year heading if it is the first of its year. */
+export const EntryRow = memo(function EntryRow({ entry, previous, newest, found }: Props) {
+  const { t } = useTranslation();
+  const look = SECTION_LOOK[entry.section].layout;
+  const card = <EntryCard entry={entry} found={found} />;
+  const startsYear = !previous || yearIn(previous) !== yearIn(entry);
+  const heading = startsYear && (
+    <Text variant={look === 'years' ? 'heading' : 'strong'} level={3}>
+      {yearIn(entry) ?? t('book.undated')}
+    </Text>
+  );
+  if (look === 'timeline') {
+    return (
+      <TimelineStop dot={startsYear ? (newest ? colour.accent : colour.primary) : undefined}>
+        {heading}
+        {card}
+      </TimelineStop>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      {look === 'years' && heading}
+      {card}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: 4, paddingBottom: space.gap },
+  found: { borderWidth: 2, borderColor: colour.accent },
+  emblem: {
+    width: 40,
+    height: 40,
+    borderRadius: radius.control,
+    backgroundColor: colour.tint,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

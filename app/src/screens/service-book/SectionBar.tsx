@@ -1,0 +1,114 @@
+import { type Section, SECTIONS } from '@employee-records/core';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colour, space } from '../../theme';
+import { SECTION_LOOK, useSections } from './sections';
+
+const CLEAR = 'rgba(255, 255, 255, 0)';
+
+/** An arrow over the end of the bar, where more tabs are out of view. */
+function More({ side }: { side: 'left' | 'right' }) {
+  const [start, end] = side === 'left' ? [1, 0] : [0, 1];
+  return (
+    <LinearGradient
+      colors={[CLEAR, colour.card, colour.card]}
+      start={{ x: start, y: 0 }}
+      end={{ x: end, y: 0 }}
+      style={[styles.more, side === 'left' ? styles.left : styles.right]}
+    >
+      <Icon name={side} />
+    </LinearGradient>
+  );
+}
+
+export function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const sections = useSections().data;
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [places, setPlaces] = useState<Partial<Record<Section, LayoutRectangle>>>({});
+  const [atStart, setAtStart] = useState(true);
+  const [atEnd, setAtEnd] = useState(false);
+  const active = SECTIONS[state.index] ?? 'personal';
+  const place = places[active];
+
+  useEffect(() => {
+    if (place) scroller.current?.scrollTo({ x: Math.max(place.x + place.width / 2 - width / 2, 0) });
+  }, [place, width]);
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View>
+        <ScrollView
+          ref={scroller}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={50}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+            setAtStart(contentOffset.x < 4);
+            setAtEnd(contentOffset.x + layoutMeasurement.width > contentSize.width - 4);
+          }}
+        >
+          <View role="tablist" aria-label={t('book.tabs')} style={styles.tabs}>
+            {SECTIONS.map((section) => {
+              const chosen = section === active;
+              const ink = chosen ? colour.primary : colour.muted;
+              const name = t(`book.sections.${section}`);
+              const count = sections?.[section].length;
+              return (
+                <Touchable
+                  key={section}
+                  role="tab"
+                  aria-selected={chosen}
+                  onPress={() => navigation.navigate(section)}
+                  onLayout={({ nativeEvent: { layout } }) =>
+                    setPlaces((known) => ({ ...known, [section]: layout }))
+                  }
+                  style={[styles.tab, chosen && styles.chosen]}
+                >
+                  <Icon name={SECTION_LOOK[section].icon} colour={ink} />
+                  <Text variant="smallStrong" colour={ink} style={styles.label}>
+                    {count === undefined ? name : t('common.counted', { label: name, count })}
+                  </Text>
+                </Touchable>
+              );
+            })}
+          </View>
+        </ScrollView>
+        {!atStart && <More side="left" />}
+        {!atEnd && <More side="right" />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colour.card, boxShadow: '0 -2px 8px rgba(0, 0, 0, 0.08)' },
+  tabs: { flexDirection: 'row' },
+  tab: {
+    alignItems: 'center',
+    paddingHorizontal: space.gap,
+    paddingVertical: space.tight,
+    borderTopWidth: 3,
+    borderTopColor: 'transparent',
+  },
+  chosen: { borderTopColor: colour.accent },
+  label: { fontSize: 12 },
+  more: {
+    position: 'absolute',
+    top: 3,
+    bottom: 0,
+    width: 40,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  left: { left: 0, alignItems: 'flex-start' },
+  right: { right: 0, alignItems: 'flex-end' },
+});

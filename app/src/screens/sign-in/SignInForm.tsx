@@ -1,0 +1,108 @@
+import { loginRequest, parseFields } from '@employee-records/core';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { failureText } from '../../components/failureText';
+import { checkedBy } from '../../components/form/rules';
+import { PasswordField, TextField } from '../../components/form/TextField';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useAction, useStored } from '../../store/hooks';
+import { type Failure, helpContact } from '../../store/outside';
+import { signIn } from '../../store/signIn';
+import { space } from '../../theme';
+
+export function SignInForm() {
+  const { t } = useTranslation();
+  const dispatch = useAction();
+  const expiredCode = useStored(({ session }) =>
+    session.phase === 'signed-out' ? session.expiredCode : undefined,
+  );
+  const [credential, setCredential] = useState<'password' | 'oneTimeCode'>('password');
+  const [failure, setFailure] = useState<Failure>();
+  const blank = { employeeCode: expiredCode ?? '', password: '', oneTimeCode: '' };
+  const { control, handleSubmit, setFocus, clearErrors, formState } = useForm({
+    defaultValues: blank,
+    resolver: checkedBy((values: typeof blank) =>
+      parseFields(loginRequest, { employeeCode: values.employeeCode, [credential]: values[credential] }),
+    ),
+  });
+
+  const submit = handleSubmit(async (request) => {
+    setFailure(undefined);
+    setFailure(await dispatch(signIn(request)));
+  });
+
+  function switchCredential() {
+    setCredential(credential === 'password' ? 'oneTimeCode' : 'password');
+    setFailure(undefined);
+    clearErrors();
+  }
+
+  const lastField = {
+    control,
+    returnKeyType: 'go',
+    onSubmitEditing: () => formState.isSubmitting || submit(),
+  } as const;
+  return (
+    <Card style={styles.card}>
+      <Text variant="title" level={2} centred>
+        {t('signIn.title')}
+      </Text>
+      {expiredCode !== undefined && <Notice tone="plain" text={t('signIn.expired')} />}
+      <TextField
+        control={control}
+        name="employeeCode"
+        label={t('signIn.employeeCode')}
+        icon="badge"
+        autoComplete="username"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus(credential)}
+      />
+      {credential === 'password' ? (
+        <PasswordField
+          {...lastField}
+          name="password"
+          label={t('signIn.password')}
+          autoComplete="current-password"
+        />
+      ) : (
+        <TextField
+          {...lastField}
+          name="oneTimeCode"
+          label={t('signIn.oneTimeCode')}
+          icon="key"
+          autoComplete="one-time-code"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      {failure && <Notice text={failureText(failure)} />}
+      <Button
+        icon="signIn"
+        label={t('signIn.title')}
+        busy={formState.isSubmitting}
+        onPress={submit}
+        style={styles.submit}
+      />
+      <Button
+        look="link"
+        label={t(credential === 'password' ? 'signIn.useCode' : 'signIn.usePassword')}
+        onPress={switchCredential}
+      />
+      <Text variant="small" centred>
+        {t('signIn.help', { contact: helpContact() })}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: 24, padding: 22, gap: 10 },
+  submit: { marginTop: space.tight },
+});

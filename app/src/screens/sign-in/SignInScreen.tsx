@@ -1,0 +1,55 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { Page, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { departmentName } from '../../store/outside';
+import { colour, space } from '../../theme';
+import { SignInForm } from './SignInForm';
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen bare title={t('signIn.title')}>
+      <Page contentContainerStyle={styles.page}>
+        <LinearGradient
+          colors={[colour.primary, colour.heroEnd, colour.page]}
+          locations={[0, 0.55, 1]}
+          style={[layout.page, styles.ground]}
+        >
+          <View style={styles.brand}>
+            <View style={styles.mark}>
+              <Icon name="mark" size={48} />
+            </View>
+            <Text variant="title" level={1} centred colour={colour.onPrimary}>
+              {t('appName')}
+            </Text>
+            {departmentName !== undefined && (
+              <Text centred colour={colour.onPrimary}>
+                {departmentName}
+              </Text>
+            )}
+          </View>
+          <SignInForm />
+        </LinearGradient>
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+  ground: { paddingHorizontal: 20, paddingTop: 48 },
+  brand: { alignItems: 'center', marginBottom: space.gap },
+  mark: {
+    width: 88,
+    height: 88,
+    borderRadius: 44,
+    marginBottom: space.gap,
+    backgroundColor: colour.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

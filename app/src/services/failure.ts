@@ -1,0 +1,15 @@
+import type { Refusal } from '@employee-records/core';
+
+/** Why a call gave no result. Only `refused` is the server's own word that nothing was done. */
+export type Failure =
+  | { kind: 'offline' | 'timeout' | 'server' | 'unreadable' | 'storage' }
+  | { kind: 'refused'; refusal: Refusal };
+
+export type Result<Data> = { data: Data; error?: undefined } | { data?: undefined; error: Failure };
+
+export const refusalIn = (failure: Failure | undefined): Refusal | undefined =>
+  failure?.kind === 'refused' ? failure.refusal : undefined;
+
+export const sessionExpired: Result<never> = {
+  error: { kind: 'refused', refusal: { code: 'session-expired' } },
+};

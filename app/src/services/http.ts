@@ -1,0 +1,78 @@
+import { type Refusal, REFUSAL_STATUS } from '@employee-records/core';
+import { problem } from '@employee-records/core/replies';
+import axios, { type AxiosResponse } from 'axios';
+import type { ZodType } from 'zod';
+import { config } from './config';
+import type { Result } from './failure';
+import { reportReachable } from './reachability';
+
+const TIMEOUT_MS = 15_000;
+
+export interface Call<Data> {
+  method?: 'GET' | 'POST' | 'DELETE';
+  url: string;
+  params?: object;
+  data?: object;
+  idempotencyKey?: string;
+  /** Reads a successful reply, and throws if it is not ours. */
+  read(reply: { status: number; text: string }): Data;
+}
+
+export const json =
+  <Data>(schema: ZodType<Data>): Call<Data>['read'] =>
+  ({ text }) =>
+    schema.parse(JSON.parse(text));
+
+/** A Wi-Fi login page answers 200, so only a 204 counts as done. */
+export const noContent: Call<null>['read'] = ({ status }) => {
+  if (status !== 204) throw new Error('Expected no content');
+  return null;
+};
+
+const client = axios.create({
+  baseURL: config.apiUrl,
+  timeout: TIMEOUT_MS,
+  responseType: 'text',
+  validateStatus: null,
+  transitional: { clarifyTimeoutError: true },
+});
+
+function interpret<Data>(
+  { status, data: text }: AxiosResponse<string>,
+  read: Call<Data>['read'],
+): Result<Data> {
+  // 511 is a Wi-Fi login page saying what it is.
+  if (status >= 500 && status !== 511) return { error: { kind: 'server' } };
+  try {
+    if (status < 300) return { data: read({ status, text }) };
+    const refusal = problem.parse(JSON.parse(text));
+    if (!(refusal.code in REFUSAL_STATUS)) return { error: { kind: 'server' } };
+    return { error: { kind: 'refused', refusal: refusal as unknown as Refusal } };
+  } catch {
+    return { error: { kind: 'unreadable' } };
+  }
+}
+
+/** Never throws: every way a call can go wrong is a `Failure`. */
+export async function send<Data>(
+  { read, idempotencyKey, ...request }: Call<Data>,
+  accessToken?: string,
+): Promise<Result<Data>> {
+  const headers = {
+    Authorization: accessToken && `Bearer ${accessToken}`,
+    'Idempotency-Key': idempotencyKey,
+  };
+  let response: AxiosResponse<string>;
+  try {
+    response = await client.request({ ...request, headers });
+  } catch (error) {
+    if (axios.isAxiosError(error) && error.code === 'ETIMEDOUT') return { error: { kind: 'timeout' } };
+    reportReachable(false);
+    return { error: { kind: 'offline' } };
+  }
+  reportReachable(true);
+  return interpret(response, read);
+}
+
+/** Any answer at all marks the server as reachable. */
+export const probeServer = () => send({ url: '/health', read: () => null });

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+
+export interface Store {
+  get(name: string): Promise<string | null>;
+  set(name: string, value: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+export interface ListedStore extends Store {
+  names(): Promise<readonly string[]>;
+}
+
+const thisDeviceOnly = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+/** The keychain or keystore, for tokens and keys. Values stay under 2 KB. */
+export const secrets: Store = {
+  get: (name) => SecureStore.getItemAsync(name, thisDeviceOnly),
+  set: (name, value) => SecureStore.setItemAsync(name, value, thisDeviceOnly),
+  remove: (name) => SecureStore.deleteItemAsync(name, thisDeviceOnly),
+};
+
+/** Ordinary storage. Anything personal is encrypted before it comes here. */
+export const shelf: ListedStore = {
+  get: (name) => AsyncStorage.getItem(name),
+  set: (name, value) => AsyncStorage.setItem(name, value),
+  remove: (name) => AsyncStorage.removeItem(name),
+  names: () => AsyncStorage.getAllKeys(),
+};

@@ -1,0 +1,80 @@
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { concatBytes } from '@noble/ciphers/utils.js';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { randomBytes } from './random';
+import { secrets, shelf } from './storage';
+
+const KEY_BYTES = 32;
+const NONCE_BYTES = 24;
+
+/** Android cannot read back an entry of about 2 MB, and holds 6 MB in all. */
+const LARGEST_ENTRY = 1_500_000;
+
+/** One employee's encrypted entries. Operations run in the order they are asked for. */
+export interface Vault {
+  /** Every entry whose name starts so. One that is damaged, or was moved here, is dropped. */
+  read(prefix: string): Promise<unknown[]>;
+  write(name: string, value: unknown): Promise<void>;
+  remove(prefix: string): Promise<void>;
+  /** Removes every entry, and the key. */
+  destroy(): Promise<void>;
+}
+
+async function keyNamed(name: string): Promise<Uint8Array> {
+  const stored = await secrets.get(name);
+  if (stored) return toByteArray(stored);
+  const key = randomBytes(KEY_BYTES);
+  await secrets.set(name, fromByteArray(key));
+  return key;
+}
+
+export async function openVault(employeeId: string): Promise<Vault> {
+  const keyName = `key.${employeeId}`;
+  const key = await keyNamed(keyName);
+  const place = (name: string) => `vault/${employeeId}/${name}`;
+  const placesUnder = async (prefix: string) =>
+    (await shelf.names()).filter((name) => name.startsWith(place(prefix)));
+
+  function seal(at: string, value: unknown): string {
+    const nonce = randomBytes(NONCE_BYTES);
+    const packed = deflateSync(strToU8(JSON.stringify(value)), { level: 1 });
+    return fromByteArray(concatBytes(nonce, xchacha20poly1305(key, nonce, strToU8(at)).encrypt(packed)));
+  }
+
+  async function unseal(at: string): Promise<unknown[]> {
+    try {
+      const sealed = toByteArray((await shelf.get(at)) ?? '');
+      const cipher = xchacha20poly1305(key, sealed.slice(0, NONCE_BYTES), strToU8(at));
+      return [JSON.parse(strFromU8(inflateSync(cipher.decrypt(sealed.slice(NONCE_BYTES)))))];
+    } catch {
+      await shelf.remove(at);
+      return [];
+    }
+  }
+
+  let queue: Promise<unknown> = Promise.resolve();
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = queue.then(work);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  const remove = (prefix: string) =>
+    inTurn(async () => {
+      await Promise.all((await placesUnder(prefix)).map(shelf.remove));
+    });
+
+  return {
+    read: (prefix) => inTurn(async () => (await Promise.all((await placesUnder(prefix)).map(unseal))).flat()),
+    write: (name, value) =>
+      inTurn(() => {
+        const sealed = seal(place(name), value);
+        return sealed.length > LARGEST_ENTRY ? shelf.remove(place(name)) : shelf.set(place(name), sealed);
+      }),
+    remove,
+    async destroy() {
+      await Promise.all([secrets.remove(keyName), remove('')]);
+    },
+  };
+}

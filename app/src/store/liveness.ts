@@ -1,0 +1,73 @@
+import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { prepareAlerts } from '../services/alerts';
+import { probeServer } from '../services/http';
+import { watchReachability } from '../services/reachability';
+import { useAction, useOnline } from './hooks';
+import { network } from './network';
+import { poll } from './polling';
+import { refreshEverything, refreshStanding } from './refresh';
+
+const POLL_MS = 60_000;
+const FIRST_PROBE_MS = 1_000;
+const SLOWEST_PROBE_MS = 15_000;
+
+function useInForeground(): boolean {
+  const [inForeground, setInForeground] = useState(AppState.currentState !== 'background');
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setInForeground(state !== 'background'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return inForeground;
+}
+
+/** Keeps `network.online` true to life. Our own server is probed, and only while it seems out of reach. */
+export function useReachability(): void {
+  const dispatch = useAction();
+  const online = useOnline();
+  const inForeground = useInForeground();
+  const [networksJoined, setNetworksJoined] = useState(0);
+
+  useEffect(
+    () =>
+      watchReachability(
+        (reachable) => dispatch(network.actions.reachable(reachable)),
+        () => setNetworksJoined((count) => count + 1),
+      ),
+    [dispatch],
+  );
+
+  useEffect(() => {
+    if (online || !inForeground) return;
+    let timer: ReturnType<typeof setTimeout>;
+    const probeAfter = (delay: number) => {
+      timer = setTimeout(() => {
+        void probeServer();
+        probeAfter(Math.min(delay * 2, SLOWEST_PROBE_MS));
+      }, delay);
+    };
+    probeAfter(FIRST_PROBE_MS);
+    return () => clearTimeout(timer);
+  }, [online, inForeground, networksJoined]);
+}
+
+/** While someone is signed in: polls on opening, on coming back, and every minute. Never in the background. */
+export function useSync(): void {
+  const dispatch = useAction();
+  const online = useOnline();
+  const inForeground = useInForeground();
+  const opened = useRef(false);
+
+  // Without permission there are no alerts, and nothing else changes.
+  useEffect(() => void prepareAlerts().catch(() => undefined), []);
+
+  useEffect(() => {
+    if (!online || !inForeground) return;
+    void dispatch(poll(opened.current ? refreshStanding : refreshEverything));
+    opened.current = true;
+    const timer = setInterval(() => void dispatch(poll()), POLL_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, online, inForeground]);
+}

@@ -1,0 +1,76 @@
+import type { LoginRequest, PasswordRequest } from '@employee-records/core';
+import { type Credentials, openAccount, requestCredentials, storedCredentials } from '../services/account';
+import { clearAlerts } from '../services/alerts';
+import { type Failure, sessionExpired } from '../services/failure';
+import { hideToast } from '../services/toast';
+import { restore } from './persistence';
+import { queries } from './queries';
+import { session } from './session';
+import type { Thunk } from './types';
+import { resumeInterrupted } from './writes';
+
+/** Expiry keeps the drafts for the same person's return. Signing out keeps nothing. */
+const end =
+  ({ expiredCode }: { expiredCode?: string }): Thunk<Promise<void>> =>
+  async (dispatch, _, holder) => {
+    const { visit } = holder;
+    if (!visit) return;
+    holder.visit = undefined;
+    const expired = expiredCode !== undefined;
+    const closing = [
+      visit.account.close({ tellServer: !expired }),
+      expired ? visit.persistence.forgetCache() : visit.persistence.forgetEverything(),
+      clearAlerts(),
+    ];
+    hideToast();
+    dispatch(session.actions.ended({ expiredCode }));
+    dispatch(queries.util.resetApiState());
+    await Promise.allSettled(closing);
+  };
+
+const begin =
+  (credentials: Credentials): Thunk<Promise<void>> =>
+  async (dispatch, _, holder) => {
+    const { employeeId, employeeCode, mustSetPassword } = credentials;
+    const persistence = await dispatch(restore(employeeId));
+    // A turn later, so that the call which met the expiry can first record what became of it.
+    const onExpired = () =>
+      setTimeout(() => holder.visit?.account === account && dispatch(end({ expiredCode: employeeCode })));
+    const account = openAccount(credentials, onExpired);
+    holder.visit = { account, persistence };
+    dispatch(session.actions.began({ employeeCode, mustSetPassword }));
+    dispatch(resumeInterrupted);
+  };
+
+/** Opens the stored session, if there is one, without asking the server. */
+export const start: Thunk<Promise<void>> = async (dispatch) => {
+  try {
+    const credentials = await storedCredentials();
+    if (credentials) return await dispatch(begin(credentials));
+  } catch {
+    // A keystore that can no longer be read holds no session. Signing in again replaces it.
+  }
+  dispatch(session.actions.ended({}));
+};
+
+export const signIn =
+  (request: LoginRequest): Thunk<Promise<Failure | undefined>> =>
+  async (dispatch) => {
+    try {
+      const { data, error } = await requestCredentials(request);
+      if (data) await dispatch(begin(data));
+      return error;
+    } catch {
+      return { kind: 'storage' };
+    }
+  };
+
+export const signOut = end({});
+
+export const savePassword =
+  (request: PasswordRequest): Thunk<Promise<Failure | undefined>> =>
+  async (dispatch, _, { visit }) => {
+    const { error } = (await visit?.account.changePassword(request)) ?? sessionExpired;
+    if (!error) dispatch(session.actions.passwordSet());
+    return error;
+  };
