@@ -1,0 +1,56 @@
+// Stand-ins for the phone's native parts. Everything above them is the app's own code.
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 30_000 });
+process.env.no_proxy = '*';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    getItemAsync: async (name) => keychain.get(name) ?? null,
+    setItemAsync: async (name, value) => void keychain.set(name, value),
+    deleteItemAsync: async (name) => void keychain.delete(name),
+  };
+});
+
+jest.mock('expo-notifications', () => {
+  const tray = { answer: true, granted: false, asked: 0, shown: [], onTap: undefined };
+  return {
+    tray,
+    AndroidImportance: { HIGH: 6 },
+    setNotificationHandler: () => undefined,
+    setNotificationChannelAsync: async () => null,
+    getPermissionsAsync: async () => ({ granted: tray.granted }),
+    requestPermissionsAsync: async () => Object.assign(tray, { granted: tray.answer, asked: tray.asked + 1 }),
+    scheduleNotificationAsync: async ({ content }) => tray.shown.push(content),
+    dismissAllNotificationsAsync: async () => void (tray.shown = []),
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse: () => undefined,
+    addNotificationResponseReceivedListener(listener) {
+      tray.onTap = (content) => listener({ notification: { request: { content } } });
+      return { remove: () => (tray.onTap = undefined) };
+    },
+  };
+});
+
+beforeEach(async () => {
+  await require('@react-native-async-storage/async-storage').clear();
+  require('expo-secure-store').keychain.clear();
+  Object.assign(require('expo-notifications').tray, { answer: true, granted: false, asked: 0, shown: [] });
+});
