@@ -1,0 +1,93 @@
+import { posix } from 'node:path';
+import { Unreadable } from '../faults.js';
+import type { Row, Sheet } from '../sheet.js';
+import { DAMAGED_WORKBOOK, WorkbookArchive } from './workbook-archive.js';
+import { readNumberFormats } from './workbook-formats.js';
+import { readSheetRows, TextCollector } from './workbook-rows.js';
+
+const WORKBOOK_PART = 'xl/workbook.xml';
+const LINKS_PART = 'xl/_rels/workbook.xml.rels';
+
+async function readLinks(archive: WorkbookArchive) {
+  const links: { id: string; type: string; part: string }[] = [];
+  await archive.parseWhole(LINKS_PART, {
+    open(_, { Id, Type, Target }) {
+      if (!Id || !Type || !Target) return;
+      links.push({ id: Id, type: posix.basename(Type), part: posix.resolve('/xl', Target).slice(1) });
+    },
+  });
+  return links;
+}
+
+async function readContents(archive: WorkbookArchive) {
+  const sheetNames = new Map<string, string>();
+  let countsFrom1904 = false;
+  await archive.parseWhole(WORKBOOK_PART, {
+    open(name, attributes) {
+      if (name === 'workbookPr') countsFrom1904 ||= /^(1|true)$/.test(attributes.date1904 ?? '');
+      if (name !== 'sheet') return;
+      const [, linkId = ''] = Object.entries(attributes).find(([key]) => key.endsWith(':id')) ?? [];
+      sheetNames.set(linkId, attributes.name ?? linkId);
+    },
+  });
+  return { sheetNames, countsFrom1904 };
+}
+
+async function readSharedStrings(archive: WorkbookArchive, part: string): Promise<string[]> {
+  const strings: string[] = [];
+  const collector = new TextCollector();
+  await archive.parseWhole(part, {
+    open: (name) => collector.open(name),
+    text: (text) => collector.text(text),
+    close: (name) => (name === 'si' ? strings.push(collector.take()) : collector.close(name)),
+  });
+  return strings;
+}
+
+/** The ZIP and XML libraries throw plain errors, which all mean the same to the office. */
+function asUnreadable(error: unknown): unknown {
+  const fromFileSystem = error instanceof Error && 'syscall' in error;
+  return error instanceof Unreadable || fromFileSystem ? error : new Unreadable(DAMAGED_WORKBOOK);
+}
+
+async function* watch(batches: AsyncIterable<Row[]>, afterBatch: () => void): AsyncGenerator<Row[]> {
+  try {
+    for await (const batch of batches) {
+      yield batch;
+      afterBatch();
+    }
+  } catch (error) {
+    throw asUnreadable(error);
+  }
+}
+
+/** Every worksheet of an .xlsx file, hidden ones too, with cells as the spreadsheet shows them. */
+export async function* readWorkbook(path: string, onRead: (share: number) => void): AsyncGenerator<Sheet> {
+  let opened: WorkbookArchive | undefined;
+  try {
+    const archive = (opened = await WorkbookArchive.open(path));
+    await archive.list();
+    if (!archive.has(WORKBOOK_PART)) {
+      throw new Unreadable('This is not an .xlsx workbook. If it is a spreadsheet, save it as .xlsx.');
+    }
+    const links = await readLinks(archive);
+    const { sheetNames, countsFrom1904 } = await readContents(archive);
+    const partOf = (type: string) => links.find((link) => link.type === type && archive.has(link.part))?.part;
+    const [stringsPart, stylesPart] = [partOf('sharedStrings'), partOf('styles')];
+    const lookups = {
+      strings: stringsPart ? await readSharedStrings(archive, stringsPart) : [],
+      formats: stylesPart ? await readNumberFormats(archive, stylesPart, countsFrom1904) : [],
+    };
+    for (const [linkId, name] of sheetNames) {
+      const link = links.find(({ id }) => id === linkId);
+      if (!link) throw new Unreadable(DAMAGED_WORKBOOK);
+      if (link.type !== 'worksheet') continue;
+      const rows = readSheetRows(archive, link.part, lookups);
+      yield { name, batches: watch(rows, () => onRead(archive.shareParsed)) };
+    }
+  } catch (error) {
+    throw asUnreadable(error);
+  } finally {
+    opened?.close();
+  }
+}

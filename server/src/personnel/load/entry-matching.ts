@@ -1,0 +1,95 @@
+import { ROWS_PER_PART } from '../rows/encode.js';
+import { countRows, keepAs, type Load } from './context.js';
+
+/** Joins and groups need plain equality, which null would fail. */
+const dateOf = (column: string) => `coalesce(${column}, 'infinity')`;
+
+/** What a correction shares with the entry that it corrects, in a staged or a stored row. */
+const keyOf = (row: string) =>
+  `upper(${row}.employee_code), ${row}.section, ${row}.title, ${dateOf(`${row}.from_date`)}`;
+
+/** Details, whatever their order and spacing. `jsonb` cannot hold a NUL, which direct writers can store. */
+const meaningOf = (row: string) => `replace(${row}.details, '\\u0000', '\\ufffd')::jsonb`;
+
+/** SQL that is true for a staged row whose file has no such column. */
+export function lacksColumn(load: Load, row: string, column: string): string {
+  const parts = load.sheets
+    .filter(({ absentColumns }) => absentColumns.includes(column))
+    .map(({ part }) => part);
+  return parts.length === 0 ? 'false' : `${row}.place / ${ROWS_PER_PART} in (${parts.join(', ')})`;
+}
+
+/** Staged rows that are neither a stored entry nor a repeat of an earlier row. */
+export const freshRows = `(
+  select * from staged_entries s
+  where not exists (select from repeated_rows r where r.place = s.place)
+    and not exists (select from matched_entries m where m.place = s.place))`;
+
+/** Stored entries that the files do not repeat. */
+export const unmatchedEntries = `(
+  select * from stored_entries b
+  where not exists (
+    select from matched_entries m where (m.employee_id, m.write_order) = (b.employee_id, b.write_order)))`;
+
+/** Makes `repeated_rows`. Details are only parsed for the few rows that share a key. */
+export function findRepeatedRows(load: Load): Promise<void> {
+  const digest = (row: string) => `hashtextextended(concat(${keyOf(row)}), 0)`;
+  return keepAs(
+    load,
+    'repeated_rows',
+    `select place from (
+       select place,
+         row_number() over (partition by ${keyOf('s')}, s.to_date, ${meaningOf('s')} order by place) as turn
+       from staged_entries s
+       where ${digest('s')} in (select ${digest('t')} from staged_entries t group by 1 having count(*) > 1)
+     ) numbered where turn > 1`,
+  );
+}
+
+/** Makes `matched_entries`, which pairs staged rows with the stored entries that are identical to them. */
+export async function matchStoredEntries(load: Load): Promise<void> {
+  await keepAs(
+    load,
+    'matched_entries',
+    `select 0::bigint as place, employee_id, write_order from stored_entries limit 0`,
+  );
+  if ((await countRows(load, 'stored_entries')) === 0) return;
+
+  const sameEnd = `(${lacksColumn(load, 's', 'to_date')} or s.to_date is not distinct from b.to_date)`;
+  const sameKey = `(${keyOf('s')}) = (${keyOf('b')})`;
+  const sameMeaning = `${meaningOf('s')} = ${meaningOf('b')}`;
+  const sameTitle = `(upper(s.employee_code), s.section, s.title) = (upper(b.employee_code), b.section, b.title)`;
+  // The cheap comparison of text settles nearly every row, and leaves few for the other two.
+  const passes = [
+    `staged_entries s join stored_entries b on ${sameKey} and s.details = b.details`,
+    `${freshRows} s join stored_entries b on ${sameKey} and ${sameMeaning}`,
+    `${freshRows} s join stored_entries b on ${lacksColumn(load, 's', 'from_date')} and ${sameTitle} and ${sameMeaning}`,
+  ];
+  for (const pairs of passes) {
+    await load.transaction.script(`
+      insert into matched_entries select s.place, b.employee_id, b.write_order from ${pairs} and ${sameEnd};
+      analyze matched_entries`);
+  }
+}
+
+/**
+ * Makes `corrections`, which pairs each fresh row with an unmatched entry of the same key, in the order
+ * written. `unclear` marks a key that has more such entries than rows.
+ */
+export function findCorrections(load: Load): Promise<void> {
+  const numbered = (rows: string, others: string, order: string) => `(
+    select *, row_number() over (partition by ${keyOf('x')} order by ${order}) as turn,
+      count(*) over (partition by ${keyOf('x')}) as sharing
+    from ${rows} x where (${keyOf('x')}) in (select ${keyOf('y')} from ${others} y))`;
+  return keepAs(
+    load,
+    'corrections',
+    `select s.place, b.employee_id, b.write_order, s.title, s.details, b.sharing, b.sharing > s.sharing as unclear,
+       case when ${lacksColumn(load, 's', 'to_date')} then b.to_date else s.to_date end as to_date,
+       b.details as stored_details, b.to_date as stored_to_date
+     from ${numbered(freshRows, unmatchedEntries, 'place')} s
+     join ${numbered(unmatchedEntries, freshRows, 'write_order')} b
+       on (${keyOf('s')}, s.turn) = (${keyOf('b')}, b.turn)
+     where exists (select from ${unmatchedEntries} any_left)`,
+  );
+}

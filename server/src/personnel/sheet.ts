@@ -1,0 +1,22 @@
+export interface Row {
+  number: number;
+  /** Each cell as a person sees it. */
+  cells: string[];
+  /** For a workbook's number and date cells, the value behind the format: `7.25`, `2020-01-05`. */
+  exact?: (string | undefined)[];
+}
+
+/** A grid of cells, in batches so that a large one costs few turns of the event loop. */
+export interface Sheet {
+  /** Null for a text file. */
+  name: string | null;
+  batches: AsyncIterable<Row[]> | Iterable<Row[]>;
+  /** Text of unstated encoding, where question marks may stand for letters lost in saving. */
+  mayHaveLostLetters?: boolean;
+}
+
+/** What the loader takes: a file, or rows made by a program. Reading may throw `Unreadable`. */
+export interface Source {
+  file: string;
+  sheets: AsyncIterable<Sheet> | Iterable<Sheet>;
+}
