@@ -1,17 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, type ReactNode, use, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  FlatList,
-  type FlatListProps,
-  KeyboardAvoidingView,
-  Platform,
-  RefreshControl,
-  ScrollView,
-  type ScrollViewProps,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../store/hooks';
 import type { Source } from '../store/sources';
@@ -21,14 +11,8 @@ import { failureText } from './failureText';
 import { layout } from './layout';
 import { Notice } from './Notice';
 import { OfflineBanner } from './OfflineBanner';
+import { RefreshButton, RefresherContext } from './scrolling';
 import { Text } from './Text';
-
-interface Refresher {
-  refreshing: boolean;
-  onRefresh(): void;
-}
-
-const RefresherContext = createContext<Refresher | undefined>(undefined);
 
 interface Props {
   title: string;
@@ -62,58 +46,32 @@ export function Screen({ title, children, sources = [], actions, bare = false, i
     : undefined;
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={[layout.fill, styles.ground]}>
-      <View style={[styles.top, { paddingTop: insets.top }]}>
-        {!bare && (
-          <View style={styles.header}>
-            {navigation.canGoBack() && (
-              <IconButton onDark icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
-            )}
-            <Text variant="heading" level={1} colour={colour.onPrimary} style={styles.title}>
-              {title}
-            </Text>
-            {actions}
-            {sources.length > 0 && (
-              <IconButton
-                onDark
-                icon="refresh"
-                label={t('common.refresh')}
-                busy={refreshing}
-                onPress={onRefresh}
-              />
-            )}
+    <RefresherContext value={sources.length > 0 ? { refreshing, onRefresh } : undefined}>
+      <KeyboardAvoidingView role="main" behavior="padding" style={[layout.fill, styles.ground]}>
+        <View style={[styles.top, { paddingTop: insets.top }]}>
+          {!bare && (
+            <View style={styles.header}>
+              {navigation.canGoBack() && (
+                <IconButton onDark icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
+              )}
+              <Text variant="heading" level={1} colour={colour.onPrimary} style={styles.title}>
+                {title}
+              </Text>
+              {actions}
+              <RefreshButton />
+            </View>
+          )}
+        </View>
+        <OfflineBanner />
+        {stale && (
+          <View style={styles.stale}>
+            <Notice tone="warning" text={t('network.stale', { cause: failureText(stale) })} />
           </View>
         )}
-      </View>
-      <OfflineBanner />
-      {stale && (
-        <View style={styles.stale}>
-          <Notice tone="warning" text={t('network.stale', { cause: failureText(stale) })} />
-        </View>
-      )}
-      <RefresherContext value={sources.length > 0 ? { refreshing, onRefresh } : undefined}>
         <View style={[layout.fill, insetBottom && { marginBottom: insets.bottom }]}>{children}</View>
-      </RefresherContext>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </RefresherContext>
   );
-}
-
-/** Props for whatever scrolls in a `Screen`: pull to refresh on a phone, the keyboard in a browser. */
-function useScrolling(): ScrollViewProps {
-  const refresher = use(RefresherContext);
-  const shared = { keyboardShouldPersistTaps: 'handled', contentContainerStyle: layout.page } as const;
-  if (Platform.OS === 'web') return { ...shared, tabIndex: 0 };
-  return {
-    ...shared,
-    refreshControl: refresher && <RefreshControl {...refresher} colors={[colour.primary]} />,
-  };
-}
-
-export const Page = (props: ScrollViewProps) => <ScrollView {...useScrolling()} {...props} />;
-
-/** Only the rows near the view are drawn, however long the list. */
-export function List<Item>(props: FlatListProps<Item>) {
-  return <FlatList initialNumToRender={6} windowSize={7} {...useScrolling()} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,15 +9,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Footer } from '../../components/form/Footer';
 import { showBesideFields } from '../../components/form/rules';
 import type { DraftForm } from '../../components/form/useDraftForm';
 import { useWriteButton, WriteStatus } from '../../components/form/WriteStatus';
 import { Notice } from '../../components/Notice';
 import { PersonLine } from '../../components/PersonLine';
 import { NotYet } from '../../components/Placeholder';
-import { Page, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { Page } from '../../components/scrolling';
 import { Text } from '../../components/Text';
 import type { FormValues } from '../../store/drafts';
 import { refusalIn, type Write } from '../../store/outside';
@@ -123,13 +124,14 @@ export function ApplicationForm<Values extends FormValues & Dated, Body extends 
           )}
         </Card>
         {props.last}
-        {faulty && <Notice text={t('form.checkFields')} />}
-        <WriteStatus writer={writer} {...explain(refusal, context)} />
-        <Button {...button} onPress={submit} />
         {draft.hasDraft && !writer.sending && (
           <DiscardDraft unconfirmed={writer.unconfirmed} onDiscard={draft.discard} />
         )}
       </Page>
+      <Footer button={{ ...button, onPress: submit }}>
+        {faulty && <Notice text={t('form.checkFields')} />}
+        <WriteStatus writer={writer} {...explain(refusal, context)} />
+      </Footer>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { type Application, type Status, STATUSES, toDays, toTenths } from '@employee-records/core';
+import { type Application, type Kind, type Status, STATUSES, toDays, toTenths } from '@employee-records/core';
 import { t as translate } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +8,14 @@ import { Card } from '../../components/Card';
 import { Choices } from '../../components/Choices';
 import { layout } from '../../components/layout';
 import { NotYet, Placeholder } from '../../components/Placeholder';
-import { List, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { List } from '../../components/scrolling';
 import { Text } from '../../components/Text';
+import { useStored } from '../../store/hooks';
 import { useApplications } from '../../store/sources';
 import { applicationTitle, dayText } from '../../strings/format';
 import { cardShadow, radius, space } from '../../theme';
-import { FORM_ROUTE, type ScreenProps } from '../routes';
+import { FORM_ROUTE, type ScreenProps, useStack } from '../routes';
 import { DatesLine } from './DatesLine';
 import { TitleLine } from './TitleLine';
 
@@ -26,15 +28,16 @@ function gistOf(application: Application): string {
   if (application.kind === 'tour') return cancelReason ?? application.purpose;
   const { days, daysRestored: restored, reason } = application;
   if (restored === null) return reason;
+  if (restored === days) return translate('application.allRestored', { count: days });
   return translate('application.takenAndRestored', {
     taken: toDays(toTenths(days) - toTenths(restored)),
     restored,
   });
 }
 
-export function ApplicationListScreen({ navigation, route }: ScreenProps<'Applications'>) {
+function ApplicationList({ kind }: { kind: Kind }) {
   const { t } = useTranslation();
-  const { kind } = route.params;
+  const navigation = useStack();
   const applications = useApplications(kind);
   const [filter, setFilter] = useState<Status | 'all'>('all');
   const filters = (['all', ...STATUSES] as const).map((value) => ({ value, label: t(`status.${value}`) }));
@@ -77,6 +80,16 @@ export function ApplicationListScreen({ navigation, route }: ScreenProps<'Applic
       />
     </Screen>
   );
+}
+
+/** Starts afresh after a submission, unfiltered and at the top, where the new application is. */
+export function ApplicationListScreen({
+  route: {
+    params: { kind },
+  },
+}: ScreenProps<'Applications'>) {
+  const submissions = useStored((state) => state.completions[kind]);
+  return <ApplicationList key={`${kind} ${submissions}`} kind={kind} />;
 }
 
 const styles = StyleSheet.create({

@@ -60,7 +60,11 @@ export function StatusHistory({ application }: { application: Application }) {
           <TimelineStop key={index} dot={dot} hollow={hollow} last={index === stops.length - 1}>
             <Text variant="strong">{title}</Text>
             <Text variant="small">{when}</Text>
-            {note ? <Text selectable>{note}</Text> : null}
+            {note ? (
+              <Text variant="small" colour={colour.body} selectable>
+                {note}
+              </Text>
+            ) : null}
           </TimelineStop>
         ))}
       </View>

@@ -7,7 +7,8 @@ import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { NotYet, Placeholder } from '../../components/Placeholder';
-import { Page, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { Page, RefreshButton } from '../../components/scrolling';
 import { Text } from '../../components/Text';
 import { useStored, useToday } from '../../store/hooks';
 import { useBalances, useMe } from '../../store/sources';
@@ -57,7 +58,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   return (
     <Screen bare title={t('home.title')} sources={[me, balances]}>
       <Page contentContainerStyle={styles.page}>
-        <LinearGradient colors={[colour.primary, colour.heroEnd]} style={[layout.row, styles.hero]}>
+        <LinearGradient colors={[colour.primary, colour.heroEnd]} style={styles.hero}>
           <View style={layout.fill}>
             <Text variant="title" level={1} colour={colour.onPrimary}>
               {employee?.name ?? t('appName')}
@@ -69,6 +70,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
               {employee?.office}
             </Text>
           </View>
+          <RefreshButton />
           <IconButton
             onDark
             icon="profile"
@@ -124,6 +126,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   hero: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
     padding: space.page,
     paddingRight: space.tight,
     paddingTop: 20,

@@ -23,7 +23,7 @@ export function HoldingTile({ holding: { type, balance }, year }: { holding: Hol
       <Text variant="smallStrong">{type.name}</Text>
       <View style={styles.ringRow}>
         {balance && <Ring balance={balance} size={52} />}
-        <View style={layout.fill}>
+        <View style={styles.captions}>
           <Text variant="caption">
             {balance
               ? t('home.left', { available: figureText(balance.available), opening: balance.opening })
@@ -87,7 +87,8 @@ export function LinkTile({
 
 const styles = StyleSheet.create({
   holding: { flexGrow: 1, padding: space.gap, paddingTop: 10, gap: 4 },
-  ringRow: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  captions: { flex: 1, minWidth: 56 },
+  ringRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.tight },
   badge: {
     minWidth: 40,
     minHeight: 40,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { NotYet, Placeholder } from '../../components/Placeholder';
-import { List } from '../../components/Screen';
+import { List } from '../../components/scrolling';
 import { Text } from '../../components/Text';
 import { helpContact } from '../../store/outside';
 import { dayText } from '../../strings/format';
