@@ -14,7 +14,7 @@ beforeAll(async () => {
   ({ openAccount } = require('../src/services/account'));
   ({ noContent } = require('../src/services/http'));
 });
-afterAll(() => void server.close());
+afterAll(() => server.close().closeAllConnections());
 beforeEach(() => void (seen = []));
 
 const expired = [401, { status: 401, code: 'session-expired', detail: '' }];

@@ -62,7 +62,7 @@ test('balances, the ledger, tours and the service book render', async () => {
     expect(await screen.findByRole('heading', { name: section })).toBeOnTheScreen();
   }
   await tap('Search the service book');
-  await type('Search the service book', 'march 2020 salary');
-  await tap(/March 2020/);
+  await type('Search the service book', 'march 2024 salary');
+  await tap(/March 2024/);
   await see('From your search');
 });

@@ -14,6 +14,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-screens', () => ({
+  ...jest.requireActual('react-native-screens'),
+  enableScreens: () => undefined,
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
@@ -50,7 +54,12 @@ jest.mock('expo-notifications', () => {
 });
 
 beforeEach(async () => {
+  // Replies come from a real server whenever they come, so tests wait for results instead of wrapping updates.
+  (globalThis as any).IS_REACT_ACT_ENVIRONMENT = false;
   await require('@react-native-async-storage/async-storage').clear();
   require('expo-secure-store').keychain.clear();
   Object.assign(require('expo-notifications').tray, { answer: true, granted: false, asked: 0, shown: [] });
 });
+
+// Lets the last calls and animations of an unmounted app end before the environment does.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 1500)));
