@@ -50,6 +50,7 @@ export async function chooseEncoding(
   firstBytesInHex: string,
   named: string | undefined,
 ): Promise<string | undefined> {
-  if (/^(fffe|feff)/.test(firstBytesInHex)) return 'utf-16';
+  if (firstBytesInHex.startsWith('fffe')) return 'utf-16le';
+  if (firstBytesInHex.startsWith('feff')) return 'utf-16be';
   return named === undefined || (await isUtf8Text(path)) ? undefined : named;
 }

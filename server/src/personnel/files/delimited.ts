@@ -42,7 +42,8 @@ export async function* readDelimited(read: () => AsyncGenerator<string>): AsyncG
     record_delimiter: LINE_ENDS,
     relax_column_count: true,
     relax_quotes: true,
-    ltrim: true,
+    // Also makes text after a closing quotation mark an error, so one left open cannot swallow the next row.
+    trim: true,
     max_record_size: LIMITS.rowBytes,
   });
   let batch: Row[] = [];

@@ -8,8 +8,12 @@ const dateOf = (column: string) => `coalesce(${column}, 'infinity')`;
 const keyOf = (row: string) =>
   `upper(${row}.employee_code), ${row}.section, ${row}.title, ${dateOf(`${row}.from_date`)}`;
 
-/** Details, whatever their order and spacing. `jsonb` cannot hold a NUL, which direct writers can store. */
-const meaningOf = (row: string) => `replace(${row}.details, '\\u0000', '\\ufffd')::jsonb`;
+/** A direct writer can store JSON that `jsonb` cannot hold: a NUL, half a surrogate pair, a vast exponent. */
+const BEYOND_JSONB = String.raw`\\u(0000|d[89a-f])|\de[+-]?\d{4}`;
+
+/** Details, whatever their order and spacing. */
+const meaningOf = (row: string) =>
+  `case when ${row}.details ~* '${BEYOND_JSONB}' then to_jsonb(${row}.details) else ${row}.details::jsonb end`;
 
 /** SQL that is true for a staged row whose file has no such column. */
 export function lacksColumn(load: Load, row: string, column: string): string {
@@ -65,9 +69,13 @@ export async function matchStoredEntries(load: Load): Promise<void> {
     `${freshRows} s join stored_entries b on ${sameKey} and ${sameMeaning}`,
     `${freshRows} s join stored_entries b on ${lacksColumn(load, 's', 'from_date')} and ${sameTitle} and ${sameMeaning}`,
   ];
+  // Equal to the files means one copy of each row, so `replace` leaves any other copies unmatched.
+  const oneCopy = load.options.replace ? 'distinct on (s.place, b.from_date, b.to_date)' : '';
+  const firstCopy = oneCopy && 'order by s.place, b.from_date, b.to_date, b.write_order';
   for (const pairs of passes) {
     await load.transaction.script(`
-      insert into matched_entries select s.place, b.employee_id, b.write_order from ${pairs} and ${sameEnd};
+      insert into matched_entries
+      select ${oneCopy} s.place, b.employee_id, b.write_order from ${pairs} and ${sameEnd} ${firstCopy};
       analyze matched_entries`);
   }
 }
