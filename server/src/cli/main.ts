@@ -1,0 +1,14 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { version } from '../package.js';
+import { registerPersonnelCommands } from '../personnel/commands.js';
+import { registerCodes } from './codes.js';
+import { registerDemo } from './demo.js';
+import { runProgram } from './run.js';
+import { registerServe } from './serve.js';
+
+const program = new Command('employee-records')
+  .description("Service book, leave and tours: the department's server and its office commands")
+  .version(version);
+
+await runProgram(program, [registerDemo, registerServe, registerCodes, registerPersonnelCommands]);

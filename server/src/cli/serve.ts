@@ -1,0 +1,45 @@
+import cluster from 'node:cluster';
+import { availableParallelism } from 'node:os';
+import type { Command } from 'commander';
+import { storedAccounts } from '../accounts/accounts.js';
+import { startHousekeeping } from '../database/housekeeping.js';
+import { openPostgres } from '../database/postgres.js';
+import { buildServer } from '../http/server.js';
+import { readSettings } from '../http/settings.js';
+import { drain, listen, origins, stopSignal, type Address } from './listen.js';
+import { hostOption, portOption, wholeNumber } from './options.js';
+import { databaseUrl, withDatabase } from './with-database.js';
+import { runAsWorker, startWorkers } from './workers.js';
+
+type Options = Address & { workers: number };
+
+const now = () => new Date();
+
+async function startServer(address: Address) {
+  const records = { database: openPostgres(databaseUrl()), now };
+  const app = await buildServer({ ...records, accounts: storedAccounts(records) }, readSettings());
+  const port = await listen(app, address);
+  return { port, stop: () => drain(app).then(records.database.close) };
+}
+
+async function serve(options: Options): Promise<void> {
+  if (cluster.isWorker) return runAsWorker(() => startServer(options));
+  await withDatabase(async (database) => {
+    const stopping = stopSignal();
+    const server = await (options.workers === 1 ? startServer(options) : startWorkers(options.workers));
+    const stopHousekeeping = startHousekeeping({ database, now });
+    console.log(`Serving at ${origins({ ...options, port: server.port }).join(' and ')}`);
+    await stopping;
+    await Promise.all([server.stop(), stopHousekeeping()]);
+  });
+}
+
+export function registerServe(program: Command): void {
+  program
+    .command('serve')
+    .description('run the real service on the PostgreSQL database of DATABASE_URL')
+    .addOption(portOption())
+    .addOption(hostOption())
+    .option('--workers <number>', 'server processes', wholeNumber(1, 64), Math.min(availableParallelism(), 4))
+    .action(serve);
+}

@@ -1,0 +1,72 @@
+import { toProblem } from '@employee-records/core';
+import type { FastifyInstance } from 'fastify';
+import * as z from 'zod';
+import { demoSettings, openInMemory } from '../../server/src/cli/demo-database.js';
+import type { Api } from '../../server/src/http/api.js';
+import { bearerToken } from '../../server/src/http/authentication.js';
+import { PROBLEM_TYPE } from '../../server/src/http/problems.js';
+import { buildServer } from '../../server/src/http/server.js';
+import { readSettings } from '../../server/src/http/settings.js';
+import { importFiles } from '../../server/src/personnel/import.js';
+import { admitFixedToken, openAccounts } from './accounts.js';
+import { faultRequest, faultSwitch } from './faults.js';
+
+export interface StandInOptions {
+  /** Personnel files to load in place of the demo department. */
+  from?: string;
+  now?: Date;
+}
+
+export const instant = z
+  .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 }), z.iso.date()])
+  .transform((text) => new Date(text));
+
+const importRequest = z.object({
+  path: z.string().min(1),
+  overwrite: z.boolean().optional(),
+  replace: z.boolean().optional(),
+});
+
+/** The real routes and rules over an in-memory database, with switches under `/stand-in`. Not yet listening. */
+export async function buildStandIn(options: StandInOptions = {}): Promise<FastifyInstance> {
+  let clockOffset = 0;
+  const now = () => new Date(Date.now() + clockOffset);
+  const setClock = (to = new Date()) => (clockOffset = to.getTime() - Date.now());
+
+  const database = await openInMemory(options.from, options.now ?? new Date());
+  setClock(options.now);
+  const faults = faultSwitch({ database, now });
+
+  const services = { database, now, accounts: openAccounts(database) };
+  const app: Api = await buildServer(services, readSettings(demoSettings), (api) => {
+    faults.attach(api);
+    api.addHook('onRequest', async (request) => {
+      if (request.routeOptions.config.session !== 'none')
+        await admitFixedToken(database, bearerToken(request));
+    });
+  });
+  app.addHook('onClose', () => database.close());
+
+  app.post('/stand-in/clock', { schema: { body: z.object({ now: instant }) } }, async ({ body }) => {
+    setClock(body.now);
+    return { now: body.now };
+  });
+
+  app.post('/stand-in/fault', { schema: { body: faultRequest } }, async ({ body }) => {
+    faults.set({ ...body });
+    return body;
+  });
+
+  app.post('/stand-in/import', { schema: { body: importRequest } }, async ({ body }, reply) => {
+    const { path, ...flags } = body;
+    const report = await importFiles(database, [path], flags);
+    if (report.faults.length === 0) return report;
+    const problem = toProblem({ code: 'invalid', faults: { path: { code: 'not-valid' } } });
+    return reply
+      .code(422)
+      .type(PROBLEM_TYPE)
+      .send({ ...problem, ...report });
+  });
+
+  return app;
+}
