@@ -1,0 +1,112 @@
+import { beforeEach, expect, it } from 'vitest';
+import { describeOnBoth } from './support/databases.js';
+import { leave, PASSWORD, tour, useOffice } from './support/office.js';
+
+const callers = ['owner', 'approver', 'another officer', 'a stranger', 'inactive', 'signed out'] as const;
+const anyone = (status: number) => [status, status, status, status, 401, 401];
+const ownerOnly = (status: number) => [status, 404, 404, 404, 401, 401];
+
+/** Each route, its body, the status for each of `callers`, and who may see Meera's data in the reply. */
+const routes: [string, object | undefined, number[], string[]][] = [
+  ['GET /me', undefined, anyone(200), ['owner']],
+  ['GET /service-book', undefined, anyone(200), ['owner']],
+  ['GET /leave-balances', undefined, anyone(200), ['owner']],
+  ['GET /leave-balances/HPL/ledger', undefined, ownerOnly(200), ['owner']],
+  ['GET /changes?since=0.0', undefined, anyone(200), ['owner', 'approver']],
+  ['POST /leave-applications', leave('2027-06-01'), anyone(201), ['owner']],
+  ['POST /tour-applications', tour('2027-06-01'), anyone(201), ['owner']],
+  ['POST /auth/logout', undefined, anyone(204), []],
+  ['POST /auth/password', { currentPassword: PASSWORD, newPassword: 'another one' }, anyone(204), []],
+  ...['leave', 'tour'].flatMap((kind): typeof routes => [
+    [`GET /${kind}-applications`, undefined, anyone(200), ['owner']],
+    [`GET /${kind}-applications?id=:pending-${kind}`, undefined, anyone(200), ['owner']],
+    [`GET /approvals?kind=${kind}`, undefined, anyone(200), ['approver']],
+    [`GET /approvals?kind=${kind}&id=:approved-${kind}`, undefined, anyone(200), ['approver']],
+    [`DELETE /${kind}-applications/:pending-${kind}?version=1`, undefined, ownerOnly(204), []],
+    [
+      `POST /${kind}-applications/:approved-${kind}/cancel`,
+      { version: 2, cancelReason: 'No' },
+      ownerOnly(200),
+      ['owner'],
+    ],
+    [
+      `POST /approvals/:pending-${kind}/decision`,
+      { version: 1, decision: 'approve' },
+      [403, 200, 404, 404, 401, 401],
+      ['approver'],
+    ],
+  ]),
+];
+
+describeOnBoth('access', (context) => {
+  const office = useOffice(context);
+  const { meera, anil, sunita, ravi, tenzin, signedOut } = office;
+  const clients = [meera, anil, sunita, ravi, tenzin, signedOut];
+  const ids: Record<string, string> = {};
+  let meerasData: RegExp;
+
+  beforeEach(async () => {
+    await office.setOpening('meera', 'HPL', 2027, 777.5);
+    const { employee } = await meera.read('/me');
+    await office.sql(
+      `insert into service_book_entries (employee_id, section, title) values ($1, 'salary', 'Pay')`,
+      employee.id,
+    );
+    for (const [kind, request, month] of [
+      ['leave', leave, '04'],
+      ['tour', tour, '05'],
+    ] as const) {
+      ids[`:pending-${kind}`] = (await meera.submit(request(`2027-${month}-01`))).id;
+      ids[`:approved-${kind}`] = (await anil.approve(await meera.submit(request(`2027-${month}-02`)))).id;
+    }
+    meerasData = new RegExp([employee.id, 'Meera', '777\\.5', ...Object.values(ids)].join('|'));
+    await tenzin.read('/me');
+    await office.setActive('tenzin', false);
+  });
+
+  it.each(routes)('%s', async (route, body, statuses, readers) => {
+    const [method, url] = route.replace(/:\w+-\w+/, (name) => ids[name]).split(' ');
+    // Those who are refused go first, while there is still something to harm.
+    for (const index of [...callers.keys()].sort((a, b) => statuses[b] - statuses[a])) {
+      const before = await office.written();
+      const { status, text } = await clients[index].call(method, url, body);
+      const caller = callers[index];
+      expect({ caller, status, sees: meerasData.test(text) }).toEqual({
+        caller,
+        status: statuses[index],
+        sees: readers.includes(caller),
+      });
+      if (status >= 400) expect(await office.written()).toEqual(before);
+    }
+  });
+
+  it('has a row above for every route that needs a session, and only three need none', async () => {
+    const { paths, openapi } = await signedOut.read('/openapi.json');
+    const operations = Object.entries<any>(paths).flatMap(([path, methods]) =>
+      Object.entries<any>(methods).map(([method, { security }]) => ({
+        route: `${method.toUpperCase()} ${path}`,
+        open: security.length === 0,
+      })),
+    );
+    const named = (open: boolean) =>
+      new Set(operations.filter((one) => one.open === open).map(({ route }) => route));
+    const tested = routes.map(([route]) =>
+      route
+        .split('?')[0]
+        .replace(/:\w+-\w+/, '{id}')
+        .replace('HPL', '{type}'),
+    );
+    expect(openapi).toBe('3.1.0');
+    expect(named(false)).toEqual(new Set(tested));
+    expect(named(true)).toEqual(new Set(['GET /health', 'POST /auth/login', 'POST /auth/refresh']));
+  });
+
+  it('asks for a session before it looks at a bad request', async () => {
+    for (const client of [signedOut, office.withToken('made-up'), tenzin]) {
+      for (const url of ['/approvals', '/leave-applications?cursor=x', '/leave-balances/%00/ledger']) {
+        expect((await client.call('GET', url)).body.code).toBe('session-expired');
+      }
+      expect((await client.call('POST', '/leave-applications', {})).status).toBe(401);
+    }
+  });
+});
