@@ -1,0 +1,49 @@
+import { createHash } from 'node:crypto';
+import * as fs from 'node:fs';
+import { join } from 'node:path';
+import { filesIn, scratchFolder } from './files.js';
+import { expo, mustRun, root } from './programs.js';
+
+const dist = join(root, 'dist');
+const shared = ['core/src', 'package-lock.json', 'scripts/lib/targets.js'];
+
+function fingerprint(sources) {
+  const hash = createHash('sha256');
+  for (const file of sources.flatMap((source) => filesIn(join(root, source))).sort()) {
+    hash.update(file).update(fs.readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+/** Makes `dist/<name>` aside and then moves it into place, so that a running server never sees half of it. */
+function build(name, sources, make) {
+  const target = join(dist, name);
+  const stamp = join(dist, `${name}.sources`);
+  const current = fingerprint([...shared, ...sources]);
+  if ([target, stamp].every(fs.existsSync) && fs.readFileSync(stamp, 'utf8') === current) return;
+
+  fs.mkdirSync(dist, { recursive: true });
+  const aside = scratchFolder(join(dist, 'building-'));
+  make(join(aside, name));
+  // A rename replaces a file, but not a folder.
+  if (fs.statSync(target, { throwIfNoEntry: false })?.isDirectory())
+    fs.renameSync(target, join(aside, 'old'));
+  fs.renameSync(join(aside, name), target);
+  fs.writeFileSync(stamp, current);
+  fs.rmSync(aside, { recursive: true });
+}
+
+export function buildServer() {
+  build('cli.js', ['server/src', 'package.json', 'scripts/build-server.js'], (file) =>
+    mustRun('bundle the server', ['scripts/build-server.js', file]),
+  );
+}
+
+export function buildWeb() {
+  const settings = ['package.json', 'app.config.js', 'babel.config.js', 'metro.config.js'];
+  const sources = [...settings, 'index.ts', 'src', 'build', 'assets', 'public'].map((path) => `app/${path}`);
+  build('web', sources, (folder) => {
+    console.error('Building the web app. This takes a minute or two the first time.');
+    expo('build the web app', ['export', '--platform', 'web', '--output-dir', folder]);
+  });
+}
