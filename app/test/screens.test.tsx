@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { launch, see, signIn, signOut, tap, type } from './support/phone';
 import { withStandIn } from './support/standIn';
 
@@ -66,3 +67,24 @@ test('balances, the ledger, tours and the service book render', async () => {
   await tap(/March 2024/);
   await see('From your search');
 });
+
+if (Platform.OS === 'android') {
+  test('the back button closes a dialog, then the screen, and leaves the book in one press', async () => {
+    const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    launch();
+    await signIn('100004');
+    await tap('Apply for leave');
+    await tap('Dates: Choose dates');
+    await see('Tap the first day.');
+    // Android gives the press to the open dialog's window, not to the app's.
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    expect(screen.queryByText('Tap the first day.')).toBeNull();
+    pressBack();
+
+    await tap(/Service Book/);
+    await tap(/Family/, 'tab');
+    await tap(/Salary/, 'tab');
+    pressBack();
+    expect(await screen.findByRole('button', { name: 'Apply for leave' })).toBeOnTheScreen();
+  });
+}

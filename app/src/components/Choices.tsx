@@ -54,13 +54,13 @@ export function Choices<Value extends string | number>({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 1, paddingHorizontal: space.page, paddingTop: space.tight },
-  row: { flexGrow: 1, flexDirection: 'row', gap: space.tight },
+  row: { flexGrow: 1, flexDirection: 'row', gap: 6 },
   tabTarget: { flexGrow: 1, marginTop: space.tight, borderRadius: radius.control },
   chipTarget: { justifyContent: 'center', borderRadius: TARGET / 2 },
   face: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: 10,
     borderWidth: 1,
     borderColor: colour.outline,
     backgroundColor: colour.card,

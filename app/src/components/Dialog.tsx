@@ -34,20 +34,22 @@ export function Dialog({ title, children, dismiss, confirm, wide }: Props) {
             { marginTop: insets.top, marginBottom: insets.bottom },
           ]}
         >
-          <ScrollView
-            style={styles.sheet}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-          >
-            <Text variant="heading" level={2}>
-              {title}
-            </Text>
-            {children}
+          <View style={styles.sheet}>
+            <ScrollView
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+            >
+              <Text variant="heading" level={2}>
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
             <View style={styles.buttons}>
               <Button look="outline" {...dismiss} style={styles.button} />
               <Button {...confirm} style={styles.button} />
             </View>
-          </ScrollView>
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -58,8 +60,15 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colour.scrim },
   place: { width: '100%', maxWidth: COLUMN_WIDTH, flexShrink: 1 },
   margins: { padding: space.page },
-  sheet: { flexGrow: 0, backgroundColor: colour.card, borderRadius: radius.card },
-  content: { gap: space.gap, padding: space.page },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
+  scroller: { flexGrow: 0 },
+  sheet: { flexShrink: 1, backgroundColor: colour.card, borderRadius: radius.card },
+  content: { gap: space.gap, padding: space.page, paddingBottom: space.tight },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.gap,
+    padding: space.page,
+    paddingTop: space.tight,
+  },
   button: { flexGrow: 1, flexShrink: 1, minWidth: 120 },
 });

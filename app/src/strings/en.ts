@@ -182,7 +182,7 @@ export const en = {
     datesButton: 'Dates: {{dates}}',
     holidaysCount: 'Sundays and holidays count.',
     submit: 'Submit',
-    checkFields: 'Check the fields marked in red above.',
+    checkFields: 'Some fields above need correcting.',
     viewConflict: 'View that application',
     draftKept: 'This is the draft that you started earlier.',
     discard: 'Discard draft',

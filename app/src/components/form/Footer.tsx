@@ -22,10 +22,10 @@ export function Footer({ children, button }: { children: ReactNode; button: Butt
 const styles = StyleSheet.create({
   footer: {
     maxHeight: '50%',
-    gap: space.tight,
+    gap: 6,
     paddingHorizontal: space.page,
     paddingBottom: space.gap,
-    paddingTop: 4,
+    paddingTop: 6,
     backgroundColor: colour.card,
     borderTopWidth: 1,
     borderTopColor: colour.divider,

@@ -1,13 +1,15 @@
 import { type Application, decisionRequest, LIMITS, parseFields } from '@employee-records/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FieldError } from '../../components/form/Field';
+import { Footer } from '../../components/form/Footer';
 import { TextField } from '../../components/form/TextField';
 import { useDraftForm } from '../../components/form/useDraftForm';
 import { useWriteButton, WriteStatus } from '../../components/form/WriteStatus';
 import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/scrolling';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Writer } from '../../store/useWrite';
@@ -18,13 +20,14 @@ const DECISIONS = [
   { value: 'reject', icon: 'close', look: tone.rejected },
 ] as const;
 
-export function DecisionForm({
-  application: { id, kind, version },
-  writer,
-}: {
+interface Props {
   application: Application;
   writer: Writer;
-}) {
+  /** What the officer reads before deciding. */
+  children: ReactNode;
+}
+
+export function DecisionForm({ application: { id, kind, version }, writer, children }: Props) {
   const { t } = useTranslation();
   const button = useWriteButton(writer, t('approvals.confirm'));
   const { form } = useDraftForm({
@@ -40,44 +43,53 @@ export function DecisionForm({
     if (formState.isSubmitted) void trigger();
   }
 
+  const confirm = handleSubmit((body) => writer.send({ type: 'decide', kind, id, body }));
   const remarks = t('approvals.remarks');
   return (
     <>
-      <Card title={t('approvals.decision')}>
-        <View role="radiogroup" aria-label={t('approvals.decision')} style={styles.choices}>
-          {DECISIONS.map(({ value, icon, look }) => {
-            const chosen = value === decision;
-            const ink = chosen ? look.ink : colour.primary;
-            return (
-              <Touchable
-                key={value}
-                role="radio"
-                aria-checked={chosen}
-                onPress={() => choose(value)}
-                style={[
-                  styles.choice,
-                  chosen && { backgroundColor: look.ground, borderColor: ink, boxShadow: `0 0 0 1px ${ink}` },
-                ]}
-              >
-                <Icon name={icon} size={20} colour={ink} />
-                <Text variant="strong" colour={ink}>
-                  {t(`approvals.${value}`)}
-                </Text>
-              </Touchable>
-            );
-          })}
-        </View>
-        <FieldError message={formState.errors.decision && t('approvals.choose')} />
-        <TextField
-          control={control}
-          name="remarks"
-          label={decision === 'reject' ? remarks : t('common.optional', { label: remarks })}
-          limit={LIMITS.longText}
-          multiline
-        />
-      </Card>
-      <WriteStatus writer={writer} />
-      <Button {...button} onPress={handleSubmit((body) => writer.send({ type: 'decide', kind, id, body }))} />
+      <Page>
+        {children}
+        <Card title={t('approvals.decision')}>
+          <View role="radiogroup" aria-label={t('approvals.decision')} style={styles.choices}>
+            {DECISIONS.map(({ value, icon, look }) => {
+              const chosen = value === decision;
+              const ink = chosen ? look.ink : colour.primary;
+              return (
+                <Touchable
+                  key={value}
+                  role="radio"
+                  aria-checked={chosen}
+                  onPress={() => choose(value)}
+                  style={[
+                    styles.choice,
+                    chosen && {
+                      backgroundColor: look.ground,
+                      borderColor: ink,
+                      boxShadow: `0 0 0 1px ${ink}`,
+                    },
+                  ]}
+                >
+                  <Icon name={icon} size={20} colour={ink} />
+                  <Text variant="strong" colour={ink}>
+                    {t(`approvals.${value}`)}
+                  </Text>
+                </Touchable>
+              );
+            })}
+          </View>
+          <TextField
+            control={control}
+            name="remarks"
+            label={decision === 'reject' ? remarks : t('common.optional', { label: remarks })}
+            limit={LIMITS.longText}
+            multiline
+          />
+        </Card>
+      </Page>
+      <Footer button={{ ...button, onPress: confirm }}>
+        {formState.errors.decision && <Notice text={t('approvals.choose')} />}
+        <WriteStatus writer={writer} />
+      </Footer>
     </>
   );
 }

@@ -74,30 +74,31 @@ export function ReviewScreen({
   const withdrawn = refusal?.code === 'changed' && refusal.current === null;
   useBackWhen(writer.done);
 
+  const shown = withdrawn ? null : approval;
+  const record = (
+    <>
+      <ChangedNotice writer={writer} />
+      {shown === undefined && <NotYet source={review} />}
+      {shown === null && (
+        <Placeholder icon="delete" title={t(withdrawn ? 'application.withdrawn' : 'application.notYours')} />
+      )}
+      {shown && <Summary approval={shown} />}
+      {shown && <Overlaps approval={shown} />}
+    </>
+  );
+
   return (
     <Screen title={t('approvals.review')} sources={[review]}>
-      {/* Keyed, so that news of a change is seen at the top and not missed below the fold. */}
-      <Page key={String(refusal?.code === 'changed')}>
-        <ChangedNotice writer={writer} />
-        {approval === undefined && !withdrawn && <NotYet source={review} />}
-        {(approval === null || withdrawn) && (
-          <Placeholder
-            icon="delete"
-            title={t(withdrawn ? 'application.withdrawn' : 'application.notYours')}
-          />
-        )}
-        {approval && !withdrawn && (
-          <>
-            <Summary approval={approval} />
-            <Overlaps approval={approval} />
-            {approval.application.status === 'pending' ? (
-              <DecisionForm application={approval.application} writer={withoutChanged(writer)} />
-            ) : (
-              <StatusHistory application={approval.application} />
-            )}
-          </>
-        )}
-      </Page>
+      {shown?.application.status === 'pending' ? (
+        <DecisionForm application={shown.application} writer={withoutChanged(writer)}>
+          {record}
+        </DecisionForm>
+      ) : (
+        <Page>
+          {record}
+          {shown && <StatusHistory application={shown.application} />}
+        </Page>
+      )}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { failureText } from '../../components/failureText';
+import { Footer } from '../../components/form/Footer';
 import { checkedBy, showBesideFields } from '../../components/form/rules';
 import { PasswordField } from '../../components/form/TextField';
 import { ConnectNotice } from '../../components/form/WriteStatus';
@@ -84,16 +85,19 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password' | '
             autoComplete="new-password"
           />
         </Card>
-        {failure && <Notice text={failureText(failure)} />}
-        <ConnectNotice />
-        <Button
-          label={t('password.save')}
-          busy={formState.isSubmitting}
-          disabled={!online}
-          onPress={submit}
-        />
         {first && <Button look="link" label={t('profile.signOut')} onPress={() => dispatch(signOut)} />}
       </Page>
+      <Footer
+        button={{
+          label: t('password.save'),
+          busy: formState.isSubmitting,
+          disabled: !online,
+          onPress: submit,
+        }}
+      >
+        {failure && <Notice text={failureText(failure)} />}
+        <ConnectNotice />
+      </Footer>
     </Screen>
   );
 }

@@ -1,0 +1,88 @@
+import type { Office } from './office.js';
+import type { Phone } from './phone.js';
+
+/** Visits every screen and dialog, with their errors and empty states, and calls `stop` at each. */
+export async function visitEveryScreen(phone: Phone, office: Office, stop: (name: string) => Promise<void>) {
+  const visit = async (name: string, ...taps: Parameters<Phone['tap']>) => {
+    await phone.tap(...taps);
+    await stop(name);
+  };
+  const head = await office.hire('Kavita Negi');
+  const openings = { 'CL 2027': 8, 'EL 2027': 300.5, 'EL 2028': 15, 'HPL 2028': 20 };
+  const officer = await office.hire('Venkatanarasimharajuvaripeta Subrahmanyam', { officer: head, openings });
+  const [first, second] = [
+    await office.hire('रमेश चन्द ठाकुर', { officer }),
+    await office.hire('Meera Thakur', { officer }),
+  ];
+  await office.leave(first, '2027-03-15', '2027-03-19');
+  await office.cancel(await office.approve(office.leave(second, '2027-03-09', '2027-03-11')));
+  await office.tour(second, '2027-03-18');
+  await office.approve(office.leave(officer, '2027-03-08', '2027-03-12'));
+  await office.leave(officer, '2027-12-29', '2028-01-02');
+
+  await phone.open();
+  await visit('sign-in', 'Sign in');
+  await visit('sign-in by code', 'Use a one-time code');
+  await phone.tap('Use a password');
+  await phone.signIn(officer);
+  await visit('home');
+  await visit('balances', /^Leave Balance/);
+  await visit('ledger', /^Earned Leave/);
+  await visit('my leave', 'Back', 'Back', /^My Leave/);
+  await visit('pending leave', /Pending/);
+  await visit('delete', 'Delete');
+  await visit('approved leave', 'Keep it', 'Back', /Approved/);
+  await visit('cancel', 'Cancel leave', 'Cancel leave');
+  await visit('blank leave form', 'Keep leave', 'Back', 'New', 'Submit');
+  await phone.select('Leave type').selectOption('CL');
+  await phone.pickDates('2027-03-12');
+  await phone.field('Reason').fill('बहन की शादी');
+  await visit('leave form');
+  await visit('calendar', /^Dates/);
+  await phone.tap('Close', 'Submit');
+  await phone.sees('These dates overlap');
+  await visit('refused leave');
+  await visit('discard', 'Discard draft');
+  await visit('no tours', 'Discard', 'Back', 'Back', /^My Tours/);
+  await phone.goHome();
+  await phone.fillTour('Shimla', ['2027-03-22']);
+  await visit('tour form');
+  await phone.tap('Submit');
+  await phone.sees('Sent to Kavita Negi');
+  await visit('my tours');
+  await visit('tour', /^Tour to Shimla/);
+  await visit('approvals', 'Back', 'Back', /^Pending approvals/);
+  await visit('review', /रमेश/, phone.radio('Reject'), 'Confirm');
+  await visit('cancellations', 'Back', phone.radio('Cancelled'));
+  await visit('past review', /^Meera/);
+  await visit('empty section', 'Back', 'Back', /^Service Book/);
+  await visit('profile', 'Back', 'Profile');
+  await visit('password', 'Change password', 'Save password');
+  await visit('sign out', 'Back', 'Sign out');
+  await phone.tap('Sign out');
+
+  await phone.signIn('100003');
+  await phone.tap(/^Service Book/);
+  for (const section of [
+    'Personal',
+    'Education',
+    'Family',
+    'Training',
+    'Joining',
+    'Leave history',
+    'Tour history',
+    'Salary',
+    'Service history',
+  ]) {
+    await visit(section, phone.tab(new RegExp(`^${section} \\(`)));
+  }
+  await visit('search', 'Search the service book');
+  await phone.page.getByRole('searchbox').fill('promoted');
+  await visit('search results');
+  await visit('found entry', /^Promoted to Junior/);
+  await phone.goHome();
+  await office.fault('offline', '/', 1000);
+  await phone.tap('Apply for leave');
+  await phone.sees('Connect to the internet to do this.');
+  await visit('offline');
+}
