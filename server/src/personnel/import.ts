@@ -29,7 +29,7 @@ export async function importFiles(
     const start = bytesSoFar;
     bytesSoFar += file.bytes;
     const onRead = (share: number) => onProgress?.('reading', (start + share * file.bytes) / totalBytes);
-    return { file: file.path, sheets: openFile(file, { encoding, onRead }) };
+    return { file: file.path, bytes: file.bytes, sheets: openFile(file, { encoding, onRead }) };
   });
 
   const report = await loadSources(database, sources, { ...options, onPhase: onProgress });

@@ -3,6 +3,8 @@ const MB = 1024 * 1024;
 /** What one import takes. docs/personnel-data.md states the same figures. */
 export const LIMITS = {
   textFileBytes: 2048 * MB,
+  /** All the rows of one import. The embedded database holds them in memory, several times over. */
+  importBytes: { postgres: 16_384 * MB, embedded: 64 * MB },
   unpackedWorkbookBytes: 512 * MB,
   /** A workbook's distinct strings, styles and merged ranges are the only parts of it held in memory. */
   heldWorkbookPartBytes: 64 * MB,

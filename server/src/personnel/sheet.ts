@@ -18,5 +18,7 @@ export interface Sheet {
 /** What the loader takes: a file, or rows made by a program. Reading may throw `Unreadable`. */
 export interface Source {
   file: string;
+  /** Its size, where that is known before reading. */
+  bytes?: number;
   sheets: AsyncIterable<Sheet> | Iterable<Sheet>;
 }

@@ -51,7 +51,7 @@ test('a dry run needs no database, and a real import does', async () => {
 });
 
 test.each([['import'], ['import', SAMPLES, '--encoding', 'hindi'], ['export'], ['reassign']])(
-  '%s is wrong usage: %s %s %s',
+  'wrong usage %# of %s exits with 2',
   async (...args) => {
     expect(await run('', ...args)).toMatchObject({ status: 2, stdout: '' });
   },

@@ -77,6 +77,38 @@ describeOnBoth('workbooks', (context) => {
     );
   });
 
+  test('a sheet of remarks beside a table is passed over with a note, but another table is not', async () => {
+    const People = [row(EMPLOYEES), row(person('1'))];
+    const { notes } = await load({
+      'a.xlsx': workbook({ Cover: [['Staff list'], [null, 'Ask the cashier']], People }),
+    });
+    expect(notes).toEqual([expect.stringContaining('sheet "Cover": not read')]);
+    for (const Other of [[row('Vehicle,Driver')], [[OPENINGS], ['1,EL,2027,30']]]) {
+      expect(await refuse({ 'a.xlsx': workbook({ People, Other }) })).toMatchObject([
+        cause('none of the four', { sheet: 'Other' }),
+      ]);
+    }
+  });
+
+  test('a column that a month-first spreadsheet half converted is refused, and a merely mixed one is not', async () => {
+    const swapped = [
+      dateCell('2020-05-01'),
+      '25/01/2020',
+      dateCell('2021-02-03'),
+      '13/03/2021',
+      dateCell('2022-07-06'),
+      '30/06/2022',
+    ];
+    const files = (dates: Cell[]) => ({
+      ...BASE,
+      'a.xlsx': workbook({ Book: [row(BOOK), ...dates.map((date) => ['007', 'leave', 'EL', date])] }),
+    });
+    expect(await refuse(files(swapped))).toMatchObject([
+      cause('month-first', { row: 2, column: 'from_date' }),
+    ]);
+    expect(await load(files([...swapped, dateCell('2023-01-20')]))).toMatchObject({ added: 9 });
+  });
+
   test('dates counted from 1904 are the same dates', async () => {
     await load({
       ...BASE,
@@ -133,7 +165,7 @@ describeOnBoth('workbooks', (context) => {
     ['another kind of archive', zipSync({ 'content.xml': new Uint8Array(1) }), 'not an .xlsx workbook'],
     ['a workbook cut short', onePerson().subarray(0, 400), 'damaged'],
     ['a sheet cut short', withSheet('<worksheet><sheetData><row>'), 'damaged'],
-    ['a sheet that is none of the tables', workbook({ Notes: [['Ask the cashier']] }), 'none of the four'],
+    ['a workbook with no table', workbook({ Notes: [['Ask the cashier']] }), 'no table in it'],
     [
       'a workbook that unpacks past the limit',
       declareSize(onePerson(), SHEET, 600 * 2 ** 20),

@@ -1,4 +1,4 @@
-import { CsvError, parse } from 'csv-parse';
+import Papa from 'papaparse';
 import { Unreadable } from '../faults.js';
 import { formatMegabytes, LIMITS } from '../limits.js';
 import { countKnownColumns } from '../rows/header.js';
@@ -6,69 +6,61 @@ import type { Row } from '../sheet.js';
 import { SAVE_AS_UNICODE } from './decode.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const LINE_ENDS = ['\r\n', '\n', '\r'];
+const LINES_SAMPLED = 500;
+
+const ROW_TOO_LONG =
+  `The row is longer than ${formatMegabytes(LIMITS.rowBytes)}. ` +
+  'A quotation mark that is opened and never closed has this effect.';
+const QUOTE_NOT_CLOSED = 'A quotation mark is opened and never closed.';
+const TEXT_AFTER_QUOTE =
+  'A cell that begins with a quotation mark does not end with one. ' +
+  'Put the whole cell in quotation marks, and double those inside it.';
 
 /** The delimiter is the one under which some early line reads most like a header. */
-async function findDelimiter(text: AsyncGenerator<string>): Promise<string> {
-  const { value: start = '' } = (await text.next()) as IteratorResult<string, undefined>;
-  await text.return(undefined);
+function findDelimiter(start: string): string {
   if (start.slice(0, 100).split('\0').length > 3) {
     throw new Unreadable(`This is not text, or it is UTF-16 without its mark. ${SAVE_AS_UNICODE}.`);
   }
-  const lines = start.split(/[\r\n]+/, LIMITS.rowsAboveHeader + 1);
+  const lines = start.split(/[\r\n]+/, LINES_SAMPLED);
   const scores = DELIMITERS.map((delimiter) =>
     Math.max(...lines.map((line) => countKnownColumns(line.split(delimiter)))),
   );
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-const ROW_TOO_LONG =
-  `The row is longer than ${formatMegabytes(LIMITS.rowBytes)}. ` +
-  'A quotation mark that is opened and never closed has this effect.';
-
-function explain(error: CsvError): string {
-  if (error.code === 'CSV_MAX_RECORD_SIZE') return ROW_TOO_LONG;
-  if (error.code === 'CSV_QUOTE_NOT_CLOSED') return 'A quotation mark is opened and never closed.';
-  return (
-    'A cell that begins with a quotation mark does not end with one. ' +
-    'Put the whole cell in quotation marks, and double those inside it.'
-  );
+/** Parses whole lines, and gives back those of a row that has not ended yet. */
+function lineParser(delimiter: string) {
+  const parser = new Papa.Parser({ delimiter, newline: '\n' });
+  // People type a space after the comma, and the parser only knows a quotation mark at the start of a cell.
+  const quotedCell = new RegExp(`(^|[${delimiter}\n]) *("[^"]*(?:""[^"]*)*"?)`, 'g');
+  return (written: string) => {
+    const lines = written.includes(' "') ? written.replace(quotedCell, '$1$2') : written;
+    const { data, errors, meta } = parser.parse(lines, 0, true) as Papa.ParseResult<string[]>;
+    return { rows: data, faultyRow: errors[0]?.row, unfinished: lines.slice(meta.cursor) };
+  };
 }
 
-/** Rows of comma-, semicolon- or tab-separated text. `read` starts the text afresh at each call. */
-export async function* readDelimited(read: () => AsyncGenerator<string>): AsyncGenerator<Row[]> {
-  const parser = parse({
-    delimiter: await findDelimiter(read()),
-    record_delimiter: LINE_ENDS,
-    relax_column_count: true,
-    relax_quotes: true,
-    // Also makes text after a closing quotation mark an error, so one left open cannot swallow the next row.
-    trim: true,
-    max_record_size: LIMITS.rowBytes,
-  });
-  let batch: Row[] = [];
-  let number = 0;
-  let failure: Error | undefined;
-  parser.on('data', (cells: string[]) => batch.push({ number: ++number, cells }));
-  parser.on('error', (error) => (failure = error));
-  const closed = new Promise((resolve) => parser.on('close', resolve));
+async function* withFinalLineEnd(pieces: AsyncIterable<string>): AsyncGenerator<string> {
+  yield* pieces;
+  yield '\n';
+}
 
-  try {
-    // The parser's own limit counts cell contents only, so a row of nothing but delimiters would pass it.
-    let sinceLastRow = 0;
-    for await (const text of read()) {
-      await new Promise((resolve) => parser.write(text, resolve));
-      if (parser.destroyed) break;
-      sinceLastRow = batch.length > 0 ? 0 : sinceLastRow + text.length;
-      if (sinceLastRow > LIMITS.rowBytes) throw new Unreadable(ROW_TOO_LONG, number + 1);
-      yield batch;
-      batch = [];
-    }
-    parser.end();
-    await closed;
-    yield batch;
-    if (failure) throw failure instanceof CsvError ? new Unreadable(explain(failure), number + 1) : failure;
-  } finally {
-    parser.destroy();
+/** Rows of comma-, semicolon- or tab-separated text, whose lines may end in any mix of CR and LF. */
+export async function* readDelimited(pieces: AsyncIterable<string>): AsyncGenerator<Row[]> {
+  let parse: ReturnType<typeof lineParser> | undefined;
+  let rest = '';
+  let number = 0;
+  for await (const piece of withFinalLineEnd(pieces)) {
+    parse ??= lineParser(findDelimiter(piece));
+    // A CR at the very end waits for the next piece, which may begin with its LF.
+    const text = (rest + piece).replace(/\r\n|\r(?!$)/g, '\n');
+    const end = text.lastIndexOf('\n') + 1;
+    const { rows, faultyRow, unfinished } = parse(text.slice(0, end));
+    yield rows.slice(0, faultyRow).map((cells) => ({ number: ++number, cells }));
+
+    rest = unfinished + text.slice(end);
+    if (faultyRow !== undefined) throw new Unreadable(TEXT_AFTER_QUOTE, number + 1);
+    if (rest.length > LIMITS.rowBytes) throw new Unreadable(ROW_TOO_LONG, number + 1);
   }
+  if (rest !== '') throw new Unreadable(QUOTE_NOT_CLOSED, number + 1);
 }

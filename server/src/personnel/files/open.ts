@@ -39,6 +39,6 @@ export async function* openFile(file: FoundFile, options: ReadOptions): AsyncGen
     );
   }
   const encoding = await chooseEncoding(file.path, mark, options.encoding);
-  const read = () => decodeFile(file.path, encoding, (bytes) => options.onRead(bytes / file.bytes));
-  yield { name: null, batches: readDelimited(read), mayHaveLostLetters: options.encoding === undefined };
+  const text = decodeFile(file.path, encoding, (bytes) => options.onRead(bytes / file.bytes));
+  yield { name: null, batches: readDelimited(text), mayHaveLostLetters: options.encoding === undefined };
 }

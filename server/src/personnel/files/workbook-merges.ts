@@ -1,7 +1,7 @@
 import { Unreadable } from '../faults.js';
 import { formatCount, LIMITS } from '../limits.js';
 import type { Row } from '../sheet.js';
-import type { WorkbookArchive } from './workbook-archive.js';
+import { DAMAGED_WORKBOOK, type WorkbookArchive } from './workbook-archive.js';
 
 const MERGED_RANGE = /<(?:\w+:)?mergeCell\s+ref=["']([A-Z]+)(\d+):[A-Z]+(\d+)["']/g;
 const LONGEST_MATCH = 100;
@@ -50,6 +50,7 @@ export async function mergedCellFiller(archive: WorkbookArchive, part: string): 
   let open: (Merge & { source: Row })[] = [];
   return (row) => {
     open = open.filter(({ lastRow }) => lastRow >= row.number);
+    if (open.length > LIMITS.columns) throw new Unreadable(DAMAGED_WORKBOOK);
     for (const { column, source } of open) {
       const shown = source.cells[column];
       if (!shown) continue;

@@ -1,5 +1,6 @@
 import { posix } from 'node:path';
 import { Unreadable } from '../faults.js';
+import { LIMITS } from '../limits.js';
 import type { Row, Sheet } from '../sheet.js';
 import { DAMAGED_WORKBOOK, WorkbookArchive } from './workbook-archive.js';
 import { readNumberFormats } from './workbook-formats.js';
@@ -13,6 +14,7 @@ async function readLinks(archive: WorkbookArchive) {
   await archive.parseWhole(LINKS_PART, {
     open(_, { Id, Type, Target }) {
       if (!Id || !Type || !Target) return;
+      if (links.length >= LIMITS.workbookParts) throw new Unreadable(DAMAGED_WORKBOOK);
       links.push({ id: Id, type: posix.basename(Type), part: posix.resolve('/xl', Target).slice(1) });
     },
   });
@@ -78,9 +80,11 @@ export async function* readWorkbook(path: string, onRead: (share: number) => voi
       strings: stringsPart ? await readSharedStrings(archive, stringsPart) : [],
       formats: stylesPart ? await readNumberFormats(archive, stylesPart, countsFrom1904) : [],
     };
+    // Each part may be one sheet only, or a small file could be read without end.
+    const unread = new Set(links.map(({ part }) => part.toLowerCase()));
     for (const [linkId, name] of sheetNames) {
       const link = links.find(({ id }) => id === linkId);
-      if (!link) throw new Unreadable(DAMAGED_WORKBOOK);
+      if (!link || !unread.delete(link.part.toLowerCase())) throw new Unreadable(DAMAGED_WORKBOOK);
       if (link.type !== 'worksheet') continue;
       const rows = readSheetRows(archive, link.part, lookups);
       yield { name, batches: watch(rows, () => onRead(archive.shareParsed)) };

@@ -29,6 +29,12 @@ export interface StagedSheet extends Origin {
   absentColumns: string[];
 }
 
+/** How much more text the database may be given, and what to say when it is used up. */
+export interface Room {
+  bytes: number;
+  refusal: string;
+}
+
 /** What the steps of one import share. */
 export interface Load {
   transaction: Transaction;
@@ -38,6 +44,7 @@ export interface Load {
   sheets: StagedSheet[];
   /** False once a file could not be read to its end. It may hold the codes that others refer to. */
   readInFull: boolean;
+  room: Room;
 }
 
 /** What one table's rows would do. Nothing is written until `apply`. */

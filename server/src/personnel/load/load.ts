@@ -8,6 +8,7 @@ import { planEmployees } from './employees.js';
 import { planEntries } from './entries.js';
 import { planLeaveTypes } from './leave-types.js';
 import { planOpenings, type ChangedOpening } from './openings.js';
+import { roomIn } from './room.js';
 import { stageSources } from './stage.js';
 
 /** With any fault nothing was written, and every count is 0. */
@@ -46,7 +47,7 @@ function countByTable(load: Load, plans: Record<Table['id'], Plan>): ImportRepor
 /** Stages the rows, checks them as sets and, if there is no fault, writes them, all in one transaction. */
 export function loadSources(
   database: Database,
-  sources: Iterable<Source>,
+  sources: Source[],
   options: LoadOptions & { onPhase?(phase: Phase, share: number): void } = {},
 ): Promise<ImportReport> {
   return database.transaction(async (transaction) => {
@@ -57,6 +58,7 @@ export function loadSources(
       notes: [],
       sheets: [],
       readInFull: true,
+      room: await roomIn(transaction),
     };
     await transaction.script(importSettings);
     await stageSources(load, sources);

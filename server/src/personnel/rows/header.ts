@@ -20,6 +20,9 @@ const knownNames = new Set(TABLES.flatMap(({ columns }) => columns.map(({ name }
 export const countKnownColumns = (cells: string[]): number =>
   new Set(cells.map(simplify).filter((name) => knownNames.has(name))).size;
 
+/** True for a whole header in one cell, as when a text file was opened with the wrong delimiter. */
+export const holdsHeadings = (text: string): boolean => countKnownColumns(text.split(/[,;\t|]/)) >= 3;
+
 const required = (table: Table) => table.columns.filter(({ optional }) => !optional);
 
 function missingColumns(table: Table, row: Row): string[] {
