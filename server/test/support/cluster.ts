@@ -13,7 +13,7 @@ export function postgresPrograms(): string | undefined {
     ? readdirSync(debianVersions).map((version) => join(debianVersions, version, 'bin'))
     : [];
   return [...(process.env.PATH ?? '').split(delimiter), ...debian.reverse()].find((folder) =>
-    existsSync(join(folder, 'initdb')),
+    ['initdb', 'pg_ctl', 'pg_dump'].every((program) => existsSync(join(folder, program))),
   );
 }
 
