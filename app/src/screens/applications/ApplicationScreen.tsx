@@ -59,8 +59,8 @@ export function ApplicationScreen({
 
   return (
     <Screen title={t(`${kind}.detail`)} sources={[source]}>
+      <ChangedNotice writer={writer} />
       <Page>
-        <ChangedNotice writer={writer} />
         {application === undefined && <NotYet source={source} />}
         {application === null && <Placeholder icon="delete" title={t('application.deleted')} />}
         {application && (

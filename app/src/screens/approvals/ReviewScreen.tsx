@@ -77,7 +77,6 @@ export function ReviewScreen({
   const shown = withdrawn ? null : approval;
   const record = (
     <>
-      <ChangedNotice writer={writer} />
       {shown === undefined && <NotYet source={review} />}
       {shown === null && (
         <Placeholder icon="delete" title={t(withdrawn ? 'application.withdrawn' : 'application.notYours')} />
@@ -89,6 +88,7 @@ export function ReviewScreen({
 
   return (
     <Screen title={t('approvals.review')} sources={[review]}>
+      <ChangedNotice writer={writer} />
       {shown?.application.status === 'pending' ? (
         <DecisionForm application={shown.application} writer={withoutChanged(writer)}>
           {record}
