@@ -1,4 +1,4 @@
-import { MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 
 export const colour = {
   primary: '#002957',
@@ -53,4 +53,4 @@ export const typeScale = {
   caption: { fontFamily: font.regular, fontSize: 12, lineHeight: 18, color: colour.muted },
 } as const;
 
-export const paperTheme = { ...MD3LightTheme, colors: { ...MD3LightTheme.colors, primary: colour.primary } };
+export const paperTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colour.primary } };
