@@ -1,0 +1,98 @@
+// What happens next, drawn so that steps often land on the edge of a rule.
+import { hash } from 'node:crypto';
+import { fiveYearsAfter, startOf, turn, yearIn } from './calendar.js';
+import { TYPES, yearsOf, type Form, type Member, type Register } from './register.js';
+import type { Request } from './rules.js';
+
+export function seededDice(seed: string) {
+  let rolls = 0;
+  const below = (limit: number) => hash('sha256', `${seed} ${rolls++}`, 'buffer').readUInt32BE() % limit;
+  return {
+    below,
+    percent: (chance: number) => below(100) < chance,
+    pick: <Item>(items: readonly Item[]) => items[below(items.length)],
+  };
+}
+
+export type Dice = ReturnType<typeof seededDice>;
+
+export const anyoneActive = (dice: Dice, { members }: Register) =>
+  dice.pick(members.filter(({ active }) => active));
+
+export const anyOpening = (dice: Dice) => dice.pick([0, 0.5, 2, 4.5, 7.3, 8, 12, 20, 30, 45, 200, 300]);
+
+function chooseDates(dice: Dice, register: Register, applicant: Member) {
+  const { today } = register;
+  const length = dice.percent(4) ? dice.pick([-1, 179, 180, 400]) : dice.pick([0, 0, 0, 1, 1, 2, 3, 4, 5, 9]);
+  if (dice.percent(3)) {
+    const toDate = turn(fiveYearsAfter(today), dice.below(2));
+    return { fromDate: turn(toDate, -length), toDate };
+  }
+  if (dice.percent(8)) {
+    const newYear = `${yearIn(turn(today, -5)) + 1}-01-01`;
+    return { fromDate: turn(newYear, -1 - dice.below(3)), toDate: turn(newYear, dice.below(4)) };
+  }
+  const own = register.entriesOf(applicant).filter(({ toDate }) => toDate >= turn(today, -10));
+  const fromDate = dice.pick([
+    () => turn(today, dice.below(6) - 4),
+    () => turn(today, dice.below(4)),
+    () => turn(today, dice.below(120) - 30),
+    () => turn(today, dice.below(120)),
+    () => turn(today, -30 - dice.below(2)),
+    () => turn(`${yearIn(turn(today, -25))}-12-31`, 1 - dice.below(5)),
+    () => turn(`${yearIn(turn(today, 280))}-03-01`, -dice.below(4)),
+    () =>
+      turn(dice.pick(own.flatMap(({ fromDate, toDate }) => [fromDate, toDate])) ?? today, dice.below(3) - 1),
+  ])();
+  return { fromDate, toDate: turn(fromDate, length) };
+}
+
+export function chooseSubmission(dice: Dice, register: Register): Request {
+  const caller = anyoneActive(dice, register);
+  const dates = chooseDates(dice, register, caller);
+  const type = dice.pick(Object.keys(TYPES));
+  const halfDay = dice.percent(type === 'CL' && dates.fromDate === dates.toDate ? 70 : 3);
+  const form: Form = dice.percent(22)
+    ? { kind: 'tour', ...dates }
+    : { kind: 'leave', type, halfDay, ...dates };
+  return { action: 'submit', caller, form };
+}
+
+/** Mostly the right person on an application in the right state; sometimes not. */
+export function chooseAction(dice: Dice, register: Register): Request {
+  const action = dice.pick([
+    'approve',
+    'approve',
+    'approve',
+    'reject',
+    'delete',
+    'cancel',
+    'cancel',
+  ] as const);
+  const fitting = register.entries.filter(
+    ({ status }) => status === (action === 'cancel' ? 'approved' : 'pending'),
+  );
+  const [yesterday, tomorrow] = [turn(register.today, -1), turn(register.today, 1)];
+  const notOver = fitting.filter(({ toDate }) => toDate >= yesterday);
+  const current = notOver.filter(({ fromDate }) => fromDate <= tomorrow);
+  const awkward = notOver.filter(({ halfDay, marks }) => halfDay || yearsOf(marks).length > 1);
+  const entry = dice.pick(
+    dice.pick([register.entries, fitting, notOver, notOver, current, current, awkward]),
+  );
+  if (!entry) return chooseSubmission(dice, register);
+
+  const entitled = action === 'approve' || action === 'reject' ? entry.approver : entry.applicant;
+  const caller = dice.percent(88) ? entitled : anyoneActive(dice, register);
+  return { action, caller, entry, version: entry.version + (dice.percent(92) ? 0 : dice.pick([-1, 1])) };
+}
+
+/** Always forward: to either side of a midnight in India, or of the one in Greenwich, 5½ hours later. */
+export function chooseTime(dice: Dice, { time, today }: Register) {
+  const year = yearIn(today);
+  const landmarks = [turn(`${year}-03-01`, -1), `${year}-03-01`, `${year}-12-31`, `${year + 1}-01-01`];
+  const landmark = landmarks.find((date) => date > today)!;
+  const wanted = dice.percent(8) ? landmark : turn(today, dice.pick([0, 1, 1, 1, 1, 2, 3, 35]));
+  const date = wanted < landmark ? wanted : landmark;
+  const sinceMidnight = dice.pick([0, 0, 19_799_999, 19_800_000, 86_399_999, dice.below(86_400_000)]);
+  return Math.max(time + 1, startOf(date) + sinceMidnight);
+}

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { Agent, request, type ClientRequest } from 'node:http';
+import { text } from 'node:stream/consumers';
+
+export interface Call {
+  method: string;
+  path: string;
+  token?: string;
+  body?: object;
+  key?: string;
+}
+
+export interface Reply {
+  status: number;
+  body: any;
+}
+
+type Signed = { token: string };
+export type Seen = { id: string; kind: string; version: number };
+
+const agent = new Agent({ keepAlive: true });
+
+export function open(origin: string, { method, path, token, key }: Call, more = {}): ClientRequest {
+  const headers = {
+    'content-type': 'application/json',
+    ...(token && { authorization: `Bearer ${token}` }),
+    ...(key && { 'idempotency-key': key }),
+    ...more,
+  };
+  return request(origin + path, { method, headers, agent });
+}
+
+export const finish = (outgoing: ClientRequest, body?: object) =>
+  new Promise<Reply>((resolve, reject) => {
+    outgoing.on('error', reject).on('response', (incoming) => {
+      const parse = (json: string) => ({
+        status: incoming.statusCode!,
+        body: json ? JSON.parse(json) : null,
+      });
+      text(incoming).then(parse).then(resolve, reject);
+    });
+    outgoing.end(JSON.stringify(body));
+  });
+
+export const send = ({ origin }: { origin: string }, call: Call) => finish(open(origin, call), call.body);
+
+/** Sends a call that must succeed, and gives the reply's body. */
+export async function succeed(server: { origin: string }, call: Call) {
+  const { status, body } = await send(server, call);
+  assert(status < 300, `${call.method} ${call.path}: ${status} ${JSON.stringify(body)}`);
+  return body;
+}
+
+export const get = ({ token }: Signed, path: string): Call => ({ method: 'GET', path, token });
+
+const post = ({ token }: Signed, path: string, body: object): Call => ({ method: 'POST', path, token, body });
+
+export const applyForLeave = (who: Signed, fromDate: string, toDate: string, more = {}) =>
+  post(who, '/leave-applications', { leaveTypeCode: 'EL', fromDate, toDate, reason: 'Harvest', ...more });
+
+export const applyForTour = (who: Signed, fromDate: string, toDate: string) =>
+  post(who, '/tour-applications', { purpose: 'Audit', destination: 'Kaza', mode: 'rail', fromDate, toDate });
+
+const decide =
+  (decision: string) =>
+  (who: Signed, { id, version }: Seen) =>
+    post(who, `/approvals/${id}/decision`, { version, decision, remarks: 'Noted' });
+
+export const actions = {
+  approve: decide('approve'),
+  reject: decide('reject'),
+  cancel: (who: Signed, { kind, id, version }: Seen) =>
+    post(who, `/${kind}-applications/${id}/cancel`, { version, cancelReason: 'Recalled' }),
+  delete: (who: Signed, { kind, id, version }: Seen): Call => ({
+    ...get(who, `/${kind}-applications/${id}?version=${version}`),
+    method: 'DELETE',
+  }),
+};
+
+export type ActionName = keyof typeof actions;
+
+/** Follows one person's change feed from its present end. Each call gives what is new. */
+export async function followFeed(server: { origin: string }, who: Signed) {
+  let { cursor } = await succeed(server, get(who, '/changes'));
+  return async (from = server) => {
+    const items: any[] = [];
+    for (let more = true; more;) {
+      const page = await succeed(from, get(who, `/changes?since=${cursor}`));
+      assert.equal(page.reset, false);
+      items.push(...page.items);
+      ({ cursor, more } = page);
+    }
+    return items;
+  };
+}
