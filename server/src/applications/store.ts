@@ -1,6 +1,6 @@
 import { blockedDates, replay, toDays, type Application, type Step } from '@employee-records/core';
 import { recordChange } from '../changes/record.js';
-import { prepared, type Call, type Prepared } from '../database/database.js';
+import { withNamedValues, type Call } from '../database/database.js';
 
 /** What lets a repeat of a request be answered without being done again. */
 export interface Receipt {
@@ -10,45 +10,42 @@ export interface Receipt {
 }
 
 /**
- * One statement writes a whole step: the application ($1, as JSON), balances ($2), ledger ($3), feed ($4 at $5)
- * and receipt ($6 to $9). Both statements share this order, so they take their row locks in the same order.
+ * One statement writes a whole step: the application, its balances, the ledger, the feed and the receipt.
+ * Both statements come from here, so they take their row locks in the same order.
  */
-const stepStatement = (storeApplication: string, storeUsage: string): Prepared =>
-  prepared(`
-    with given as (select * from json_populate_record(null::applications, $1::text::json)),
-    stored as (${storeApplication} returning a.id, a.employee_id, a.approver_id, a.leave_type_code),
-    delta as (
-      select employee_id, leave_type_code, totals.*
-      from stored, json_to_recordset($2::text::json) totals (year int, used numeric, pending numeric)
-    ),
+const stepStatement = (storeApplication: string, storeUsage: string) =>
+  withNamedValues(`
+    with application as (${storeApplication}),
     usage as (${storeUsage}),
     ledger as (
       insert into balance_ledger (employee_id, leave_type_code, application_id, year, kind, change, at)
-      select employee_id, leave_type_code, id, move.year, move.kind, move.change, $5
-      from stored, json_to_recordset($3::text::json) move (year int, kind text, change numeric)
+      select $employee_id, $leave_type_code, $id,
+        unnest($move_years::int[]), unnest($move_kinds::text[]), unnest($move_changes::numeric[]), $at
     ),
-    ${recordChange('$4', '$5')}
+    ${recordChange}
     insert into idempotency_records (caller_id, key, request_hash, reply, created_at)
-    select $6, $7, $8, $9, $5 where $7::text is not null`);
+    select $caller_id, $key, $request_hash, $reply, $at where $key::text is not null`);
 
 const fixedColumns = `id, kind, employee_id, from_date, to_date, days, leave_type_code, half_day, destination,
   mode, created_at`;
 const changingColumns = `approver_id, status, version, blocked_until, reason, leave_address, contact, purpose,
   estimated_cost, days_restored, remarks, cancel_reason, decided_at, cancelled_at`;
+const valuesOf = (columns: string) => columns.replace(/\w+/g, (column) => `$${column}`);
 
 const firstStep = stepStatement(
-  `insert into applications as a (${fixedColumns}, ${changingColumns})
-   select ${fixedColumns}, ${changingColumns} from given`,
-  `insert into leave_usage as u (employee_id, leave_type_code, year, used, pending) select * from delta
+  `insert into applications (${fixedColumns}, ${changingColumns})
+   values (${valuesOf(fixedColumns)}, ${valuesOf(changingColumns)})`,
+  `insert into leave_usage as u (employee_id, leave_type_code, year, used, pending)
+   select $employee_id, $leave_type_code, unnest($years::int[]), 0, unnest($pending::numeric[])
    on conflict (employee_id, year, leave_type_code) do update set pending = u.pending + excluded.pending`,
 );
 
 const laterStep = stepStatement(
-  `update applications a set (${changingColumns}) = (select ${changingColumns} from given)
-   where a.id = (select id from given)`,
-  `update leave_usage u set used = u.used + delta.used, pending = u.pending + delta.pending from delta
-   where u.employee_id = (select employee_id from stored)
-     and (u.year, u.leave_type_code) = (delta.year, delta.leave_type_code)`,
+  `update applications set (${changingColumns}) = (${valuesOf(changingColumns)}) where id = $id`,
+  `update leave_usage set
+     used = used + ($used::numeric[])[array_position($years::int[], year)],
+     pending = pending + ($pending::numeric[])[array_position($years::int[], year)]
+   where employee_id = $employee_id::uuid and leave_type_code = $leave_type_code and year = any($years::int[])`,
 );
 
 function toColumns(application: Application) {
@@ -94,23 +91,20 @@ const erased = {
 };
 
 export function storeStep({ event, application, moves }: Step, at: Date, receipt?: Receipt): Call {
-  const columns = toColumns(application);
-  const usage = replay(moves).map(({ year, used, pending }) => ({
-    year,
-    used: toDays(used),
-    pending: toDays(pending),
-  }));
-  return [
-    application.version === 1 ? firstStep : laterStep,
-    [
-      JSON.stringify(event === 'deleted' ? { ...columns, ...erased } : columns),
-      JSON.stringify(usage),
-      JSON.stringify(moves.map(({ year, kind, change }) => ({ year, kind, change: toDays(change) }))),
-      event,
-      at.toISOString(),
-      ...(receipt
-        ? [receipt.callerId, receipt.key, receipt.requestHash, JSON.stringify(application)]
-        : [null, null, null, null]),
-    ],
-  ];
+  const totals = replay(moves);
+  const statement = application.version === 1 ? firstStep : laterStep;
+  return statement(toColumns(application), event === 'deleted' ? erased : {}, {
+    years: totals.map(({ year }) => year),
+    used: totals.map(({ used }) => toDays(used)),
+    pending: totals.map(({ pending }) => toDays(pending)),
+    move_years: moves.map(({ year }) => year),
+    move_kinds: moves.map(({ kind }) => kind),
+    move_changes: moves.map(({ change }) => toDays(change)),
+    event,
+    at: at.toISOString(),
+    caller_id: receipt?.callerId,
+    key: receipt?.key,
+    request_hash: receipt?.requestHash,
+    reply: receipt && JSON.stringify(application),
+  });
 }

@@ -25,7 +25,8 @@ const readFacts = readForWrite(
    (select coalesce(json_agg(json_build_object('brief', ${briefJson('a')},
        'blocks', json_build_object('fromDate', a.from_date, 'toDate', a.blocked_until))), '[]')
      from applications a
-     where a.employee_id = $1 and a.blocked_until >= $4 and a.from_date <= $5) as bookings`,
+     where a.employee_id = $1 and a.blocked_until is not null
+       and daterange(a.from_date, a.blocked_until, '[]') && daterange($4, greatest($4, $5), '[]')) as bookings`,
   `left join employees applicant on applicant.id = $1 left join leave_types t on t.code = $3`,
 );
 

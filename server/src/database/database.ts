@@ -12,6 +12,17 @@ export function prepared(text: string): Prepared {
 
 export type Call = readonly [statement: Prepared, values: unknown[]];
 
+/** For a statement with too many values to number. Each `$name` comes from the last object that has it. */
+export function withNamedValues(text: string): (...sources: Record<string, unknown>[]) => Call {
+  const placeholder = /(?<=\$)[a-z_]+/g;
+  const names = [...new Set(text.match(placeholder))];
+  const statement = prepared(text.replace(placeholder, (name) => String(names.indexOf(name) + 1)));
+  return (...sources) => [
+    statement,
+    names.map((name) => sources.findLast((source) => name in source)?.[name] ?? null),
+  ];
+}
+
 /** Pass JSON values as text, written `$1::text::json`, so that both drivers send the same bytes. */
 export interface Queryable {
   query<Row>(statement: string | Prepared, values?: unknown[]): Promise<Row[]>;

@@ -73,7 +73,11 @@ export async function buildServer(
   readBodiesAsJson(app);
   useWireSchemas(app);
 
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    syncThreshold: 32 * 1024,
+  });
   await app.register((web) => webRoutes(web, settings));
   await app.register((api: Api) => {
     extendApi?.(api);

@@ -4,6 +4,8 @@
  * position that exists again, but not its mark.
  */
 export const changes = `
+create domain change_event text check (value in ('submitted', 'approved', 'rejected', 'deleted', 'cancelled'));
+
 create table feed_heads (
   recipient_id uuid primary key,
   position integer not null,
@@ -17,7 +19,7 @@ create table changes (
   mark integer not null,
   previous_mark integer not null,
   application_id uuid not null,
-  event text not null check (event in ('submitted', 'approved', 'rejected', 'deleted', 'cancelled')),
+  event change_event not null,
   at timestamptz(3) not null,
   primary key (recipient_id, position)
 );
