@@ -46,7 +46,18 @@ function useScrolling(): ScrollViewProps {
 
 export const Page = (props: ScrollViewProps) => <ScrollView {...useScrolling()} {...props} />;
 
-/** Only the rows near the view are drawn, however long the list. */
+/**
+ * Only the rows near the view are drawn, however long the list. They stay attached, since on Android
+ * the text of a row that was once clipped cannot be selected.
+ */
 export function List<Item>(props: FlatListProps<Item>) {
-  return <FlatList initialNumToRender={6} windowSize={7} {...useScrolling()} {...props} />;
+  return (
+    <FlatList
+      removeClippedSubviews={false}
+      initialNumToRender={6}
+      windowSize={7}
+      {...useScrolling()}
+      {...props}
+    />
+  );
 }

@@ -24,7 +24,7 @@ export function Select<Values extends FieldValues, Output>({
     <Field {...frame} error={fieldState.error?.message}>
       <View style={[look.box, styles.box, fieldState.invalid && look.wrong]}>
         <Picker<string>
-          aria-label={frame.label}
+          accessibilityLabel={frame.label}
           mode="dropdown"
           selectedValue={chosen ? field.value : ''}
           onValueChange={(value) => field.onChange(value)}
