@@ -14,4 +14,6 @@ export const columnParsers: Record<number, (text: string) => unknown> = {
   [TIMESTAMPTZ]: (text) => new Date(text).toISOString(),
 };
 
-export const sessionSettings = `set timezone = 'UTC'; set datestyle = 'ISO, YMD';`;
+/** Whoever waited for a lock must then see what its holder wrote, which stricter isolation would hide. */
+export const sessionSettings = `
+  set timezone = 'UTC'; set datestyle = 'ISO, YMD'; set default_transaction_isolation = 'read committed';`;

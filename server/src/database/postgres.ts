@@ -98,11 +98,7 @@ export function openPostgres(url: string): Database {
     readThenWrite: (lock, read, decide) =>
       withClient(writes, async (client) => {
         const [, , rows] = await together(client, () =>
-          Promise.all([
-            run(client, 'begin isolation level read committed'),
-            run(client, ...lock),
-            run<never>(client, ...read),
-          ]),
+          Promise.all([run(client, 'begin'), run(client, ...lock), run<never>(client, ...read)]),
         );
         const { write, result } = decide(rows);
         await together(client, () => Promise.all([write && run(client, ...write), run(client, 'commit')]));

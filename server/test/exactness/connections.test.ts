@@ -1,9 +1,12 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { advisoryLocks } from '../../src/database/locks.js';
+import { migrate } from '../../src/database/migrate.js';
 import { openPostgres } from '../../src/database/postgres.js';
 import { DatabaseUnavailable, prepared, type Call } from '../../src/database/database.js';
 import { createPostgresDatabase, hasPostgres } from '../support/databases.js';
+import { behindLock } from './rig/waiting.js';
 
 function openForTest(url: string) {
   const database = openPostgres(url);
@@ -45,5 +48,18 @@ describe.skipIf(!hasPostgres)('connections to PostgreSQL', () => {
 
     await Promise.all(readAndWrite().map((call) => expect(call).rejects.toThrow(DatabaseUnavailable)));
     expect(await Promise.all(readAndWrite())).toEqual([[{ one: 1 }], [{ one: 1 }]]);
+  });
+
+  it("see what the lock's last holder wrote, whatever the database's default isolation", async () => {
+    const url = await createPostgresDatabase();
+    const office = openForTest(url);
+    await office.query(
+      `alter database ${new URL(url).pathname.slice(1)} set default_transaction_isolation = 'repeatable read'`,
+    );
+    const migrationLock = `select pg_advisory_xact_lock(${advisoryLocks.migration}, 0)`;
+    const outcomes = await behindLock(office, migrationLock, () =>
+      Promise.allSettled([migrate(openForTest(url)), migrate(openForTest(url))]),
+    );
+    expect(outcomes).toEqual(Array(2).fill({ status: 'fulfilled', value: undefined }));
   });
 });
