@@ -38,6 +38,10 @@ describe('the command line', () => {
     expect(await run(line.split(' ').filter(Boolean))).toMatchObject({ status: 2, stdout: '' });
   });
 
+  it('says in one line that the proxy setting is no address', async () => {
+    expect(await run(['serve'], { TRUST_PROXY: 'yes' })).toMatchObject(oneLine('Set TRUST_PROXY'));
+  });
+
   it('says in one line that the database is not set, or not reachable', async () => {
     expect(await run(['serve'])).toMatchObject(oneLine('Set DATABASE_URL'));
     const ended = await run(['serve'], {

@@ -64,6 +64,15 @@ describe.skipIf(!hasPostgres)('PostgreSQL', () => {
     await Promise.all(processes.map((database) => database.close()));
   });
 
+  it('is refused when its encoding would not hold Hindi', async () => {
+    const url = await createPostgresDatabase();
+    const admin = openPostgres(url);
+    await admin.query(`create database legacy encoding 'LATIN1' template template0`);
+    const legacy = openPostgres(new URL('legacy', url).href);
+    await expect(migrate(legacy)).rejects.toThrow('UTF8');
+    await Promise.all([admin.close(), legacy.close()]);
+  });
+
   it('is unavailable where nothing listens', async () => {
     const database = openPostgres(`postgres://nobody@127.0.0.1:${await freePort()}/none`);
     await expect(database.query('select 1')).rejects.toBeInstanceOf(DatabaseUnavailable);

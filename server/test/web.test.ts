@@ -14,9 +14,9 @@ writeFileSync(join(webRoot, bundle), 'start();'.repeat(500));
 writeFileSync(join(folder, 'outside.txt'), 'private');
 afterAll(() => rmSync(folder, { recursive: true }));
 
-async function get(url: string, settings = {}) {
+async function get(url: string, settings = {}, accept = '*/*') {
   const app = await buildServer({} as any, { webRoot, ...settings });
-  return app.inject({ url, headers: { 'accept-encoding': 'gzip' } }).finally(() => app.close());
+  return app.inject({ url, headers: { accept, 'accept-encoding': 'gzip' } }).finally(() => app.close());
 }
 
 describe('the web build', () => {
@@ -32,6 +32,10 @@ describe('the web build', () => {
       "default-src 'self';style-src 'self' 'unsafe-inline'",
     );
     expect(JSON.stringify(headers)).not.toMatch(/upgrade-insecure-requests|strict-transport-security/);
+  });
+
+  it('opens a screen whose address looks like a file', async () => {
+    expect((await get('/app/ledger/E.L', {}, 'text/html')).body).toContain('Employee Records');
   });
 
   it('compresses files named by their content, and lets them be kept', async () => {

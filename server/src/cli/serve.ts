@@ -5,7 +5,7 @@ import { storedAccounts } from '../accounts/accounts.js';
 import { startHousekeeping } from '../database/housekeeping.js';
 import { openPostgres } from '../database/postgres.js';
 import { buildServer } from '../http/server.js';
-import { readSettings } from '../http/settings.js';
+import { readSettings, type Settings } from '../http/settings.js';
 import { drain, listen, origins, stopSignal, type Address } from './listen.js';
 import { hostOption, portOption, wholeNumber } from './options.js';
 import { databaseUrl, withDatabase } from './with-database.js';
@@ -15,18 +15,21 @@ type Options = Address & { workers: number };
 
 const now = () => new Date();
 
-async function startServer(address: Address) {
+async function startServer(address: Address, settings: Settings) {
   const records = { database: openPostgres(databaseUrl()), now };
-  const app = await buildServer({ ...records, accounts: storedAccounts(records) }, readSettings());
+  const app = await buildServer({ ...records, accounts: storedAccounts(records) }, settings);
   const port = await listen(app, address);
   return { port, stop: () => drain(app).then(records.database.close) };
 }
 
 async function serve(options: Options): Promise<void> {
-  if (cluster.isWorker) return runAsWorker(() => startServer(options));
+  const settings = readSettings();
+  if (cluster.isWorker) return runAsWorker(() => startServer(options, settings));
   await withDatabase(async (database) => {
     const stopping = stopSignal();
-    const server = await (options.workers === 1 ? startServer(options) : startWorkers(options.workers));
+    const server = await (options.workers === 1
+      ? startServer(options, settings)
+      : startWorkers(options.workers));
     const stopHousekeeping = startHousekeeping({ database, now });
     console.log(`Serving at ${origins({ ...options, port: server.port }).join(' and ')}`);
     await stopping;

@@ -17,6 +17,10 @@ export function migrate(database: Database): Promise<void> {
         name text primary key,
         applied_at timestamptz not null default now()
       )`);
+    const [encoding] = await transaction.query<{ server_encoding: string }>('show server_encoding');
+    if (encoding?.server_encoding !== 'UTF8') {
+      throw new CommandError('This database cannot hold Indian scripts. Create it with the UTF8 encoding.');
+    }
     const rows = await transaction.query<{ name: string }>('select name from schema_migrations');
     const applied = new Set(rows.map(({ name }) => name));
     if (applied.size > migrations.length) {

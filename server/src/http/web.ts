@@ -46,8 +46,8 @@ export async function webRoutes(web: FastifyInstance, settings: Settings): Promi
     reply.type('text/javascript; charset=utf-8').send(`globalThis.appSettings = ${settingsJson};\n`),
   );
 
-  web.get<{ Params: { '*': string } }>('/app/*', ({ params: { '*': path } }, reply) => {
-    if (namesAFile.test(path)) return reply.sendFile(path);
+  web.get<{ Params: { '*': string } }>('/app/*', ({ params: { '*': path }, headers }, reply) => {
+    if (namesAFile.test(path) && !headers.accept?.includes('text/html')) return reply.sendFile(path);
     if (existsSync(join(webRoot, 'index.html'))) return reply.sendFile('index.html');
     return reply.code(404).send('The web app has not been built. Run "npm run build".');
   });
