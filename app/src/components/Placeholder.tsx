@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useOnline } from '../store/hooks';
+import { isMissing } from '../store/outside';
 import type { Source } from '../store/sources';
 import { colour, space } from '../theme';
 import { Button, type ButtonProps } from './Button';
@@ -44,6 +45,7 @@ export function NotYet({ source }: { source: Source<unknown> }) {
     return (
       <Placeholder icon="offline" title={t('network.notFetched')} help={t('network.notFetchedOffline')} />
     );
+  if (isMissing(source.failure)) return <Placeholder title={t('rules.not-found')} />;
   if (source.failure) {
     const retry = { label: t('common.retry'), onPress: source.refresh };
     return (

@@ -4,7 +4,8 @@ import { colour, radius, space } from '../theme';
 /** Arrangements that many screens share. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  /** A browser would otherwise keep text as wide as its longest word. */
+  shrink: { flexShrink: 1, minWidth: 0 },
   page: { padding: space.page, gap: space.gap, flexGrow: 1 },
   stack: { gap: space.gap },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },

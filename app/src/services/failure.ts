@@ -10,6 +10,12 @@ export type Result<Data> = { data: Data; error?: undefined } | { data?: undefine
 export const refusalIn = (failure: Failure | undefined): Refusal | undefined =>
   failure?.kind === 'refused' ? failure.refusal : undefined;
 
+/** A read of something that is not there, as from a stale or mistyped address. Trying again cannot help. */
+export function isMissing(failure: Failure | undefined): boolean {
+  const code = refusalIn(failure)?.code;
+  return code === 'not-found' || code === 'invalid';
+}
+
 export const sessionExpired: Result<never> = {
   error: { kind: 'refused', refusal: { code: 'session-expired' } },
 };

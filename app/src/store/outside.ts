@@ -3,7 +3,7 @@ import { config } from '../services/config';
 
 // What screens need from the services that has no state of its own.
 export { type AlertTarget, watchAlertTaps } from '../services/alerts';
-export { type Failure, refusalIn } from '../services/failure';
+export { type Failure, isMissing, refusalIn } from '../services/failure';
 export type { Write } from '../services/records';
 export type { BookEntry, Detail } from '../services/serviceBook';
 export { showToast } from '../services/toast';

@@ -5,6 +5,7 @@ import { feed } from './feed';
 import { alertFor } from './news';
 import { refreshAfter, refreshEverything, refreshFailed } from './refresh';
 import type { Holder, Thunk } from './types';
+import { confirmOvertaken } from './writes';
 
 /** Reads the feed to its end and raises the news. Gives the refreshes that are then due. */
 const readFeed =
@@ -30,6 +31,7 @@ const readFeed =
     const alert = getState().session.phase === 'signed-in' && alertFor(changes);
     if (alert) raiseAlert(alert).catch(() => undefined);
 
+    await dispatch(confirmOvertaken(changes));
     if (startAfresh) return [refreshEverything];
     const lists = KINDS.flatMap((kind) => [true, false].map((mine) => ({ kind, mine })));
     const touched = lists.filter(({ kind, mine }) =>

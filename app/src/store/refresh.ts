@@ -8,6 +8,7 @@ import {
   STATUSES,
   toTenths,
 } from '@employee-records/core';
+import { type Failure, isMissing } from '../services/failure';
 import { queries, type QueryName } from './queries';
 import type { State, Thunk } from './types';
 
@@ -104,7 +105,9 @@ const refreshProfile =
 /** What the personnel system can change without a word in the feed, and Home shows. */
 export const refreshStanding = together(refreshProfile('missing'), refreshBalances);
 
-export const refreshFailed = reloadWhere(({ status }) => status === 'rejected');
+export const refreshFailed = reloadWhere(
+  ({ status, error }) => status === 'rejected' && !isMissing(error as Failure),
+);
 
 /** Everything that any screen shows, so that a screen never opened still works offline. */
 export const refreshEverything = together(

@@ -1,4 +1,4 @@
-import { KINDS } from '@employee-records/core';
+import { type Change, KINDS } from '@employee-records/core';
 import { t } from 'i18next';
 import { type Failure, refusalIn, type Result, sessionExpired } from '../services/failure';
 import { randomKey } from '../services/random';
@@ -83,6 +83,21 @@ export const perform =
     const result = await dispatch(sendAttempt(slot, attempt, { first: true }));
     if (!result.error) showToast(result.data);
     return result;
+  };
+
+/**
+ * Learns the outcome of an unconfirmed delete, cancel or decision whose application has since moved on.
+ * Its version is then out of date, so sending it again can only fetch the first reply, or a refusal.
+ */
+export const confirmOvertaken =
+  (changes: readonly Change[]): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    for (const { event, application } of changes) {
+      const attempt = getState().drafts.attempts[application.id];
+      if (attempt?.sending !== false) continue;
+      const overtaken = attempt.write.type === 'cancel' ? event === 'cancelled' : event !== 'submitted';
+      if (overtaken) await dispatch(perform(application.id, undefined));
+    }
   };
 
 /** At the start of a session, finishes the writes that the app was killed in the middle of. */

@@ -49,7 +49,8 @@ export const en = {
     server: 'The server had a problem.',
     unreadable:
       'Something other than our server answered. If this Wi-Fi has a login page, open it in your browser first.',
-    unconfirmed: 'We could not confirm that this went through. Retry is safe: it will not be done twice.',
+    unconfirmed:
+      'We could not confirm that this went through. Retry sends it as it was, and it will not be done twice.',
     earlierWentThrough: 'Your earlier try had gone through, so your later changes were not sent. {{outcome}}',
     storage: 'This device could not save your sign-in. Free some space, then try again.',
     interruptedRefused: 'The application that you were sending did not go through. Your draft has been kept.',

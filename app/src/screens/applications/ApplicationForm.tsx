@@ -60,6 +60,8 @@ export function ApplicationForm<Values extends FormValues & Dated, Body extends 
 
   useEffect(() => void showBesideFields(failure, setError), [failure, setError]);
   useEffect(() => watch((_, { name }) => name && clearFailure()).unsubscribe, [watch, clearFailure]);
+  // Away from the form, the person may well remove what a refusal was about.
+  useEffect(clearFailure, [focused, clearFailure]);
   useEffect(() => {
     if (done && focused) navigation.popTo('Applications', { kind });
   }, [done, focused, navigation, kind]);
@@ -86,8 +88,9 @@ export function ApplicationForm<Values extends FormValues & Dated, Body extends 
   const span = values.fromDate && values.toDate ? values : undefined;
   const context = { today, leave, navigation };
   const refusal = refusalIn(failure);
-  // While a try is in doubt, the cache may hold that very application, which is no conflict.
-  const quiet = refusal !== undefined || writer.sending || writer.unconfirmed || done;
+  // Once sent, the cache may hold this very application: it is no conflict, and its days are not taken twice.
+  const sent = writer.sending || writer.unconfirmed || done;
+  const quiet = sent || refusal !== undefined;
   const warning = span && !quiet && checkSubmission(span, { today, hasOfficer: true, bookings, leave });
   const { fromDate, toDate, halfDay } = formState.errors;
   const faulty = formState.isSubmitted && !failure && Object.keys(formState.errors).length > 0;
@@ -117,7 +120,7 @@ export function ApplicationForm<Values extends FormValues & Dated, Body extends 
             onChange={setDates}
           />
           {props.withDates}
-          {span && <DayCount span={span} leave={leave} today={today} />}
+          {span && <DayCount span={span} leave={sent ? undefined : leave} today={today} />}
           <Text variant="caption">{t('form.holidaysCount')}</Text>
           {warning && (
             <Notice tone="warning" text={describeRefusal(warning, say)} {...explain(warning, context)} />

@@ -27,18 +27,22 @@ function Action({ application, writer }: { application: Application; writer: Wri
   const online = useOnline();
   const [asking, setAsking] = useState(false);
   const action = today && applicantAction(application, today);
-  if (!action) return writer.failure && !writer.unconfirmed ? <WriteStatus writer={writer} /> : null;
+  const status = <WriteStatus writer={withoutChanged(writer)} />;
+  if (!action) return writer.failure && !writer.unconfirmed ? status : null;
 
   const dialog = { application, writer, onClose: () => setAsking(false) };
   return (
     <>
-      {!asking && <WriteStatus writer={writer} />}
+      {!asking && status}
       <Button
         look="dangerOutline"
         icon={action === 'delete' ? 'delete' : 'close'}
         label={action === 'delete' ? t('application.delete') : t(`${application.kind}.cancel`)}
         disabled={!online}
-        onPress={() => setAsking(true)}
+        onPress={() => {
+          writer.clearFailure();
+          setAsking(true);
+        }}
       />
       {asking &&
         (action === 'delete' ? <DeleteDialog {...dialog} /> : <CancelDialog {...dialog} today={today} />)}
@@ -70,7 +74,7 @@ export function ApplicationScreen({
               <Facts facts={factsOf(application)} />
             </Card>
             <StatusHistory application={application} />
-            <Action key={application.version} application={application} writer={withoutChanged(writer)} />
+            <Action key={application.version} application={application} writer={writer} />
           </>
         )}
       </Page>

@@ -1,11 +1,10 @@
 import { type Ledger, type LedgerItem, toDays, toTenths } from '@employee-records/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { NotYet } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
-import { Page } from '../../components/scrolling';
+import { List } from '../../components/scrolling';
 import { Text } from '../../components/Text';
 import { useBalances, useLedger } from '../../store/sources';
 import { dayText, figureText, rangeText } from '../../strings/format';
@@ -40,24 +39,31 @@ export function LedgerScreen({ route: { params } }: ScreenProps<'Ledger'>) {
     params.type;
   return (
     <Screen title={t('ledger.title')} sources={[ledger]}>
-      <Page>
-        {ledger.data ? (
-          <Card title={t('ledger.heading', { type, year: params.year })}>
-            <LabelledFigure label={t('balances.available')} days={availableBy(ledger.data)} />
-            {ledger.data.items.map((item) => (
-              <Row key={item.id} item={item} />
-            ))}
-            {ledger.data.items.length === 0 && <Text variant="small">{t('ledger.empty')}</Text>}
-            <LabelledFigure label={t('ledger.opening')} days={ledger.data.opening} />
-          </Card>
-        ) : (
-          <NotYet source={ledger} />
-        )}
-      </Page>
+      {ledger.data ? (
+        <List
+          data={ledger.data.items}
+          initialNumToRender={8}
+          style={styles.sheet}
+          ListHeaderComponent={
+            <View style={layout.stack}>
+              <Text variant="strong" level={2}>
+                {t('ledger.heading', { type, year: params.year })}
+              </Text>
+              <LabelledFigure label={t('balances.available')} days={availableBy(ledger.data)} />
+            </View>
+          }
+          ListEmptyComponent={<Text variant="small">{t('ledger.empty')}</Text>}
+          ListFooterComponent={<LabelledFigure label={t('ledger.opening')} days={ledger.data.opening} />}
+          renderItem={({ item }) => <Row item={item} />}
+        />
+      ) : (
+        <NotYet source={ledger} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.gap, paddingVertical: 2 },
+  sheet: { backgroundColor: colour.card },
+  row: { paddingHorizontal: space.gap },
 });

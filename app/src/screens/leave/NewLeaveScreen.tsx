@@ -28,7 +28,7 @@ const blank = {
   contact: '',
 };
 
-export function NewLeaveScreen({ route: { params } }: ScreenProps<'NewLeave'>) {
+export function NewLeaveScreen({ navigation, route: { params } }: ScreenProps<'NewLeave'>) {
   const { t } = useTranslation();
   const balances = useBalances();
   const today = useToday() ?? '';
@@ -56,6 +56,12 @@ export function NewLeaveScreen({ route: { params } }: ScreenProps<'NewLeave'>) {
   useEffect(() => {
     if (halfDay && type && !halfDayAllowed) setValue('halfDay', false);
   }, [halfDay, type, halfDayAllowed, setValue]);
+
+  // The type in a browser's address wins over the draft's at a reload, so it goes once another is chosen.
+  const preset = params?.type;
+  useEffect(() => {
+    if (preset !== undefined && preset !== leaveTypeCode) navigation.setParams({ type: undefined });
+  }, [preset, leaveTypeCode, navigation]);
 
   const optional = (label: string) => t('common.optional', { label });
   return (
