@@ -1,7 +1,10 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, type Request } from '@playwright/test';
 import { PASSWORD } from './servers.js';
 
 type Name = string | RegExp;
+
+/** The open dialog if there is one, or else the whole page. */
+const UNCOVERED = '[aria-modal=true], body:not(:has([aria-modal=true]))';
 
 const inIndia = (date: string, options: Intl.DateTimeFormatOptions) =>
   new Date(date).toLocaleDateString('en-US', { ...options, timeZone: 'Asia/Kolkata' });
@@ -9,16 +12,40 @@ const inIndia = (date: string, options: Intl.DateTimeFormatOptions) =>
 /** The app as one person sees it: by roles, labels and visible words. A name given as text is exact. */
 export class Phone {
   taps = 0;
+  /** The path of each API call so far. */
+  calls: string[] = [];
+  private unanswered = new Set<Request>();
 
   constructor(
     readonly page: Page,
     readonly origin: string,
-  ) {}
+  ) {
+    page.on('request', (request) => {
+      if (request.isNavigationRequest()) this.unanswered.clear();
+      if (request.resourceType() !== 'xhr') return;
+      this.calls.push(new URL(request.url()).pathname);
+      this.unanswered.add(request);
+    });
+    page.on('requestfinished', (request) => this.unanswered.delete(request));
+    page.on('requestfailed', (request) => this.unanswered.delete(request));
+  }
 
-  /** The open dialog if there is one, since it covers the screen. */
+  callsTo = (path: string) => this.calls.filter((call) => call === path).length;
+
+  /** Waits until the app has had every answer, and an idle moment in which it asked for nothing more. */
+  async settled() {
+    await expect(this.page.getByRole('main').first()).toBeAttached();
+    for (let asked = -1; asked < this.calls.length;) {
+      await expect.poll(() => this.unanswered.size, { intervals: [25] }).toBe(0);
+      asked = this.calls.length;
+      await this.page.evaluate(async () => {
+        for (let turn = 0; turn < 3; turn++) await new Promise((next) => setTimeout(next, 25));
+      });
+    }
+  }
+
   private role(role: Parameters<Page['getByRole']>[0], name: Name): Locator {
-    const uncovered = this.page.locator('[aria-modal=true], body:not(:has([aria-modal=true]))');
-    return uncovered.getByRole(role, { name, exact: true });
+    return this.page.locator(UNCOVERED).getByRole(role, { name, exact: true });
   }
 
   button = (name: Name) => this.role('button', name);
@@ -40,6 +67,19 @@ export class Phone {
 
   async sees(...texts: Name[]) {
     for (const words of texts) await expect(this.text(words).first()).toBeVisible();
+  }
+
+  /** In view without scrolling, and not behind a dialog. */
+  async seesUncovered(words: string) {
+    await expect(this.page.locator(UNCOVERED).getByText(words).filter({ visible: true })).toBeInViewport();
+  }
+
+  async scrollTo(target: Locator) {
+    await this.page.mouse.move(180, 400);
+    await expect(async () => {
+      await this.page.mouse.wheel(0, 1500);
+      expect(await target.isVisible()).toBe(true);
+    }).toPass({ intervals: [50], timeout: 60_000 });
   }
 
   async seesNo(...texts: Name[]) {
@@ -72,7 +112,7 @@ export class Phone {
     if (!this.page.url().startsWith(this.origin)) await this.open();
     await this.enterCredentials(code);
     await expect(this.button(/^My Leave .*pending/)).toBeVisible();
-    await expect(this.page.getByRole('progressbar')).toHaveCount(0);
+    await this.settled();
     this.taps = 0;
   }
 

@@ -1,0 +1,95 @@
+import { issueCodes, recipientsByCode } from '../server/src/accounts/codes.js';
+import { PASSWORD } from './support/servers.js';
+import { expect, test } from './support/test.js';
+
+test.use({ backend: 'open database' });
+
+const NEW_PASSWORD = 'apple orchard in Theog';
+
+test('a first sign-in by one-time code asks for a password, also after a reload', async ({
+  office,
+  phone,
+}) => {
+  const code = await office.hire('Meera Thakur');
+  const records = office.server.records!;
+  let oneTimeCode = '';
+  await issueCodes(records, await recipientsByCode(records, [code]), async (issued) => {
+    for await (const row of issued) oneTimeCode = row.one_time_code;
+  });
+  async function useCode() {
+    await phone.tap('Use a one-time code');
+    await phone.field('Employee code').fill(` ${code.toLowerCase()} `);
+    await phone.field('One-time code').fill(oneTimeCode);
+    await phone.tap('Sign in');
+  }
+
+  await phone.open();
+  await phone.sees('Ask the Establishment Branch of your office for a one-time code.');
+  await useCode();
+  await phone.isOn('Choose a password');
+  await phone.open('home');
+  await phone.field('New password').fill('short');
+  await phone.field('New password again').fill('other');
+  await phone.tap('Save password');
+  await phone.sees('Use at least 8 characters.', 'The two passwords are not the same.');
+  await phone.field('New password').fill(NEW_PASSWORD);
+  await phone.field('New password again').fill(NEW_PASSWORD);
+  await phone.tap('Save password');
+  await phone.sees('30 of 30 left');
+
+  await phone.signOut();
+  await useCode();
+  await phone.sees('The employee code, password or one-time code is not right.');
+  await phone.tap('Use a password');
+  await phone.enterCredentials(code, NEW_PASSWORD);
+  await phone.sees('30 of 30 left');
+});
+
+test('changing the password signs the other phone out', async ({ office, phone, otherPhone }) => {
+  const { employee } = await office.team();
+  await Promise.all([phone.signIn(employee), otherPhone.signIn(employee)]);
+  await phone.tap('Profile');
+  await phone.reads(`Meera Thakur Clerk Employee code ${employee} Office Block Office, Theog`);
+  await phone.sees('Reporting officer', 'Kavita Negi');
+
+  await phone.tap('Change password');
+  await phone.field('Current password').fill('not my password');
+  await phone.field('New password').fill(NEW_PASSWORD);
+  await phone.field('New password again').fill(NEW_PASSWORD);
+  await phone.tap('Save password');
+  await phone.sees('This is not your current password.');
+  await phone.field('Current password').fill(PASSWORD);
+  await phone.tap('Save password');
+  await phone.isOn('Profile');
+
+  await otherPhone.tap('Refresh');
+  await otherPhone.sees('Your session has ended.');
+  await otherPhone.enterCredentials(employee);
+  await otherPhone.sees('The employee code, password or one-time code is not right.');
+  await otherPhone.enterCredentials(employee, NEW_PASSWORD);
+  await otherPhone.sees('30 of 30 left');
+});
+
+test('an account with no service record is told so, after the right password only', async ({ phone }) => {
+  await phone.open();
+  await phone.enterCredentials('100009', 'a wrong guess');
+  await phone.sees('The employee code, password or one-time code is not right.');
+  await phone.enterCredentials('100009');
+  await phone.sees('Your service record is not yet available.');
+  await phone.isOn('Sign in');
+});
+
+test('an access token that has run out is renewed once, unnoticed', async ({ office, phone }) => {
+  const { employee } = await office.team();
+  await phone.signIn(employee);
+  await office.server.records!.database.query(
+    `update access_tokens set expires_at = '2020-01-01'
+     where employee_id = (select id from employees where employee_code = $1)`,
+    [employee],
+  );
+  await office.setOpenings(employee, { 'EL 2027': 45 });
+  await phone.page.reload();
+  await phone.sees('45 of 45 left');
+  await phone.settled();
+  expect(phone.callsTo('/auth/refresh')).toBe(1);
+});

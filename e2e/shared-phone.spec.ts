@@ -1,0 +1,112 @@
+import type { Office } from './support/office.js';
+import type { Phone } from './support/phone.js';
+import { expect, test } from './support/test.js';
+import { prepare, TYPED } from './support/writes.js';
+
+const stored = (phone: Phone) => phone.page.evaluate(() => ({ ...localStorage, ...sessionStorage }));
+
+async function expireOn(button: string, office: Office, phone: Phone) {
+  await office.fault('401', '/', 1000);
+  await phone.tap(button);
+  await phone.sees('Your session has ended. Sign in again.');
+  await phone.settled();
+  await office.fault(null);
+}
+
+test('after expiry a colleague sees nothing of a draft, and its owner gets it back', async ({
+  office,
+  phone,
+}) => {
+  const write = await prepare('submit', office, phone);
+  await expireOn('Submit', office, phone);
+  expect(phone.callsTo('/auth/refresh')).toBe(1);
+  await expect(phone.field('Employee code')).toHaveValue(write.actor);
+
+  await phone.signIn('100001');
+  await phone.seesNo('Meera Thakur');
+  await phone.tap('Apply for leave');
+  await expect(phone.field('Reason')).toHaveValue('');
+  await expect(phone.button('Dates: Choose dates')).toBeVisible();
+  await phone.signOut();
+
+  await phone.signIn(write.actor);
+  await phone.tap('Apply for leave');
+  await write.isUndone();
+  await phone.tap('Submit');
+  await write.isDone();
+});
+
+test("an officer's remarks outlast an expiry", async ({ office, phone }) => {
+  const write = await prepare('decide', office, phone);
+  await expireOn('Confirm', office, phone);
+  await phone.signIn(write.actor);
+  await phone.tap(/^Pending approvals/, /Meera Thakur/);
+  await write.isUndone();
+  await phone.tap('Confirm');
+  await write.isDone();
+});
+
+test('a failing renewal does not sign the person out', async ({ office, phone }) => {
+  const write = await prepare('submit', office, phone);
+  await office.fault('401', write.path);
+  await office.fault('500', '/auth/refresh');
+  await phone.tap('Submit');
+  await phone.sees('The server had a problem.');
+  await phone.tap('Retry');
+  await write.isDone();
+});
+
+test('a draft outlasts leaving and a reload, until it is discarded', async ({ office, phone }) => {
+  await prepare('submit', office, phone);
+  await phone.select('Leave type').selectOption('CL');
+  await phone.page.reload();
+  await phone.sees('This is the draft that you started earlier.');
+  await expect(phone.select('Leave type')).toHaveValue('CL');
+  await phone.goHome();
+  await phone.tap('Apply for leave');
+  await expect(phone.field('Reason')).toHaveValue(TYPED);
+  await phone.reads('15–19 Mar 2027 5 days 3 left after this');
+
+  await phone.tap('Discard draft', 'Discard');
+  await expect(phone.field('Reason')).toHaveValue('');
+  await phone.page.reload();
+  await expect(phone.field('Reason')).toHaveValue('');
+  await phone.seesNo('This is the draft');
+});
+
+test('signing out offline leaves nothing on the device, and Back shows nothing', async ({
+  office,
+  phone,
+  context,
+}) => {
+  await prepare('submit', office, phone);
+  expect(JSON.stringify(await stored(phone))).not.toMatch(/Meera|Kavita|Earned|thumb/);
+  await context.setOffline(true);
+  await phone.signOut();
+  await expect.poll(() => stored(phone)).toEqual({});
+  await phone.sees('Offline. Cannot reach the server.');
+  await context.setOffline(false);
+  await phone.open('profile');
+  await phone.isOn('Sign in');
+});
+
+test('a damaged cache is dropped and fetched again', async ({ phone }) => {
+  await phone.signIn('100003');
+  const damaged = await phone.page.evaluate(() => {
+    const names = Object.keys(sessionStorage).filter((name) => name.startsWith('vault/'));
+    for (const name of names) sessionStorage[name] = sessionStorage[name].slice(8);
+    return names.length;
+  });
+  expect(damaged).toBeGreaterThan(5);
+  await phone.page.reload();
+  await phone.sees('241 of 246 left');
+  await phone.tap(/^Service Book/);
+  await phone.sees('Late Shri Hari Ram Sharma');
+});
+
+test('another tab of a shared computer is not signed in', async ({ phone, context }) => {
+  await phone.signIn('100003');
+  const other = await context.newPage();
+  await other.goto(phone.page.url());
+  await expect(other).toHaveTitle(/^Sign in/);
+});
