@@ -39,7 +39,9 @@ export class Phone {
       await expect.poll(() => this.unanswered.size, { intervals: [25] }).toBe(0);
       asked = this.calls.length;
       await this.page.evaluate(async () => {
-        for (let turn = 0; turn < 3; turn++) await new Promise((next) => setTimeout(next, 25));
+        for (let frame = 0; frame < 4; frame++) {
+          await new Promise((next) => requestAnimationFrame(() => setTimeout(next)));
+        }
       });
     }
   }

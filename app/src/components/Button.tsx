@@ -1,5 +1,4 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { colour, radius, space, TARGET } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useOnline } from '../store/hooks';
 import { isMissing } from '../store/outside';
 import type { Source } from '../store/sources';
@@ -59,7 +58,7 @@ export function NotYet({ source }: { source: Source<unknown> }) {
   }
   return (
     <View style={styles.middle}>
-      <ActivityIndicator size="large" aria-label={t('common.loading')} />
+      <ActivityIndicator size="large" color={colour.primary} aria-label={t('common.loading')} />
     </View>
   );
 }

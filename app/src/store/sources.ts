@@ -1,11 +1,12 @@
 import { type Application, type Approval, type Kind, type Status, STATUSES } from '@employee-records/core';
 import type { SerializedError } from '@reduxjs/toolkit';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Failure } from '../services/failure';
 import { useAction, useOnline, useStored } from './hooks';
-import { queries } from './queries';
+import { queries, type QueryName } from './queries';
 import { fetchMoreApprovals, refreshStanding, reload } from './refresh';
 import type { Thunk } from './types';
+import { useFreshOnOpening } from './useFreshOnOpening';
 
 /** Something a screen shows. `data` is the last good reply, whatever has failed since. */
 export interface Source<Data> {
@@ -35,23 +36,28 @@ function useSource<Data>(
   };
 }
 
+/** A source that is fetched again whenever its screen opens. */
+function useFreshSource<Data>(query: QueryState<Data>, name: QueryName, arg: unknown): Source<Data> {
+  const refresh = reload(name, arg);
+  const fresh = useFreshOnOpening(refresh, JSON.stringify(arg));
+  return useSource({ ...query, isFetching: query.isFetching || !fresh }, refresh);
+}
+
 const { endpoints } = queries;
-const onOpening = { refetchOnMountOrArgChange: true };
 
 export const useMe = () => useSource(endpoints.me.useQuery(undefined), reload('me'));
 export const useBalances = () => useSource(endpoints.balances.useQuery(undefined), refreshStanding);
 export const useBook = () => useSource(endpoints.book.useQuery(undefined), reload('book'));
 
 export const useLedger = (arg: { type: string; year: number }) =>
-  useSource(endpoints.ledger.useQuery(arg, onOpening), reload('ledger', arg));
+  useFreshSource(endpoints.ledger.useQueryState(arg), 'ledger', arg);
 
 export const useApplications = (kind: Kind) =>
-  useSource(endpoints.applications.useQuery(kind, onOpening), reload('applications', kind));
+  useFreshSource(endpoints.applications.useQueryState(kind), 'applications', kind);
 
 /** Fetches the profile and the balances again when a screen that acts on them opens. */
 export function useFreshStanding(): void {
-  const dispatch = useAction();
-  useEffect(() => void dispatch(refreshStanding), [dispatch]);
+  useFreshOnOpening(refreshStanding);
 }
 
 /** `null` once it is known to be deleted. */
@@ -70,8 +76,8 @@ export function useApprovals(arg: {
   kind: Kind;
   status: Status;
 }): Source<Approval[]> & { more?: Source<never> } {
-  const query = endpoints.approvals.useInfiniteQuery(arg, onOpening);
-  const source = useSource(query, reload('approvals', arg));
+  const query = endpoints.approvals.useInfiniteQueryState(arg);
+  const source = useFreshSource(query, 'approvals', arg);
   const data = useMemo(() => source.data?.pages.flatMap(({ items }) => items), [source.data]);
   const dispatch = useAction();
   const more = { ...source, data: undefined, refresh: () => dispatch(fetchMoreApprovals(arg)) };
@@ -81,7 +87,10 @@ export function useApprovals(arg: {
 /** Shows the copy from the lists until a fresh one arrives. `null` when it is no longer there to review. */
 export function useReview(kind: Kind, id: string): Source<Approval | null> {
   const arg = { kind, id };
-  const fresh = useSource(endpoints.review.useQuery(arg, onOpening), reload('review', arg));
+  const fresh = useSource(
+    endpoints.review.useQuery(arg, { refetchOnMountOrArgChange: true }),
+    reload('review', arg),
+  );
   const listed = useStored((state) =>
     STATUSES.flatMap((status) => endpoints.approvals.select({ kind, status })(state).data?.pages ?? [])
       .flatMap(({ items }) => items.filter(({ application }) => application.id === id))
