@@ -1,3 +1,4 @@
+import { TABS } from './books.js';
 import type { Office } from './office.js';
 import type { Phone } from './phone.js';
 
@@ -63,17 +64,7 @@ export async function visitEveryScreen(phone: Phone, office: Office, stop: (name
 
   await phone.signIn('100003');
   await phone.tap(/^Service Book/);
-  for (const section of [
-    'Personal',
-    'Education',
-    'Family',
-    'Training',
-    'Joining',
-    'Leave history',
-    'Tour history',
-    'Salary',
-    'Service history',
-  ]) {
+  for (const section of TABS) {
     await visit(section, phone.tab(new RegExp(`^${section} \\(`)));
   }
   await visit('search', 'Search the service book');
