@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { recipientsWithoutAccess } from '../src/accounts/codes.js';
+import { oneTimeCodes } from '../src/accounts/secrets.js';
 import { ADDRESS_FAILURES } from '../src/accounts/throttle.js';
 import { DAY, MINUTE, SECOND } from '../src/durations.js';
 import { accountCalls } from './support/accounts.js';
@@ -140,4 +141,13 @@ describeOnBoth('signing in', (context) => {
     office.wait(15 * MINUTE);
     expect((await from('192.0.2.1')).status).toBe(200);
   });
+});
+
+it('refuses at once when a hundred comparisons are already waiting, and takes more afterwards', async () => {
+  const compare = async () => oneTimeCodes.matches(null, 'ABCDEFGHJK');
+  const outcomes = await Promise.all(
+    Array.from({ length: 101 }, () => compare().catch(({ refusal }) => refusal.code)),
+  );
+  expect(outcomes).toEqual([...Array(100).fill(false), 'slow-down']);
+  expect(await compare()).toBe(false);
 });

@@ -1,4 +1,5 @@
 import { hash as digest, randomBytes, randomInt } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { hash, verify } from '@node-rs/argon2';
 import { Refused } from '../refused.js';
 
@@ -14,16 +15,21 @@ const CODE_LENGTH = 10;
 export const randomCode = (): string =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
-const LONGEST_QUEUE = 200;
+const LONGEST_QUEUE = 100;
 let queued = 0;
 let lastInQueue: Promise<unknown> = Promise.resolve();
 
-/** One password is hashed at a time, so a burst of sign-ins leaves processor and threads for other calls. */
+/**
+ * Hashes take turns, and while others wait each is followed by a rest of its own length. So a burst of sign-ins
+ * takes at most half a core in each process, and leaves the remainder for other calls.
+ */
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   if (queued >= LONGEST_QUEUE) throw new Refused({ code: 'slow-down', retryAfterSeconds: 5 });
   queued++;
-  const result = lastInQueue.then(work).finally(() => queued--);
-  lastInQueue = result.catch(() => undefined);
+  const started = lastInQueue.then(() => performance.now());
+  const result = started.then(work);
+  const rest = async () => --queued > 0 && setTimeout(performance.now() - (await started));
+  lastInQueue = result.then(rest, rest);
   return result;
 }
 
