@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { cardShadow, colour, radius, space } from '../theme';
+import { colour, radius, space } from '../theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,7 +16,7 @@ function Message({ text1, text2, onPress, hide }: ToastConfigParams<unknown>) {
   const { t } = useTranslation();
   useAnnounce(text1);
   return (
-    <View role="alert" style={styles.toast}>
+    <Surface role="alert" elevation={2} style={styles.toast}>
       <Touchable onDark onPress={onPress} style={styles.words}>
         <Text variant="smallStrong" colour={colour.onPrimary}>
           {text1}
@@ -27,7 +28,7 @@ function Message({ text1, text2, onPress, hide }: ToastConfigParams<unknown>) {
         ) : null}
       </Touchable>
       <IconButton onDark icon="close" size={20} label={t('common.close')} onPress={() => hide()} />
-    </View>
+    </Surface>
   );
 }
 
@@ -56,7 +57,6 @@ const styles = StyleSheet.create({
     marginHorizontal: space.page,
     borderRadius: radius.control,
     backgroundColor: colour.primaryLight,
-    boxShadow: cardShadow,
   },
   words: { flex: 1, justifyContent: 'center', paddingLeft: space.page, paddingVertical: space.tight },
 });

@@ -53,4 +53,7 @@ export const typeScale = {
   caption: { fontFamily: font.regular, fontSize: 12, lineHeight: 18, color: colour.muted },
 } as const;
 
-export const paperTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colour.primary } };
+export const paperTheme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colour.primary, outlineVariant: colour.rail },
+};

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { colour, space } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 
@@ -7,6 +8,7 @@ import { Button, type ButtonProps } from '../Button';
 export function Footer({ children, button }: { children: ReactNode; button: ButtonProps }) {
   return (
     <View style={styles.footer}>
+      <Divider style={styles.edge} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.messages}
@@ -27,9 +29,8 @@ const styles = StyleSheet.create({
     paddingBottom: space.gap,
     paddingTop: 6,
     backgroundColor: colour.card,
-    borderTopWidth: 1,
-    borderTopColor: colour.divider,
   },
+  edge: { position: 'absolute', top: 0, left: 0, right: 0 },
   messages: { flexGrow: 0 },
   spaced: { gap: space.tight },
 });

@@ -1,13 +1,14 @@
 import type { Me } from '@employee-records/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from 'react-native-paper';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Ring } from '../../components/Ring';
 import { Text } from '../../components/Text';
 import { figureText } from '../../strings/format';
-import { colour, space } from '../../theme';
+import { colour, font, space } from '../../theme';
 import type { Holding } from '../balances/holdings';
 import { useStack } from '../routes';
 
@@ -53,8 +54,10 @@ export function ApprovalsTile({ counts }: Pick<Me, 'counts'>) {
       onPress={() => navigation.navigate('Approvals', { kind: leave === 0 && tours > 0 ? 'tour' : 'leave' })}
       style={layout.row}
     >
-      <View aria-hidden style={[styles.badge, count > 0 && styles.waiting]}>
-        {count > 0 ? <Text variant="strong">{count}</Text> : <Icon name="check" />}
+      <View aria-hidden>
+        <Badge size={40} allowFontScaling={false} style={[styles.badge, count > 0 && styles.waiting]}>
+          {count}
+        </Badge>
       </View>
       <View style={layout.fill}>
         <Text variant="strong">{t('home.approvals', { count })}</Text>
@@ -89,15 +92,7 @@ const styles = StyleSheet.create({
   holding: { flexGrow: 1, padding: space.gap, paddingTop: 10, gap: 4 },
   captions: { flex: 1, minWidth: 56 },
   ringRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.tight },
-  badge: {
-    minWidth: 40,
-    minHeight: 40,
-    paddingHorizontal: 6,
-    borderRadius: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colour.tint,
-  },
+  badge: { fontFamily: font.semibold, fontSize: 16, color: colour.primary, backgroundColor: colour.tint },
   waiting: { backgroundColor: colour.accent },
   link: { flexGrow: 1, gap: 0, paddingVertical: space.gap },
 });
