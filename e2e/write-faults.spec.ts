@@ -104,7 +104,10 @@ test('a retry after a lost reply, with the form edited since, makes one applicat
   await phone.hasBalance('Earned', [30, 0, 5, 25]);
 });
 
-test('when the server refuses the try in doubt, Retry sends the form as edited', async ({ office, phone }) => {
+test('when the server refuses the try in doubt, Retry sends the form as edited', async ({
+  office,
+  phone,
+}) => {
   const write = await prepare('submit', office, phone);
   await office.fault('500', write.path);
   await phone.tap('Submit');
