@@ -77,3 +77,16 @@ test('a queue of 120 is paged oldest first, and stays in place after a decision'
   await expect(phone.button(/Meera Thakur.* 28 Jul 2027/)).toBeInViewport();
   await expect(phone.button(/Meera Thakur.* 29 Jul 2027/)).toHaveCount(0);
 });
+
+test('a decision in doubt cannot be swapped for the other before Retry', async ({ phone, office }) => {
+  const { officer, employee } = await office.team();
+  await office.leave(employee, '2027-03-18');
+  await phone.signIn(officer);
+  await phone.tap(/^Pending approvals/, /^Meera/, phone.radio('Approve'));
+  await office.fault('500', '/approvals/');
+  await phone.tap('Confirm');
+  await expect(phone.button('Retry')).toBeVisible();
+  await expect(phone.radio('Reject')).toBeDisabled();
+  await phone.tap('Retry');
+  await phone.sees('Approved: Earned Leave, 18 Mar 2027.');
+});

@@ -23,7 +23,7 @@ export function Touchable({ children, onDark, style, role = 'button', ...rest }:
   const spaceBar = Platform.OS === 'web' &&
     role !== 'button' && {
       onKeyDown(event: KeyboardEvent) {
-        if (event.key !== ' ') return;
+        if (event.key !== ' ' || rest.disabled) return;
         event.preventDefault();
         rest.onPress();
       },

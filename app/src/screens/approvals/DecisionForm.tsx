@@ -44,6 +44,8 @@ export function DecisionForm({ application: { id, kind, version }, writer, child
   }
 
   const confirm = handleSubmit((body) => writer.send({ type: 'decide', kind, id, body }));
+  // Retry repeats the decision as it was sent, so the other one must not look chosen meanwhile.
+  const sent = writer.sending || writer.unconfirmed;
   const remarks = t('approvals.remarks');
   return (
     <>
@@ -59,6 +61,7 @@ export function DecisionForm({ application: { id, kind, version }, writer, child
                   key={value}
                   role="radio"
                   aria-checked={chosen}
+                  disabled={sent}
                   onPress={() => choose(value)}
                   style={[
                     styles.choice,
