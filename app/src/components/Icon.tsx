@@ -40,6 +40,7 @@ import {
   mdiTimelineText,
   mdiTrainCar,
 } from '@mdi/js';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colour as palette } from '../theme';
@@ -90,7 +91,7 @@ const PATHS = {
 export type IconName = keyof typeof PATHS;
 
 /** Decoration only: the control or the text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 24,
   colour = palette.primary,
@@ -106,4 +107,4 @@ export function Icon({
       </Svg>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { Notice } from './Notice';
 import { OfflineBanner } from './OfflineBanner';
 import { RefreshButton, RefresherContext } from './scrolling';
 import { Text } from './Text';
+import { useBrowserTitle } from './useBrowserTitle';
 
 interface Props {
   title: string;
@@ -34,7 +35,7 @@ export function Screen({ title, children, sources = [], actions, bare = false, i
   const insets = useSafeAreaInsets();
   const online = useOnline();
   const [refreshing, setRefreshing] = useState(false);
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useBrowserTitle(title);
 
   async function onRefresh() {
     setRefreshing(true);

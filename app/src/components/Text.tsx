@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { typeScale } from '../theme';
 
 interface Props extends TextProps {
@@ -14,12 +14,10 @@ export function Text({ variant = 'body', colour, centred, level, style, ...rest 
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[
-        typeScale[variant],
-        colour !== undefined && { color: colour },
-        centred && { textAlign: 'center' },
-        style,
-      ]}
+      style={[variants[variant], colour !== undefined && { color: colour }, centred && styles.centred, style]}
     />
   );
 }
+
+const variants = StyleSheet.create(typeScale);
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

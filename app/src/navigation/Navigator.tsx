@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { enableScreens } from 'react-native-screens';
 import { layout } from '../components/layout';
 import { ApplicationListScreen } from '../screens/applications/ApplicationListScreen';
@@ -69,7 +68,6 @@ function Attendant({ navigation }: { navigation: ReturnType<typeof useNavigation
 }
 
 export function Navigator() {
-  const { t } = useTranslation();
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
   const session = useStored((state) => state.session);
@@ -82,9 +80,7 @@ export function Navigator() {
       theme={theme}
       linking={linking}
       onReady={() => setReady(true)}
-      documentTitle={{
-        formatter: (options) => t('common.pair', { first: options?.title ?? '', second: t('appName') }),
-      }}
+      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={screenOptions}>
         {session.phase === 'signed-out' && <Stack.Screen name="SignIn" component={SignInScreen} />}

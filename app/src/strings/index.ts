@@ -1,4 +1,4 @@
-import type { Say } from '@employee-records/core';
+import type { Say, SentenceKey } from '@employee-records/core';
 import i18next, { t } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
@@ -23,5 +23,12 @@ export function startStrings(language: string): void {
   });
 }
 
-/** Lets the shared rules speak the app's language. */
-export const say: Say = (key, values) => t(`rules.${key}`, { replace: values });
+const fixedSentences = new Map<SentenceKey, string>();
+
+/** Lets the shared rules speak the app's language. Every date asks for the months, so those are looked up once. */
+export const say: Say = (key, values) => {
+  if (values) return t(`rules.${key}`, { replace: values });
+  const sentence = fixedSentences.get(key) ?? t(`rules.${key}`);
+  fixedSentences.set(key, sentence);
+  return sentence;
+};

@@ -5,6 +5,7 @@ import {
   type IsoDate,
   rangesOverlap,
 } from '@employee-records/core';
+import { t as translate } from 'i18next';
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +29,6 @@ interface Props {
 const CalendarContext = createContext<(Props & { allowed: DateRange }) | undefined>(undefined);
 
 function Day({ date }: { date?: DateData }) {
-  const { t } = useTranslation();
   const calendar = use(CalendarContext);
   if (!date || !calendar) return null;
   const { dateString: text, day } = date;
@@ -42,7 +42,7 @@ function Day({ date }: { date?: DateData }) {
     <Touchable
       role="checkbox"
       aria-checked={chosen}
-      aria-label={booked ? t('calendar.bookedDay', { date: dateText(text) }) : dateText(text)}
+      aria-label={booked ? translate('calendar.bookedDay', { date: dateText(text) }) : dateText(text)}
       disabled={disabled}
       onPress={() => onPick(text)}
       style={[

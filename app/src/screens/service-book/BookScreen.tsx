@@ -26,7 +26,7 @@ export function BookScreen({ navigation }: ScreenProps<'Book'>) {
       <Tabs.Navigator
         backBehavior="none"
         tabBar={(props) => <SectionBar {...props} />}
-        screenOptions={{ headerShown: false, title: t('book.title') }}
+        screenOptions={{ headerShown: false }}
       >
         {SECTIONS.map((section) => (
           <Tabs.Screen key={section} name={section} component={SectionTab} />

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -13,13 +13,13 @@ import type { BookEntry } from '../../store/outside';
 import { useBook } from '../../store/sources';
 import { colour, space } from '../../theme';
 import { useStack } from '../routes';
-import { indexBook, matchingDetails, search, wordsIn } from './search';
+import { indexBook, matchingDetails, search, type Word, wordsIn } from './search';
 import { datesOf, SECTION_LOOK } from './sections';
 
 const DETAILS_SHOWN = 2;
 const NO_ENTRIES: BookEntry[] = [];
 
-function Found({ entry, words }: { entry: BookEntry; words: readonly string[] }) {
+const Found = memo(function Found({ entry, words }: { entry: BookEntry; words: readonly Word[] }) {
   const { t } = useTranslation();
   const navigation = useStack();
   const section = t(`book.sections.${entry.section}`);
@@ -46,7 +46,7 @@ function Found({ entry, words }: { entry: BookEntry; words: readonly string[] })
       <Icon name="right" />
     </Card>
   );
-}
+});
 
 export function BookSearchScreen() {
   const { t } = useTranslation();
@@ -92,6 +92,9 @@ export function BookSearchScreen() {
       <List
         key={query}
         data={found}
+        initialNumToRender={5}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         contentContainerStyle={[layout.page, styles.list]}
         ListEmptyComponent={empty()}
         renderItem={({ item }) => <Found entry={item} words={words} />}

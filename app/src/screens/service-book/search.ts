@@ -23,7 +23,10 @@ function searchable(text: string): string {
   return nasal === simple ? simple : `${simple}\n${nasal}`;
 }
 
-const has = (text: string, word: string) => text.includes(word) || text.includes(oneNasal(word));
+/** The spellings of one typed word. */
+export type Word = readonly string[];
+
+const has = (text: string, word: Word) => word.some((spelling) => text.includes(spelling));
 const detailText = (detail: Detail) => detail.join(' ');
 
 export interface IndexedEntry {
@@ -47,19 +50,22 @@ export function indexBook(entries: readonly BookEntry[]): IndexedEntry[] {
   });
 }
 
-export const wordsIn = (query: string): string[] => plain(query).split(/\s+/).filter(Boolean);
+export function wordsIn(query: string): Word[] {
+  const typed = plain(query).split(/\s+/).filter(Boolean);
+  return typed.map((word) => searchable(word).split('\n'));
+}
 
 /** The entries that have every word, anywhere in them. Those with all the words in their title come first. */
-export function search(index: readonly IndexedEntry[], words: readonly string[]): BookEntry[] {
+export function search(index: readonly IndexedEntry[], words: readonly Word[]): BookEntry[] {
   const hasAll = (text: string) => words.every((word) => has(text, word));
-  const found = index.filter(({ all }) => hasAll(all));
-  return [...found.filter(({ title }) => hasAll(title)), ...found.filter(({ title }) => !hasAll(title))].map(
-    ({ entry }) => entry,
-  );
+  const byTitle: BookEntry[] = [];
+  const others: BookEntry[] = [];
+  for (const { entry, title, all } of index) if (hasAll(all)) (hasAll(title) ? byTitle : others).push(entry);
+  return byTitle.concat(others);
 }
 
 /** The details that explain why an entry was found. */
-export function matchingDetails({ details }: BookEntry, words: readonly string[]): Detail[] {
+export function matchingDetails({ details }: BookEntry, words: readonly Word[]): Detail[] {
   return details.filter((detail) => {
     const text = searchable(detailText(detail));
     return words.some((word) => has(text, word));
