@@ -18,8 +18,9 @@ const stepStatement = (storeApplication: string, storeUsage: string) =>
     with application as (${storeApplication}),
     usage as (${storeUsage}),
     ledger as (
-      insert into balance_ledger (employee_id, leave_type_code, application_id, year, kind, change, at)
-      select $employee_id, $leave_type_code, $id,
+      insert into balance_ledger
+        (employee_id, leave_type_code, application_id, from_date, to_date, year, kind, change, at)
+      select $employee_id, $leave_type_code, $id, $from_date::date, $to_date::date,
         unnest($move_years::int[]), unnest($move_kinds::text[]), unnest($move_changes::numeric[]), $at
     ),
     ${recordChange}

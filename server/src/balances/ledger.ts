@@ -6,11 +6,10 @@ import type { Records } from '../services.js';
 const ledgerStatement = callerQuery(`
   select o.opening, l.id, l.employee_id as "employeeId", l.leave_type_code as "leaveTypeCode",
     l.application_id as "applicationId", l.change, l.kind, l.at, l.year,
-    a.from_date as "fromDate", a.to_date as "toDate"
+    l.from_date as "fromDate", l.to_date as "toDate"
   from caller
   left join opening_balances o on o.employee_id = caller.id and o.leave_type_code = $3 and o.year = $4
   left join balance_ledger l on l.employee_id = caller.id and l.leave_type_code = $3 and l.year = $4
-  left join applications a on a.id = l.application_id
   order by l.write_order desc`);
 
 export async function readLedger(

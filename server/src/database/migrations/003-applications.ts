@@ -8,7 +8,7 @@ create domain application_status text check (value in ('pending', 'approved', 'r
 create domain ledger_kind text check (value in ('reserve', 'release', 'debit', 'restore'));
 create domain day_count decimal(5, 1) check (value >= 0);
 
--- A deleted application stays as a stub without its free text, for the ledger and for late decisions.
+-- A deleted application stays as a stub without its free text, for late decisions and the feed.
 create table applications (
   id uuid primary key,
   kind application_kind not null,
@@ -55,12 +55,15 @@ create table leave_usage (
   primary key (employee_id, year, leave_type_code)
 ) with (fillfactor = 90);
 
+-- A row repeats its application's dates, which never change, so that a ledger is read from one place.
 create table balance_ledger (
   id uuid not null default gen_random_uuid(),
   employee_id uuid not null,
   leave_type_code text not null,
   year integer not null,
   application_id uuid not null references applications,
+  from_date date not null,
+  to_date date not null,
   kind ledger_kind not null,
   change decimal(5, 1) not null check (change <> 0),
   at timestamptz(3) not null,
