@@ -17,7 +17,6 @@ export const SECTIONS = [
 
 export type Kind = (typeof KINDS)[number];
 export type Status = (typeof STATUSES)[number];
-export type TravelMode = (typeof TRAVEL_MODES)[number];
 export type LedgerKind = (typeof LEDGER_KINDS)[number];
 export type ChangeEvent = (typeof EVENTS)[number];
 export type Section = (typeof SECTIONS)[number];

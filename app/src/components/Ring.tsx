@@ -6,9 +6,9 @@ import { colour } from '../theme';
 import { Text } from './Text';
 
 /** The share of a balance still available. The words beside it say the same, so readers skip it. */
-export function Ring({ balance, size }: { balance: Balance | undefined; size: number }) {
-  const share = balance && balance.opening > 0 ? Math.max(balance.available, 0) / balance.opening : 0;
-  const figure = balance ? figureText(balance.available) : '';
+export function Ring({ balance, size }: { balance: Balance; size: number }) {
+  const share = balance.opening > 0 ? Math.max(balance.available, 0) / balance.opening : 0;
+  const figure = figureText(balance.available);
   return (
     <View aria-hidden>
       <Circle
@@ -24,7 +24,7 @@ export function Ring({ balance, size }: { balance: Balance | undefined; size: nu
         <Text
           variant={figure.length > 3 ? 'smallStrong' : 'strong'}
           allowFontScaling={false}
-          colour={balance && balance.available < 0 ? colour.danger : undefined}
+          colour={balance.available < 0 ? colour.danger : undefined}
         >
           {figure}
         </Text>

@@ -3,7 +3,7 @@ import { raiseAlert } from '../services/alerts';
 import { reads } from '../services/records';
 import { feed } from './feed';
 import { alertFor } from './news';
-import { refreshAfter, refreshEverything, refreshFailed } from './refresh';
+import { refreshAfter, refreshEverything, refreshFailed, together } from './refresh';
 import type { Holder, Thunk } from './types';
 import { confirmOvertaken } from './writes';
 
@@ -48,6 +48,5 @@ export const poll =
     const turn = (visit.polling ?? Promise.resolve()).then(() => dispatch(readFeed(visit)));
     visit.polling = turn.then(() => undefined);
     const due = [...(await turn), ...(also ? [also] : [])];
-    const steps = due.includes(refreshEverything) ? [refreshEverything] : due;
-    await Promise.all(steps.map((step) => dispatch(step)));
+    await dispatch(due.includes(refreshEverything) ? refreshEverything : together(...due));
   };

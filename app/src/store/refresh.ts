@@ -34,7 +34,7 @@ export const fetchMoreApprovals =
     await dispatch(queries.endpoints.approvals.initiate(arg, { subscribe: false, direction: 'forward' }));
   };
 
-const together =
+export const together =
   (...steps: Thunk<Promise<void>>[]): Thunk<Promise<void>> =>
   async (dispatch) => {
     await Promise.all(steps.map((step) => dispatch(step)));

@@ -32,8 +32,6 @@ export const tone = {
   plain: { ink: colour.primary, ground: colour.tint },
 } as const;
 
-export type Tone = keyof typeof tone;
-
 export const radius = { card: 16, control: 12, chip: 20, hero: 28 } as const;
 export const space = { page: 16, gap: 12, tight: 8 } as const;
 export const TARGET = 48;

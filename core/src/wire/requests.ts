@@ -90,8 +90,6 @@ export const changesQuery = z.object({ since: cursor });
 
 export type LeaveRequest = z.output<typeof leaveRequest>;
 export type TourRequest = z.output<typeof tourRequest>;
-export type CancelRequest = z.output<typeof cancelRequest>;
-export type DecisionRequest = z.output<typeof decisionRequest>;
 export type LoginRequest = z.output<typeof loginRequest>;
 export type PasswordRequest = z.output<typeof passwordRequest>;
 export type ApplicationsQuery = z.output<typeof applicationsQuery>;
