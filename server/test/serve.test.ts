@@ -104,25 +104,14 @@ describe.skipIf(!hasPostgres)('serve', () => {
     expect((await call('/tour-applications', tour(today))).status).toBe(201);
   });
 
-  it.each([1, 2])('finishes a request in flight at SIGTERM, with --workers %i', async (workers) => {
-    const { call, holdWrites, waiting, stop } = await serveOffice(workers);
-    const release = await holdWrites();
-    const inFlight = call('/tour-applications', tour(today));
-    await expect.poll(waiting, patiently).toBe(1);
-    const ended = stop();
-    await expect.poll(() => call('/health').catch(() => 'closed'), patiently).toBe('closed');
-    await release();
-    expect((await inFlight).status).toBe(201);
-    expect(await ended).toMatchObject({ status: 0, stderr: '' });
-  });
-
   it('replaces a worker that dies', async () => {
-    const { pid, call } = await serveOffice(2);
+    const { pid, call, stop } = await serveOffice(2);
     const workers = () => childrenOf(pid).map((child) => child.pid);
     const [victim] = workers();
     process.kill(victim, 'SIGKILL');
     await expect.poll(() => workers().filter((worker) => worker !== victim).length, patiently).toBe(2);
     expect((await call('/me')).status).toBe(200);
+    expect((await stop()).status).toBe(0);
   });
 
   it.each([1, 2])('says in one line that its port is taken, with --workers %i', async (workers) => {

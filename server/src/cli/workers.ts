@@ -1,4 +1,4 @@
-import cluster from 'node:cluster';
+import cluster, { type Worker } from 'node:cluster';
 import { once } from 'node:events';
 import { SECOND } from '../durations.js';
 import { log } from '../log.js';
@@ -11,14 +11,15 @@ interface RunningServer {
   stop(): Promise<unknown>;
 }
 
-/** A worker leaves a failure to start for the primary to tell, so that it is told once. */
+/** A worker stops at the primary's word alone, and leaves a failure to start for the primary to tell, once. */
 export async function runAsWorker(start: () => Promise<RunningServer>): Promise<void> {
-  const stopping = stopSignal();
+  // Ctrl-C and service managers signal every process of the group. Heard here, a signal ends nothing.
+  void stopSignal();
+  const stopping = once(process, 'message');
   try {
     const server = await start();
     await stopping;
     await server.stop();
-    cluster.worker?.disconnect();
   } catch (error) {
     process.send?.(plainWords(error), () => process.exit(1));
   }
@@ -27,11 +28,26 @@ export async function runAsWorker(start: () => Promise<RunningServer>): Promise<
 /** Runs this same command in several processes that share its port, and replaces any that dies. */
 export async function startWorkers(count: number): Promise<RunningServer> {
   let stopped = false;
+  const serving = new WeakSet<Worker>();
+  cluster.on('listening', (worker) => serving.add(worker));
+
+  /**
+   * `disconnect` takes the worker out of turn before it closes. Were it to close first, a connection already
+   * on its way there would be neither answered nor dropped.
+   */
+  function stopOne(worker: Worker) {
+    if (serving.has(worker)) {
+      worker.send('stop');
+      worker.disconnect();
+    } else worker.kill('SIGKILL');
+    return new Promise((resolve) => worker.once('exit', resolve));
+  }
 
   async function stop() {
     stopped = true;
-    const alive = Object.values(cluster.workers ?? {}).filter((worker) => worker?.isDead() === false);
-    await Promise.all(alive.map((worker) => worker?.process.kill('SIGTERM') && once(worker.process, 'exit')));
+    await Promise.all(
+      Object.values(cluster.workers ?? {}).map((worker) => worker?.isDead() === false && stopOne(worker)),
+    );
   }
 
   const startOne = () =>

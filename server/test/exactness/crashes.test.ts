@@ -4,14 +4,14 @@ import { advisoryLocks } from '../../src/database/locks.js';
 import { openPostgres } from '../../src/database/postgres.js';
 import { startCluster, type Cluster } from '../support/cluster.js';
 import { createPostgresDatabase, hasPostgres } from '../support/databases.js';
-import { bundleProgram } from '../support/program.js';
+import { bundleProgram, childrenOf } from '../support/program.js';
 import { dateAt } from './model/calendar.js';
 import { applyForTour, finish, get, open, send } from './rig/client.js';
 import { startLoad } from './rig/load.js';
 import { listening, type Server } from './rig/pair.js';
 import { differencesIn, personnelSystem } from './rig/personnel.js';
 import { outcomeOf } from './rig/racing.js';
-import { behindLock, refusesConnections, until } from './rig/waiting.js';
+import { behindLock, callUntilRefused, until } from './rig/waiting.js';
 
 const ROUNDS = 20;
 const health = { method: 'GET', path: '/health' };
@@ -63,9 +63,14 @@ describe.skipIf(!hasPostgres)('the installed program', { timeout: 600_000 }, () 
     }
   });
 
-  it('finishes the writes in flight in each worker at SIGTERM', async () => {
+  it.each([
+    { workers: 1, wholeGroup: false },
+    { workers: 2, wholeGroup: false },
+    { workers: 4, wholeGroup: false },
+    { workers: 4, wholeGroup: true },
+  ])('finishes the writes in flight at SIGTERM, and keeps no new caller waiting: %o', async (how) => {
     const { database, serve } = await newService();
-    const server = await serve(2);
+    const server = await serve(how.workers);
     const { hire } = personnelSystem(database);
     const [officer, today] = [await hire(), dateAt(Date.now())];
     const begun = Array.from({ length: 6 }, async () => {
@@ -76,8 +81,10 @@ describe.skipIf(!hasPostgres)('the installed program', { timeout: 600_000 }, () 
     });
     const inFlight = await Promise.all(begun);
 
+    const callers = Array.from({ length: 8 }, () => callUntilRefused(server.origin));
+    if (how.wholeGroup) for (const { pid } of childrenOf(server.pid)) process.kill(pid, 'SIGTERM');
     const ended = server.stop('SIGTERM');
-    await until('it takes no new connection', () => refusesConnections(server.origin));
+    await Promise.all(callers);
     const replies = await Promise.all(inFlight.map((sendBody) => sendBody()));
 
     expect(replies.map(outcomeOf)).toEqual(Array(6).fill(201));

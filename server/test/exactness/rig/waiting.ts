@@ -1,8 +1,9 @@
-import { connect } from 'node:net';
+import { get } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '../../../src/database/database.js';
 
 const PATIENCE = 60_000;
+const APP_TIMEOUT = 15_000;
 
 export async function until(what: string, holds: () => unknown) {
   const deadline = Date.now() + PATIENCE;
@@ -26,13 +27,15 @@ export async function behindLock<Result>(database: Database, lock: string, start
   return started;
 }
 
-export const refusesConnections = (origin: string) =>
-  new Promise<boolean>((resolve) => {
-    const socket = connect(Number(new URL(origin).port), '127.0.0.1');
-    socket
-      .on('error', () => resolve(true))
-      .on('connect', () => {
-        socket.destroy();
-        resolve(false);
-      });
-  });
+/** Makes one new connection after another. Each must be answered or dropped, and the last is refused. */
+export async function callUntilRefused(origin: string) {
+  const call = () =>
+    new Promise((resolve) => {
+      get(`${origin}/health`, { agent: false, signal: AbortSignal.timeout(APP_TIMEOUT) })
+        .on('response', (reply) => reply.resume().on('close', resolve))
+        .on('error', ({ code }: any) => resolve(code));
+    });
+  for (let outcome; outcome !== 'ECONNREFUSED'; outcome = await call()) {
+    if (outcome === 'ABORT_ERR') throw new Error('A connection was neither answered nor dropped.');
+  }
+}
