@@ -52,6 +52,7 @@ describeOnBoth('workbooks', (context) => {
       Sum: [{ xml: '<c><f>0.1+0.2</f><v>0.30000000000000004</v></c>' }, '0.3'],
       Account: [123456789012, '123456789012'],
       Paid: [dateCell('2026-12-01'), '01-12-2026'],
+      Order: [{ xml: '<c t="inlineStr"><v>7</v><is><t>007</t></is></c>' }, '007'],
       Note: [
         {
           xml: '<c t="inlineStr"><is><r><t>One_x000D_\n</t></r><r><t>two</t></r><rPh><t>guide</t></rPh></is></c>',
@@ -120,6 +121,20 @@ describeOnBoth('workbooks', (context) => {
     expect((await stored()).entries[0].from).toBe('2020-01-05');
   });
 
+  test('a workbook is found wherever its archive says it is', async () => {
+    const People = [row(EMPLOYEES), row(person('1'))];
+    expect(await load({ 'a.xlsx': workbook({ People }, { main: 'book2.xml' }) })).toMatchObject({ added: 1 });
+  });
+
+  test.each([
+    ['a figure', '<v>30<', '<v>80<'],
+    ['a word', '>EL<', '>CL<'],
+  ])('a workbook in which %s was corrupted is refused', async (_, saved, corrupted) => {
+    const file = workbook({ Leave: [row(OPENINGS), ['007', 'EL', 2027, 30]] }, { uncompressed: true });
+    file.write(corrupted, file.indexOf(saved));
+    expect(await refuse({ ...BASE, 'a.xlsx': file })).toMatchObject([cause('damaged')]);
+  });
+
   test('a cell merged down several rows belongs to each', async () => {
     const people = [
       row(`${EMPLOYEES},reporting_officer_code`),
@@ -163,7 +178,22 @@ describeOnBoth('workbooks', (context) => {
   test.each([
     ['an old .xls', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'save it as .xlsx'],
     ['another kind of archive', zipSync({ 'content.xml': new Uint8Array(1) }), 'not an .xlsx workbook'],
+    [
+      'a Word document',
+      workbook({}, { parts: { 'xl/workbook.xml': '<document/>' } }),
+      'not an .xlsx workbook',
+    ],
+    [
+      'a binary workbook',
+      workbook({}, { main: 'workbook.bin', parts: { 'xl/workbook.bin': '\0' } }),
+      'not an .xlsx workbook',
+    ],
     ['a workbook cut short', onePerson().subarray(0, 400), 'damaged'],
+    [
+      'a workbook that has lost its formats',
+      workbook({ People: [[{ value: 7, format: '000' }]] }, { parts: { 'xl/styles.xml': '<styleSheet/>' } }),
+      'damaged',
+    ],
     ['a sheet cut short', withSheet('<worksheet><sheetData><row>'), 'damaged'],
     ['a workbook with no table', workbook({ Notes: [['Ask the cashier']] }), 'no table in it'],
     [

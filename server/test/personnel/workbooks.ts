@@ -7,6 +7,9 @@ export type Cell =
 interface Options {
   merges?: string[];
   date1904?: boolean;
+  uncompressed?: boolean;
+  /** The name of the main part, under `xl/`. */
+  main?: string;
   /** Parts to add or replace. */
   parts?: Record<string, string>;
 }
@@ -22,7 +25,10 @@ export const dateCell = (date: string, format: number | string = 14) => ({
 });
 
 /** An .xlsx file with the parts that hold data, laid out as Excel does. */
-export function workbook(sheets: Record<string, Cell[][]>, { merges = [], date1904, parts }: Options = {}) {
+export function workbook(
+  sheets: Record<string, Cell[][]>,
+  { merges = [], date1904, uncompressed, main = 'workbook.xml', parts }: Options = {},
+) {
   const strings: string[] = [];
   const formats: (number | string)[] = [0];
   const indexIn = <Item>(list: Item[], item: Item) =>
@@ -50,10 +56,11 @@ export function workbook(sheets: Record<string, Cell[][]>, { merges = [], date19
     files[`xl/worksheets/sheet${index}.xml`] =
       `<worksheet xmlns="${MAIN}"><sheetData>${sheets[name].map(rowXml).join('')}</sheetData>${mergeXml}</worksheet>`;
   }
-  files['xl/workbook.xml'] =
+  files['_rels/.rels'] = `<Relationships>${link('main', 'officeDocument', `xl/${main}`)}</Relationships>`;
+  files[`xl/${main}`] =
     `<workbook xmlns="${MAIN}" xmlns:r="${RELATIONS}"><workbookPr date1904="${Boolean(date1904)}"/><sheets>` +
     `${names.map((name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="s${index}"/>`).join('')}</sheets></workbook>`;
-  files['xl/_rels/workbook.xml.rels'] =
+  files[`xl/_rels/${main}.rels`] =
     `<Relationships>${names.map((_, index) => link(`s${index}`, 'worksheet', `worksheets/sheet${index}.xml`)).join('')}` +
     `${link('text', 'sharedStrings', '/xl/sharedStrings.xml')}${link('look', 'styles', 'styles.xml')}</Relationships>`;
   files['xl/sharedStrings.xml'] =
@@ -75,6 +82,7 @@ export function workbook(sheets: Record<string, Cell[][]>, { merges = [], date19
   return Buffer.from(
     zipSync(
       Object.fromEntries(Object.entries({ ...files, ...parts }).map(([name, xml]) => [name, strToU8(xml)])),
+      { level: uncompressed ? 0 : 6 },
     ),
   );
 }

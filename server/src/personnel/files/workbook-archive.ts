@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
 import { Unreadable } from '../faults.js';
@@ -62,11 +63,16 @@ export class WorkbookArchive {
     return entry;
   }
 
+  /** Fails at the end of a part that is not as it was saved, which yauzl leaves to its caller to check. */
   async *text(part: string): AsyncGenerator<string> {
+    const entry = this.entry(part);
     const decoder = new TextDecoder();
-    for await (const bytes of await this.zip.openReadStreamPromise(this.entry(part))) {
+    let checksum = 0;
+    for await (const bytes of await this.zip.openReadStreamPromise(entry)) {
+      checksum = crc32(bytes, checksum);
       yield decoder.decode(bytes, { stream: true });
     }
+    if (checksum !== entry.crc32) throw new Unreadable(DAMAGED_WORKBOOK);
   }
 
   /** Pauses after each piece of the part, so that the caller can pass on what the handlers collected. */

@@ -44,8 +44,12 @@ function readCell({ t: type = 'n', s: style = '0' }: Attributes, text: string, l
   if (type === 'd') return { shown: text.replace(/T00:00[:.0]*Z?$/, ''), exact: text.slice(0, 10) };
   if (type !== 's' && type !== 'n') return { shown: text };
   const value = Number(text);
-  if (type === 'n' && Number.isFinite(value))
-    return (lookups.formats[Number(style)] ?? readPlainNumber)(value);
+  if (type === 'n' && Number.isFinite(value)) {
+    // Without its format, a date or a code with leading zeros would pass for a plain number.
+    const read = lookups.formats[Number(style)];
+    if (!read && style !== '0') throw new Unreadable(DAMAGED_WORKBOOK);
+    return (read ?? readPlainNumber)(value);
+  }
   const shown = lookups.strings[value];
   if (shown === undefined) throw new Unreadable(DAMAGED_WORKBOOK);
   return { shown };
@@ -98,6 +102,10 @@ export async function* readSheetRows(
         row = { number, cells: [], exact: [] };
         rowLength = 0;
         column = -1;
+      } else if (name === 'is') {
+        // The cell's own text stands for any value that came before it.
+        cell = { ...cell, t: 'inlineStr' };
+        collector.take();
       } else if (name === 'f') hasFormula = true;
       else collector.open(name);
     },

@@ -6,25 +6,37 @@ import { DAMAGED_WORKBOOK, WorkbookArchive } from './workbook-archive.js';
 import { readNumberFormats } from './workbook-formats.js';
 import { readSheetRows, TextCollector } from './workbook-rows.js';
 
-const WORKBOOK_PART = 'xl/workbook.xml';
-const LINKS_PART = 'xl/_rels/workbook.xml.rels';
+const NOT_A_WORKBOOK = 'This is not an .xlsx workbook. If it is a spreadsheet, save it as .xlsx.';
+const WHOLE_ARCHIVE = '';
 
-async function readLinks(archive: WorkbookArchive) {
+const linksPartOf = (part: string) =>
+  posix.join(posix.dirname(part), '_rels', `${posix.basename(part)}.rels`);
+
+async function readLinks(archive: WorkbookArchive, from: string) {
   const links: { id: string; type: string; part: string }[] = [];
-  await archive.parseWhole(LINKS_PART, {
+  await archive.parseWhole(linksPartOf(from), {
     open(_, { Id, Type, Target }) {
       if (!Id || !Type || !Target) return;
       if (links.length >= LIMITS.workbookParts) throw new Unreadable(DAMAGED_WORKBOOK);
-      links.push({ id: Id, type: posix.basename(Type), part: posix.resolve('/xl', Target).slice(1) });
+      const part = posix.resolve('/', posix.dirname(from), Target).slice(1);
+      links.push({ id: Id, type: posix.basename(Type), part });
     },
   });
   return links;
 }
 
-async function readContents(archive: WorkbookArchive) {
+/** The archive names its main part, which is binary in an .xlsb. */
+async function findMainPart(archive: WorkbookArchive): Promise<string> {
+  const links = archive.has(linksPartOf(WHOLE_ARCHIVE)) ? await readLinks(archive, WHOLE_ARCHIVE) : [];
+  const part = links.find(({ type }) => type === 'officeDocument')?.part;
+  if (!part?.endsWith('.xml')) throw new Unreadable(NOT_A_WORKBOOK);
+  return part;
+}
+
+async function readContents(archive: WorkbookArchive, part: string) {
   const sheetNames = new Map<string, string>();
   let countsFrom1904 = false;
-  await archive.parseWhole(WORKBOOK_PART, {
+  await archive.parseWhole(part, {
     open(name, attributes) {
       if (name === 'workbookPr') countsFrom1904 ||= /^(1|true)$/.test(attributes.date1904 ?? '');
       if (name !== 'sheet') return;
@@ -32,6 +44,7 @@ async function readContents(archive: WorkbookArchive) {
       sheetNames.set(linkId, attributes.name ?? linkId);
     },
   });
+  if (sheetNames.size === 0) throw new Unreadable(NOT_A_WORKBOOK);
   return { sheetNames, countsFrom1904 };
 }
 
@@ -69,11 +82,9 @@ export async function* readWorkbook(path: string, onRead: (share: number) => voi
   try {
     const archive = (opened = await WorkbookArchive.open(path));
     await archive.list();
-    if (!archive.has(WORKBOOK_PART)) {
-      throw new Unreadable('This is not an .xlsx workbook. If it is a spreadsheet, save it as .xlsx.');
-    }
-    const links = await readLinks(archive);
-    const { sheetNames, countsFrom1904 } = await readContents(archive);
+    const main = await findMainPart(archive);
+    const { sheetNames, countsFrom1904 } = await readContents(archive, main);
+    const links = await readLinks(archive, main);
     const partOf = (type: string) => links.find((link) => link.type === type && archive.has(link.part))?.part;
     const [stringsPart, stylesPart] = [partOf('sharedStrings'), partOf('styles')];
     const lookups = {
