@@ -1,6 +1,6 @@
 // Runs every suite and adds up their results. Where CI is set, a skipped test is a failure.
 import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { scratchFolder } from './lib/files.js';
 import { install } from './lib/install.js';
 import { app, installed, node, root } from './lib/programs.js';
@@ -15,11 +15,29 @@ const { launchOptions } = await tsImport('../e2e/support/browser.ts', import.met
 const hasBrowser = launchOptions.executablePath !== undefined;
 if (hasBrowser) buildWeb();
 
-const jestCounts = (report) => ({
+const jestResults = (report) => ({
   passed: report.numPassedTests,
   failed: report.numFailedTests,
   skipped: report.numPendingTests + report.numTodoTests,
+  failures: report.testResults.flatMap(({ name, assertionResults }) =>
+    assertionResults
+      .filter(({ status }) => status === 'failed')
+      .map(({ fullName, failureMessages }) => ({
+        test: `${relative(root, name)}: ${fullName}`,
+        cause: failureMessages[0],
+      })),
+  ),
 });
+
+const browserFailures = ({ suites = [], specs = [] }) => [
+  ...specs
+    .filter(({ ok }) => !ok)
+    .map(({ file, title, tests }) => ({
+      test: `${file}: ${title}`,
+      cause: tests[0].results[0].error?.message,
+    })),
+  ...suites.flatMap(browserFailures),
+];
 
 const suites = [
   {
@@ -28,13 +46,13 @@ const suites = [
       join(installed('vitest/package.json'), '../vitest.mjs'),
       ...['run', '--reporter=default', '--reporter=json', `--outputFile.json=${report}`],
     ],
-    counts: jestCounts,
+    read: jestResults,
   },
   {
     name: 'App under the Android and iOS presets',
     cwd: app,
     command: (report) => [installed('jest/bin/jest'), '--json', `--outputFile=${report}`],
-    counts: jestCounts,
+    read: jestResults,
   },
   {
     name: 'App in a browser',
@@ -43,15 +61,16 @@ const suites = [
       installed('@playwright/test/cli'),
       ...(hasBrowser ? ['test', '--reporter=list,json'] : ['test', '--list', '--reporter=json']),
     ],
-    counts: ({ stats }) => ({
+    read: ({ stats, suites }) => ({
       passed: stats.expected,
       failed: stats.unexpected + stats.flaky,
       skipped: stats.skipped,
+      failures: browserFailures({ suites }),
     }),
   },
 ];
 
-function run({ name, cwd = root, command, counts }) {
+function run({ name, cwd = root, command, read }) {
   console.log(`\n== ${name}`);
   const report = join(scratchFolder(), 'report.json');
   const { status } = node(command(report), {
@@ -60,8 +79,8 @@ function run({ name, cwd = root, command, counts }) {
     env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
   });
   const result = existsSync(report)
-    ? counts(JSON.parse(readFileSync(report, 'utf8')))
-    : { passed: 0, failed: 0, skipped: 0 };
+    ? read(JSON.parse(readFileSync(report, 'utf8')))
+    : { passed: 0, failed: 0, skipped: 0, failures: [] };
   // A suite can break outside any test, as when a file does not load.
   return { name, ...result, failed: Math.max(result.failed, status === 0 ? 0 : 1) };
 }
@@ -70,8 +89,16 @@ const results = suites.map(run);
 const total = (kind) => results.reduce((sum, result) => sum + result[kind], 0);
 const skipsForbidden = Boolean(process.env.CI) && total('skipped') > 0;
 
+// The end of a long log is often all that is read, so the failures are named again here.
+for (const { test, cause = '' } of results.flatMap(({ failures }) => failures)) {
+  console.log(`\nFailed: ${test}\n${cause.split('\n', 8).join('\n')}`);
+}
 console.log();
-console.table(Object.fromEntries(results.map(({ name, ...counts }) => [name, counts])));
+console.table(Object.fromEntries(results.map(({ name, ...counts }) => [name, counts])), [
+  'passed',
+  'failed',
+  'skipped',
+]);
 if (!postgresPrograms()) console.log('Skipped the PostgreSQL tests: PostgreSQL is not installed.');
 if (!hasBrowser) console.log('Skipped the browser tests: put Chromium on PATH, or its path in CHROMIUM.');
 if (skipsForbidden) console.log('CI is set, so a skipped test fails the run.');
