@@ -9,7 +9,7 @@ import { Toaster } from './components/Toaster';
 import { Navigator } from './navigation/Navigator';
 import { config } from './services/config';
 import { createStore } from './store/createStore';
-import { useAction } from './store/hooks';
+import { useAppDispatch } from './store/hooks';
 import { useReachability } from './store/liveness';
 import { start } from './store/signIn';
 import { startStrings } from './strings';
@@ -19,7 +19,7 @@ import { fontFiles } from './theme/fonts';
 startStrings(config.language);
 
 function Column() {
-  const dispatch = useAction();
+  const dispatch = useAppDispatch();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   useEffect(() => void dispatch(start), [dispatch]);
   useReachability();

@@ -5,10 +5,10 @@ import { type LedgerMove, movesFor } from './ledger';
 import type { Refusal } from './refusals';
 import type { ChangeEvent, LedgerKind } from './vocabulary';
 import type { Application, Person } from './wire/replies';
-import type { LeaveRequest, TourRequest } from './wire/requests';
+import type { LeaveSubmission, TourSubmission } from './wire/requests';
 
 export type Submission =
-  ({ kind: 'leave'; leaveTypeName: string } & LeaveRequest) | ({ kind: 'tour' } & TourRequest);
+  ({ kind: 'leave'; leaveTypeName: string } & LeaveSubmission) | ({ kind: 'tour' } & TourSubmission);
 
 export type Action = { version: number } & (
   | { type: 'delete' }

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
-import { decisionRequest, leaveRequest, loginRequest, parseFields, tourRequest } from '../src';
+import { decisionRequest, leaveSubmission, loginRequest, parseFields, tourSubmission } from '../src';
 
 const dates = { fromDate: '2027-03-18', toDate: '2027-03-18' };
 const leave = (fields) =>
-  parseFields(leaveRequest, { leaveTypeCode: 'EL', reason: 'Harvest', ...dates, ...fields });
+  parseFields(leaveSubmission, { leaveTypeCode: 'EL', reason: 'Harvest', ...dates, ...fields });
 const tour = (fields) =>
-  parseFields(tourRequest, { purpose: 'Audit', destination: 'Rohru', mode: 'road', ...dates, ...fields });
+  parseFields(tourSubmission, { purpose: 'Audit', destination: 'Rohru', mode: 'road', ...dates, ...fields });
 
 test('text is trimmed, and blank optional fields become null', () => {
   expect(leave({ reason: '  Harvest ', leaveAddress: '  ' }).value).toMatchObject({
@@ -70,5 +70,5 @@ test('sign-in takes exactly one credential', () => {
 });
 
 test('a body that is no object is one fault', () => {
-  expect(parseFields(leaveRequest, null).faults).toEqual({ body: { code: 'required' } });
+  expect(parseFields(leaveSubmission, null).faults).toEqual({ body: { code: 'required' } });
 });

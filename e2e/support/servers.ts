@@ -7,12 +7,12 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { FastifyInstance } from 'fastify';
 import { storedAccounts } from '../../server/src/accounts/accounts.js';
-import { DEMO_PASSWORD, demoSettings, openInMemory } from '../../server/src/cli/demo-database.js';
-import { buildServer } from '../../server/src/http/server.js';
+import { DEMO_PASSWORD, demoSettings, openInMemory } from '../../server/src/demo/database.js';
+import { buildServer } from '../../server/src/server.js';
 import { readSettings } from '../../server/src/http/settings.js';
 import { webRoot } from '../../server/src/package.js';
-import { importFiles } from '../../server/src/personnel/import.js';
-import type { Records } from '../../server/src/services.js';
+import { importFiles } from '../../server/src/import/import.js';
+import type { Context } from '../../server/src/context.js';
 import { buildStandIn } from '../../stand-in/src/stand-in.js';
 import { START } from './calendar.js';
 
@@ -23,7 +23,7 @@ export interface Server {
   origin: string;
   /** Imports a folder of personnel files, and gives the faults. */
   load?(path: string): Promise<unknown[]>;
-  records?: Records;
+  records?: Context;
   stop(): Promise<unknown>;
 }
 

@@ -9,7 +9,7 @@ import {
 } from '../../server/src/applications/rows.js';
 import type { Api } from '../../server/src/http/api.js';
 import { Refused } from '../../server/src/refused.js';
-import type { Records } from '../../server/src/services.js';
+import type { Context } from '../../server/src/context.js';
 
 export const faultRequest = z.object({
   fault: z.enum(['401', '409', '422', '500', 'timeout', 'lost-reply', 'offline']).nullable(),
@@ -27,7 +27,7 @@ const BROKEN_REPLY = 'HTTP/1.1 200 OK\r\ncontent-length: 1\r\ncontent-length: 2\
 
 const dropConnection = (request: FastifyRequest) => request.socket.end(BROKEN_REPLY);
 
-async function applicationNamed({ database }: Records, request: FastifyRequest): Promise<Application | null> {
+async function applicationNamed({ database }: Context, request: FastifyRequest): Promise<Application | null> {
   const [row] = await database.query<ApplicationRow>(
     `select ${applicationColumns} from applications a ${withApprover} where a.id::text = $1 and status <> 'deleted'`,
     [(request.params as { id?: string }).id ?? null],
@@ -36,14 +36,14 @@ async function applicationNamed({ database }: Records, request: FastifyRequest):
 }
 
 /** Fails API requests on demand. Each path holds one fault, and `null` clears them all. */
-export function faultSwitch(records: Records) {
+export function faultSwitch(context: Context) {
   const armed = new Map<string, FaultRequest>();
   const losingReply = new WeakSet<FastifyRequest>();
 
   const refusals: Record<string, (request: FastifyRequest) => Refusal | Promise<Refusal>> = {
     401: () => ({ code: 'session-expired' }),
-    409: async (request) => ({ code: 'changed', current: await applicationNamed(records, request) }),
-    422: () => ({ code: 'insufficient-balance', available: 0, year: yearOf(dateInIndia(records.now())) }),
+    409: async (request) => ({ code: 'changed', current: await applicationNamed(context, request) }),
+    422: () => ({ code: 'insufficient-balance', available: 0, year: yearOf(dateInIndia(context.now())) }),
     500: () => ({ code: 'server-error' }),
   };
 

@@ -1,13 +1,13 @@
 import { toProblem } from '@employee-records/core';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
-import { demoSettings, openInMemory } from '../../server/src/cli/demo-database.js';
+import { demoSettings, openInMemory } from '../../server/src/demo/database.js';
 import type { Api } from '../../server/src/http/api.js';
 import { bearerToken } from '../../server/src/http/authentication.js';
 import { PROBLEM_TYPE } from '../../server/src/http/problems.js';
-import { buildServer } from '../../server/src/http/server.js';
+import { buildServer } from '../../server/src/server.js';
 import { readSettings } from '../../server/src/http/settings.js';
-import { importFiles } from '../../server/src/personnel/import.js';
+import { importFiles } from '../../server/src/import/import.js';
 import { admitFixedToken, openAccounts } from './accounts.js';
 import { faultRequest, faultSwitch } from './faults.js';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOnline, useStored } from '../store/hooks';
+import { useOnline, useAppSelector } from '../store/hooks';
 import { momentText } from '../strings/format';
 import { colour, space } from '../theme';
 import { Icon } from './Icon';
@@ -11,7 +11,7 @@ import { useAnnounce } from './useAnnounce';
 export function OfflineBanner() {
   const { t } = useTranslation();
   const online = useOnline();
-  const fetchedAt = useStored((state) => state.feed.fetchedAt);
+  const fetchedAt = useAppSelector((state) => state.feed.fetchedAt);
   const message = fetchedAt
     ? t('network.offlineSince', { moment: momentText(fetchedAt) })
     : t('network.offline');

@@ -18,7 +18,7 @@ import { BookScreen } from '../screens/service-book/BookScreen';
 import { BookSearchScreen } from '../screens/service-book/BookSearchScreen';
 import { SignInScreen } from '../screens/sign-in/SignInScreen';
 import { NewTourScreen } from '../screens/tours/NewTourScreen';
-import { useStored } from '../store/hooks';
+import { useAppSelector } from '../store/hooks';
 import { useSync } from '../store/liveness';
 import { watchAlertTaps } from '../store/outside';
 import { colour } from '../theme';
@@ -53,7 +53,7 @@ const signedIn = (
 );
 
 /** Keeps the records fresh, and opens the one that a tapped alert is about. */
-function Attendant({ navigation }: { navigation: ReturnType<typeof useNavigationContainerRef<Routes>> }) {
+function SyncAndAlerts({ navigation }: { navigation: ReturnType<typeof useNavigationContainerRef<Routes>> }) {
   useSync();
   useEffect(
     () =>
@@ -70,7 +70,7 @@ function Attendant({ navigation }: { navigation: ReturnType<typeof useNavigation
 export function Navigator() {
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
-  const session = useStored((state) => state.session);
+  const session = useAppSelector((state) => state.session);
   if (session.phase === 'starting') return null;
   const inside = session.phase === 'signed-in' && !session.mustSetPassword;
 
@@ -89,7 +89,7 @@ export function Navigator() {
         )}
         {inside && signedIn}
       </Stack.Navigator>
-      {inside && ready && <Attendant navigation={navigation} />}
+      {inside && ready && <SyncAndAlerts navigation={navigation} />}
     </NavigationContainer>
   );
 }

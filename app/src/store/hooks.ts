@@ -2,8 +2,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import type { Dispatch } from './createStore';
 import type { State } from './types';
 
-export const useAction = useDispatch.withTypes<Dispatch>();
-export const useStored = useSelector.withTypes<State>();
+export const useAppDispatch = useDispatch.withTypes<Dispatch>();
+export const useAppSelector = useSelector.withTypes<State>();
 
-export const useOnline = () => useStored((state) => state.network.online);
-export const useToday = () => useStored((state) => state.feed.today);
+export const useOnline = () => useAppSelector((state) => state.network.online);
+export const useToday = () => useAppSelector((state) => state.feed.today);

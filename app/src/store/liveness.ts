@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { prepareAlerts } from '../services/alerts';
 import { probeServer } from '../services/http';
 import { watchReachability } from '../services/reachability';
-import { useAction, useOnline } from './hooks';
+import { useAppDispatch, useOnline } from './hooks';
 import { network } from './network';
 import { poll } from './polling';
 import { refreshEverything, refreshStanding } from './refresh';
@@ -25,7 +25,7 @@ function useInForeground(): boolean {
 
 /** Keeps `network.online` true to life. Our own server is probed, and only while it seems out of reach. */
 export function useReachability(): void {
-  const dispatch = useAction();
+  const dispatch = useAppDispatch();
   const online = useOnline();
   const inForeground = useInForeground();
   const [networksJoined, setNetworksJoined] = useState(0);
@@ -55,7 +55,7 @@ export function useReachability(): void {
 
 /** While someone is signed in: polls on opening, on coming back, and every minute. Never in the background. */
 export function useSync(): void {
-  const dispatch = useAction();
+  const dispatch = useAppDispatch();
   const online = useOnline();
   const inForeground = useInForeground();
   const opened = useRef(false);

@@ -2,7 +2,7 @@ import { type Application, type Approval, type Kind, type Status, STATUSES } fro
 import type { SerializedError } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import type { Failure } from '../services/failure';
-import { useAction, useOnline, useStored } from './hooks';
+import { useAppDispatch, useOnline, useAppSelector } from './hooks';
 import { queries, type QueryName } from './queries';
 import { fetchMoreApprovals, refreshStanding, reload } from './refresh';
 import type { Thunk } from './types';
@@ -26,7 +26,7 @@ function useSource<Data>(
   { currentData, error, isFetching }: QueryState<Data>,
   refresh: Thunk<Promise<void>>,
 ): Source<Data> {
-  const dispatch = useAction();
+  const dispatch = useAppDispatch();
   const failure: Failure | undefined = error && ('kind' in error ? error : { kind: 'server' });
   return {
     data: currentData,
@@ -79,7 +79,7 @@ export function useApprovals(arg: {
   const query = endpoints.approvals.useInfiniteQueryState(arg);
   const source = useFreshSource(query, 'approvals', arg);
   const data = useMemo(() => source.data?.pages.flatMap(({ items }) => items), [source.data]);
-  const dispatch = useAction();
+  const dispatch = useAppDispatch();
   const more = { ...source, data: undefined, refresh: () => dispatch(fetchMoreApprovals(arg)) };
   return { ...source, data, more: data && query.hasNextPage ? more : undefined };
 }
@@ -91,7 +91,7 @@ export function useReview(kind: Kind, id: string): Source<Approval | null> {
     endpoints.review.useQuery(arg, { refetchOnMountOrArgChange: true }),
     reload('review', arg),
   );
-  const listed = useStored((state) =>
+  const listed = useAppSelector((state) =>
     STATUSES.flatMap((status) => endpoints.approvals.select({ kind, status })(state).data?.pages ?? [])
       .flatMap(({ items }) => items.filter(({ application }) => application.id === id))
       .sort((a, b) => b.application.version - a.application.version)

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useAction } from './hooks';
+import { useAppDispatch } from './hooks';
 import type { Thunk } from './types';
 
 /**
@@ -7,7 +7,7 @@ import type { Thunk } from './types';
  * cached copy is on screen, because starting a fetch redraws every screen that shows the same data.
  */
 export function useFreshOnOpening(refresh: Thunk<Promise<void>>, subject = ''): boolean {
-  const dispatch = useAction();
+  const dispatch = useAppDispatch();
   const [refreshed, setRefreshed] = useState<string>();
   const start = useEffectEvent(() => dispatch(refresh));
   useEffect(() => {

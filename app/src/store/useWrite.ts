@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import type { Failure } from '../services/failure';
 import type { Write } from '../services/records';
-import { useAction, useStored } from './hooks';
+import { useAppDispatch, useAppSelector } from './hooks';
 import { perform } from './writes';
 
 export interface Writer {
@@ -17,9 +17,9 @@ export interface Writer {
 }
 
 export function useWrite(slot: string): Writer {
-  const dispatch = useAction();
-  const attempt = useStored((state) => state.drafts.attempts[slot]);
-  const completed = useStored((state) => state.completions[slot]);
+  const dispatch = useAppDispatch();
+  const attempt = useAppSelector((state) => state.drafts.attempts[slot]);
+  const completed = useAppSelector((state) => state.completions[slot]);
   const [completedAtOpening] = useState(completed);
   const [failure, setFailure] = useState<Failure>();
   const done = completed !== completedAtOpening;

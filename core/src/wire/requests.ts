@@ -14,7 +14,7 @@ function isContact(text: string | null): boolean {
 
 const isCost = (rupees: number) => Number.isInteger(rupees) && rupees >= 0 && rupees <= LIMITS.estimatedCost;
 
-export const leaveRequest = z.object({
+export const leaveSubmission = z.object({
   leaveTypeCode: requiredText(LIMITS.code),
   fromDate: isoDate,
   toDate: isoDate,
@@ -24,7 +24,7 @@ export const leaveRequest = z.object({
   contact: optionalText(40).refine(isContact, faulting({ code: 'not-a-contact' })),
 });
 
-export const tourRequest = z.object({
+export const tourSubmission = z.object({
   purpose: requiredText(LIMITS.longText),
   destination: requiredText(LIMITS.destination),
   fromDate: isoDate,
@@ -88,8 +88,8 @@ export const serviceBookQuery = z.object({ section: z.enum(SECTIONS).optional() 
 export const ledgerQuery = z.object({ year: queryInteger(1000, 9999).optional() });
 export const changesQuery = z.object({ since: cursor });
 
-export type LeaveRequest = z.output<typeof leaveRequest>;
-export type TourRequest = z.output<typeof tourRequest>;
+export type LeaveSubmission = z.output<typeof leaveSubmission>;
+export type TourSubmission = z.output<typeof tourSubmission>;
 export type LoginRequest = z.output<typeof loginRequest>;
 export type PasswordRequest = z.output<typeof passwordRequest>;
 export type ApplicationsQuery = z.output<typeof applicationsQuery>;

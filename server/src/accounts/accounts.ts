@@ -1,5 +1,5 @@
 import type { LoginReply, LoginRequest, PasswordRequest, Tokens } from '@employee-records/core';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import type { Caller } from './caller.js';
 import { changePassword } from './change-password.js';
 import { endSession, refreshSession } from './sessions.js';
@@ -13,11 +13,11 @@ export interface Accounts {
   changePassword(caller: Caller, request: PasswordRequest): Promise<void>;
 }
 
-export function storedAccounts(records: Records): Accounts {
+export function storedAccounts(context: Context): Accounts {
   return {
-    login: (request, address) => signIn(records, request, address),
-    refresh: (refreshToken) => refreshSession(records, refreshToken),
-    logout: (caller) => endSession(records, caller.sessionId),
-    changePassword: (caller, request) => changePassword(records, caller, request),
+    login: (request, address) => signIn(context, request, address),
+    refresh: (refreshToken) => refreshSession(context, refreshToken),
+    logout: (caller) => endSession(context, caller.sessionId),
+    changePassword: (caller, request) => changePassword(context, caller, request),
   };
 }

@@ -1,6 +1,6 @@
 import { prepared, type Prepared } from '../database/database.js';
 import { Refused } from '../refused.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { stillSignedIn } from './employee.js';
 import { hashToken } from './secrets.js';
 
@@ -24,7 +24,7 @@ export function callerQuery(select: string): Prepared {
 }
 
 export async function readAsCaller<Row>(
-  { database, now }: Records,
+  { database, now }: Context,
   accessToken: string,
   statement: Prepared,
   values: unknown[] = [],
@@ -37,7 +37,7 @@ export async function readAsCaller<Row>(
 const whoIsCalling = callerQuery(`
   select id as "employeeId", employee_code as "employeeCode", session_id as "sessionId", subject from caller`);
 
-export async function identify(records: Records, accessToken: string): Promise<Caller> {
-  const [caller] = await readAsCaller<Caller>(records, accessToken, whoIsCalling);
+export async function identify(context: Context, accessToken: string): Promise<Caller> {
+  const [caller] = await readAsCaller<Caller>(context, accessToken, whoIsCalling);
   return caller;
 }

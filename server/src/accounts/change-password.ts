@@ -1,7 +1,7 @@
 import { invalid, newPasswordFault, type PasswordRequest, type Refusal } from '@employee-records/core';
 import { prepared, type Call, type Decision } from '../database/database.js';
 import { Refused } from '../refused.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import type { Caller } from './caller.js';
 import { passwords } from './secrets.js';
 import { lockAccount } from './sign-in.js';
@@ -30,7 +30,7 @@ export function checkNewPassword({ employeeCode }: Caller, newPassword: string):
 
 /** Guesses at the current password are throttled like sign-ins, so an unlocked phone does not give it away. */
 export async function changePassword(
-  { database, now }: Records,
+  { database, now }: Context,
   caller: Caller,
   { currentPassword, newPassword }: PasswordRequest,
 ): Promise<void> {

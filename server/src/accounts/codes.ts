@@ -1,6 +1,6 @@
-import { CommandError } from '../cli/command-error.js';
+import { CommandError } from '../command-error.js';
 import { after, DAY } from '../durations.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { oneTimeCodes, randomCode } from './secrets.js';
 
 const CODE_LIFE = 7 * DAY;
@@ -19,7 +19,7 @@ export interface IssuedCode extends Recipient {
   expires_at: string;
 }
 
-export async function recipientsByCode({ database }: Records, codes: string[]): Promise<Recipient[]> {
+export async function recipientsByCode({ database }: Context, codes: string[]): Promise<Recipient[]> {
   const rows = await database.query<Recipient & { owner: string | null }>(
     `select coalesce(e.employee_code, given.code) as employee_code, e.name, e.office,
        upper(coalesce(e.auth_subject, given.code)) as subject, owner.employee_code as owner
@@ -39,7 +39,7 @@ export async function recipientsByCode({ database }: Records, codes: string[]): 
 }
 
 /** Active employees with neither a password nor a live code. */
-export function recipientsWithoutAccess({ database, now }: Records): Promise<Recipient[]> {
+export function recipientsWithoutAccess({ database, now }: Context): Promise<Recipient[]> {
   return database.query(
     `select e.employee_code, upper(e.auth_subject) as subject, e.name, e.office
      from employees e left join accounts a on a.subject = upper(e.auth_subject)
@@ -54,7 +54,7 @@ export function recipientsWithoutAccess({ database, now }: Records): Promise<Rec
  * every batch, so an interrupted run leaves no live code that nobody has seen.
  */
 export function issueCodes(
-  { database, now }: Records,
+  { database, now }: Context,
   recipients: Recipient[],
   deliver: (batches: AsyncIterable<IssuedCode>) => Promise<void>,
 ): Promise<void> {

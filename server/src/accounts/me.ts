@@ -1,5 +1,5 @@
 import { dateInIndia, type Me } from '@employee-records/core';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { callerQuery, readAsCaller } from './caller.js';
 import { employeeJson, reportingOfficerOf } from './employee.js';
 
@@ -19,15 +19,15 @@ const readMeStatement = callerQuery(`
 type MeRow = Pick<Me, 'employee' | 'reportingOfficer'> &
   Omit<Me['counts'], 'pendingApprovals'> & { hasSubordinates: boolean };
 
-export async function readMe(records: Records, accessToken: string): Promise<Me> {
-  const [row] = await readAsCaller<MeRow>(records, accessToken, readMeStatement);
+export async function readMe(context: Context, accessToken: string): Promise<Me> {
+  const [row] = await readAsCaller<MeRow>(context, accessToken, readMeStatement);
   const { employee, reportingOfficer, hasSubordinates, ...counts } = row;
   const pendingApprovals = counts.pendingLeaveApprovals + counts.pendingTourApprovals;
   return {
     employee,
     reportingOfficer,
     isOfficer: hasSubordinates || pendingApprovals > 0,
-    today: dateInIndia(records.now()),
+    today: dateInIndia(context.now()),
     counts: { ...counts, pendingApprovals },
   };
 }

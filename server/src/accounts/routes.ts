@@ -2,7 +2,7 @@ import { loginRequest, passwordRequest, refreshRequest } from '@employee-records
 import { loginReply, me, tokens } from '@employee-records/core/replies';
 import { noContent, type Api } from '../http/api.js';
 import { bearerToken, checkedInQuery, open } from '../http/authentication.js';
-import type { Services } from '../services.js';
+import type { Services } from '../context.js';
 import { readMe } from './me.js';
 
 export function accountRoutes(api: Api, services: Services): void {

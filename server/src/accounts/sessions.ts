@@ -3,7 +3,7 @@ import type { Tokens } from '@employee-records/core';
 import { prepared, type Call, type Decision } from '../database/database.js';
 import { after, DAY, MINUTE } from '../durations.js';
 import { Refused } from '../refused.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { stillSignedIn } from './employee.js';
 import { hashToken, randomToken } from './secrets.js';
 
@@ -79,7 +79,7 @@ interface SessionRow {
  * A token's successor is derived from it, so repeating a refresh whose reply was lost gives the same one.
  * Any older token of the family must be a copy, and ends the session.
  */
-export async function refreshSession({ database, now }: Records, refreshToken: string): Promise<Tokens> {
+export async function refreshSession({ database, now }: Context, refreshToken: string): Promise<Tokens> {
   const [family = ''] = refreshToken.split('.');
   const presented = hashToken(refreshToken);
   const renewed = await database.readThenWrite(
@@ -97,6 +97,6 @@ export async function refreshSession({ database, now }: Records, refreshToken: s
   return renewed;
 }
 
-export async function endSession({ database }: Records, sessionId: string): Promise<void> {
+export async function endSession({ database }: Context, sessionId: string): Promise<void> {
   await database.query(deleteSession, [sessionId]);
 }

@@ -2,7 +2,7 @@ import type { Employee, LoginReply, LoginRequest, Refusal } from '@employee-reco
 import { prepared, type Call, type Decision } from '../database/database.js';
 import { lockFor } from '../database/locks.js';
 import { Refused } from '../refused.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { employeeJson } from './employee.js';
 import { oneTimeCodes, passwords } from './secrets.js';
 import { openSession } from './sessions.js';
@@ -41,7 +41,7 @@ interface AccountRow {
  * against a second reading, so that parallel guesses are throttled and a code works once.
  */
 export async function signIn(
-  { database, now }: Records,
+  { database, now }: Context,
   { employeeCode, password, oneTimeCode }: LoginRequest,
   address: string,
 ): Promise<LoginReply> {

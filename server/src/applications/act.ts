@@ -1,7 +1,7 @@
 import { act, type Action, type Application, type Kind } from '@employee-records/core';
 import * as z from 'zod';
 import { Refused } from '../refused.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { applicationColumns, toApplication, withApprover, type ApplicationRow } from './rows.js';
 import { lockApplicantOf, readForWrite, write, type Actor } from './write.js';
 
@@ -20,14 +20,14 @@ const readApplication = readForWrite(
 
 /** Deletes, cancels, approves or rejects. Throws `Refused` when the cycle does not allow it. */
 export async function actOnApplication(
-  records: Records,
+  context: Context,
   actor: Actor,
   target: Target,
   action: Action,
 ): Promise<Application> {
   const id = applicationId.safeParse(target.id).data;
   if (!id) throw new Refused({ code: 'not-found' });
-  return write<ApplicationRow>(records, actor, {
+  return write<ApplicationRow>(context, actor, {
     request: [id, target.kind, action],
     lock: [lockApplicantOf, [id]],
     read: [readApplication, [id]],

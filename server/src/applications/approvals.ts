@@ -2,7 +2,7 @@ import { LIMITS, type Approval, type ApprovalsQuery, type Page } from '@employee
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
 import { personJson } from '../accounts/employee.js';
 import { balancesTouched, toBalance, type BalanceRow } from '../balances/balances.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { placeOf, toPage, type PageRow } from './paging.js';
 import { applicationColumns, briefJson, toApplication, withApprover, type ApplicationRow } from './rows.js';
 
@@ -46,14 +46,14 @@ interface ApprovalRow extends ApplicationRow, PageRow, Omit<Approval, 'applicati
 
 /** What was sent to the caller: pending ones earliest submitted first, others latest changed first. */
 export async function listApprovals(
-  records: Records,
+  context: Context,
   accessToken: string,
   { kind, status = 'pending', id, cursor, limit }: ApprovalsQuery,
 ): Promise<Page<Approval>> {
   const statement = id ? byId : status === 'pending' ? earliestFirst : latestFirst;
   const place = placeOf(cursor, statement === earliestFirst ? '-infinity' : 'infinity');
   const values = [kind, id ?? status, ...place, limit + 1];
-  const rows = await readAsCaller<ApprovalRow>(records, accessToken, statement, values);
+  const rows = await readAsCaller<ApprovalRow>(context, accessToken, statement, values);
   return toPage(rows, limit, (row) => ({
     application: toApplication(row),
     applicant: row.applicant,

@@ -1,6 +1,6 @@
 import type { Application, ApplicationsQuery, Kind, Page } from '@employee-records/core';
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { placeOf, toPage, type PageRow } from './paging.js';
 import { applicationColumns, toApplication, withApprover, type ApplicationRow } from './rows.js';
 
@@ -20,12 +20,12 @@ const listStatement = callerQuery(`
 
 /** The caller's own applications of one kind, latest submitted first. */
 export async function listApplications(
-  records: Records,
+  context: Context,
   accessToken: string,
   kind: Kind,
   { status, id, cursor, limit }: ApplicationsQuery,
 ): Promise<Page<Application>> {
   const values = [kind, status ?? null, id ?? null, ...placeOf(cursor, 'infinity'), limit + 1];
-  const rows = await readAsCaller<ApplicationRow & PageRow>(records, accessToken, listStatement, values);
+  const rows = await readAsCaller<ApplicationRow & PageRow>(context, accessToken, listStatement, values);
   return toPage(rows, limit, toApplication);
 }

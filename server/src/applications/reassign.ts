@@ -1,7 +1,7 @@
 import type { Person } from '@employee-records/core';
 import { reportingOfficerOf } from '../accounts/employee.js';
 import { prepared, type Decision } from '../database/database.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { applicationColumns, toApplication, withApprover, type ApplicationRow } from './rows.js';
 import { storeStep } from './store.js';
 import { lockApplicantOf } from './write.js';
@@ -16,7 +16,7 @@ const readPending = prepared(`
   where a.id = $1 and a.status = 'pending'`);
 
 /** Moves one pending application to its applicant's present reporting officer, who sees it as submitted. */
-export function reassignApplication({ database, now }: Records, id: string): Promise<Reassignment> {
+export function reassignApplication({ database, now }: Context, id: string): Promise<Reassignment> {
   return database.readThenWrite(
     [lockApplicantOf, [id]],
     [readPending, [id]],

@@ -5,9 +5,9 @@ import {
   decisionRequest,
   deleteQuery,
   KINDS,
-  leaveRequest,
+  leaveSubmission,
   requiredText,
-  tourRequest,
+  tourSubmission,
   type Kind,
 } from '@employee-records/core';
 import { application, approval, pageOf } from '@employee-records/core/replies';
@@ -15,14 +15,14 @@ import * as z from 'zod';
 import type { Caller } from '../accounts/caller.js';
 import { noContent, type Api } from '../http/api.js';
 import { bearerToken, checkedInQuery } from '../http/authentication.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { actOnApplication } from './act.js';
 import { listApprovals } from './approvals.js';
 import { listApplications } from './list.js';
 import { submitApplication, type SubmissionRequest } from './submit.js';
 import type { Actor } from './write.js';
 
-const requestSchemas = { leave: leaveRequest, tour: tourRequest };
+const requestSchemas = { leave: leaveSubmission, tour: tourSubmission };
 const headers = z.looseObject({ 'idempotency-key': requiredText(255).optional() });
 const aboutOne = { headers, params: z.object({ id: z.string() }) };
 
@@ -31,7 +31,7 @@ const actorOf = (request: { caller: Caller; headers: z.infer<typeof headers> }):
   idempotencyKey: request.headers['idempotency-key'],
 });
 
-function applicantRoutes(api: Api, records: Records, kind: Kind): void {
+function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   const path = `/${kind}-applications`;
 
   api.get(
@@ -44,7 +44,7 @@ function applicantRoutes(api: Api, records: Records, kind: Kind): void {
         response: { 200: pageOf(application) },
       },
     },
-    (request) => listApplications(records, bearerToken(request), kind, request.query),
+    (request) => listApplications(context, bearerToken(request), kind, request.query),
   );
 
   api.post(
@@ -59,7 +59,7 @@ function applicantRoutes(api: Api, records: Records, kind: Kind): void {
     },
     async (request, reply) => {
       const submission = { kind, ...request.body } as SubmissionRequest;
-      const submitted = await submitApplication(records, actorOf(request), submission);
+      const submitted = await submitApplication(context, actorOf(request), submission);
       return reply.code(201).send(submitted);
     },
   );
@@ -76,7 +76,7 @@ function applicantRoutes(api: Api, records: Records, kind: Kind): void {
     },
     async (request, reply) => {
       const target = { id: request.params.id, kind };
-      await actOnApplication(records, actorOf(request), target, { type: 'delete', ...request.query });
+      await actOnApplication(context, actorOf(request), target, { type: 'delete', ...request.query });
       return reply.code(204).send(null);
     },
   );
@@ -93,7 +93,7 @@ function applicantRoutes(api: Api, records: Records, kind: Kind): void {
     },
     (request) =>
       actOnApplication(
-        records,
+        context,
         actorOf(request),
         { id: request.params.id, kind },
         { type: 'cancel', ...request.body },
@@ -101,7 +101,7 @@ function applicantRoutes(api: Api, records: Records, kind: Kind): void {
   );
 }
 
-function officerRoutes(api: Api, records: Records): void {
+function officerRoutes(api: Api, context: Context): void {
   api.get(
     '/approvals',
     {
@@ -112,7 +112,7 @@ function officerRoutes(api: Api, records: Records): void {
         response: { 200: pageOf(approval) },
       },
     },
-    (request) => listApprovals(records, bearerToken(request), request.query),
+    (request) => listApprovals(context, bearerToken(request), request.query),
   );
 
   api.post(
@@ -127,7 +127,7 @@ function officerRoutes(api: Api, records: Records): void {
     },
     (request) => {
       const { decision, version, remarks } = request.body;
-      return actOnApplication(records, actorOf(request), request.params, {
+      return actOnApplication(context, actorOf(request), request.params, {
         type: decision,
         version,
         remarks,
@@ -136,7 +136,7 @@ function officerRoutes(api: Api, records: Records): void {
   );
 }
 
-export function applicationRoutes(api: Api, records: Records): void {
-  for (const kind of KINDS) applicantRoutes(api, records, kind);
-  officerRoutes(api, records);
+export function applicationRoutes(api: Api, context: Context): void {
+  for (const kind of KINDS) applicantRoutes(api, context, kind);
+  officerRoutes(api, context);
 }

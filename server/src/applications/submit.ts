@@ -5,18 +5,18 @@ import {
   submit,
   type Application,
   type Booking,
-  type LeaveRequest,
+  type LeaveSubmission,
   type LeaveType,
   type Person,
-  type TourRequest,
+  type TourSubmission,
 } from '@employee-records/core';
 import { reportingOfficerOf } from '../accounts/employee.js';
 import { balancesTouched, toBalance, type BalanceRow } from '../balances/balances.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { briefJson } from './rows.js';
 import { lockApplicant, readForWrite, write, type Actor } from './write.js';
 
-export type SubmissionRequest = ({ kind: 'leave' } & LeaveRequest) | ({ kind: 'tour' } & TourRequest);
+export type SubmissionRequest = ({ kind: 'leave' } & LeaveSubmission) | ({ kind: 'tour' } & TourSubmission);
 
 const readFacts = readForWrite(
   `${reportingOfficerOf('applicant')} as officer,
@@ -39,12 +39,12 @@ interface FactsRow extends Omit<LeaveType, 'code' | 'name'> {
 
 /** Submits a request whose fields have passed their schema. Throws `Refused` for the first rule it breaks. */
 export function submitApplication(
-  records: Records,
+  context: Context,
   actor: Actor,
   request: SubmissionRequest,
 ): Promise<Application> {
   const isLeave = request.kind === 'leave';
-  return write<FactsRow>(records, actor, {
+  return write<FactsRow>(context, actor, {
     request,
     lock: [lockApplicant, [actor.employeeId]],
     read: [readFacts, [isLeave ? request.leaveTypeCode : null, request.fromDate, request.toDate]],

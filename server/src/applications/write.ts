@@ -3,7 +3,7 @@ import type { Application, Refusal, Step } from '@employee-records/core';
 import { brokenConstraint, prepared, type Call, type Prepared } from '../database/database.js';
 import { lockFor } from '../database/locks.js';
 import { Refused } from '../refused.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { storeStep } from './store.js';
 
 /** Who is writing. With a key, a repeat of the request gets the first success's reply and does nothing. */
@@ -40,7 +40,7 @@ interface Write<Row> {
 
 /** Locks the applicant, reads, lets the rules decide, and stores the step with its receipt. */
 export async function write<Row>(
-  { database, now }: Records,
+  { database, now }: Context,
   { employeeId, idempotencyKey: key }: Actor,
   { request, lock, read: [statement, values], decide }: Write<Row>,
 ): Promise<Application> {

@@ -1,6 +1,6 @@
 import { availableDays, dateInIndia, yearOf, type Balance, type LeaveType } from '@employee-records/core';
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 
 export interface BalanceRow extends LeaveType {
   year: number;
@@ -44,8 +44,8 @@ const listStatement = callerQuery(`
   order by year, code`);
 
 /** From last year on, by year and then by type. */
-export async function listBalances(records: Records, accessToken: string): Promise<Balance[]> {
-  const lastYear = yearOf(dateInIndia(records.now())) - 1;
-  const rows = await readAsCaller<BalanceRow>(records, accessToken, listStatement, [lastYear]);
+export async function listBalances(context: Context, accessToken: string): Promise<Balance[]> {
+  const lastYear = yearOf(dateInIndia(context.now())) - 1;
+  const rows = await readAsCaller<BalanceRow>(context, accessToken, listStatement, [lastYear]);
   return rows[0].code === null ? [] : rows.map(toBalance);
 }

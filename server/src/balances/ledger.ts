@@ -1,7 +1,7 @@
 import { isStorable, type Ledger, type LedgerItem } from '@employee-records/core';
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
 import { Refused } from '../refused.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 
 const ledgerStatement = callerQuery(`
   select o.opening, l.id, l.employee_id as "employeeId", l.leave_type_code as "leaveTypeCode",
@@ -13,13 +13,13 @@ const ledgerStatement = callerQuery(`
   order by l.write_order desc`);
 
 export async function readLedger(
-  records: Records,
+  context: Context,
   accessToken: string,
   leaveTypeCode: string,
   year: number,
 ): Promise<Ledger> {
   const rows = await readAsCaller<LedgerItem & { opening: number | null }>(
-    records,
+    context,
     accessToken,
     ledgerStatement,
     [isStorable(leaveTypeCode) ? leaveTypeCode : null, year],

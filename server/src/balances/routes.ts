@@ -3,18 +3,18 @@ import { balances, ledger } from '@employee-records/core/replies';
 import * as z from 'zod';
 import type { Api } from '../http/api.js';
 import { bearerToken, checkedInQuery } from '../http/authentication.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { listBalances } from './balances.js';
 import { readLedger } from './ledger.js';
 
-export function balanceRoutes(api: Api, records: Records): void {
+export function balanceRoutes(api: Api, context: Context): void {
   api.get(
     '/leave-balances',
     {
       config: checkedInQuery,
       schema: { summary: 'Balances from last year on', response: { 200: balances } },
     },
-    async (request) => ({ items: await listBalances(records, bearerToken(request)) }),
+    async (request) => ({ items: await listBalances(context, bearerToken(request)) }),
   );
 
   api.get(
@@ -29,8 +29,8 @@ export function balanceRoutes(api: Api, records: Records): void {
       },
     },
     (request) => {
-      const year = request.query.year ?? yearOf(dateInIndia(records.now()));
-      return readLedger(records, bearerToken(request), request.params.type, year);
+      const year = request.query.year ?? yearOf(dateInIndia(context.now()));
+      return readLedger(context, bearerToken(request), request.params.type, year);
     },
   );
 }

@@ -2,7 +2,7 @@ import { dateInIndia, type Brief, type Change, type Changes } from '@employee-re
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
 import { briefJson } from '../applications/rows.js';
 import { prepared } from '../database/database.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 
 const PAGE = 200;
 
@@ -35,15 +35,15 @@ function toChange({ event, at, mine, brief }: EventRow): Change {
 }
 
 /** An idle poll, which is nearly every poll, reads the caller's head and nothing else. */
-export async function readChanges(records: Records, accessToken: string, since?: string): Promise<Changes> {
-  const [head] = await readAsCaller<Place & { id: string }>(records, accessToken, readHead);
-  const today = dateInIndia(records.now());
+export async function readChanges(context: Context, accessToken: string, since?: string): Promise<Changes> {
+  const [head] = await readAsCaller<Place & { id: string }>(context, accessToken, readHead);
+  const today = dateInIndia(context.now());
   const idle = { items: [], cursor: cursorAt(head), more: false, reset: false, today };
   if (since === undefined || since === idle.cursor) return idle;
 
   const position = Number(/^\d{1,9}(?=\.)/.exec(since)?.[0]);
   const rows =
-    position < head.position ? await records.database.query<EventRow>(readEvents, [head.id, position]) : [];
+    position < head.position ? await context.database.query<EventRow>(readEvents, [head.id, position]) : [];
   const [first, last] = [rows[0], rows.at(-1)];
   if (!first || !last || cursorAt({ position: first.position - 1, mark: first.previous_mark }) !== since) {
     return { ...idle, reset: true };

@@ -2,10 +2,10 @@ import { changesQuery } from '@employee-records/core';
 import { changes } from '@employee-records/core/replies';
 import type { Api } from '../http/api.js';
 import { bearerToken, checkedInQuery } from '../http/authentication.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 import { readChanges } from './feed.js';
 
-export function changeRoutes(api: Api, records: Records): void {
+export function changeRoutes(api: Api, context: Context): void {
   api.get(
     '/changes',
     {
@@ -16,6 +16,6 @@ export function changeRoutes(api: Api, records: Records): void {
         response: { 200: changes },
       },
     },
-    (request) => readChanges(records, bearerToken(request), request.query.since),
+    (request) => readChanges(context, bearerToken(request), request.query.since),
   );
 }

@@ -13,12 +13,12 @@ async function codes(given: string[], options: { new?: boolean }, command: Comma
     command.error('Give either employee codes or --new.');
 
   await withDatabase(async (database) => {
-    const records = { database, now: () => new Date() };
+    const context = { database, now: () => new Date() };
     const recipients = await (options.new
-      ? recipientsWithoutAccess(records)
-      : recipientsByCode(records, employeeCodes));
+      ? recipientsWithoutAccess(context)
+      : recipientsByCode(context, employeeCodes));
     const csv = stringify({ header: true, columns, escape_formulas: true });
-    await issueCodes(records, recipients, (issued) => pipeline(issued, csv, process.stdout, { end: false }));
+    await issueCodes(context, recipients, (issued) => pipeline(issued, csv, process.stdout, { end: false }));
     for (const { employee_code } of recipients.filter(({ name }) => name === null)) {
       console.error(`${employee_code} has no service record yet. The code will work once it is imported.`);
     }

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import type { FastifyInstance } from 'fastify';
 import { SECOND } from '../durations.js';
-import { CommandError } from './command-error.js';
+import { CommandError } from '../command-error.js';
 
 export interface Address {
   host: string;

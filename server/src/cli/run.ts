@@ -1,7 +1,7 @@
 import { CommanderError, type Command } from 'commander';
 import { DatabaseUnavailable } from '../database/database.js';
 
-const REFUSED = 1;
+export const REFUSED = 1;
 const WRONG_USAGE = 2;
 
 export function plainWords(error: unknown): string {

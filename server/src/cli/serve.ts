@@ -4,7 +4,7 @@ import type { Command } from 'commander';
 import { storedAccounts } from '../accounts/accounts.js';
 import { startHousekeeping } from '../database/housekeeping.js';
 import { openPostgres } from '../database/postgres.js';
-import { buildServer } from '../http/server.js';
+import { buildServer } from '../server.js';
 import { readSettings, type Settings } from '../http/settings.js';
 import { drain, listen, origins, stopSignal, type Address } from './listen.js';
 import { hostOption, portOption, wholeNumber } from './options.js';
@@ -16,10 +16,10 @@ type Options = Address & { workers: number };
 const now = () => new Date();
 
 async function startServer(address: Address, settings: Settings) {
-  const records = { database: openPostgres(databaseUrl()), now };
-  const app = await buildServer({ ...records, accounts: storedAccounts(records) }, settings);
+  const context = { database: openPostgres(databaseUrl()), now };
+  const app = await buildServer({ ...context, accounts: storedAccounts(context) }, settings);
   const port = await listen(app, address);
-  return { port, stop: () => drain(app).then(records.database.close) };
+  return { port, stop: () => drain(app).then(context.database.close) };
 }
 
 async function serve(options: Options): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Database } from '../database/database.js';
 import { migrate } from '../database/migrate.js';
 import { openPostgres } from '../database/postgres.js';
-import { CommandError } from './command-error.js';
+import { CommandError } from '../command-error.js';
 
 export function databaseUrl(): string {
   const url = process.env.DATABASE_URL;

@@ -2,7 +2,7 @@ import cluster, { type Worker } from 'node:cluster';
 import { once } from 'node:events';
 import { SECOND } from '../durations.js';
 import { log } from '../log.js';
-import { CommandError } from './command-error.js';
+import { CommandError } from '../command-error.js';
 import { stopSignal } from './listen.js';
 import { plainWords } from './run.js';
 

@@ -1,7 +1,7 @@
 import { FAILURE_MEMORY } from '../accounts/throttle.js';
 import { after, DAY, HOUR } from '../durations.js';
 import { logFailure } from '../log.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 
 const BATCH = 5000;
 
@@ -21,7 +21,7 @@ const spentRows = [
 ];
 
 /** Works in short batches and passes over locked rows, so it neither waits for a request nor delays one. */
-export async function clearSpentRows({ database, now }: Records): Promise<void> {
+export async function clearSpentRows({ database, now }: Context): Promise<void> {
   for (const { table, column, keptFor, clear = `delete from ${table}` } of spentRows) {
     const statement = `${clear} where ctid = any(array(
       select ctid from ${table} where ${column} < $1 limit ${BATCH} for update skip locked)) returning 1`;
@@ -32,8 +32,8 @@ export async function clearSpentRows({ database, now }: Records): Promise<void> 
 }
 
 /** Clears now and every hour, until the returned function is called. */
-export function startHousekeeping(records: Records): () => Promise<void> {
-  const clear = () => clearSpentRows(records).catch((error) => logFailure('housekeeping', error));
+export function startHousekeeping(context: Context): () => Promise<void> {
+  const clear = () => clearSpentRows(context).catch((error) => logFailure('housekeeping', error));
   let running = clear();
   const timer = setInterval(() => (running = running.then(clear)), HOUR);
   return () => {

@@ -1,4 +1,4 @@
-import { CommandError } from '../cli/command-error.js';
+import { CommandError } from '../command-error.js';
 import type { Database } from './database.js';
 import { advisoryLocks } from './locks.js';
 import { personnel } from './migrations/001-personnel.js';

@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { identify, type Caller } from '../accounts/caller.js';
 import { Refused } from '../refused.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -26,11 +26,11 @@ export function bearerToken(request: FastifyRequest): string {
 }
 
 /** Makes a session the default for every route added after this. */
-export function requireSessions(api: FastifyInstance, records: Records): void {
+export function requireSessions(api: FastifyInstance, context: Context): void {
   api.decorateRequest('caller');
 
   async function setCaller(request: FastifyRequest) {
-    request.caller = await identify(records, bearerToken(request));
+    request.caller = await identify(context, bearerToken(request));
   }
 
   api.addHook('onRoute', (route) => {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { CommandError } from '../cli/command-error.js';
+import { CommandError } from '../command-error.js';
 import { webRoot } from '../package.js';
 
 export interface Settings {

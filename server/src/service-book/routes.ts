@@ -3,7 +3,7 @@ import { serviceBook } from '@employee-records/core/replies';
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
 import type { Api } from '../http/api.js';
 import { bearerToken, checkedInQuery } from '../http/authentication.js';
-import type { Records } from '../services.js';
+import type { Context } from '../context.js';
 
 /**
  * The database writes the reply's text, which carries `details` as it is stored. Parsing it here would
@@ -20,7 +20,7 @@ const bookStatement = callerQuery(`
   ))::text as items
   from caller`);
 
-export function serviceBookRoutes(api: Api, records: Records): void {
+export function serviceBookRoutes(api: Api, context: Context): void {
   api.get(
     '/service-book',
     {
@@ -33,7 +33,7 @@ export function serviceBookRoutes(api: Api, records: Records): void {
     },
     async (request, reply) => {
       const [{ items }] = await readAsCaller<{ items: string }>(
-        records,
+        context,
         bearerToken(request),
         bookStatement,
         [request.query.section ?? null],

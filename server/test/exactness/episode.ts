@@ -1,4 +1,4 @@
-import { reassignFrom } from '../../src/personnel/reassign.js';
+import { reassignFrom } from '../../src/applications/reassign-from.js';
 import { assertAgrees, startComparing } from './comparison.js';
 import { startOf, yearIn } from './model/calendar.js';
 import { anyoneActive, anyOpening, chooseAction, chooseSubmission, chooseTime } from './model/choices.js';

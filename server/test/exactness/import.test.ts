@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { Database } from '../../src/database/database.js';
-import { loadSources } from '../../src/personnel/load/load.js';
-import { reassignFrom } from '../../src/personnel/reassign.js';
+import { loadSources } from '../../src/import/load/load.js';
+import { reassignFrom } from '../../src/applications/reassign-from.js';
 import { hasPostgres } from '../support/databases.js';
 import { actions, applyForLeave, send, succeed } from './rig/client.js';
 import type { Employee } from './rig/personnel.js';

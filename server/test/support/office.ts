@@ -5,7 +5,7 @@ import { storedAccounts } from '../../src/accounts/accounts.js';
 import { passwords } from '../../src/accounts/secrets.js';
 import { openSession } from '../../src/accounts/sessions.js';
 import type { Database } from '../../src/database/database.js';
-import { buildServer } from '../../src/http/server.js';
+import { buildServer } from '../../src/server.js';
 import { emptyDatabase, type TestDatabase } from './databases.js';
 
 export const PASSWORD = 'a long password';

@@ -2,7 +2,7 @@ import type { Parsed } from '@employee-records/core';
 import { useEffect, useState } from 'react';
 import { type DefaultValues, useForm } from 'react-hook-form';
 import { drafts, type FormValues } from '../../store/drafts';
-import { useAction, useStored } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { checkedBy } from './rules';
 
 interface Options<Values, Output> {
@@ -20,8 +20,8 @@ export function useDraftForm<Values extends FormValues, Output>({
   preset,
   parse,
 }: Options<Values, Output>) {
-  const dispatch = useAction();
-  const kept = useStored((state) => state.drafts.forms[slot]);
+  const dispatch = useAppDispatch();
+  const kept = useAppSelector((state) => state.drafts.forms[slot]);
   const [resumed, setResumed] = useState(kept !== undefined);
   const form = useForm<Values, unknown, Output>({
     defaultValues: { ...blank, ...kept, ...preset } as DefaultValues<Values>,

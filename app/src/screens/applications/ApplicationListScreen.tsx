@@ -11,7 +11,7 @@ import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { List } from '../../components/scrolling';
 import { Text } from '../../components/Text';
-import { useStored } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { useApplications } from '../../store/sources';
 import { applicationTitle, dayText } from '../../strings/format';
 import { cardShadow, radius, space } from '../../theme';
@@ -88,7 +88,7 @@ export function ApplicationListScreen({
     params: { kind },
   },
 }: ScreenProps<'Applications'>) {
-  const submissions = useStored((state) => state.completions[kind]);
+  const submissions = useAppSelector((state) => state.completions[kind]);
   return <ApplicationList key={`${kind} ${submissions}`} kind={kind} />;
 }
 

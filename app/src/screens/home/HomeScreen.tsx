@@ -10,7 +10,7 @@ import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page, RefreshButton } from '../../components/scrolling';
 import { Text } from '../../components/Text';
-import { useStored, useToday } from '../../store/hooks';
+import { useAppSelector, useToday } from '../../store/hooks';
 import { useBalances, useMe } from '../../store/sources';
 import { colour, radius, space } from '../../theme';
 import { holdingsIn } from '../balances/holdings';
@@ -50,7 +50,7 @@ function Holdings() {
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
   const [me, balances, today] = [useMe(), useBalances(), useToday()];
-  const attempts = useStored((state) => state.drafts.attempts);
+  const attempts = useAppSelector((state) => state.drafts.attempts);
   const { employee, counts, isOfficer } = me.data ?? {};
   const pending = (count: number | undefined) =>
     count === undefined ? undefined : count > 0 ? t('home.ownPending', { count }) : t('home.nonePending');

@@ -1,4 +1,4 @@
-import { leaveRequest, LIMITS, parseFields, yearOf } from '@employee-records/core';
+import { leaveSubmission, LIMITS, parseFields, yearOf } from '@employee-records/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -36,7 +36,7 @@ export function NewLeaveScreen({ navigation, route: { params } }: ScreenProps<'N
     slot: 'leave',
     blank,
     preset: params?.type === undefined ? undefined : { leaveTypeCode: params.type },
-    parse: (values) => parseFields(leaveRequest, values),
+    parse: (values) => parseFields(leaveSubmission, values),
   });
   const { control, watch, setValue } = draft.form;
   const { leaveTypeCode, fromDate, toDate, halfDay } = watch();

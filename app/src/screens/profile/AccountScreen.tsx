@@ -9,14 +9,14 @@ import { NotYet } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
 import { Text } from '../../components/Text';
-import { useAction } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/signIn';
 import { useMe } from '../../store/sources';
 import type { ScreenProps } from '../routes';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();
-  const dispatch = useAction();
+  const dispatch = useAppDispatch();
   const me = useMe();
   const [leaving, setLeaving] = useState(false);
   const { employee, reportingOfficer } = me.data ?? {};

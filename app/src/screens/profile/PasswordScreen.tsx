@@ -19,7 +19,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
 import { Text } from '../../components/Text';
-import { useAction, useOnline, useStored } from '../../store/hooks';
+import { useAppDispatch, useOnline, useAppSelector } from '../../store/hooks';
 import { type Failure, showToast } from '../../store/outside';
 import { savePassword, signOut } from '../../store/signIn';
 import type { ScreenProps } from '../routes';
@@ -29,10 +29,10 @@ const blank = { currentPassword: '', newPassword: '', repeated: '' };
 /** Changes the password, or sets the first one after a one-time code. */
 export function PasswordScreen({ navigation, route }: ScreenProps<'Password' | 'FirstPassword'>) {
   const { t } = useTranslation();
-  const dispatch = useAction();
+  const dispatch = useAppDispatch();
   const online = useOnline();
   const first = route.name === 'FirstPassword';
-  const employeeCode = useStored(({ session }) =>
+  const employeeCode = useAppSelector(({ session }) =>
     session.phase === 'signed-in' ? session.employeeCode : '',
   );
   const [failure, setFailure] = useState<Failure>();

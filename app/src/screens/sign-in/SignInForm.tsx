@@ -10,15 +10,15 @@ import { checkedBy } from '../../components/form/rules';
 import { PasswordField, TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { useAction, useStored } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { type Failure, helpContact } from '../../store/outside';
 import { signIn } from '../../store/signIn';
 import { space } from '../../theme';
 
 export function SignInForm() {
   const { t } = useTranslation();
-  const dispatch = useAction();
-  const expiredCode = useStored(({ session }) =>
+  const dispatch = useAppDispatch();
+  const expiredCode = useAppSelector(({ session }) =>
     session.phase === 'signed-out' ? session.expiredCode : undefined,
   );
   const [credential, setCredential] = useState<'password' | 'oneTimeCode'>('password');

@@ -1,4 +1,4 @@
-import { LIMITS, parseFields, tourRequest, TRAVEL_MODES } from '@employee-records/core';
+import { LIMITS, parseFields, tourSubmission, TRAVEL_MODES } from '@employee-records/core';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Select } from '../../components/form/Select';
@@ -20,7 +20,8 @@ export function NewTourScreen() {
   const draft = useDraftForm({
     slot: 'tour',
     blank,
-    parse: (values) => parseFields(tourRequest, { ...values, estimatedCost: rupeesIn(values.estimatedCost) }),
+    parse: (values) =>
+      parseFields(tourSubmission, { ...values, estimatedCost: rupeesIn(values.estimatedCost) }),
   });
   const { control } = draft.form;
   const modes = TRAVEL_MODES.map((value) => ({ value, label: t(`tour.modes.${value}`) }));

@@ -3,7 +3,7 @@ import { storedAccounts } from '../../../src/accounts/accounts.js';
 import { listen } from '../../../src/cli/listen.js';
 import { databaseUrl } from '../../../src/cli/with-database.js';
 import { openPostgres } from '../../../src/database/postgres.js';
-import { buildServer } from '../../../src/http/server.js';
+import { buildServer } from '../../../src/server.js';
 import { readSettings } from '../../../src/http/settings.js';
 
 process.stdin.resume().on('end', () => process.exit());

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { openSession } from '../../../src/accounts/sessions.js';
 import type { Database } from '../../../src/database/database.js';
-import { verifyRecords } from '../../../src/personnel/verify.js';
+import { verifyRecords } from '../../../src/reports/verify.js';
 
 export interface Employee {
   id: string;

@@ -1,0 +1,20 @@
+export const approvals = {
+  approvals: {
+    title: 'Approvals',
+    kind: 'Kind of application',
+    nonePendingHelp: 'New applications from your staff will appear here.',
+    sent: 'Sent {{date}}',
+    review: 'Review',
+    availableAfter: 'Available in {{year}}, after this application',
+    availableNow: 'Available in {{year}}',
+    overlaps: 'Overlapping applications',
+    noOverlaps: 'Nothing else sent to you falls on these dates.',
+    moreOverlaps: 'and {{count}} more',
+    decision: 'Decision',
+    approve: 'Approve',
+    reject: 'Reject',
+    choose: 'Choose Approve or Reject.',
+    remarks: 'Remarks',
+    confirm: 'Confirm',
+  },
+};

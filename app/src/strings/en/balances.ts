@@ -1,0 +1,27 @@
+export const balances = {
+  balances: {
+    title: 'Leave Balance',
+    year: 'Year',
+    opening: 'Opening',
+    used: 'Used',
+    pending: 'Pending',
+    available: 'Available',
+    daysAvailable_one: '{{figure}} day available',
+    daysAvailable_other: '{{figure}} days available',
+    overdrawn: 'More is used or pending than the opening balance. Ask {{contact}}.',
+    none: 'No leave balances yet',
+    noneForYear: 'The office has not recorded your leave for {{year}} yet.',
+    ledgerHint: 'Opens the ledger',
+  },
+  ledger: {
+    title: 'Ledger',
+    heading: '{{type}}, {{year}}',
+    opening: 'Opening balance',
+    empty: 'Nothing has been taken from this balance.',
+    reserve: 'Held for an application',
+    release: 'Hold released',
+    debit: 'Leave approved',
+    restore: 'Returned after cancelling',
+    forDates: 'Leave of {{dates}}',
+  },
+};

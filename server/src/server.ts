@@ -1,0 +1,87 @@
+import compress from '@fastify/compress';
+import Fastify, { type FastifyInstance } from 'fastify';
+import * as z from 'zod';
+import { accountRoutes } from './accounts/routes.js';
+import { applicationRoutes } from './applications/routes.js';
+import { balanceRoutes } from './balances/routes.js';
+import { changeRoutes } from './changes/routes.js';
+import { prepared } from './database/database.js';
+import { SECOND } from './durations.js';
+import { serviceBookRoutes } from './service-book/routes.js';
+import type { Services } from './context.js';
+import type { Api } from './http/api.js';
+import { open, requireSessions } from './http/authentication.js';
+import { describeRoutes } from './http/openapi.js';
+import { readBodiesAsJson, useWireSchemas } from './http/parsing.js';
+import { handleClientError, handleError, sendProblem } from './http/problems.js';
+import type { Settings } from './http/settings.js';
+import { webRoutes } from './http/web.js';
+
+const LARGEST_BODY = 64 * 1024;
+const ping = prepared('select 1');
+
+/** For every reply. The web build's pages and files replace these with their own. */
+function safeHeaders({ trustProxy }: Settings) {
+  return {
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+    ...(trustProxy && { 'strict-transport-security': 'max-age=31536000' }),
+  };
+}
+
+async function apiRoutes(api: Api, services: Services): Promise<void> {
+  api.addHook('onRequest', (_, reply, done) => {
+    reply.header('content-security-policy', "default-src 'none'; frame-ancestors 'none'");
+    done();
+  });
+  requireSessions(api, services);
+  await describeRoutes(api);
+
+  const healthy = z.object({ status: z.literal('ok') });
+  api.get(
+    '/health',
+    { config: open, schema: { summary: 'Whether the database answers', response: { 200: healthy } } },
+    () => services.database.query(ping).then(() => ({ status: 'ok' as const })),
+  );
+
+  for (const routes of [accountRoutes, serviceBookRoutes, balanceRoutes, applicationRoutes, changeRoutes]) {
+    routes(api, services);
+  }
+}
+
+/** The whole server, not yet listening. Hooks that `extendApi` adds run on API requests, before any other. */
+export async function buildServer(
+  services: Services,
+  settings: Settings,
+  extendApi?: (api: Api) => void,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: LARGEST_BODY,
+    requestTimeout: 60 * SECOND,
+    trustProxy: settings.trustProxy,
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+    clientErrorHandler: handleClientError,
+  });
+  const headers = safeHeaders(settings);
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((_, reply) => sendProblem(reply, { code: 'not-found' }));
+  readBodiesAsJson(app);
+  useWireSchemas(app);
+
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    syncThreshold: 32 * 1024,
+  });
+  await app.register((web) => webRoutes(web, settings));
+  await app.register((api: Api) => {
+    extendApi?.(api);
+    return apiRoutes(api, services);
+  });
+  return app;
+}
