@@ -5,8 +5,23 @@ import { personnel } from './migrations/001-personnel.js';
 import { accounts } from './migrations/002-accounts.js';
 import { applications } from './migrations/003-applications.js';
 import { changes } from './migrations/004-changes.js';
+import { credentials } from './migrations/005-credentials.js';
+import { leaveAccount } from './migrations/006-leave-account.js';
+import { applicationDetails } from './migrations/007-application-details.js';
+import { serviceBook } from './migrations/008-service-book.js';
+import { office } from './migrations/009-office.js';
 
-const migrations = Object.entries({ personnel, accounts, applications, changes });
+const migrations = Object.entries({
+  personnel,
+  accounts,
+  applications,
+  changes,
+  credentials,
+  leaveAccount,
+  applicationDetails,
+  serviceBook,
+  office,
+});
 
 /** Brings the schema up to date in one transaction. Processes that start together take turns. */
 export function migrate(database: Database): Promise<void> {
