@@ -14,11 +14,16 @@ const deviceAndNetwork = 'axios|async-storage|expo-secure-store|expo-notificatio
 const appLayerRules = appLayers.map((layer, depth) => {
   const above = appLayers.slice(0, depth);
   const drawsScreens = depth < appLayers.indexOf('store');
-  const folders = [...above, ...(drawsScreens ? ['services'] : []), 'server', 'stand-in'].join('|');
+  const folders = [
+    ...above,
+    ...(drawsScreens ? ['services(?!/device|/failure)'] : []),
+    'server',
+    'stand-in',
+  ].join('|');
   return forbid(
     layer.split('|').map((folder) => `app/src/${folder}/**`),
     `\\.\\./(${folders})(/|$)${layer === 'services' ? '' : `|${deviceAndNetwork}`}`,
-    'A layer imports only from the layers below it, and screens reach the outside through the store.',
+    'A layer imports only from the layers below it, and screens reach the server through the store.',
   );
 });
 

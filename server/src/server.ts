@@ -10,7 +10,9 @@ import { SECOND } from './durations.js';
 import { serviceBookRoutes } from './service-book/routes.js';
 import type { Services } from './context.js';
 import type { Api } from './http/api.js';
-import { open, requireSessions } from './http/authentication.js';
+import { guardRoutes } from './http/access.js';
+import { authenticate } from './accounts/caller.js';
+import { Refused } from './refused.js';
 import { describeRoutes } from './http/openapi.js';
 import { readBodiesAsJson, useWireSchemas } from './http/parsing.js';
 import { handleClientError, handleError, sendProblem } from './http/problems.js';
@@ -34,13 +36,19 @@ async function apiRoutes(api: Api, services: Services): Promise<void> {
     reply.header('content-security-policy', "default-src 'none'; frame-ancestors 'none'");
     done();
   });
-  requireSessions(api, services);
+  guardRoutes(api, {
+    employee: (request) => authenticate(services, request),
+    clerk: () => Promise.reject(new Refused({ code: 'not-found' })),
+  });
   await describeRoutes(api);
 
   const healthy = z.object({ status: z.literal('ok') });
   api.get(
     '/health',
-    { config: open, schema: { summary: 'Whether the database answers', response: { 200: healthy } } },
+    {
+      config: { access: 'anyone' },
+      schema: { summary: 'Whether the database answers', response: { 200: healthy } },
+    },
     () => services.database.query(ping).then(() => ({ status: 'ok' as const })),
   );
 

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import { demoSettings, openInMemory } from '../../server/src/demo/database.js';
 import type { Api } from '../../server/src/http/api.js';
-import { bearerToken } from '../../server/src/http/authentication.js';
+import { bearerToken } from '../../server/src/http/access.js';
 import { PROBLEM_TYPE } from '../../server/src/http/problems.js';
 import { buildServer } from '../../server/src/server.js';
 import { readSettings } from '../../server/src/http/settings.js';
@@ -41,7 +41,7 @@ export async function buildStandIn(options: StandInOptions = {}): Promise<Fastif
   const app: Api = await buildServer(services, readSettings(demoSettings), (api) => {
     faults.attach(api);
     api.addHook('onRequest', async (request) => {
-      if (request.routeOptions.config.session !== 'none')
+      if (request.routeOptions.config.access !== 'anyone')
         await admitFixedToken(database, bearerToken(request));
     });
   });

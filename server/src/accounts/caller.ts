@@ -1,3 +1,5 @@
+import type { FastifyRequest } from 'fastify';
+import { bearerToken } from '../http/access.js';
 import { prepared, type Prepared } from '../database/database.js';
 import { Refused } from '../refused.js';
 import type { Context } from '../context.js';
@@ -9,6 +11,13 @@ export interface Caller {
   employeeCode: string;
   sessionId: string;
   subject: string;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on routes whose access is `employee` or `clerk`. */
+    caller: Caller;
+  }
 }
 
 /**
@@ -37,7 +46,6 @@ export async function readAsCaller<Row>(
 const whoIsCalling = callerQuery(`
   select id as "employeeId", employee_code as "employeeCode", session_id as "sessionId", subject from caller`);
 
-export async function identify(context: Context, accessToken: string): Promise<Caller> {
-  const [caller] = await readAsCaller<Caller>(context, accessToken, whoIsCalling);
-  return caller;
+export async function authenticate(context: Context, request: FastifyRequest): Promise<void> {
+  [request.caller] = await readAsCaller<Caller>(context, bearerToken(request), whoIsCalling);
 }

@@ -1,7 +1,7 @@
 import { loginRequest, passwordRequest, refreshRequest } from '@employee-records/core';
 import { loginReply, me, tokens } from '@employee-records/core/replies';
 import { noContent, type Api } from '../http/api.js';
-import { bearerToken, checkedInQuery, open } from '../http/authentication.js';
+import { bearerToken } from '../http/access.js';
 import type { Services } from '../context.js';
 import { readMe } from './me.js';
 
@@ -10,14 +10,17 @@ export function accountRoutes(api: Api, services: Services): void {
 
   api.post(
     '/auth/login',
-    { config: open, schema: { summary: 'Sign in', body: loginRequest, response: { 200: loginReply } } },
+    {
+      config: { access: 'anyone' },
+      schema: { summary: 'Sign in', body: loginRequest, response: { 200: loginReply } },
+    },
     (request) => accounts.login(request.body, request.ip),
   );
 
   api.post(
     '/auth/refresh',
     {
-      config: open,
+      config: { access: 'anyone' },
       schema: { summary: 'Renew the tokens', body: refreshRequest, response: { 200: tokens } },
     },
     (request) => accounts.refresh(request.body.refreshToken),
@@ -25,7 +28,7 @@ export function accountRoutes(api: Api, services: Services): void {
 
   api.post(
     '/auth/logout',
-    { schema: { summary: 'Sign out', response: noContent } },
+    { config: { access: 'employee' }, schema: { summary: 'Sign out', response: noContent } },
     async (request, reply) => {
       await accounts.logout(request.caller);
       return reply.code(204).send(null);
@@ -34,7 +37,10 @@ export function accountRoutes(api: Api, services: Services): void {
 
   api.post(
     '/auth/password',
-    { schema: { summary: 'Set a new password', body: passwordRequest, response: noContent } },
+    {
+      config: { access: 'employee' },
+      schema: { summary: 'Set a new password', body: passwordRequest, response: noContent },
+    },
     async (request, reply) => {
       await accounts.changePassword(request.caller, request.body);
       return reply.code(204).send(null);
@@ -43,7 +49,10 @@ export function accountRoutes(api: Api, services: Services): void {
 
   api.get(
     '/me',
-    { config: checkedInQuery, schema: { summary: 'The signed-in employee', response: { 200: me } } },
+    {
+      config: { access: 'employee-in-query' },
+      schema: { summary: 'The signed-in employee', response: { 200: me } },
+    },
     (request) => readMe(services, bearerToken(request)),
   );
 }

@@ -3,7 +3,6 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { version } from '../package.js';
-import { open } from './authentication.js';
 import { PROBLEM_TYPE } from './problems.js';
 
 const refusal = { description: 'A refusal', content: { [PROBLEM_TYPE]: { schema: problem } } };
@@ -17,10 +16,12 @@ export async function describeRoutes(api: FastifyInstance): Promise<void> {
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform({ schema, ...document }) {
-      const security = document.route.config?.session === 'none' ? [] : [{ accessToken: [] }];
+      const security = document.route.config?.access === 'anyone' ? [] : [{ accessToken: [] }];
       const response = { ...(schema.response as object), default: refusal };
       return jsonSchemaTransform({ ...document, schema: { ...schema, security, response } });
     },
   });
-  api.get('/openapi.json', { config: open, schema: { hide: true } }, async () => api.swagger());
+  api.get('/openapi.json', { config: { access: 'anyone' }, schema: { hide: true } }, async () =>
+    api.swagger(),
+  );
 }

@@ -16,7 +16,8 @@ export function sendProblem(reply: FastifyReply, refusal: Refusal): FastifyReply
 }
 
 /** Fastify and its plugins mark what the client got wrong with a 4xx `statusCode`. */
-function clientFault(error: unknown): Refusal | undefined {
+export function refusalFor(error: unknown): Refusal | undefined {
+  if (error instanceof Refused) return error.refusal;
   const { statusCode = 500 } = Object(error) as { statusCode?: number };
   if (statusCode === 413) return { code: 'too-large' };
   if ([403, 404, 414].includes(statusCode)) return { code: 'not-found' };
@@ -24,7 +25,7 @@ function clientFault(error: unknown): Refusal | undefined {
 }
 
 export function handleError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = error instanceof Refused ? error.refusal : clientFault(error);
+  const refusal = refusalFor(error);
   if (!refusal) logFailure(`${request.method} ${request.routeOptions.url}`, error);
   sendProblem(
     reply,
