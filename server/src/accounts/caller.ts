@@ -3,7 +3,7 @@ import { bearerToken } from '../http/access.js';
 import { prepared, type Prepared } from '../database/database.js';
 import { Refused } from '../refused.js';
 import type { Context } from '../context.js';
-import { stillSignedIn } from './employee.js';
+import { stillSignedIn } from './links.js';
 import { hashToken } from './secrets.js';
 
 export interface Caller {

@@ -12,8 +12,3 @@ export const personJson = (row: string): string =>
 export const reportingOfficerOf = (row: string): string => `(
   select ${personJson('officer')} from employees officer
   where officer.id = ${row}.reporting_officer_id and officer.active and officer.id <> ${row}.id)`;
-
-/** SQL that holds while a session's or token's employee is active and still linked to its account. */
-export const stillSignedIn = (holder: string, employee: string): string =>
-  `${employee}.id = ${holder}.employee_id and ${employee}.active
-   and upper(${employee}.auth_subject) is not distinct from ${holder}.subject`;

@@ -4,7 +4,7 @@ import { prepared, type Call, type Decision } from '../database/database.js';
 import { after, DAY, MINUTE } from '../durations.js';
 import { Refused } from '../refused.js';
 import type { Context } from '../context.js';
-import { stillSignedIn } from './employee.js';
+import { stillSignedIn } from './links.js';
 import { hashToken, randomToken } from './secrets.js';
 
 const ACCESS_LIFE = 15 * MINUTE;
