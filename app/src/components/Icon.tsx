@@ -88,7 +88,8 @@ const PATHS = {
   up: mdiChevronUp,
 };
 
-export type IconName = keyof typeof PATHS;
+/** One of the icons that screens share, or any other from `@mdi/js`. */
+export type IconName = keyof typeof PATHS | { path: string };
 
 /** Decoration only: the control or the text beside it carries the meaning. */
 export const Icon = memo(function Icon({
@@ -103,7 +104,7 @@ export const Icon = memo(function Icon({
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={PATHS[name]} fill={colour} />
+        <Path d={typeof name === 'string' ? PATHS[name] : name.path} fill={colour} />
       </Svg>
     </View>
   );

@@ -1,6 +1,7 @@
 import * as core from '@employee-records/core';
 import { t } from 'i18next';
 import { say } from '.';
+import { inLanguage } from './language';
 
 export const dateText = (date: core.IsoDate) => core.formatDate(date, say);
 export const rangeText = (range: core.DateRange) => core.formatRange(range, say);
@@ -27,8 +28,21 @@ export function lengthText(application: core.Application): string {
     : daysText(application.days);
 }
 
+type NamesLeaveType =
+  { name: string; nameHi?: string | null } | { leaveTypeName: string; leaveTypeNameHi?: string | null };
+
+/** The name of a leave type, from the type itself or from a balance, ledger or application of it. */
+export const leaveTypeText = (record: NamesLeaveType): string =>
+  'leaveTypeName' in record
+    ? inLanguage(record.leaveTypeName, record.leaveTypeNameHi)
+    : inLanguage(record.name, record.nameHi);
+
 /** The leave's type, or `Tour to Shimla`. */
-export const briefTitle = ({ kind, label }: Pick<core.Brief, 'kind' | 'label'>) =>
-  t(`${kind}.titled`, { label });
+export const briefTitle = ({
+  kind,
+  label,
+  labelHi,
+}: Pick<core.Brief, 'kind' | 'label'> & { labelHi?: string | null }) =>
+  t(`${kind}.titled`, { label: inLanguage(label, labelHi) });
 
 export const applicationTitle = (application: core.Application) => briefTitle(core.briefOf(application, ''));

@@ -1,20 +1,25 @@
-import type { Say, SentenceKey } from '@employee-records/core';
+import type { Say } from '@employee-records/core';
 import i18next, { t } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
+import { hi } from './hi';
+import { defaultLanguage, type Language, LANGUAGES } from './language';
+import type { Keys } from './translation';
+
+/** The English of each namespace. Pages that load later add theirs by declaration merging. */
+export interface Namespaces {
+  translation: typeof en;
+}
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: Keys<Namespaces>;
   }
 }
 
-/** A new language is a file with the keys of `en.ts`, listed here and named by `language` in the app config. */
-const resources = { en: { translation: en } };
-
-export function startStrings(language: string): void {
+export function startStrings(language: string = defaultLanguage()): void {
   void i18next.use(initReactI18next).init({
-    resources,
+    resources: { en: { translation: en }, hi: { translation: hi } },
     lng: language,
     fallbackLng: 'en',
     initAsync: false,
@@ -23,12 +28,10 @@ export function startStrings(language: string): void {
   });
 }
 
-const fixedSentences = new Map<SentenceKey, string>();
+/** For pages that load later, whose words the others should not have to download. */
+export function addStrings(namespace: keyof Namespaces, strings: Record<Language, object>): void {
+  for (const language of LANGUAGES) i18next.addResourceBundle(language, namespace, strings[language]);
+}
 
-/** Lets the shared rules speak the app's language. Every date asks for the months, so those are looked up once. */
-export const say: Say = (key, values) => {
-  if (values) return t(`rules.${key}`, { replace: values });
-  const sentence = fixedSentences.get(key) ?? t(`rules.${key}`);
-  fixedSentences.set(key, sentence);
-  return sentence;
-};
+/** Lets the shared rules speak the app's language. */
+export const say: Say = (key, values) => t(`rules.${key}`, { replace: values });

@@ -3,6 +3,7 @@ import { type Control, type FieldPathByValue, type FieldValues, useController } 
 import { Platform, StyleSheet, View } from 'react-native';
 import { colour, space, TARGET, typeScale } from '../../theme';
 import { control as look, Field, type FieldProps } from './Field';
+import { errorText } from './rules';
 
 interface Props<Values extends FieldValues, Output> extends FieldProps {
   control: Control<Values, unknown, Output>;
@@ -21,7 +22,7 @@ export function Select<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const chosen = options.some(({ value }) => value === field.value);
   return (
-    <Field {...frame} error={fieldState.error?.message}>
+    <Field {...frame} error={errorText(fieldState.error)}>
       <View style={[look.box, styles.box, fieldState.invalid && look.wrong]}>
         <Picker<string>
           accessibilityLabel={frame.label}

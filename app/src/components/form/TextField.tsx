@@ -4,6 +4,7 @@ import { type Control, type FieldPathByValue, type FieldValues, useController } 
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../Button';
 import { Field, type FieldProps } from './Field';
+import { errorText } from './rules';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 interface Props<Values extends FieldValues, Output> extends FieldProps, TextBoxProps {
@@ -28,7 +29,7 @@ export function TextField<Values extends FieldValues, Output>({
       ? undefined
       : t('common.characters', { used: countCharacters(field.value.trim()), limit });
   return (
-    <Field label={label} prominent={prominent} aside={count} error={fieldState.error?.message}>
+    <Field label={label} prominent={prominent} aside={count} error={errorText(fieldState.error)}>
       <TextBox
         {...input}
         ref={field.ref}

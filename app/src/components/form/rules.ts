@@ -1,12 +1,19 @@
-import type { FieldFaults, Parsed } from '@employee-records/core';
-import type { FieldErrors, FieldValues, Path, Resolver, UseFormSetError } from 'react-hook-form';
+import type { FieldFault, FieldFaults, Parsed } from '@employee-records/core';
+import type { FieldError, FieldErrors, FieldValues, Path, Resolver, UseFormSetError } from 'react-hook-form';
 import { type Failure, refusalIn } from '../../store/outside';
 import { faultText } from '../../strings/format';
 
-const errorsOf = (faults: FieldFaults) =>
-  Object.entries(faults).map(
-    ([field, fault]) => [field, { type: fault.code, message: faultText(fault) }] as const,
-  );
+type FaultError = FieldError & { fault?: FieldFault };
+
+const errorsOf = (faults: FieldFaults): [string, FaultError][] =>
+  Object.entries(faults).map(([field, fault]) => [
+    field,
+    { type: fault.code, fault, message: faultText(fault) },
+  ]);
+
+/** Put into words as it is drawn, so that an error on show follows a change of language. */
+export const errorText = (error: FaultError | undefined): string | undefined =>
+  error?.fault ? faultText(error.fault) : error?.message;
 
 /** Checks a form with the schema that the server uses. */
 export function checkedBy<Values extends FieldValues, Output>(

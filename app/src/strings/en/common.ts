@@ -1,7 +1,4 @@
-import { english, type SentenceKey } from '@employee-records/core';
-
 export const common = {
-  rules: english as Record<SentenceKey, string>,
   appName: 'Employee Records',
   defaultHelpContact: 'the establishment branch of your office',
   common: {
@@ -12,6 +9,8 @@ export const common = {
     close: 'Close',
     done: 'Done',
     view: 'View',
+    language: 'Language',
+    clear: 'Clear',
     optional: '{{label}} (optional)',
     characters: '{{used}} / {{limit}}',
     pair: '{{first}} · {{second}}',
@@ -35,4 +34,4 @@ export const common = {
     cancelled: 'Cancelled',
     filter: 'Status',
   },
-};
+} as const;

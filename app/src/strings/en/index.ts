@@ -1,3 +1,4 @@
+import { english } from '@employee-records/core';
 import { account } from './account';
 import { applications } from './applications';
 import { approvals } from './approvals';
@@ -9,6 +10,7 @@ import { serviceBook } from './serviceBook';
 import { sync } from './sync';
 
 export const en = {
+  rules: english,
   ...common,
   ...account,
   ...sync,
