@@ -62,9 +62,12 @@ export class Office {
   }
 
   /** Gives the code of a new employee, whom no other test knows. */
-  async hire(name: string, { officer = '', openings = USUAL } = {}): Promise<string> {
+  async hire(
+    name: string,
+    { officer = '', openings = USUAL, office = 'Block Office, Theog', designation = 'Clerk' } = {},
+  ): Promise<string> {
     const code = `T${String(++hired).padStart(5, '0')}`;
-    const post = { designation: 'Clerk', office: 'Block Office, Theog', department: 'Rural Development' };
+    const post = { designation, office, department: 'Rural Development' };
     await this.load([{ employee_code: code, name, ...post, reporting_officer_code: officer }]);
     if (Object.keys(openings).length > 0) await this.setOpenings(code, openings);
     this.officers.set(code, officer);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colour } from '../theme';
+import { Avatar } from 'react-native-paper';
+import { colour, font } from '../theme';
 import { layout } from './layout';
 import { Text } from './Text';
 
@@ -15,38 +16,42 @@ function initialsOf(name: string): string {
 interface Props {
   name: string;
   above?: string;
-  below?: string;
-  /** Goes at the end of the line. */
+  below?: string | readonly string[];
+  /** Goes at the end of the name's line. */
   children?: ReactNode;
 }
 
-export function PersonLine({ name, above, below, children }: Props) {
+export function PersonLine({ name, above, below = [], children }: Props) {
   return (
     <View style={layout.row}>
-      <View aria-hidden style={styles.avatar}>
-        <Text variant="smallStrong" allowFontScaling={false}>
-          {initialsOf(name)}
-        </Text>
-      </View>
-      <View style={[layout.fill, layout.spread]}>
-        <View style={layout.shrink}>
-          {above !== undefined && <Text variant="caption">{above}</Text>}
-          <Text variant="strong">{name}</Text>
-          {below !== undefined && <Text variant="small">{below}</Text>}
+      <Avatar.Text
+        aria-hidden
+        size={40}
+        label={initialsOf(name)}
+        color={colour.primary}
+        style={styles.avatar}
+        labelStyle={styles.initials}
+        maxFontSizeMultiplier={1}
+      />
+      <View style={layout.fill}>
+        {above !== undefined && <Text variant="caption">{above}</Text>}
+        <View style={layout.spread}>
+          <Text variant="strong" style={layout.shrink}>
+            {name}
+          </Text>
+          {children}
         </View>
-        {children}
+        {[below].flat().map((line, index) => (
+          <Text key={index} variant="small">
+            {line}
+          </Text>
+        ))}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: {
-    width: 40,
-    height: 40,
-    borderRadius: 20,
-    backgroundColor: colour.tint,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  avatar: { backgroundColor: colour.tint },
+  initials: { fontFamily: font.semibold, fontSize: 14, lineHeight: 40 },
 });

@@ -1,11 +1,14 @@
-import { type Kind, KINDS, type Section, SECTIONS } from '@employee-records/core';
+import { type Kind, KINDS, type Section, SECTIONS, type Status, STATUSES } from '@employee-records/core';
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { Routes } from '../screens/routes';
 
 const withKind = (path: string) => ({
   path,
-  parse: { kind: (text: string): Kind => KINDS.find((kind) => kind === text) ?? 'leave' },
+  parse: {
+    kind: (text: string): Kind => KINDS.find((kind) => kind === text) ?? 'leave',
+    status: (text: string): Status => STATUSES.find((status) => status === text) ?? 'pending',
+  },
 });
 
 const tabs = Object.fromEntries(SECTIONS.map((section) => [section, section])) as Record<Section, string>;

@@ -1,4 +1,4 @@
-import type { Kind, Section } from '@employee-records/core';
+import type { Kind, Section, Status } from '@employee-records/core';
 import { type NavigatorScreenParams, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import { useEffect } from 'react';
@@ -17,7 +17,7 @@ export type Routes = {
   Application: { kind: Kind; id: string };
   NewLeave: { type?: string } | undefined;
   NewTour: undefined;
-  Approvals: { kind?: Kind } | undefined;
+  Approvals: { kind?: Kind; status?: Status } | undefined;
   Review: { kind: Kind; id: string };
   Book: NavigatorScreenParams<BookTabs> | undefined;
   BookSearch: undefined;

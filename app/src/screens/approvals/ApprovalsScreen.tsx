@@ -1,5 +1,4 @@
-import { type Approval, cancelledOnceStarted, KINDS, type Status, STATUSES } from '@employee-records/core';
-import { useState } from 'react';
+import { type Approval, cancelledOnceStarted, KINDS, STATUSES } from '@employee-records/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -43,8 +42,7 @@ function Row({ approval: { application, applicant } }: { approval: Approval }) {
 
 export function ApprovalsScreen({ navigation, route }: ScreenProps<'Approvals'>) {
   const { t } = useTranslation();
-  const kind = route.params?.kind ?? 'leave';
-  const [status, setStatus] = useState<Status>('pending');
+  const { kind = 'leave', status = 'pending' } = route.params ?? {};
   const me = useMe();
   const approvals = useApprovals({ kind, status });
   const counts = me.data && {
@@ -79,7 +77,7 @@ export function ApprovalsScreen({ navigation, route }: ScreenProps<'Approvals'>)
         label={t('status.filter')}
         options={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
         value={status}
-        onChange={setStatus}
+        onChange={(value) => navigation.setParams({ status: value })}
       />
       <List
         key={kind + status}

@@ -1,0 +1,66 @@
+import { checkSubmission, type DateRange, describeRefusal, type LeaveFacts } from '@employee-records/core';
+import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { say } from '../../strings';
+import { useStack } from '../routes';
+import { DatesField } from './DatesField';
+import { DayCount } from './DayCount';
+import { explain } from './explain';
+import type { Applicant } from './useApplicant';
+
+export type Dated = { fromDate: string; toDate: string; halfDay?: boolean };
+
+interface Props {
+  form: UseFormReturn<Dated>;
+  applicant: Applicant;
+  /** Absent for a tour, and for leave until its type is chosen. */
+  leave: LeaveFacts | undefined;
+  /** Once sent, the cache may hold this very application: it is no conflict, and its days are not taken twice. */
+  sent: boolean;
+  /** The server has spoken, or may yet, so the cache's opinion is kept back. */
+  quiet: boolean;
+  children?: ReactNode;
+}
+
+/** The dates, and what they would cost. It warns from the cache; only the server refuses. */
+export function DatesCard({ form, applicant: { today, bookings }, leave, sent, quiet, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const { watch, setValue, formState } = form;
+  if (!today) return null;
+
+  function setDates({ fromDate, toDate }: DateRange) {
+    setValue('fromDate', fromDate, { shouldValidate: formState.isSubmitted });
+    setValue('toDate', toDate, { shouldValidate: formState.isSubmitted });
+  }
+
+  const values = watch();
+  const span = values.fromDate && values.toDate ? values : undefined;
+  const warning = span && !quiet && checkSubmission(span, { today, hasOfficer: true, bookings, leave });
+  const { fromDate, toDate, halfDay } = formState.errors;
+  return (
+    <Card>
+      <DatesField
+        today={today}
+        range={span}
+        bookings={bookings}
+        error={(fromDate ?? toDate ?? halfDay)?.message}
+        onChange={setDates}
+      />
+      {children}
+      {span && <DayCount span={span} leave={sent ? undefined : leave} today={today} />}
+      <Text variant="caption">{t('form.holidaysCount')}</Text>
+      {warning && (
+        <Notice
+          tone="warning"
+          text={describeRefusal(warning, say)}
+          {...explain(warning, { today, leave, navigation })}
+        />
+      )}
+    </Card>
+  );
+}
