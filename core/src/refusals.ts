@@ -13,12 +13,15 @@ export type FieldFault =
         | 'half-day-not-allowed'
         | 'half-day-spans-dates'
         | 'unknown-leave-type'
+        | 'only-holidays'
+        | 'not-a-date-taken'
         | 'not-a-contact'
         | 'not-a-cost'
         | 'remarks-required'
         | 'one-credential'
         | 'wrong-password'
         | 'password-is-code'
+        | 'password-unchanged'
         | 'passwords-differ';
     }
   | { code: 'too-short' | 'too-long'; limit: number }
@@ -31,11 +34,13 @@ export type Refusal =
   | {
       code:
         | 'malformed'
-        | 'bad-credentials'
         | 'session-expired'
         | 'own-application'
+        | 'not-allowed'
         | 'no-service-record'
         | 'not-found'
+        | 'preview-outdated'
+        | 'book-too-large'
         | 'too-large'
         | 'no-reporting-officer'
         | 'already-ended'
@@ -43,11 +48,13 @@ export type Refusal =
         | 'server-error'
         | 'unavailable';
     }
+  | { code: 'bad-credentials'; expired?: true }
   | { code: 'changed'; current: Application | null }
   | { code: 'invalid'; faults: FieldFaults }
   | { code: 'exceeds-maximum'; maximum: number }
   | { code: 'insufficient-balance'; available: number; year: number }
   | { code: 'overlap'; conflict: Brief }
+  | { code: 'too-many'; limit: number }
   | { code: 'slow-down'; retryAfterSeconds: number };
 
 export const REFUSAL_STATUS = {
@@ -55,10 +62,13 @@ export const REFUSAL_STATUS = {
   'bad-credentials': 401,
   'session-expired': 401,
   'own-application': 403,
+  'not-allowed': 403,
   'no-service-record': 404,
   'not-found': 404,
   changed: 409,
+  'preview-outdated': 409,
   'too-large': 413,
+  'book-too-large': 422,
   invalid: 422,
   'exceeds-maximum': 422,
   'no-reporting-officer': 422,
@@ -66,6 +76,7 @@ export const REFUSAL_STATUS = {
   overlap: 422,
   'already-ended': 422,
   'key-reused': 422,
+  'too-many': 422,
   'slow-down': 429,
   'server-error': 500,
   unavailable: 503,

@@ -1,46 +1,67 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { format } from 'date-fns/format';
+import type { Locale } from 'date-fns/locale';
 import { type DateRange, type IsoDate, yearOf } from './dates';
 import { type Say, sayInEnglish } from './english';
 import { type FieldFault, type Refusal, REFUSAL_STATUS } from './refusals';
 
-const dayOf = (date: IsoDate) => Number(date.slice(8));
+/** A language's sentences, and its way with dates, which is English unless given. */
+export interface Language {
+  say: Say;
+  locale?: Locale;
+}
+
+export const inEnglish: Language = { say: sayInEnglish };
+
+export const formatDateAs = (date: IsoDate, pattern: string, locale?: Locale): string =>
+  format(new UTCDateMini(date), pattern, { locale });
 
 /** `18 Mar` */
-export function formatDayAndMonth(date: IsoDate, say: Say): string {
-  return `${dayOf(date)} ${say('months').split(',')[Number(date.slice(5, 7)) - 1]}`;
-}
+export const formatDayAndMonth = (date: IsoDate, locale?: Locale) => formatDateAs(date, 'd MMM', locale);
 
 /** `18 Mar 2027` */
-export const formatDate = (date: IsoDate, say: Say): string =>
-  `${formatDayAndMonth(date, say)} ${yearOf(date)}`;
+export const formatDate = (date: IsoDate, locale?: Locale) => formatDateAs(date, 'd MMM y', locale);
 
 /** `18–22 Mar 2027`, naming the month and the year twice only when they differ. */
-export function formatRange({ fromDate, toDate }: DateRange, say: Say): string {
-  const end = formatDate(toDate, say);
+export function formatRange({ fromDate, toDate }: DateRange, locale?: Locale): string {
+  const end = formatDate(toDate, locale);
   if (fromDate === toDate) return end;
-  if (fromDate.slice(0, 7) === toDate.slice(0, 7)) return `${dayOf(fromDate)}–${end}`;
+  if (fromDate.slice(0, 7) === toDate.slice(0, 7)) return `${formatDateAs(fromDate, 'd', locale)}–${end}`;
   const formatStart = yearOf(fromDate) === yearOf(toDate) ? formatDayAndMonth : formatDate;
-  return `${formatStart(fromDate, say)} – ${end}`;
+  return `${formatStart(fromDate, locale)} – ${end}`;
 }
 
-export function describeFault(fault: FieldFault, say: Say): string {
-  return say(fault.code, 'date' in fault ? { date: formatDate(fault.date, say) } : { ...fault });
+export function describeFault(fault: FieldFault, { say, locale }: Language): string {
+  return say(fault.code, 'date' in fault ? { date: formatDate(fault.date, locale) } : { ...fault });
 }
 
-export function describeRefusal(refusal: Refusal, say: Say): string {
-  if (refusal.code === 'invalid') {
-    const sentences = Object.values(refusal.faults).map((fault) => describeFault(fault, say));
-    return [...new Set(sentences)].join(' ');
+export function describeRefusal(refusal: Refusal, language: Language): string {
+  const { say, locale } = language;
+  switch (refusal.code) {
+    case 'invalid': {
+      const sentences = Object.values(refusal.faults).map((fault) => describeFault(fault, language));
+      return [...new Set(sentences)].join(' ');
+    }
+    case 'overlap': {
+      const { conflict } = refusal;
+      return say('overlap', {
+        status: say(conflict.status),
+        kind: say(conflict.kind),
+        label: conflict.label,
+        dates: formatRange(conflict, locale),
+      });
+    }
+    case 'bad-credentials':
+      return say(refusal.expired ? 'code-expired' : refusal.code);
+    case 'insufficient-balance':
+      return say(refusal.code, { count: refusal.available });
+    case 'exceeds-maximum':
+      return say(refusal.code, { count: refusal.maximum });
+    case 'slow-down':
+      return say(refusal.code, { count: refusal.retryAfterSeconds });
+    default:
+      return say(refusal.code, { ...refusal });
   }
-  if (refusal.code === 'overlap') {
-    const { conflict } = refusal;
-    return say('overlap', {
-      status: say(conflict.status),
-      kind: say(conflict.kind),
-      label: conflict.label,
-      dates: formatRange(conflict, say),
-    });
-  }
-  return say(refusal.code, { ...refusal });
 }
 
 /** A refusal as an RFC 9457 problem document. `fields` has the English for each of `faults`. */
@@ -49,12 +70,12 @@ export type Problem = Refusal & { status: number; detail: string; fields?: Recor
 export function toProblem(refusal: Refusal): Problem {
   const problem: Problem = {
     status: REFUSAL_STATUS[refusal.code],
-    detail: describeRefusal(refusal, sayInEnglish),
+    detail: describeRefusal(refusal, inEnglish),
     ...refusal,
   };
   if (refusal.code === 'invalid') {
     problem.fields = Object.fromEntries(
-      Object.entries(refusal.faults).map(([field, fault]) => [field, describeFault(fault, sayInEnglish)]),
+      Object.entries(refusal.faults).map(([field, fault]) => [field, describeFault(fault, inEnglish)]),
     );
   }
   return problem;

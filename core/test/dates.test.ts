@@ -7,7 +7,6 @@ import {
   isIsoDate,
   plusDays,
   plusYears,
-  sayInEnglish,
   toDays,
 } from '../src';
 
@@ -45,7 +44,7 @@ test.each([
   ['2027-03-30', '2027-04-02', '30 Mar – 2 Apr 2027'],
   ['2027-12-30', '2028-01-02', '30 Dec 2027 – 2 Jan 2028'],
 ])('%s to %s reads %s', (fromDate, toDate, text) => {
-  expect(formatRange({ fromDate, toDate }, sayInEnglish)).toBe(text);
+  expect(formatRange({ fromDate, toDate })).toBe(text);
 });
 
 test('days stay exact where floating point would drift', () => {

@@ -1,7 +1,6 @@
-import { describeRefusal } from '@employee-records/core';
 import { t } from 'i18next';
 import type { Failure } from '../store/outside';
-import { say } from '../strings';
+import { refusalText } from '../strings/format';
 
 export const failureText = (failure: Failure): string =>
-  failure.kind === 'refused' ? describeRefusal(failure.refusal, say) : t(`failure.${failure.kind}`);
+  failure.kind === 'refused' ? refusalText(failure.refusal) : t(`failure.${failure.kind}`);

@@ -1,11 +1,25 @@
 import * as core from '@employee-records/core';
+import type { Locale } from 'date-fns/locale';
+import { hi } from 'date-fns/locale/hi';
 import { t } from 'i18next';
 import { say } from '.';
-import { inLanguage } from './language';
+import { currentLanguage, inLanguage } from './language';
 
-export const dateText = (date: core.IsoDate) => core.formatDate(date, say);
-export const rangeText = (range: core.DateRange) => core.formatRange(range, say);
-export const faultText = (fault: core.FieldFault) => core.describeFault(fault, say);
+/** Hindi's shortened months, such as अग, are hard to read, so it always has them whole. */
+const hindi: Locale = {
+  ...hi,
+  localize: { ...hi.localize, month: (month) => hi.localize.month(month, { width: 'wide' }) },
+};
+
+/** For date-fns, whose own default is English. */
+export const dateLocale = (): Locale | undefined => (currentLanguage() === 'hi' ? hindi : undefined);
+
+const language = (): core.Language => ({ say, locale: dateLocale() });
+
+export const dateText = (date: core.IsoDate) => core.formatDate(date, dateLocale());
+export const rangeText = (range: core.DateRange) => core.formatRange(range, dateLocale());
+export const faultText = (fault: core.FieldFault) => core.describeFault(fault, language());
+export const refusalText = (refusal: core.Refusal) => core.describeRefusal(refusal, language());
 export const dayText = (instant: string) => dateText(core.dateInIndia(instant));
 export const daysText = (days: number) => t('units.days', { count: days });
 export const rupeesText = (rupees: number) => t('units.rupees', { amount: rupees.toLocaleString('en-IN') });

@@ -34,4 +34,5 @@ export function addStrings(namespace: keyof Namespaces, strings: Record<Language
 }
 
 /** Lets the shared rules speak the app's language. */
-export const say: Say = (key, values) => t(`rules.${key}`, { replace: values });
+export const say: Say = (key, values) =>
+  t(`rules.${key}`, { count: values?.count as number, replace: values });

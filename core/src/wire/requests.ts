@@ -62,10 +62,16 @@ export const loginRequest = z
 
 export const refreshRequest = z.object({ refreshToken: requiredText(500) });
 
-export const passwordRequest = z.object({
-  currentPassword: password(1).nullish(),
-  newPassword: password(LIMITS.shortestPassword),
-});
+export const passwordRequest = z
+  .object({
+    currentPassword: password(1).nullish(),
+    newPassword: password(LIMITS.shortestPassword),
+  })
+  .refine(
+    ({ currentPassword, newPassword }) =>
+      currentPassword?.normalize('NFKC') !== newPassword.normalize('NFKC'),
+    faulting({ code: 'password-unchanged' }, 'newPassword'),
+  );
 
 /** The one rule for a new password that depends on whose it is. */
 export function newPasswordFault(newPassword: string, employeeCode: string): FieldFault | null {

@@ -1,4 +1,4 @@
-import { formatRange, sayInEnglish, type DateRange, type Kind } from '@employee-records/core';
+import { formatRange, type DateRange, type Kind } from '@employee-records/core';
 import { reassignApplication } from './index.js';
 import { CommandError } from '../command-error.js';
 import type { Context } from '../context.js';
@@ -14,7 +14,7 @@ export const namedApplication = `a.id, a.kind, e.employee_code as "employeeCode"
   a.from_date as "fromDate", a.to_date as "toDate"`;
 
 export const describeApplication = (application: NamedApplication): string =>
-  `${application.employeeCode}, ${application.kind} ${formatRange(application, sayInEnglish)}`;
+  `${application.employeeCode}, ${application.kind} ${formatRange(application)}`;
 
 const OBSTACLES = {
   'no-reporting-officer': 'the applicant has no active reporting officer',

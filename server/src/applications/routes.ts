@@ -14,7 +14,7 @@ import { application, approval, pageOf } from '@employee-records/core/replies';
 import * as z from 'zod';
 import type { Caller } from '../accounts/caller.js';
 import { noContent, type Api } from '../http/api.js';
-import { bearerToken, checkedInQuery } from '../http/authentication.js';
+import { bearerToken } from '../http/access.js';
 import type { Context } from '../context.js';
 import { actOnApplication } from './act.js';
 import { listApprovals } from './approvals.js';
@@ -37,7 +37,7 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   api.get(
     path,
     {
-      config: checkedInQuery,
+      config: { access: 'employee-in-query' },
       schema: {
         summary: `The caller's ${kind} applications, latest submitted first`,
         querystring: applicationsQuery,
@@ -50,6 +50,7 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   api.post(
     path,
     {
+      config: { access: 'employee' },
       schema: {
         summary: `Apply for ${kind}`,
         headers,
@@ -67,6 +68,7 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   api.delete(
     `${path}/:id`,
     {
+      config: { access: 'employee' },
       schema: {
         summary: `Delete a pending ${kind}`,
         ...aboutOne,
@@ -84,6 +86,7 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   api.post(
     `${path}/:id/cancel`,
     {
+      config: { access: 'employee' },
       schema: {
         summary: `Cancel an approved ${kind}`,
         ...aboutOne,
@@ -105,7 +108,7 @@ function officerRoutes(api: Api, context: Context): void {
   api.get(
     '/approvals',
     {
-      config: checkedInQuery,
+      config: { access: 'employee-in-query' },
       schema: {
         summary: 'Applications sent to the caller',
         querystring: approvalsQuery,
@@ -118,6 +121,7 @@ function officerRoutes(api: Api, context: Context): void {
   api.post(
     '/approvals/:id/decision',
     {
+      config: { access: 'employee' },
       schema: {
         summary: 'Approve or reject',
         ...aboutOne,

@@ -2,7 +2,7 @@ import { dateInIndia, ledgerQuery, yearOf } from '@employee-records/core';
 import { balances, ledger } from '@employee-records/core/replies';
 import * as z from 'zod';
 import type { Api } from '../http/api.js';
-import { bearerToken, checkedInQuery } from '../http/authentication.js';
+import { bearerToken } from '../http/access.js';
 import type { Context } from '../context.js';
 import { listBalances } from './balances.js';
 import { readLedger } from './ledger.js';
@@ -11,7 +11,7 @@ export function balanceRoutes(api: Api, context: Context): void {
   api.get(
     '/leave-balances',
     {
-      config: checkedInQuery,
+      config: { access: 'employee-in-query' },
       schema: { summary: 'Balances from last year on', response: { 200: balances } },
     },
     async (request) => ({ items: await listBalances(context, bearerToken(request)) }),
@@ -20,7 +20,7 @@ export function balanceRoutes(api: Api, context: Context): void {
   api.get(
     '/leave-balances/:type/ledger',
     {
-      config: checkedInQuery,
+      config: { access: 'employee-in-query' },
       schema: {
         summary: "A balance's debits and credits, newest first",
         params: z.object({ type: z.string() }),

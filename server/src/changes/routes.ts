@@ -1,7 +1,7 @@
 import { changesQuery } from '@employee-records/core';
 import { changes } from '@employee-records/core/replies';
 import type { Api } from '../http/api.js';
-import { bearerToken, checkedInQuery } from '../http/authentication.js';
+import { bearerToken } from '../http/access.js';
 import type { Context } from '../context.js';
 import { readChanges } from './feed.js';
 
@@ -9,7 +9,7 @@ export function changeRoutes(api: Api, context: Context): void {
   api.get(
     '/changes',
     {
-      config: checkedInQuery,
+      config: { access: 'employee-in-query' },
       schema: {
         summary: 'What has happened since a cursor, oldest first',
         querystring: changesQuery,

@@ -1,10 +1,4 @@
-import {
-  checkSubmission,
-  type DateRange,
-  describeRefusal,
-  type Kind,
-  type LeaveFacts,
-} from '@employee-records/core';
+import { checkSubmission, type DateRange, type Kind, type LeaveFacts } from '@employee-records/core';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -23,7 +17,7 @@ import { Text } from '../../components/Text';
 import type { FormValues } from '../../store/drafts';
 import { refusalIn, type Write } from '../../store/outside';
 import { useWrite } from '../../store/useWrite';
-import { say } from '../../strings';
+import { refusalText } from '../../strings/format';
 import { useStack } from '../routes';
 import { DatesField } from './DatesField';
 import { DayCount } from './DayCount';
@@ -122,9 +116,7 @@ export function ApplicationForm<Values extends FormValues & Dated, Body extends 
           {props.withDates}
           {span && <DayCount span={span} leave={sent ? undefined : leave} today={today} />}
           <Text variant="caption">{t('form.holidaysCount')}</Text>
-          {warning && (
-            <Notice tone="warning" text={describeRefusal(warning, say)} {...explain(warning, context)} />
-          )}
+          {warning && <Notice tone="warning" text={refusalText(warning)} {...explain(warning, context)} />}
         </Card>
         {props.last}
         {draft.hasDraft && !writer.sending && (
