@@ -22,6 +22,12 @@ export async function createPostgresDatabase(clusterUrl = inject('clusterUrl')!)
   return new URL(name, clusterUrl).href;
 }
 
+/** Runs a plain dump, and undoes the settings that it leaves on the connection. */
+export const restore = (database: Database, dump: string) =>
+  database.transaction(({ script }) =>
+    script(`${dump}; set search_path = public; reset check_function_bodies`),
+  );
+
 /** Filled in before the first test of the suite. `url` is empty on PGlite. */
 export interface TestDatabase {
   engine: 'PGlite' | 'PostgreSQL';
@@ -31,12 +37,13 @@ export interface TestDatabase {
 
 type Suite = (context: TestDatabase) => void;
 
-function describeOn(engine: TestDatabase['engine'], title: string, suite: Suite) {
+function describeOn(engine: TestDatabase['engine'], title: string, suite: Suite, dump?: string) {
   describe.skipIf(engine === 'PostgreSQL' && !hasPostgres)(`${title} on ${engine}`, () => {
     const context = { engine, url: '' } as TestDatabase;
     beforeAll(async () => {
       if (engine === 'PostgreSQL') context.url = await createPostgresDatabase();
       context.database = context.url ? openPostgres(context.url) : await openEmbedded();
+      if (dump) await restore(context.database, dump);
       await migrate(context.database);
     });
     afterAll(() => context.database.close());
@@ -47,10 +54,10 @@ function describeOn(engine: TestDatabase['engine'], title: string, suite: Suite)
 /** Runs the suite on a fresh, migrated PostgreSQL database. */
 export const describeOnPostgres = (title: string, suite: Suite) => describeOn('PostgreSQL', title, suite);
 
-/** Runs the suite twice, on a fresh, migrated database of each engine. */
-export function describeOnBoth(title: string, suite: Suite) {
-  describeOn('PGlite', title, suite);
-  describeOn('PostgreSQL', title, suite);
+/** Runs the suite twice, on a migrated database of each engine: a fresh one, or one restored from a dump. */
+export function describeOnBoth(title: string, suite: Suite, dump?: string) {
+  describeOn('PGlite', title, suite, dump);
+  describeOn('PostgreSQL', title, suite, dump);
 }
 
 /** Empties every table, the append-only ledger included. */

@@ -76,7 +76,7 @@ function checkShape(request: string, status: number, type: unknown, body: any) {
     return;
   }
   const schema = replySchemas.find(([pattern]) => pattern.test(request))?.[1];
-  if (schema) expect(schema.parse(body)).toEqual(body);
+  if (schema && status !== 304) expect(schema.parse(body)).toEqual(body);
 }
 
 /** The calls of one person, or of someone signed out. */
@@ -88,7 +88,8 @@ export function clientOf(
     const bearer = await token();
     const authorization = bearer ? { authorization: `Bearer ${bearer}` } : {};
     const reply = await app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
-    const body = reply.body ? reply.json() : undefined;
+    const isJson = reply.body && String(reply.headers['content-type']).includes('json');
+    const body = isJson ? reply.json() : undefined;
     checkShape(`${method} ${url}`, reply.statusCode, reply.headers['content-type'], body);
     return { status: reply.statusCode, body, text: reply.body, headers: reply.headers };
   }
@@ -152,6 +153,7 @@ export function useOffice(context: TestDatabase, settings = {}) {
     app,
     sql,
     records: () => ({ database: context.database, now }),
+    as,
     meera: as('meera'),
     ravi: as('ravi'),
     anil: as('anil'),
