@@ -1,0 +1,3 @@
+export * from './message';
+export * from './report';
+export * from './words';
