@@ -12,7 +12,7 @@ import type { Services } from './context.js';
 import type { Api } from './http/api.js';
 import { guardRoutes } from './http/access.js';
 import { authenticate } from './accounts/caller.js';
-import { Refused } from './refused.js';
+import { requireClerk } from './office/clerks.js';
 import { describeRoutes } from './http/openapi.js';
 import { readBodiesAsJson, useWireSchemas } from './http/parsing.js';
 import { handleClientError, handleError, sendProblem } from './http/problems.js';
@@ -38,7 +38,7 @@ async function apiRoutes(api: Api, services: Services): Promise<void> {
   });
   guardRoutes(api, {
     employee: (request) => authenticate(services, request),
-    clerk: () => Promise.reject(new Refused({ code: 'not-found' })),
+    clerk: (request) => requireClerk(services, request),
   });
   await describeRoutes(api);
 

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { version } from '../package.js';
+import { registerClerk } from './clerk.js';
 import { registerCodes } from './codes.js';
 import { registerDemo } from './demo.js';
 import { registerImport } from './import.js';
@@ -20,4 +21,5 @@ await runProgram(program, [
   registerImport,
   registerReports,
   registerReassign,
+  registerClerk,
 ]);

@@ -1,5 +1,5 @@
 import { CommandError } from '../command-error.js';
-import type { Database } from './database.js';
+import type { Database, Queryable } from './database.js';
 import { advisoryLocks } from './locks.js';
 import { personnel } from './migrations/001-personnel.js';
 import { accounts } from './migrations/002-accounts.js';
@@ -23,6 +23,17 @@ const migrations = Object.entries({
   office,
 });
 
+/** The statements of each migration that the database has had, by name and in order. Writes nothing. */
+export async function appliedMigrations(database: Queryable): Promise<Map<string, string>> {
+  const [isSetUp] = await database.query(`select where to_regclass('schema_migrations') is not null`);
+  const rows = isSetUp ? await database.query<{ name: string }>('select name from schema_migrations') : [];
+  const applied = new Map(migrations.filter(([name]) => rows.some((row) => row.name === name)));
+  if (applied.size < rows.length) {
+    throw new CommandError('This database was set up by a newer version of employee-records. Upgrade first.');
+  }
+  return applied;
+}
+
 /** Brings the schema up to date in one transaction. Processes that start together take turns. */
 export function migrate(database: Database): Promise<void> {
   return database.transaction(async (transaction) => {
@@ -36,13 +47,7 @@ export function migrate(database: Database): Promise<void> {
     if (encoding?.server_encoding !== 'UTF8') {
       throw new CommandError('This database cannot hold Indian scripts. Create it with the UTF8 encoding.');
     }
-    const rows = await transaction.query<{ name: string }>('select name from schema_migrations');
-    const applied = new Set(rows.map(({ name }) => name));
-    if (applied.size > migrations.length) {
-      throw new CommandError(
-        'This database was set up by a newer version of employee-records. Upgrade first.',
-      );
-    }
+    const applied = await appliedMigrations(transaction);
     for (const [name, statements] of migrations) {
       if (applied.has(name)) continue;
       await transaction.script(statements);

@@ -82,7 +82,7 @@ export function openPostgres(url: string): Database {
   // Writers have their own pool, so that those waiting for a lock never keep a read waiting.
   const quick = createPool(url, preparedSettings, { max: 4, min: 4, query_timeout });
   const writes = createPool(url, preparedSettings, { max: 5, min: 5, pipeline: true, query_timeout });
-  const bulk = createPool(url, '', { max: 4 });
+  const bulk = createPool(url, '', { max: 8 });
 
   return {
     query: (statement, values) => run(typeof statement === 'string' ? bulk : quick, statement, values),

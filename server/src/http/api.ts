@@ -1,3 +1,4 @@
+import { requiredText } from '@employee-records/core';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -16,5 +17,7 @@ export type Api = FastifyInstance<
   FastifyBaseLogger,
   ZodTypeProvider
 >;
+
+export const idempotencyHeaders = z.looseObject({ 'idempotency-key': requiredText(255).optional() });
 
 export const noContent = { 204: z.null().describe('Done') };

@@ -1,30 +1,31 @@
-import * as z from 'zod';
-import { CommandError } from '../command-error.js';
+import { fromEnvironment } from '../environment.js';
 import { webRoot } from '../package.js';
 
-export interface Settings {
+/** What the web app says of the department. */
+export interface AppSettings {
+  departmentName?: string;
+  departmentNameHi?: string;
+  helpContact?: string;
+  helpContactHi?: string;
+}
+
+export interface Settings extends AppSettings {
   /** The folder of the app's web build. */
   webRoot: string;
-  departmentName?: string;
-  helpContact?: string;
   /** The addresses of the TLS proxies whose `X-Forwarded-For` is believed, separated by commas. */
   trustProxy?: string;
 }
 
-const proxies = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
-
-/** The environment's settings, over the given ones. */
-export function readSettings(defaults: Partial<Settings> = {}): Settings {
-  const { DEPARTMENT_NAME, HELP_CONTACT, TRUST_PROXY } = process.env;
-  if (TRUST_PROXY && !proxies.safeParse(TRUST_PROXY.trim().split(/\s*,\s*/)).success) {
-    throw new CommandError(
-      "Set TRUST_PROXY to the proxy's addresses or networks, such as 127.0.0.1,10.0.0.0/24.",
-    );
-  }
+/** The environment's settings, over the given ones. A given Hindi text goes when its English one is replaced. */
+export function readSettings(defaults: AppSettings = {}): Settings {
+  const name = fromEnvironment('DEPARTMENT_NAME');
+  const contact = fromEnvironment('HELP_CONTACT');
   return {
     webRoot,
-    departmentName: DEPARTMENT_NAME || defaults.departmentName,
-    helpContact: HELP_CONTACT || defaults.helpContact,
-    trustProxy: TRUST_PROXY || undefined,
+    departmentName: name ?? defaults.departmentName,
+    departmentNameHi: fromEnvironment('DEPARTMENT_NAME_HI') ?? (name ? undefined : defaults.departmentNameHi),
+    helpContact: contact ?? defaults.helpContact,
+    helpContactHi: fromEnvironment('HELP_CONTACT_HI') ?? (contact ? undefined : defaults.helpContactHi),
+    trustProxy: fromEnvironment('TRUST_PROXY'),
   };
 }

@@ -22,8 +22,9 @@ const namesAFile = /\.\w+$/;
 
 /** The app's web build under `/app/`. Any address there that is no file is one of its screens. */
 export async function webRoutes(web: FastifyInstance, settings: Settings): Promise<void> {
-  const { webRoot, departmentName, helpContact } = settings;
-  const settingsJson = JSON.stringify({ departmentName, helpContact }).replaceAll('<', '\\u003c');
+  const { webRoot, departmentName, departmentNameHi, helpContact, helpContactHi } = settings;
+  const appSettings = { departmentName, departmentNameHi, helpContact, helpContactHi };
+  const settingsJson = JSON.stringify(appSettings).replaceAll('<', '\\u003c');
 
   await web.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives },

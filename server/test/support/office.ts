@@ -3,10 +3,10 @@ import type { FastifyInstance } from 'fastify';
 import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
 import { storedAccounts } from '../../src/accounts/accounts.js';
 import { passwords } from '../../src/accounts/secrets.js';
-import { openSession } from '../../src/accounts/sessions.js';
 import type { Database } from '../../src/database/database.js';
 import { buildServer } from '../../src/server.js';
 import { emptyDatabase, type TestDatabase } from './databases.js';
+import { sessionFor } from './sessions.js';
 
 export const PASSWORD = 'a long password';
 export const TODAY = '2027-03-10T10:00:00+05:30';
@@ -138,13 +138,8 @@ export function useOffice(context: TestDatabase, settings = {}) {
   const app = { inject: (request: any) => office.app.inject(request) } as FastifyInstance;
 
   async function signIn(code: string) {
-    const [entrant] = await sql(
-      `select id as "employeeId", upper(auth_subject) as subject from employees where employee_code = $1`,
-      code,
-    );
-    const session = openSession({ ...entrant, codeHash: null, throttleKey: '' }, now());
-    await context.database.query(...session.write);
-    return session.tokens.accessToken;
+    const [{ id }] = await sql('select id from employees where employee_code = $1', code);
+    return (await sessionFor(context.database, id, now())).accessToken;
   }
   const as = (code: string) =>
     clientOf(app, () => tokens.get(code) ?? tokens.set(code, signIn(code)).get(code));
