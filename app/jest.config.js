@@ -4,8 +4,11 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/device.ts'],
-  // The tests talk to a real server, so axios needs its Node transport.
-  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  moduleNameMapper: {
+    // The tests talk to a real server, so axios needs its Node transport.
+    '^axios$': require.resolve('axios'),
+    '^@react-native-vector-icons/': '<rootDir>/src/components/PaperGlyph.tsx',
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@reduxjs|@noble|immer|react-redux|fflate))',
   ],

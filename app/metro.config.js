@@ -4,8 +4,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-/** Metro cannot follow the `require` calls of this package's default, UMD, build. */
-const ALIASES = { 'jsonc-parser': 'jsonc-parser/lib/esm/main.js' };
+const ALIASES = {
+  // Metro cannot follow the `require` calls of this package's default, UMD, build.
+  'jsonc-parser': 'jsonc-parser/lib/esm/main.js',
+  '@react-native-vector-icons/material-design-icons': join(__dirname, 'src/components/PaperGlyph.tsx'),
+};
 
 /** Parts that a package only re-exports, and that nothing here calls. Metro would ship them all the same. */
 const UNUSED = [

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colour, COLUMN_WIDTH, radius, space } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
+
+const LARGE_SCREEN = 700;
 
 interface Props {
   title: string;
@@ -15,9 +17,13 @@ interface Props {
   wide?: boolean;
 }
 
-/** A question at the foot of the screen, within a thumb's reach. Open for as long as it is rendered. */
+/**
+ * A question at the foot of a phone's screen, within a thumb's reach, or in the middle of a larger one.
+ * Open for as long as it is rendered.
+ */
 export function Dialog({ title, children, dismiss, confirm, wide }: Props) {
   const insets = useSafeAreaInsets();
+  const large = useWindowDimensions().width > LARGE_SCREEN;
   return (
     <Modal
       transparent
@@ -26,7 +32,7 @@ export function Dialog({ title, children, dismiss, confirm, wide }: Props) {
       aria-label={title}
       onRequestClose={dismiss.onPress}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, large && styles.centred]}>
         <View
           style={[
             styles.place,
@@ -58,6 +64,7 @@ export function Dialog({ title, children, dismiss, confirm, wide }: Props) {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colour.scrim },
+  centred: { justifyContent: 'center' },
   place: { width: '100%', maxWidth: COLUMN_WIDTH, flexShrink: 1 },
   margins: { padding: space.page },
   scroller: { flexGrow: 0 },

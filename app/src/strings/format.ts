@@ -18,11 +18,20 @@ const language = (): core.Language => ({ say, locale: dateLocale() });
 
 export const dateText = (date: core.IsoDate) => core.formatDate(date, dateLocale());
 export const rangeText = (range: core.DateRange) => core.formatRange(range, dateLocale());
+export const monthText = (date: core.IsoDate) => core.formatDateAs(date, 'MMMM y', dateLocale());
 export const faultText = (fault: core.FieldFault) => core.describeFault(fault, language());
 export const refusalText = (refusal: core.Refusal) => core.describeRefusal(refusal, language());
 export const dayText = (instant: string) => dateText(core.dateInIndia(instant));
 export const daysText = (days: number) => t('units.days', { count: days });
 export const rupeesText = (rupees: number) => t('units.rupees', { amount: rupees.toLocaleString('en-IN') });
+
+const A_SUNDAY = '2023-01-01';
+
+/** From Sunday, and short enough to head a calendar's columns. */
+export const weekdayInitials = () =>
+  Array.from({ length: 7 }, (_, day) =>
+    core.formatDateAs(core.plusDays(A_SUNDAY, day), 'EEEEEE', dateLocale()),
+  );
 
 /** A true minus sign, which screen readers speak and a hyphen is not. */
 export const figureText = (days: number) => String(days).replace('-', '−');

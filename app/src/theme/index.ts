@@ -40,15 +40,18 @@ export const cardShadow = '0 2px 8px rgba(0, 0, 0, 0.08)';
 
 export const font = { regular: 'Mukta_400Regular', semibold: 'Mukta_600SemiBold' } as const;
 
-/** Lines are tall enough for Devanagari's marks above and below. */
+/** Mukta's own ascent and descent. iOS trims a shorter line at the top, where Devanagari has its marks. */
+const LINE_HEIGHT = 1.662;
+const sized = (fontSize: number) => ({ fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT) });
+
 export const typeScale = {
-  title: { fontFamily: font.semibold, fontSize: 22, lineHeight: 32, color: colour.primary },
-  heading: { fontFamily: font.semibold, fontSize: 18, lineHeight: 26, color: colour.primary },
-  strong: { fontFamily: font.semibold, fontSize: 16, lineHeight: 24, color: colour.primary },
-  body: { fontFamily: font.regular, fontSize: 16, lineHeight: 24, color: colour.body },
-  smallStrong: { fontFamily: font.semibold, fontSize: 14, lineHeight: 21, color: colour.primary },
-  small: { fontFamily: font.regular, fontSize: 14, lineHeight: 21, color: colour.muted },
-  caption: { fontFamily: font.regular, fontSize: 12, lineHeight: 18, color: colour.muted },
+  title: { fontFamily: font.semibold, ...sized(22), color: colour.primary },
+  heading: { fontFamily: font.semibold, ...sized(18), color: colour.primary },
+  strong: { fontFamily: font.semibold, ...sized(16), color: colour.primary },
+  body: { fontFamily: font.regular, ...sized(16), color: colour.body },
+  smallStrong: { fontFamily: font.semibold, ...sized(14), color: colour.primary },
+  small: { fontFamily: font.regular, ...sized(14), color: colour.muted },
+  caption: { fontFamily: font.regular, ...sized(12), color: colour.muted },
 } as const;
 
 export const paperTheme = {

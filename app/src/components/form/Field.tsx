@@ -43,6 +43,9 @@ export function Field({ label, prominent, aside, error, children }: Props) {
   );
 }
 
+/** For Paper's tick or dot inside a larger target, which is the control as far as fingers and readers go. */
+export const onlyAMark = { 'aria-hidden': true, role: 'none', pointerEvents: 'none' } as const;
+
 /** The outlined box that every control wears. */
 export const control = StyleSheet.create({
   box: {
@@ -58,5 +61,6 @@ export const control = StyleSheet.create({
   },
   focused: { borderColor: colour.primary, boxShadow: `0 0 0 1px ${colour.primary}` },
   wrong: { borderColor: colour.danger, boxShadow: `0 0 0 1px ${colour.danger}` },
+  still: { backgroundColor: colour.page },
   value: { ...typeScale.body, color: colour.primary, flex: 1, minWidth: 0 },
 });

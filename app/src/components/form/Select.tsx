@@ -10,6 +10,7 @@ interface Props<Values extends FieldValues, Output> extends FieldProps {
   name: FieldPathByValue<Values, string>;
   prompt: string;
   options: readonly { value: string; label: string }[];
+  disabled?: boolean;
 }
 
 export function Select<Values extends FieldValues, Output>({
@@ -17,23 +18,30 @@ export function Select<Values extends FieldValues, Output>({
   name,
   prompt,
   options,
+  disabled,
   ...frame
 }: Props<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   const chosen = options.some(({ value }) => value === field.value);
+  const still = disabled || field.disabled;
+  // The prompt stays after a choice: a phone's picker holds a position, so its rows must not shift.
+  const rows = [{ value: '', label: prompt }, ...options];
   return (
     <Field {...frame} error={errorText(fieldState.error)}>
-      <View style={[look.box, styles.box, fieldState.invalid && look.wrong]}>
+      <View style={[look.box, styles.box, fieldState.invalid && look.wrong, still && look.still]}>
         <Picker<string>
           accessibilityLabel={frame.label}
           mode="dropdown"
+          enabled={!still}
+          numberOfLines={Platform.select({ android: 3 })}
           selectedValue={chosen ? field.value : ''}
-          onValueChange={(value) => field.onChange(value)}
+          // The iPhone's wheel cannot be disabled, but it turns back to a value that is kept.
+          onValueChange={(value) => still || field.onChange(value)}
           dropdownIconColor={colour.primary}
           itemStyle={styles.wheel}
           style={[look.value, styles.picker]}
         >
-          {(chosen ? options : [{ value: '', label: prompt }, ...options]).map((option) => (
+          {rows.map((option) => (
             <Picker.Item key={option.value} {...option} />
           ))}
         </Picker>

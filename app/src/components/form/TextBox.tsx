@@ -15,11 +15,20 @@ export interface TextBoxProps extends TextInputProps {
 export function TextBox({ icon, wrong, trailing, ...input }: TextBoxProps) {
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[control.box, focused && control.focused, wrong && control.wrong]}>
+    <View
+      style={[
+        control.box,
+        focused && control.focused,
+        wrong && control.wrong,
+        input.readOnly && control.still,
+      ]}
+    >
       {icon && <Icon name={icon} size={20} />}
       <TextInput
         placeholderTextColor={colour.muted}
         aria-invalid={wrong}
+        // iOS brings a field out from behind the keyboard only if the field does not itself scroll.
+        scrollEnabled={!input.multiline}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
@@ -35,7 +44,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     paddingLeft: 0,
     paddingRight: space.gap,
-    paddingVertical: space.gap,
+    paddingVertical: 10,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

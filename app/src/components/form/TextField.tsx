@@ -12,6 +12,7 @@ interface Props<Values extends FieldValues, Output> extends FieldProps, TextBoxP
   name: FieldPathByValue<Values, string>;
   /** Shows a count against this limit. Typing past it is an error, never cut off. */
   limit?: number;
+  disabled?: boolean;
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -20,6 +21,7 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   prominent,
   limit,
+  disabled,
   ...input
 }: Props<Values, Output>) {
   const { t } = useTranslation();
@@ -31,6 +33,7 @@ export function TextField<Values extends FieldValues, Output>({
   return (
     <Field label={label} prominent={prominent} aside={count} error={errorText(fieldState.error)}>
       <TextBox
+        readOnly={disabled || field.disabled || undefined}
         {...input}
         ref={field.ref}
         aria-label={label}

@@ -11,6 +11,7 @@ export const common = {
     view: 'View',
     language: 'Language',
     clear: 'Clear',
+    search: 'Search',
     optional: '{{label}} (optional)',
     characters: '{{used}} / {{limit}}',
     pair: '{{first}} · {{second}}',

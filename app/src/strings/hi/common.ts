@@ -14,6 +14,7 @@ export const common: Translation<typeof english> = {
     view: 'देखें',
     language: 'भाषा',
     clear: 'मिटाएँ',
+    search: 'खोजें',
     optional: '{{label}} (वैकल्पिक)',
     characters: '{{used}} / {{limit}}',
     pair: '{{first}} · {{second}}',
