@@ -12,7 +12,7 @@ interface Props {
   children: ReactNode;
   /** The way out, which Android's back button and Escape also take. */
   dismiss: Pick<ButtonProps, 'label' | 'onPress'>;
-  confirm: ButtonProps;
+  confirm?: ButtonProps;
   /** As wide as the screen, for a calendar's 48-point days. */
   wide?: boolean;
 }
@@ -53,7 +53,7 @@ export function Dialog({ title, children, dismiss, confirm, wide }: Props) {
             </ScrollView>
             <View style={styles.buttons}>
               <Button look="outline" {...dismiss} style={styles.button} />
-              <Button {...confirm} style={styles.button} />
+              {confirm && <Button {...confirm} style={styles.button} />}
             </View>
           </View>
         </View>

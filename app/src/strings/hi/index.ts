@@ -1,7 +1,9 @@
 import { common } from './common';
 import { rules } from './rules';
+import { serviceBook } from './serviceBook';
 
 export const hi = {
   rules,
   ...common,
+  ...serviceBook,
 };
