@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 
 const root = join(import.meta.dirname, '../../../..');
-const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+const { dependencies } = JSON.parse(readFileSync(join(root, 'server/package.json'), 'utf8'));
 
 /** A mistake to make in a bundle. The source files stay as they are. */
 export type Fault = [right: RegExp, wrong: string];
@@ -18,9 +18,10 @@ export async function bundle(entry: string, fault?: Fault) {
     write: false,
     platform: 'node',
     format: 'esm',
-    external: Object.keys(dependencies),
+    external: Object.keys(dependencies).filter((name) => name !== '@employee-records/core'),
   });
-  const code = outputFiles[0].text;
+  // At its real cost in KiB, hashing passwords would take most of a simulation's time.
+  const code = outputFiles[0].text.replace(/\b19456\b/, '8');
   assert(!fault || fault[0].test(code), `The source no longer has ${fault?.[0]}. Plant this fault anew.`);
 
   const cache = join(root, 'node_modules/.cache');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { openSession } from '../../../src/accounts/sessions.js';
 import type { Database } from '../../../src/database/database.js';
 import { verifyRecords } from '../../../src/reports/verify.js';
+import { sessionFor } from '../../support/sessions.js';
 
 export interface Employee {
   id: string;
@@ -32,12 +32,7 @@ export function personnelSystem(database: Database) {
       [id, code, officer?.id, active],
     );
     for (const [year, days] of Object.entries(earnedLeave)) await setOpening({ id }, 'EL', +year, days);
-    const session = openSession(
-      { employeeId: id, subject: code, codeHash: null, throttleKey: '' },
-      SIGNED_IN_AT,
-    );
-    await database.query(...session.write);
-    return { id, code, token: session.tokens.accessToken };
+    return { id, code, token: (await sessionFor(database, id, SIGNED_IN_AT)).accessToken };
   }
 
   const transfer = ({ id }: { id: string }, officerId: string | null) =>
