@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 import { hi } from './hi';
 import { defaultLanguage, type Language, LANGUAGES } from './language';
+import './plurals';
 import type { Keys } from './translation';
 
 /** The English of each namespace. Pages that load later add theirs by declaration merging. */

@@ -5,7 +5,7 @@ import { layout } from '../layout';
 import { Text } from '../Text';
 import { useAnnounce } from '../useAnnounce';
 
-function FieldError({ message }: { message: string | undefined }) {
+export function FieldError({ message }: { message: string | undefined }) {
   useAnnounce(message);
   if (!message) return null;
   return (
