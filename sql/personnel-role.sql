@@ -1,6 +1,7 @@
 -- A role for a personnel system that writes to the database itself.
 --
--- Run this once the tables exist, as their owner or a superuser, with the right to create roles:
+-- Run this once the tables exist, and again after an upgrade,
+-- as their owner or a superuser, with the right to create roles:
 --   psql "$ADMIN_URL" -v ON_ERROR_STOP=1 -f personnel-role.sql
 -- Then give the system a login of its own:
 --   create role pmis login password '...' in role personnel_system;
@@ -21,8 +22,14 @@ end $$;
 grant select, insert on employees, leave_types to personnel_system;
 grant update (employee_code, auth_subject, name, designation, office, department, reporting_officer_id, active)
   on employees to personnel_system;
-grant update (name, allows_half_day, max_days_per_application) on leave_types to personnel_system;
+grant update (name, name_hi, allows_half_day, max_days_per_application, carries_forward, carry_limit,
+    counts_holidays, needs_balance, charged_to, charge_rate, offered)
+  on leave_types to personnel_system;
 
-grant select, insert, update, delete on opening_balances, service_book_entries to personnel_system;
+grant select, insert, update, delete on opening_balances, holidays, service_book_entries to personnel_system;
+
+-- A credit is never changed. A mistake is undone by another entry.
+grant select, insert (employee_id, leave_type_code, date, days, order_number, note)
+  on leave_credits to personnel_system;
 
 grant select on applications to personnel_system;

@@ -1,8 +1,18 @@
-import { countDates, type DateRange, earlierOf, laterOf, yearOf } from './dates';
+import { countDates, type DateRange, earlierOf, type IsoDate, laterOf, yearOf } from './dates';
 import { HALF_DAY, ONE_DAY, type Tenths } from './days';
+import { daysOffIn } from './holidays';
+import type { Holiday, LeaveType } from './wire/replies';
 
-/** The dates of a leave or a tour. A tour has no half days. */
-export interface Span extends DateRange {
+/** How a leave is charged. It is fixed at submission, so later changes to types or holidays never alter it. */
+export interface Terms {
+  freeDates: IsoDate[];
+  /** The type whose balance gives the days, or `null` when none does. */
+  chargedTo: string | null;
+  chargeRate: number;
+}
+
+/** The dates of a leave or a tour, or of a part of one. A tour has no half days and no terms. */
+export interface Span extends DateRange, Partial<Terms> {
   halfDay?: boolean;
 }
 
@@ -11,15 +21,41 @@ export interface Charge {
   tenths: Tenths;
 }
 
-export const lengthOf = (span: Span): Tenths => (span.halfDay ? HALF_DAY : countDates(span) * ONE_DAY);
+export function termsOf(dates: DateRange, type: LeaveType, holidays: readonly Holiday[]): Terms {
+  return {
+    freeDates: type.countsHolidays ? [] : daysOffIn(dates, holidays),
+    chargedTo: type.needsBalance ? (type.chargedTo ?? type.code) : null,
+    chargeRate: type.chargeRate,
+  };
+}
 
-/** Each day is charged to its own calendar year. Earliest year first. */
+/** The same leave, cut to a range that shares a date with it. */
+export function partOf(span: Span, { fromDate = span.fromDate, toDate = span.toDate }): Span {
+  const { halfDay, freeDates, chargedTo, chargeRate } = span;
+  return {
+    fromDate: laterOf(span.fromDate, fromDate),
+    toDate: earlierOf(span.toDate, toDate),
+    halfDay,
+    freeDates,
+    chargedTo,
+    chargeRate,
+  };
+}
+
+/** The days of a span, without its free dates. */
+export function lengthOf(span: Span): Tenths {
+  const free = span.freeDates?.filter((date) => date >= span.fromDate && date <= span.toDate).length ?? 0;
+  const dates = countDates(span) - free;
+  return span.halfDay ? Math.min(dates, 1) * HALF_DAY : dates * ONE_DAY;
+}
+
+/** What a leave takes from its balance. Each day is charged to its own calendar year, earliest first. */
 export function chargesByYear(span: Span): Charge[] {
   const charges: Charge[] = [];
+  if (span.chargedTo === null) return charges;
   for (let year = yearOf(span.fromDate); year <= yearOf(span.toDate); year++) {
-    const fromDate = laterOf(span.fromDate, `${year}-01-01`);
-    const toDate = earlierOf(span.toDate, `${year}-12-31`);
-    charges.push({ year, tenths: lengthOf({ fromDate, toDate, halfDay: span.halfDay }) });
+    const length = lengthOf(partOf(span, { fromDate: `${year}-01-01`, toDate: `${year}-12-31` }));
+    if (length > 0) charges.push({ year, tenths: length * (span.chargeRate ?? 1) });
   }
   return charges;
 }

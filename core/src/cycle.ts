@@ -1,14 +1,15 @@
-import { lengthOf, type Span } from './charges';
-import { dateInIndia, type IsoDate, laterOf } from './dates';
+import { blockedDates } from './bookings';
+import { lengthOf, partOf, type Span, termsOf } from './charges';
+import { dateInIndia, type IsoDate } from './dates';
 import { toDays } from './days';
 import { type LedgerMove, movesFor } from './ledger';
-import type { Refusal } from './refusals';
+import { invalid, type Refusal } from './refusals';
 import type { ChangeEvent, LedgerKind } from './vocabulary';
-import type { Application, Person } from './wire/replies';
+import type { Application, Holiday, LeaveApplication, LeaveType, Person } from './wire/replies';
 import type { LeaveSubmission, TourSubmission } from './wire/requests';
 
-export type Submission =
-  ({ kind: 'leave'; leaveTypeName: string } & LeaveSubmission) | ({ kind: 'tour' } & TourSubmission);
+export type LeaveOfType = { kind: 'leave'; type: LeaveType; holidays: readonly Holiday[] } & LeaveSubmission;
+export type Submission = LeaveOfType | ({ kind: 'tour' } & TourSubmission);
 
 export type Action = { version: number } & (
   | { type: 'delete' }
@@ -26,41 +27,74 @@ export interface Step {
 const ledgerMoves = (application: Application, kinds: LedgerKind[], span: Span = application) =>
   application.kind === 'leave' ? movesFor(span, kinds) : [];
 
+export type Filing = Pick<Application, 'id' | 'number' | 'employeeId' | 'approver' | 'requestKey'> & {
+  now: Date;
+};
+
+function leaveDetails({ type, holidays, half, ...leave }: LeaveOfType) {
+  return {
+    ...leave,
+    ...termsOf(leave, type, holidays),
+    leaveTypeName: type.name,
+    leaveTypeNameHi: type.nameHi,
+    half: half ?? null,
+    daysRestored: null,
+    orderNumber: null,
+  };
+}
+
 /** The first step, for a submission that has passed `checkSubmission`. */
-export function submit(
-  submission: Submission,
-  { id, employeeId, approver, now }: { id: string; employeeId: string; approver: Person; now: Date },
-): Step {
-  const start = {
-    id,
-    employeeId,
-    approverId: approver.id,
-    approver,
-    days: toDays(lengthOf(submission)),
+export function submit(submission: Submission, { now, ...filing }: Filing): Step {
+  const details = submission.kind === 'leave' ? leaveDetails(submission) : submission;
+  const application: Application = {
+    ...filing,
+    ...details,
+    approverId: filing.approver.id,
+    days: toDays(lengthOf(details)),
     status: 'pending',
     version: 1,
     remarks: null,
     cancelReason: null,
     createdAt: now.toISOString(),
     decidedAt: null,
+    decidedBy: null,
     cancelledAt: null,
-  } as const;
-  const application: Application =
-    submission.kind === 'leave'
-      ? { ...start, ...submission, daysRestored: null }
-      : { ...start, ...submission };
+    cancelledBy: null,
+    restoredFrom: null,
+    reassignedAt: null,
+    reassignedBy: null,
+  };
   return { event: 'submitted', application, moves: ledgerMoves(application, ['reserve']) };
 }
 
-/** The part of an approved application that cancelling today gives back, or `null` once it has ended. */
-export function spanRestored(span: Span, today: IsoDate): Span | null {
-  if (today > span.toDate) return null;
-  return { fromDate: laterOf(today, span.fromDate), toDate: span.toDate, halfDay: span.halfDay };
+/** The first step for leave sanctioned on paper, which has passed `checkRecording`. It starts approved. */
+export function record(leave: LeaveOfType, filing: Filing, orderNumber: string, clerk: Person): Step {
+  const submitted = submit(leave, filing).application as LeaveApplication;
+  return {
+    event: 'approved',
+    application: {
+      ...submitted,
+      status: 'approved',
+      orderNumber,
+      decidedAt: submitted.createdAt,
+      decidedBy: clerk,
+    },
+    moves: ledgerMoves(submitted, ['reserve', 'release', 'debit']),
+  };
 }
 
-/** True for a cancellation that gave back a day which may already have been spent away. */
-export function cancelledOnceStarted({ cancelledAt, fromDate }: Application): boolean {
-  return cancelledAt !== null && dateInIndia(cancelledAt) >= fromDate;
+/** The part of an approved application that cancelling today gives back, or `null` once it has ended. */
+export const spanRestored = (span: Span, today: IsoDate): Span | null =>
+  today > span.toDate ? null : partOf(span, { fromDate: today });
+
+/** True when the applicant's own cancellation gave back a day which may already have been spent away. */
+export function cancelledOnceStarted({
+  cancelledAt,
+  cancelledBy,
+  employeeId,
+  fromDate,
+}: Application): boolean {
+  return cancelledAt !== null && cancelledBy?.id === employeeId && dateInIndia(cancelledAt) >= fromDate;
 }
 
 /** The one thing that the applicant can do to an application today, if any. */
@@ -70,57 +104,129 @@ export function applicantAction(application: Application, today: IsoDate): 'dele
 }
 
 export interface Circumstances {
-  actorId: string;
+  actor: Person;
   now: Date;
   /** A deleted application is kept, unlisted, so that whoever still has it open learns why. */
   deleted: boolean;
 }
 
+function checkFresh(application: Application, version: number, deleted: boolean, statusAllows: boolean) {
+  if (!deleted && statusAllows && version === application.version) return null;
+  return { code: 'changed', current: deleted ? null : application } satisfies Refusal;
+}
+
 function checkAction(
   application: Application,
   action: Action,
-  { actorId, deleted }: Circumstances,
+  { actor, deleted }: Circumstances,
 ): Refusal | null {
-  const isApplicant = actorId === application.employeeId;
+  const isApplicant = actor.id === application.employeeId;
   const isDecision = action.type === 'approve' || action.type === 'reject';
   if (isDecision && isApplicant) return { code: 'own-application' };
-  if (isDecision ? actorId !== application.approverId : !isApplicant) return { code: 'not-found' };
-  if (deleted) return { code: 'changed', current: null };
+  if (isDecision ? actor.id !== application.approverId : !isApplicant) return { code: 'not-found' };
   const statusNeeded = action.type === 'cancel' ? 'approved' : 'pending';
-  if (action.version !== application.version || application.status !== statusNeeded) {
-    return { code: 'changed', current: application };
-  }
-  return null;
+  return checkFresh(application, action.version, deleted, application.status === statusNeeded);
 }
 
-/** Every later step. Checks who is asking, then version and status, then the end date. */
+/** Gives back `restored`, which runs to the last date that the application still held. */
+function cancel(
+  application: Application,
+  restored: Span,
+  cancelReason: string,
+  { actor, now }: Circumstances,
+): Step {
+  const cancelled: Application = {
+    ...application,
+    version: application.version + 1,
+    status: 'cancelled',
+    cancelReason,
+    cancelledAt: now.toISOString(),
+    cancelledBy: actor,
+    restoredFrom: restored.fromDate,
+  };
+  if (cancelled.kind === 'leave')
+    cancelled.daysRestored = toDays(lengthOf(partOf(application, { fromDate: restored.fromDate })));
+  return {
+    event: 'cancelled',
+    application: cancelled,
+    moves: ledgerMoves(application, ['restore'], restored),
+  };
+}
+
+/** The applicant's and the approver's steps. Checks who is asking, then version and status, then the end date. */
 export function act(application: Application, action: Action, circumstances: Circumstances): Step | Refusal {
   const refusal = checkAction(application, action, circumstances);
   if (refusal) return refusal;
 
-  const at = circumstances.now.toISOString();
-  const next = { ...application, version: application.version + 1 };
+  const { actor, now } = circumstances;
+  const version = application.version + 1;
   switch (action.type) {
     case 'delete':
-      return { event: 'deleted', application: next, moves: ledgerMoves(next, ['release']) };
+      return {
+        event: 'deleted',
+        application: { ...application, version },
+        moves: ledgerMoves(application, ['release']),
+      };
     case 'approve':
     case 'reject': {
       const status = action.type === 'approve' ? 'approved' : 'rejected';
+      const decidedAt = now.toISOString();
       return {
         event: status,
-        application: { ...next, status, remarks: action.remarks, decidedAt: at },
-        moves: ledgerMoves(next, status === 'approved' ? ['release', 'debit'] : ['release']),
+        application: {
+          ...application,
+          version,
+          status,
+          remarks: action.remarks,
+          decidedAt,
+          decidedBy: actor,
+        },
+        moves: ledgerMoves(application, status === 'approved' ? ['release', 'debit'] : ['release']),
       };
     }
     case 'cancel': {
-      const restored = spanRestored(application, dateInIndia(circumstances.now));
-      if (!restored) return { code: 'already-ended' };
-      if (next.kind === 'leave') next.daysRestored = toDays(lengthOf(restored));
-      return {
-        event: 'cancelled',
-        application: { ...next, status: 'cancelled', cancelReason: action.cancelReason, cancelledAt: at },
-        moves: ledgerMoves(next, ['restore'], restored),
-      };
+      const restored = spanRestored(application, dateInIndia(now));
+      return restored
+        ? cancel(application, restored, action.cancelReason, circumstances)
+        : { code: 'already-ended' };
     }
   }
+}
+
+export interface Correction {
+  version: number;
+  restoreFrom: IsoDate;
+  reason: string;
+}
+
+/** The office's cancellation, from any date that the application still holds, however long ago. */
+export function correct(
+  application: Application,
+  { version, restoreFrom, reason }: Correction,
+  circumstances: Circumstances,
+): Step | Refusal {
+  const granted = application.status === 'approved' || application.status === 'cancelled';
+  const refusal = checkFresh(application, version, circumstances.deleted, granted);
+  if (refusal) return refusal;
+  const taken = blockedDates(application);
+  if (!taken || restoreFrom < taken.fromDate || restoreFrom > taken.toDate)
+    return invalid('restoreFrom', { code: 'not-a-date-taken' });
+  const restored = partOf(application, { fromDate: restoreFrom, toDate: taken.toDate });
+  return cancel(application, restored, reason, circumstances);
+}
+
+/** Gives a pending or approved application to another officer, who hears of it by its last event. */
+export function reassign(application: Application, officer: Person, now: Date, clerk: Person | null): Step {
+  return {
+    event: application.status === 'pending' ? 'submitted' : application.status,
+    application: {
+      ...application,
+      version: application.version + 1,
+      approverId: officer.id,
+      approver: officer,
+      reassignedAt: now.toISOString(),
+      reassignedBy: clerk,
+    },
+    moves: [],
+  };
 }

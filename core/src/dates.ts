@@ -21,6 +21,8 @@ export function isIsoDate(text: string): boolean {
 }
 
 export const yearOf = (date: IsoDate): number => Number(date.slice(0, 4));
+/** 0 for Sunday to 6 for Saturday. */
+export const weekdayOf = (date: IsoDate): number => midnight(date).getDay();
 export const plusDays = (date: IsoDate, days: number): IsoDate => dateOf(addDays(midnight(date), days));
 export const plusYears = (date: IsoDate, years: number): IsoDate => dateOf(addYears(midnight(date), years));
 export const laterOf = (a: IsoDate, b: IsoDate): IsoDate => (a > b ? a : b);

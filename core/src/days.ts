@@ -9,7 +9,3 @@ export const toTenths = (days: number): Tenths => Math.round(days * ONE_DAY);
 
 /** To a plain number of days, which prints as `25` or `7.5`. Adding 0 turns −0 into 0. */
 export const toDays = (tenths: Tenths): number => tenths / ONE_DAY + 0;
-
-export function availableDays(balance: { opening: number; used: number; pending: number }): number {
-  return toDays(toTenths(balance.opening) - toTenths(balance.used) - toTenths(balance.pending));
-}

@@ -4,6 +4,8 @@ export * from './cycle';
 export * from './dates';
 export * from './days';
 export * from './english';
+export * from './holidays';
+export * from './leave-account';
 export * from './ledger';
 export * from './refusals';
 export * from './submission';

@@ -15,6 +15,9 @@ export type FieldFault =
         | 'unknown-leave-type'
         | 'only-holidays'
         | 'not-a-date-taken'
+        | 'credit-differs'
+        | 'credit-before-opening'
+        | 'no-own-balance'
         | 'not-a-contact'
         | 'not-a-cost'
         | 'remarks-required'
@@ -39,17 +42,16 @@ export type Refusal =
         | 'not-allowed'
         | 'no-service-record'
         | 'not-found'
-        | 'preview-outdated'
         | 'book-too-large'
         | 'too-large'
         | 'no-reporting-officer'
         | 'already-ended'
-        | 'key-reused'
         | 'server-error'
         | 'unavailable';
     }
   | { code: 'bad-credentials'; expired?: true }
   | { code: 'changed'; current: Application | null }
+  | { code: 'key-reused'; first: Application | null }
   | { code: 'invalid'; faults: FieldFaults }
   | { code: 'exceeds-maximum'; maximum: number }
   | { code: 'insufficient-balance'; available: number; year: number }
@@ -66,7 +68,6 @@ export const REFUSAL_STATUS = {
   'no-service-record': 404,
   'not-found': 404,
   changed: 409,
-  'preview-outdated': 409,
   'too-large': 413,
   'book-too-large': 422,
   invalid: 422,

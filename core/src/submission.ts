@@ -1,17 +1,19 @@
 import { type Booking, earliestConflict } from './bookings';
-import { chargesByYear, lengthOf, type Span } from './charges';
-import { type DateRange, type IsoDate, plusDays, plusYears } from './dates';
-import { type Tenths, toDays, toTenths } from './days';
+import { lengthOf, type Span, termsOf } from './charges';
+import { countDates, type DateRange, type IsoDate, plusDays, plusYears } from './dates';
+import { ONE_DAY, toDays, toTenths } from './days';
+import { type YearAfter, yearsAfter } from './leave-account';
 import { invalid, type Refusal } from './refusals';
 import { LIMITS } from './vocabulary';
-import type { LeaveType } from './wire/replies';
+import type { Balance, Holiday, LeaveType } from './wire/replies';
 
 /** What the checks need to know about a leave's type. */
 export interface LeaveFacts {
   /** `null` when the department has no such type. */
-  type: Pick<LeaveType, 'allowsHalfDay' | 'maxDaysPerApplication'> | null;
-  /** The applicant's balances of that type, in days. A year that is missing has none. */
-  balances: readonly { year: number; available: number }[];
+  type: LeaveType | null;
+  /** The applicant's, earliest year first. Those of other types than the one charged are passed over. */
+  balances: readonly Balance[];
+  holidays: readonly Holiday[];
 }
 
 export interface SubmissionFacts {
@@ -23,43 +25,44 @@ export interface SubmissionFacts {
   leave?: LeaveFacts;
 }
 
-export interface YearAfter {
-  year: number;
-  charged: Tenths;
-  available: Tenths;
-  left: Tenths;
-  /** False when the office has recorded no opening balance for the year. */
-  recorded: boolean;
-}
+/** The dates as they would be charged if submitted now. */
+export const withTerms = (span: Span, leave: LeaveFacts | undefined): Span =>
+  leave?.type ? { ...span, ...termsOf(span, leave.type, leave.holidays) } : span;
 
-/** What the span would leave of each year's balance. */
-export function balancesAfter(span: Span, balances: LeaveFacts['balances']): YearAfter[] {
-  return chargesByYear(span).map(({ year, tenths }) => {
-    const balance = balances.find((candidate) => candidate.year === year);
-    const available = toTenths(balance?.available ?? 0);
-    return { year, charged: tenths, available, left: available - tenths, recorded: balance !== undefined };
-  });
-}
+const balancesCharged = ({ type, balances }: LeaveFacts) =>
+  balances.filter(({ leaveTypeCode }) => leaveTypeCode === (type?.chargedTo ?? type?.code));
+
+/** What the dates would leave of each year of the balance that their type is charged to. */
+export const balancesAfter = (span: Span, leave: LeaveFacts): YearAfter[] =>
+  yearsAfter(withTerms(span, leave), balancesCharged(leave));
 
 /** The dates that can be applied for today. */
 export function allowedDates(today: IsoDate): DateRange {
   return { fromDate: plusDays(today, -LIMITS.daysBack), toDate: plusYears(today, LIMITS.yearsAhead) };
 }
 
-export function checkDates({ fromDate, toDate }: DateRange, today: IsoDate): Refusal | null {
-  const allowed = allowedDates(today);
+function checkWithin({ fromDate, toDate }: DateRange, allowed: DateRange): Refusal | null {
   if (toDate < fromDate) return invalid('toDate', { code: 'ends-before-start' });
   if (fromDate < allowed.fromDate) return invalid('fromDate', { code: 'too-early', date: allowed.fromDate });
   if (toDate > allowed.toDate) return invalid('toDate', { code: 'too-late', date: allowed.toDate });
   return null;
 }
 
+export const checkDates = (dates: DateRange, today: IsoDate) => checkWithin(dates, allowedDates(today));
+
 type Check = (span: Span, facts: SubmissionFacts) => Refusal | null;
 
-const typeExists: Check = (_, { leave }) =>
-  leave?.type === null ? invalid('leaveTypeCode', { code: 'unknown-leave-type' }) : null;
+const noSuchType = invalid('leaveTypeCode', { code: 'unknown-leave-type' });
+
+const typeExists: Check = (_, { leave }) => (leave?.type === null ? noSuchType : null);
+
+const typeOffered: Check = (_, { leave }) => (leave && !leave.type?.offered ? noSuchType : null);
 
 const datesAllowed: Check = (span, { today }) => checkDates(span, today);
+
+const datesOfAnyAge: Check = (span, { today }) =>
+  checkWithin(span, { fromDate: span.fromDate, toDate: allowedDates(today).toDate }) ??
+  (countDates(span) > LIMITS.daysRecorded ? { code: 'exceeds-maximum', maximum: LIMITS.daysRecorded } : null);
 
 const halfDayAllowed: Check = ({ halfDay, fromDate, toDate }, { leave }) => {
   if (!halfDay) return null;
@@ -67,17 +70,31 @@ const halfDayAllowed: Check = ({ halfDay, fromDate, toDate }, { leave }) => {
   return fromDate === toDate ? null : invalid('halfDay', { code: 'half-day-spans-dates' });
 };
 
+const hasWorkingDay: Check = (span, { leave }) =>
+  lengthOf(withTerms(span, leave)) === 0 ? invalid('fromDate', { code: 'only-holidays' }) : null;
+
 const withinTypeMaximum: Check = (span, { leave }) => {
   const maximum = leave?.type?.maxDaysPerApplication ?? Infinity;
-  return lengthOf(span) > toTenths(maximum) ? { code: 'exceeds-maximum', maximum } : null;
+  return lengthOf(withTerms(span, leave)) > toTenths(maximum) ? { code: 'exceeds-maximum', maximum } : null;
 };
 
 const officerAssigned: Check = (_, { hasOfficer }) => (hasOfficer ? null : { code: 'no-reporting-officer' });
 
 const balanceSuffices: Check = (span, { leave }) => {
-  const short = leave && balancesAfter(span, leave.balances).find(({ left }) => left < 0);
-  if (!short) return null;
-  return { code: 'insufficient-balance', available: toDays(Math.max(short.available, 0)), year: short.year };
+  if (!leave?.type) return null;
+  const { chargeRate } = leave.type;
+  // Years that carry are one stock of days, so what the earlier ones gave counts among the days met.
+  const carries = balancesCharged(leave)[0]?.leaveType.carriesForward;
+  let given = 0;
+  for (const { year, charged, usable } of balancesAfter(span, leave)) {
+    if (charged > usable) {
+      const met = given + usable;
+      const available = chargeRate === 1 ? toDays(met) : Math.floor(met / (chargeRate * ONE_DAY));
+      return { code: 'insufficient-balance', available, year };
+    }
+    if (carries) given += charged;
+  }
+  return null;
 };
 
 const datesFree: Check = (span, { bookings }) => {
@@ -85,21 +102,29 @@ const datesFree: Check = (span, { bookings }) => {
   return conflict ? { code: 'overlap', conflict } : null;
 };
 
-const CHECKS = [
-  typeExists,
+const firstBroken =
+  (...checks: Check[]): Check =>
+  (span, facts) =>
+    checks.reduce<Refusal | null>((refusal, check) => refusal ?? check(span, facts), null);
+
+/** The first rule that a request breaks, once its fields have passed their schema. */
+export const checkSubmission = firstBroken(
+  typeOffered,
   datesAllowed,
   halfDayAllowed,
+  hasWorkingDay,
   withinTypeMaximum,
   officerAssigned,
   balanceSuffices,
   datesFree,
-];
+);
 
-/** The first rule that a request breaks, once its fields have passed their schema. */
-export function checkSubmission(span: Span, facts: SubmissionFacts): Refusal | null {
-  for (const check of CHECKS) {
-    const refusal = check(span, facts);
-    if (refusal) return refusal;
-  }
-  return null;
-}
+/** The same for leave that was sanctioned on paper, and that the office records. */
+export const checkRecording = firstBroken(
+  typeExists,
+  datesOfAnyAge,
+  halfDayAllowed,
+  hasWorkingDay,
+  balanceSuffices,
+  datesFree,
+);

@@ -3,6 +3,9 @@ export const STATUSES = ['pending', 'approved', 'rejected', 'cancelled'] as cons
 export const TRAVEL_MODES = ['road', 'rail', 'air', 'official_vehicle'] as const;
 export const LEDGER_KINDS = ['reserve', 'release', 'debit', 'restore'] as const;
 export const EVENTS = ['submitted', 'approved', 'rejected', 'deleted', 'cancelled'] as const;
+export const CAUSES = ['reassigned', 'office'] as const;
+export const HALVES = ['forenoon', 'afternoon'] as const;
+export const OPENING_PARTS = ['stated', 'brought_forward', 'credit', 'late_change'] as const;
 export const SECTIONS = [
   'personal',
   'education',
@@ -24,6 +27,8 @@ export type Section = (typeof SECTIONS)[number];
 export const LIMITS = {
   daysBack: 30,
   yearsAhead: 5,
+  submissionsPerYear: 1000,
+  daysRecorded: 2000,
   shortestReason: 5,
   longText: 500,
   leaveAddress: 300,

@@ -46,7 +46,7 @@ test('who is asking is checked before version and status', () => {
   expect(step(application, 'delete', { actorId: 'officer' }).code).toBe('not-found');
   expect(step(application, 'approve', { deleted: true })).toEqual({ code: 'changed', current: null });
   expect(step(application, 'cancel')).toEqual({ code: 'changed', current: application });
-  const circumstances = { actorId: 'clerk', now: noonOn(TODAY), deleted: false };
+  const circumstances = { actor: { id: 'clerk' }, now: noonOn(TODAY), deleted: false };
   expect(act(application, { type: 'delete', version: 2 }, circumstances).code).toBe('changed');
 });
 

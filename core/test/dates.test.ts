@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import {
-  availableDays,
+  balancesFrom,
   countDates,
   dateInIndia,
   formatRange,
@@ -9,6 +9,7 @@ import {
   plusYears,
   toDays,
 } from '../src';
+import { earned } from './support';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -48,6 +49,8 @@ test.each([
 });
 
 test('days stay exact where floating point would drift', () => {
-  expect(availableDays({ opening: 0.3, used: 0.1, pending: 0.1 })).toBe(0.1);
+  expect(
+    balancesFrom(earned, [{ year: 2027, stated: 0.3, used: 0.1, pending: 0.1 }], 2027)[0].available,
+  ).toBe(0.1);
   expect(toDays(-0)).toBe(0);
 });

@@ -1,21 +1,24 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { bookingsOf, chargesByYear, checkSubmission, plusDays, toProblem } from '../src';
-import { approvedLeave, pendingLeave, step, TODAY } from './support';
+import { balancesFrom, bookingsOf, chargesByYear, checkSubmission, plusDays, toProblem } from '../src';
+import { approvedLeave, earned, pendingLeave, step, TODAY } from './support';
 
-const casual = { allowsHalfDay: true, maxDaysPerApplication: 5 };
-const earned = { allowsHalfDay: false, maxDaysPerApplication: null };
+const casual = { ...earned, allowsHalfDay: true, maxDaysPerApplication: 5 };
 
 function refusalOf(
   fromDate,
   toDate,
   { halfDay = false, type = earned, days = { 2027: 25 }, held = [], hasOfficer = true }: any = {},
 ) {
-  const balances = Object.entries<number>(days).map(([year, available]) => ({
+  const years = Object.entries(days).map(([year, stated]) => ({
     year: Number(year),
-    available,
+    stated,
+    credited: null,
+    used: 0,
+    pending: 0,
   }));
-  const facts = { today: TODAY, hasOfficer, bookings: bookingsOf(held, 'Meera'), leave: { type, balances } };
+  const leave = { type, balances: balancesFrom(type, years, 2027), holidays: [] };
+  const facts = { today: TODAY, hasOfficer, bookings: bookingsOf(held, { name: 'Meera' }), leave };
   const refusal = checkSubmission({ fromDate, toDate, halfDay }, facts);
   return refusal && toProblem(refusal);
 }

@@ -14,7 +14,11 @@ describeOnBoth('the cycle', (context) => {
 
   it('shows the opening balance as available before any application', async () => {
     expect(await meera.balance()).toMatchObject({ opening: 30, used: 0, pending: 0, available: 30 });
-    expect(await meera.read('/leave-balances/EL/ledger')).toEqual({ opening: 30, items: [] });
+    expect(await meera.read('/leave-balances/EL/ledger')).toMatchObject({
+      opening: 30,
+      openingParts: [{ kind: 'stated', days: 30 }],
+      items: [],
+    });
   });
 
   it('reserves the days and sends the application to the reporting officer', async () => {
@@ -169,7 +173,7 @@ describeOnBoth('the cycle', (context) => {
     ]);
     expect((await meera.call('GET', '/leave-balances/HPL/ledger')).status).toBe(404);
     await office.sql('delete from opening_balances');
-    expect(await meera.read('/leave-balances')).toEqual({ items: [] });
+    expect(await meera.read('/leave-balances')).toEqual({ items: [], leaveTypes: [], holidays: [] });
   });
 
   it('takes a tour through the same states without touching a balance', async () => {

@@ -5,7 +5,7 @@ import { openPostgres } from '../src/database/postgres.js';
 import { describeOnPostgres } from './support/databases.js';
 import { leave, useOffice } from './support/office.js';
 
-const ROLE_SQL = readFileSync(new URL('../../../sql/personnel-role.sql', import.meta.url), 'utf8');
+const ROLE_SQL = readFileSync(new URL('../../sql/personnel-role.sql', import.meta.url), 'utf8');
 const OWN_TABLES = ['employees', 'leave_types', 'opening_balances', 'service_book_entries'];
 
 describeOnPostgres("the personnel system's role", (context) => {

@@ -4,7 +4,6 @@ import * as z from 'zod';
 import {
   applicationColumns,
   toApplication,
-  withApprover,
   type ApplicationRow,
 } from '../../server/src/applications/rows.js';
 import type { Api } from '../../server/src/http/api.js';
@@ -29,7 +28,7 @@ const dropConnection = (request: FastifyRequest) => request.socket.end(BROKEN_RE
 
 async function applicationNamed({ database }: Context, request: FastifyRequest): Promise<Application | null> {
   const [row] = await database.query<ApplicationRow>(
-    `select ${applicationColumns} from applications a ${withApprover} where a.id::text = $1 and status <> 'deleted'`,
+    `select ${applicationColumns} from applications a where a.id::text = $1 and status <> 'deleted'`,
     [(request.params as { id?: string }).id ?? null],
   );
   return row ? toApplication(row) : null;

@@ -20,7 +20,6 @@ export const dateText = (date: core.IsoDate) => core.formatDate(date, dateLocale
 export const rangeText = (range: core.DateRange) => core.formatRange(range, dateLocale());
 export const monthText = (date: core.IsoDate) => core.formatDateAs(date, 'MMMM y', dateLocale());
 export const faultText = (fault: core.FieldFault) => core.describeFault(fault, language());
-export const refusalText = (refusal: core.Refusal) => core.describeRefusal(refusal, language());
 export const dayText = (instant: string) => dateText(core.dateInIndia(instant));
 export const daysText = (days: number) => t('units.days', { count: days });
 export const rupeesText = (rupees: number) => t('units.rupees', { amount: rupees.toLocaleString('en-IN') });
@@ -32,6 +31,12 @@ export const weekdayInitials = () =>
   Array.from({ length: 7 }, (_, day) =>
     core.formatDateAs(core.plusDays(A_SUNDAY, day), 'EEEEEE', dateLocale()),
   );
+
+export function refusalText(refusal: core.Refusal): string {
+  if (refusal.code !== 'overlap') return core.describeRefusal(refusal, language());
+  const label = inLanguage(refusal.conflict.label, refusal.conflict.labelHi);
+  return core.describeRefusal({ ...refusal, conflict: { ...refusal.conflict, label } }, language());
+}
 
 /** A true minus sign, which screen readers speak and a hyphen is not. */
 export const figureText = (days: number) => String(days).replace('-', '−');
@@ -68,4 +73,4 @@ export const briefTitle = ({
 }: Pick<core.Brief, 'kind' | 'label'> & { labelHi?: string | null }) =>
   t(`${kind}.titled`, { label: inLanguage(label, labelHi) });
 
-export const applicationTitle = (application: core.Application) => briefTitle(core.briefOf(application, ''));
+export const applicationTitle = (application: core.Application) => briefTitle(core.labelOf(application));

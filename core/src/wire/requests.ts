@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { FieldFault } from '../refusals';
-import { KINDS, LIMITS, SECTIONS, STATUSES, TRAVEL_MODES } from '../vocabulary';
+import { HALVES, KINDS, LIMITS, SECTIONS, STATUSES, TRAVEL_MODES } from '../vocabulary';
 import { faulting, isoDate, limitedText, optionalText, queryInteger, requiredText } from './fields';
 
 const LARGEST_VERSION = 2 ** 31 - 1;
@@ -14,15 +14,22 @@ function isContact(text: string | null): boolean {
 
 const isCost = (rupees: number) => Number.isInteger(rupees) && rupees >= 0 && rupees <= LIMITS.estimatedCost;
 
-export const leaveSubmission = z.object({
-  leaveTypeCode: requiredText(LIMITS.code),
-  fromDate: isoDate,
-  toDate: isoDate,
-  halfDay: z.boolean().nullish().transform(Boolean),
-  reason: requiredText(LIMITS.longText, LIMITS.shortestReason),
-  leaveAddress: optionalText(LIMITS.leaveAddress),
-  contact: optionalText(40).refine(isContact, faulting({ code: 'not-a-contact' })),
-});
+export const leaveSubmission = z
+  .object({
+    leaveTypeCode: requiredText(LIMITS.code),
+    fromDate: isoDate,
+    toDate: isoDate,
+    halfDay: z.boolean().nullish().transform(Boolean),
+    reason: requiredText(LIMITS.longText, LIMITS.shortestReason),
+    leaveAddress: optionalText(LIMITS.leaveAddress),
+    contact: optionalText(40).refine(isContact, faulting({ code: 'not-a-contact' })),
+    half: z
+      .enum(HALVES)
+      .nullish()
+      .transform((half) => half ?? undefined)
+      .optional(),
+  })
+  .refine(({ half, halfDay }) => halfDay || !half, faulting({ code: 'not-valid' }, 'half'));
 
 export const tourSubmission = z.object({
   purpose: requiredText(LIMITS.longText),
@@ -88,7 +95,9 @@ export const applicationsQuery = z.object({
   limit: queryInteger(1, LIMITS.largestPage).default(LIMITS.defaultPage),
   cursor,
 });
-export const approvalsQuery = applicationsQuery.extend({ kind: z.enum(KINDS) });
+export const approvalsQuery = applicationsQuery
+  .extend({ kind: z.enum(KINDS).optional(), on: isoDate.optional() })
+  .refine(({ kind, on }) => kind ?? on, faulting({ code: 'required' }, 'kind'));
 export const deleteQuery = z.object({ version: queryInteger(0, LARGEST_VERSION) });
 export const serviceBookQuery = z.object({ section: z.enum(SECTIONS).optional() });
 export const ledgerQuery = z.object({ year: queryInteger(1000, 9999).optional() });

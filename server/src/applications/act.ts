@@ -1,9 +1,20 @@
-import { act, type Action, type Application, type Kind } from '@employee-records/core';
+import {
+  act,
+  type Action,
+  type Application,
+  type Circumstances,
+  type Kind,
+  type Person,
+  type Refusal,
+  type Step,
+} from '@employee-records/core';
 import * as z from 'zod';
-import { Refused } from '../refused.js';
+import { personWithId } from '../accounts/employee.js';
+import { accountOf, toBalances, yearAt, type Account } from '../balances/balances.js';
 import type { Context } from '../context.js';
-import { applicationColumns, toApplication, withApprover, type ApplicationRow } from './rows.js';
-import { lockApplicantOf, readForWrite, write, type Actor } from './write.js';
+import { Refused } from '../refused.js';
+import { applicationColumns, toApplication, type ApplicationRow } from './rows.js';
+import { lockApplicantOf, readForWrite, write, type Actor, type Write } from './write.js';
 
 /** An application of either kind, unless one is named. */
 export interface Target {
@@ -13,10 +24,44 @@ export interface Target {
 
 const applicationId = z.guid().toLowerCase();
 
-const readApplication = readForWrite(
-  applicationColumns,
-  `left join applications a on a.id = $3 ${withApprover}`,
-);
+export function idOf(text: string): string {
+  const id = applicationId.safeParse(text).data;
+  if (!id) throw new Refused({ code: 'not-found' });
+  return id;
+}
+
+const readWith = (account: string) =>
+  readForWrite(
+    `${applicationColumns}, ${personWithId('$1')} as actor, ${account} as account`,
+    'left join applications a on a.id = $4',
+  );
+
+const readForApproval = readWith('null');
+const readForGivingBack = readWith(accountOf('a.employee_id', 'a.charged_to'));
+
+type HeldRow = ApplicationRow & { actor: Person; account: Account };
+
+/** The write that changes an application. Only an approval leaves the available days as they are. */
+export function laterStep(
+  id: string,
+  { approving }: { approving: boolean },
+  decide: (
+    application: Application,
+    circumstances: Circumstances,
+    officerId: string | null,
+  ) => Step | Refusal,
+): Write<HeldRow> {
+  return {
+    lock: [lockApplicantOf, [id]],
+    read: [approving ? readForApproval : readForGivingBack, [id]],
+    decide(row, policy, now) {
+      if (row.id === null) return { code: 'not-found' };
+      const { actor, officerId, account } = row;
+      const step = decide(toApplication(row), { actor, now, deleted: row.status === 'deleted' }, officerId);
+      return 'code' in step ? step : { step, officerId, balances: toBalances(account, policy, yearAt(now)) };
+    },
+  };
+}
 
 /** Deletes, cancels, approves or rejects. Throws `Refused` when the cycle does not allow it. */
 export async function actOnApplication(
@@ -25,19 +70,15 @@ export async function actOnApplication(
   target: Target,
   action: Action,
 ): Promise<Application> {
-  const id = applicationId.safeParse(target.id).data;
-  if (!id) throw new Refused({ code: 'not-found' });
-  return write<ApplicationRow>(context, actor, {
-    request: [id, target.kind, action],
-    lock: [lockApplicantOf, [id]],
-    read: [readApplication, [id]],
-    decide(row, now) {
-      if (row.id === null || row.kind !== (target.kind ?? row.kind)) return { code: 'not-found' };
-      return act(toApplication(row), action, {
-        actorId: actor.employeeId,
-        now,
-        deleted: row.status === 'deleted',
-      });
+  const id = idOf(target.id);
+  const step = laterStep(
+    id,
+    { approving: action.type === 'approve' },
+    (application, circumstances, officerId) => {
+      const concernsActor = [application.employeeId, officerId].includes(actor.employeeId);
+      const found = concernsActor && application.kind === (target.kind ?? application.kind);
+      return found ? act(application, action, circumstances) : { code: 'not-found' };
     },
-  });
+  );
+  return write(context, actor, [id, target.kind, action], step);
 }

@@ -2,7 +2,7 @@ import type { Application, ApplicationsQuery, Kind, Page } from '@employee-recor
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
 import type { Context } from '../context.js';
 import { placeOf, toPage, type PageRow } from './paging.js';
-import { applicationColumns, toApplication, withApprover, type ApplicationRow } from './rows.js';
+import { applicationColumns, toApplication, type ApplicationRow } from './rows.js';
 
 const own = `employee_id = caller.id and kind = $3 and status <> 'deleted'
   and ($4::text is null or status = $4) and ($5::uuid is null or id = $5)`;
@@ -15,7 +15,6 @@ const listStatement = callerQuery(`
     select * from applications where ${own} and (created_at, write_order) < ($6, $7)
     order by created_at desc, write_order desc limit $8
   ) a on true
-  ${withApprover}
   order by a.created_at desc, a.write_order desc`);
 
 /** The caller's own applications of one kind, latest submitted first. */

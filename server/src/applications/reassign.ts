@@ -1,40 +1,70 @@
-import type { Person } from '@employee-records/core';
-import { reportingOfficerOf } from '../accounts/employee.js';
-import { prepared, type Decision } from '../database/database.js';
-import type { Context } from '../context.js';
-import { applicationColumns, toApplication, withApprover, type ApplicationRow } from './rows.js';
+import { dateInIndia, reassign, type Application, type Person } from '@employee-records/core';
+import { personJson, readPerson, reportingOfficerOf } from '../accounts/employee.js';
+import { lockFeeds } from '../changes/record.js';
+import type { Queryable } from '../database/database.js';
+import { lockFor } from '../database/locks.js';
+import { applicationColumns, toApplication, type ApplicationRow } from './rows.js';
 import { storeStep } from './store.js';
-import { lockApplicantOf } from './write.js';
 
-export type Reassignment =
-  | { outcome: 'moved'; officer: Person }
-  | { outcome: 'no-longer-pending' | 'no-reporting-officer' | 'same-officer' };
+export interface Reassignment {
+  /** The officer who holds the applications now. */
+  fromId: string;
+  /** Only these applicants. One whose submission is under way is waited for, so that it moves too. */
+  employeeIds?: string[];
+  clerkId?: string;
+  now: Date;
+}
 
-const readPending = prepared(`
-  select ${applicationColumns}, ${reportingOfficerOf('applicant')} as officer
-  from applications a ${withApprover} join employees applicant on applicant.id = a.employee_id
-  where a.id = $1 and a.status = 'pending'`);
+export interface HeldApplication {
+  application: Application;
+  applicant: Person;
+}
 
-/** Moves one pending application to its applicant's present reporting officer, who sees it as submitted. */
-export function reassignApplication({ database, now }: Context, id: string): Promise<Reassignment> {
-  return database.readThenWrite(
-    [lockApplicantOf, [id]],
-    [readPending, [id]],
-    ([row]: (ApplicationRow & { officer: Person | null })[]): Decision<Reassignment> => {
-      if (!row) return { result: { outcome: 'no-longer-pending' } };
-      const { officer, approverId, version } = row;
-      if (!officer) return { result: { outcome: 'no-reporting-officer' } };
-      if (officer.id === approverId) return { result: { outcome: 'same-officer' } };
-      const application = {
-        ...toApplication(row),
-        approverId: officer.id,
-        approver: officer,
-        version: version + 1,
-      };
-      return {
-        write: storeStep({ event: 'submitted', application, moves: [] }, now()),
-        result: { outcome: 'moved', officer },
-      };
-    },
+/** Pending, or approved and not yet ended, and held by an officer whom the applicant no longer reports to. */
+const misplaced = `
+  from applications a join employees applicant on applicant.id = a.employee_id
+  where a.approver_id = $1 and (a.status = 'pending' or (a.status = 'approved' and a.blocked_until >= $2))
+    and (applicant.reporting_officer_id is distinct from $1 or not (select active from employees where id = $1))`;
+
+/**
+ * Moves live applications to each applicant's present reporting officer. `left` are the pending ones
+ * that have nobody to go to.
+ */
+export async function reassignApplications(
+  transaction: Queryable,
+  { fromId, employeeIds, clerkId, now }: Reassignment,
+): Promise<{ moved: HeldApplication[]; left: HeldApplication[] }> {
+  const values = [fromId, dateInIndia(now)];
+  const applicantIds =
+    employeeIds ??
+    (await transaction.query<{ id: string }>(`select distinct applicant.id ${misplaced}`, values)).map(
+      ({ id }) => id,
+    );
+  // In the order of the locks' own keys, so that two reassignments cannot wait for each other.
+  await transaction.query(
+    `select ${lockFor('applicant', 'id')} from (select id from unnest($1::uuid[]) id order by hashtext(id::text)) ids`,
+    [applicantIds],
   );
+  const rows = await transaction.query<ApplicationRow & { applicant: Person; officer: Person | null }>(
+    `select ${applicationColumns}, ${personJson('applicant')} as applicant, ${reportingOfficerOf('applicant')} as officer
+     ${misplaced} and a.employee_id = any($3::uuid[]) order by a.created_at, a.write_order`,
+    [...values, applicantIds],
+  );
+  await lockFeeds(
+    transaction,
+    rows.flatMap(({ employeeId, officer }) => (officer ? [fromId, employeeId, officer.id] : [])),
+  );
+  const clerk = clerkId ? await readPerson(transaction, clerkId) : null;
+
+  const moved: HeldApplication[] = [];
+  const left: HeldApplication[] = [];
+  for (const { applicant, officer, ...row } of rows) {
+    const application = toApplication(row);
+    if (officer) {
+      const step = reassign(application, officer, now, clerk);
+      await transaction.query(...storeStep({ step, officerId: officer.id, formerOfficerId: fromId }, now));
+      moved.push({ application: step.application, applicant });
+    } else if (application.status === 'pending') left.push({ application, applicant });
+  }
+  return { moved, left };
 }

@@ -6,14 +6,13 @@ import {
   deleteQuery,
   KINDS,
   leaveSubmission,
-  requiredText,
   tourSubmission,
   type Kind,
 } from '@employee-records/core';
 import { application, approval, pageOf } from '@employee-records/core/replies';
 import * as z from 'zod';
 import type { Caller } from '../accounts/caller.js';
-import { noContent, type Api } from '../http/api.js';
+import { idempotencyHeaders as headers, noContent, type Api } from '../http/api.js';
 import { bearerToken } from '../http/access.js';
 import type { Context } from '../context.js';
 import { actOnApplication } from './act.js';
@@ -23,7 +22,6 @@ import { submitApplication, type SubmissionRequest } from './submit.js';
 import type { Actor } from './write.js';
 
 const requestSchemas = { leave: leaveSubmission, tour: tourSubmission };
-const headers = z.looseObject({ 'idempotency-key': requiredText(255).optional() });
 const aboutOne = { headers, params: z.object({ id: z.string() }) };
 
 const actorOf = (request: { caller: Caller; headers: z.infer<typeof headers> }): Actor => ({

@@ -1,60 +1,116 @@
-import type { Application, LeaveApplication, Status, TourApplication } from '@employee-records/core';
+import type { Application, Brief, LeaveApplication, Status, TourApplication } from '@employee-records/core';
+import { leaveApplication, tourApplication } from '@employee-records/core/replies';
+import { personWithId } from '../accounts/employee.js';
 
-/** Every field of both kinds, with the approver flattened. Those of the other kind are null. */
-export type ApplicationRow = Omit<LeaveApplication, 'kind' | 'approver' | 'status'> &
-  Omit<TourApplication, 'kind' | 'approver' | 'status'> & {
-    kind: Application['kind'];
-    status: Status | 'deleted';
-    approverName: string;
-    approverDesignation: string;
-  };
+/** Every field of both kinds. In a row, those of the other kind are null. */
+type Fields = Omit<LeaveApplication, 'kind'> & Omit<TourApplication, 'kind'> & Pick<Application, 'kind'>;
 
-const leaveTypeName = (row: string) =>
-  `coalesce((select name from leave_types where code = ${row}.leave_type_code), ${row}.leave_type_code)`;
+export interface ApplicationRow extends Omit<Fields, 'status'> {
+  status: Status | 'deleted';
+  /** The approver, or null for recorded leave that no officer holds. Its clerk is then shown as approver. */
+  officerId: string | null;
+}
 
-/** SQL for an `ApplicationRow`, from an application `a` that has been joined `withApprover`. */
-export const applicationColumns = `
-  a.id, a.kind, a.employee_id as "employeeId", a.approver_id as "approverId", approver.name as "approverName",
-  approver.designation as "approverDesignation", a.status, a.version, a.from_date as "fromDate",
-  a.to_date as "toDate", a.days, a.leave_type_code as "leaveTypeCode", ${leaveTypeName('a')} as "leaveTypeName",
-  a.half_day as "halfDay", a.reason, a.leave_address as "leaveAddress", a.contact,
-  a.days_restored as "daysRestored", a.purpose, a.destination, a.mode, a.estimated_cost as "estimatedCost",
-  a.remarks, a.cancel_reason as "cancelReason", a.created_at as "createdAt", a.decided_at as "decidedAt",
-  a.cancelled_at as "cancelledAt"`;
+/** How a field is read from an application `a`, and the column, if any, that a step writes it to. */
+interface Column {
+  read: string;
+  name?: string;
+  written?: 'once' | 'each step';
+}
 
-export const withApprover = 'left join employees approver on approver.id = a.approver_id';
+const fixed = (name: string): Column => ({ name, read: `a.${name}`, written: 'once' });
+const changing = (name: string): Column => ({ ...fixed(name), written: 'each step' });
+const person = (name: string): Column => ({ ...changing(name), read: personWithId(`a.${name}`) });
 
-/** SQL for the wire's `Brief`, from a row of `applications`. */
-export const briefJson = (row: string): string => `json_build_object(
-  'id', ${row}.id, 'kind', ${row}.kind,
-  'applicantName', (select name from employees where id = ${row}.employee_id),
-  'label', coalesce(${row}.destination, ${leaveTypeName(row)}),
-  'fromDate', ${row}.from_date, 'toDate', ${row}.to_date, 'status', ${row}.status)`;
+/** SQL for an application's number, such as `L-1042`. The letter keeps a spreadsheet from respelling it. */
+export const numberOf = (row: string): string => `upper(left(${row}.kind, 1)) || '-' || ${row}.write_order`;
+
+const ofLeaveType = (row: string, column: string) =>
+  `(select ${column} from leave_types where code = ${row}.leave_type_code)`;
+const leaveTypeName = (row: string) => `coalesce(${ofLeaveType(row, 'name')}, ${row}.leave_type_code)`;
+const approverId = 'coalesce(a.approver_id, a.decided_by)';
+
+export const COLUMNS = {
+  id: fixed('id'),
+  kind: fixed('kind'),
+  number: { read: numberOf('a') },
+  employeeId: fixed('employee_id'),
+  approverId: { read: approverId },
+  approver: { read: personWithId(approverId) },
+  status: changing('status'),
+  version: changing('version'),
+  fromDate: fixed('from_date'),
+  toDate: fixed('to_date'),
+  days: fixed('days'),
+  remarks: changing('remarks'),
+  cancelReason: changing('cancel_reason'),
+  createdAt: fixed('created_at'),
+  decidedAt: changing('decided_at'),
+  decidedBy: person('decided_by'),
+  cancelledAt: changing('cancelled_at'),
+  cancelledBy: person('cancelled_by'),
+  restoredFrom: changing('restored_from'),
+  reassignedAt: changing('reassigned_at'),
+  reassignedBy: person('reassigned_by'),
+  requestKey: fixed('request_key'),
+
+  leaveTypeCode: fixed('leave_type_code'),
+  leaveTypeName: { read: leaveTypeName('a') },
+  leaveTypeNameHi: { read: ofLeaveType('a', 'name_hi') },
+  halfDay: fixed('half_day'),
+  half: fixed('half'),
+  freeDates: { ...fixed('free_dates'), read: 'to_json(a.free_dates)' },
+  chargedTo: fixed('charged_to'),
+  chargeRate: fixed('charge_rate'),
+  orderNumber: fixed('order_number'),
+  reason: fixed('reason'),
+  leaveAddress: fixed('leave_address'),
+  contact: fixed('contact'),
+  daysRestored: changing('days_restored'),
+
+  purpose: fixed('purpose'),
+  destination: fixed('destination'),
+  mode: fixed('mode'),
+  estimatedCost: fixed('estimated_cost'),
+} satisfies Record<keyof Fields, Column> as Record<keyof Fields, Column>;
+
+/** SQL for an `ApplicationRow`, from an application `a`. */
+export const applicationColumns = Object.entries(COLUMNS)
+  .map(([field, { read }]) => `${read} as "${field}"`)
+  .concat('a.approver_id as "officerId"')
+  .join(', ');
+
+const FIELDS = { leave: leaveApplication.keyof().options, tour: tourApplication.keyof().options };
 
 /** A deleted application comes back as it last was: pending. */
 export function toApplication(row: ApplicationRow): Application {
-  const common = {
-    id: row.id,
-    kind: row.kind,
-    employeeId: row.employeeId,
-    approverId: row.approverId,
-    approver: { id: row.approverId, name: row.approverName, designation: row.approverDesignation },
-    fromDate: row.fromDate,
-    toDate: row.toDate,
-    days: row.days,
-    status: row.status === 'deleted' ? 'pending' : row.status,
-    version: row.version,
-    remarks: row.remarks,
-    cancelReason: row.cancelReason,
-    createdAt: row.createdAt,
-    decidedAt: row.decidedAt,
-    cancelledAt: row.cancelledAt,
-  };
-  if (row.kind === 'tour') {
-    const { kind, purpose, destination, mode, estimatedCost } = row;
-    return Object.assign(common, { kind, purpose, destination, mode, estimatedCost });
-  }
-  const { kind, leaveTypeCode, leaveTypeName, halfDay, reason, leaveAddress, contact, daysRestored } = row;
-  const leave = { kind, leaveTypeCode, leaveTypeName, halfDay, reason, leaveAddress, contact, daysRestored };
-  return Object.assign(common, leave);
+  const application: Record<string, unknown> = {};
+  for (const field of FIELDS[row.kind]) application[field] = row[field];
+  if (row.status === 'deleted') application.status = 'pending';
+  return application as Application;
+}
+
+/** The key that an application was submitted under is for its applicant alone. */
+export const seenBy = (employeeId: string, application: Application): Application =>
+  application.employeeId === employeeId ? application : { ...application, requestKey: null };
+
+/** SQL for the wire's `Brief`, from a row of `applications` and its applicant's row of `employees`. */
+export function briefJson(
+  row: string,
+  applicant: string,
+  lastDate: 'to_date' | 'blocked_until' = 'to_date',
+): string {
+  const fields = Object.entries({
+    id: `${row}.id`,
+    kind: `${row}.kind`,
+    applicantName: `${applicant}.name`,
+    applicantCode: `${applicant}.employee_code`,
+    office: `${applicant}.office`,
+    label: `coalesce(${row}.destination, ${leaveTypeName(row)})`,
+    labelHi: ofLeaveType(row, 'name_hi'),
+    fromDate: `${row}.from_date`,
+    toDate: `${row}.${lastDate}`,
+    status: `${row}.status`,
+  } satisfies Record<keyof Brief, string>);
+  return `json_build_object(${fields.map(([field, value]) => `'${field}', ${value}`).join(', ')})`;
 }

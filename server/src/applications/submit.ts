@@ -2,39 +2,89 @@ import { randomUUID } from 'node:crypto';
 import {
   checkSubmission,
   dateInIndia,
+  LIMITS,
   submit,
   type Application,
   type Booking,
+  type Filing,
   type LeaveSubmission,
   type LeaveType,
   type Person,
+  type Refusal,
+  type Step,
+  type Submission,
+  type SubmissionFacts,
   type TourSubmission,
 } from '@employee-records/core';
 import { reportingOfficerOf } from '../accounts/employee.js';
-import { balancesTouched, toBalance, type BalanceRow } from '../balances/balances.js';
+import { accountOf, toBalances, yearAt, type Account } from '../balances/balances.js';
+import { holidaysAt, typeOf } from '../balances/policy.js';
 import type { Context } from '../context.js';
-import { briefJson } from './rows.js';
-import { lockApplicant, readForWrite, write, type Actor } from './write.js';
+import { briefJson, numberOf } from './rows.js';
+import { lockApplicant, readForWrite, write, type Actor, type Write } from './write.js';
 
 export type SubmissionRequest = ({ kind: 'leave' } & LeaveSubmission) | ({ kind: 'tour' } & TourSubmission);
 
 const readFacts = readForWrite(
-  `${reportingOfficerOf('applicant')} as officer,
-   t.name, t.allows_half_day as "allowsHalfDay", t.max_days_per_application as "maxDaysPerApplication",
-   ${balancesTouched('$1', '$3', '$4::date', '$5::date')} as balances,
-   (select coalesce(json_agg(json_build_object('brief', ${briefJson('a')},
-       'blocks', json_build_object('fromDate', a.from_date, 'toDate', a.blocked_until))), '[]')
+  `applicant.office, ${reportingOfficerOf('applicant')} as officer,
+   fresh.write_order as "writeOrder", ${numberOf('fresh')} as number,
+   ${accountOf('$4', 'coalesce(t.charged_to, t.code)')} as account,
+   (select count(*) from applications
+     where employee_id = $4 and kind in ('leave', 'tour') and created_at >= $9) as "sentThisYear",
+   array_to_json(array(
+     select json_build_object('brief', ${briefJson('a', 'applicant')},
+       'blocks', json_build_object('fromDate', a.from_date, 'toDate', a.blocked_until))
      from applications a
-     where a.employee_id = $1 and a.blocked_until is not null
-       and daterange(a.from_date, a.blocked_until, '[]') && daterange($4, greatest($4, $5), '[]')) as bookings`,
-  `left join employees applicant on applicant.id = $1 left join leave_types t on t.code = $3`,
+     where a.employee_id = $4 and a.blocked_until is not null
+       and daterange(a.from_date, a.blocked_until, '[]') && daterange($7::date, greatest($7, $8::date), '[]'))) as bookings`,
+  `cross join (select $5::text as kind, nextval('applications_write_order_seq') as write_order) fresh
+   left join employees applicant on applicant.id = $4 left join leave_types t on t.code = $6`,
 );
 
-interface FactsRow extends Omit<LeaveType, 'code' | 'name'> {
+interface FactsRow {
+  office: string;
   officer: Person | null;
-  name: string | null;
-  balances: BalanceRow[];
+  writeOrder: number;
+  number: string;
+  account: Account;
+  sentThisYear: number;
   bookings: Booking[];
+}
+
+/** What the rules are given for a first step. `submission` is whole only if the checks pass. */
+interface Opening extends Pick<FactsRow, 'officer' | 'sentThisYear'> {
+  facts: SubmissionFacts;
+  submission: Submission;
+  filing: Pick<Filing, 'id' | 'number' | 'employeeId' | 'now'>;
+}
+
+/** The write that makes an application, whether its applicant or the office asks. */
+export function firstStep(
+  employeeId: string,
+  request: SubmissionRequest,
+  thisYear: number,
+  decide: (opening: Opening) => Step | Refusal,
+): Write<FactsRow> {
+  const typeCode = request.kind === 'leave' ? request.leaveTypeCode : null;
+  const newYear = `${thisYear}-01-01T00:00:00+05:30`;
+  return {
+    lock: [lockApplicant, [employeeId]],
+    read: [readFacts, [employeeId, request.kind, typeCode, request.fromDate, request.toDate, newYear]],
+    decide({ office, officer, writeOrder, number, account, sentThisYear, bookings }, policy, now) {
+      const balances = toBalances(account, policy, thisYear);
+      const type = typeOf(policy, typeCode) ?? null;
+      const holidays = type?.countsHolidays === false ? holidaysAt(policy, office) : [];
+      const leave = request.kind === 'leave' ? { type, balances, holidays } : undefined;
+      const step = decide({
+        officer,
+        sentThisYear,
+        facts: { today: dateInIndia(now), hasOfficer: officer !== null, bookings, leave },
+        submission: request.kind === 'leave' ? { ...request, type: type as LeaveType, holidays } : request,
+        filing: { id: randomUUID(), number, employeeId, now },
+      });
+      return 'code' in step ? step : { step, officerId: officer?.id ?? null, writeOrder, balances };
+    },
+  };
 }
 
 /** Submits a request whose fields have passed their schema. Throws `Refused` for the first rule it breaks. */
@@ -43,29 +93,15 @@ export function submitApplication(
   actor: Actor,
   request: SubmissionRequest,
 ): Promise<Application> {
-  const isLeave = request.kind === 'leave';
-  return write<FactsRow>(context, actor, {
-    request,
-    lock: [lockApplicant, [actor.employeeId]],
-    read: [readFacts, [isLeave ? request.leaveTypeCode : null, request.fromDate, request.toDate]],
-    decide(row, now) {
-      const { officer, name, balances, bookings } = row;
-      const refusal = checkSubmission(request, {
-        today: dateInIndia(now),
-        hasOfficer: officer !== null,
-        bookings,
-        leave: isLeave ? { type: name === null ? null : row, balances: balances.map(toBalance) } : undefined,
-      });
-      // The checks have passed only if the officer and the type exist.
-      return (
-        refusal ??
-        submit(isLeave ? { ...request, leaveTypeName: name as string } : request, {
-          id: randomUUID(),
-          employeeId: actor.employeeId,
+  const limit = LIMITS.submissionsPerYear;
+  const decide = ({ officer, sentThisYear, facts, submission, filing }: Opening): Step | Refusal =>
+    sentThisYear >= limit
+      ? { code: 'too-many', limit }
+      : (checkSubmission(request, facts) ??
+        submit(submission, {
+          ...filing,
           approver: officer as Person,
-          now,
-        })
-      );
-    },
-  });
+          requestKey: actor.idempotencyKey ?? null,
+        }));
+  return write(context, actor, request, firstStep(actor.employeeId, request, yearAt(context.now()), decide));
 }

@@ -1,51 +1,80 @@
-import { availableDays, dateInIndia, yearOf, type Balance, type LeaveType } from '@employee-records/core';
+import {
+  balancesFrom,
+  dateInIndia,
+  typesOffered,
+  yearOf,
+  type AccountYear,
+  type Balance,
+  type Balances,
+} from '@employee-records/core';
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
 import type { Context } from '../context.js';
+import type { Queryable } from '../database/database.js';
+import { heldPolicy, holidaysAt, policyUnless, type LeavePolicy } from './policy.js';
 
-export interface BalanceRow extends LeaveType {
-  year: number;
-  opening: number;
-  used: number;
-  pending: number;
+/** One person's rows of `leave_years`, or null when there are none. */
+export type Account = (AccountYear & { code: string })[] | null;
+
+/** SQL for a person's `Account`: all of it, or that of one type. */
+export const accountOf = (employeeId: string, typeCode?: string): string => `(
+  select json_agg(y) from (
+    select leave_type_code as code, year, stated, credited, late, used, pending from leave_years
+    where employee_id = ${employeeId} ${typeCode ? `and leave_type_code = ${typeCode}` : ''}
+  ) y)`;
+
+export const yearAt = (now: Date): number => yearOf(dateInIndia(now));
+
+/** By year, and then by type. */
+export function toBalances(account: Account, policy: LeavePolicy, thisYear: number): Balance[] {
+  if (!account) return [];
+  return policy.types
+    .flatMap((type) =>
+      balancesFrom(
+        type,
+        account.filter(({ code }) => code === type.code),
+        thisYear,
+      ),
+    )
+    .sort((a, b) => a.year - b.year);
 }
 
-/** SQL for the `BalanceRow`s whose opening, `o`, meets a condition. */
-export const balancesWhere = (condition: string): string => `
-  select o.year, o.opening, coalesce(u.used, 0) as used, coalesce(u.pending, 0) as pending, t.code, t.name,
-    t.allows_half_day as "allowsHalfDay", t.max_days_per_application as "maxDaysPerApplication"
-  from opening_balances o
-  join leave_types t on t.code = o.leave_type_code
-  left join leave_usage u using (employee_id, year, leave_type_code)
-  where ${condition}`;
-
-/** SQL for a JSON list of the `BalanceRow`s of one type, in the years that some dates touch. */
-export function balancesTouched(employeeId: string, type: string, fromDate: string, toDate: string): string {
-  const rows = balancesWhere(`o.employee_id = ${employeeId} and o.leave_type_code = ${type}
-    and o.year between extract(year from ${fromDate})::int and extract(year from ${toDate})::int`);
-  return `(select coalesce(json_agg(balance order by year), '[]') from (${rows}) balance)`;
+interface AccountRow {
+  account: Account;
+  policy: LeavePolicy | null;
 }
 
-export function toBalance(row: BalanceRow): Balance {
-  const { year, opening, used, pending, code, name, allowsHalfDay, maxDaysPerApplication } = row;
+/** Every year's balances of these people, as one statement finds them. Meant for a few thousand at a time. */
+export async function balancesOf(
+  database: Queryable,
+  employeeIds: readonly string[],
+  thisYear: number,
+): Promise<Map<string, Balance[]>> {
+  const held = heldPolicy();
+  const rows = await database.query<AccountRow & { id: string }>(
+    `select id, ${accountOf('id')} as account, case when place = 1 then ${policyUnless('$2')} end as policy
+     from unnest($1::uuid[]) with ordinality person (id, place) order by place`,
+    [employeeIds, held.version],
+  );
+  const policy = held.current(rows[0]?.policy ?? null);
+  return new Map(rows.map(({ id, account }) => [id, toBalances(account, policy, thisYear)]));
+}
+
+const ownAccount = callerQuery(
+  `select office, ${accountOf('caller.id')} as account, ${policyUnless('$3')} as policy from caller`,
+);
+
+/** The caller's balances and holidays from last year on, and the types that they can apply for. */
+export async function listBalances(context: Context, accessToken: string): Promise<Balances> {
+  const held = heldPolicy();
+  const [row] = await readAsCaller<AccountRow & { office: string }>(context, accessToken, ownAccount, [
+    held.version,
+  ]);
+  const policy = held.current(row.policy);
+  const thisYear = yearAt(context.now());
+  const items = toBalances(row.account, policy, thisYear).filter(({ year }) => year >= thisYear - 1);
   return {
-    leaveTypeCode: code,
-    year,
-    opening,
-    used,
-    pending,
-    available: availableDays(row),
-    leaveType: { code, name, allowsHalfDay, maxDaysPerApplication },
+    items,
+    leaveTypes: typesOffered(policy.types, items),
+    holidays: holidaysAt(policy, row.office).filter(({ date }) => !date || yearOf(date) >= thisYear - 1),
   };
-}
-
-const listStatement = callerQuery(`
-  select balance.* from caller
-  left join lateral (${balancesWhere('o.employee_id = caller.id and o.year >= $3')} offset 0) balance on true
-  order by year, code`);
-
-/** From last year on, by year and then by type. */
-export async function listBalances(context: Context, accessToken: string): Promise<Balance[]> {
-  const lastYear = yearOf(dateInIndia(context.now())) - 1;
-  const rows = await readAsCaller<BalanceRow>(context, accessToken, listStatement, [lastYear]);
-  return rows[0].code === null ? [] : rows.map(toBalance);
 }

@@ -1,10 +1,11 @@
-import { dateInIndia, ledgerQuery, yearOf } from '@employee-records/core';
+import { hash } from 'node:crypto';
+import { ledgerQuery } from '@employee-records/core';
 import { balances, ledger } from '@employee-records/core/replies';
 import * as z from 'zod';
 import type { Api } from '../http/api.js';
 import { bearerToken } from '../http/access.js';
 import type { Context } from '../context.js';
-import { listBalances } from './balances.js';
+import { listBalances, yearAt } from './balances.js';
 import { readLedger } from './ledger.js';
 
 export function balanceRoutes(api: Api, context: Context): void {
@@ -12,9 +13,18 @@ export function balanceRoutes(api: Api, context: Context): void {
     '/leave-balances',
     {
       config: { access: 'employee-in-query' },
-      schema: { summary: 'Balances from last year on', response: { 200: balances } },
+      schema: {
+        summary: 'Balances and holidays from last year on, and the types on offer',
+        response: { 200: balances, 304: z.null().describe('The ETag in If-None-Match is still right') },
+      },
     },
-    async (request) => ({ items: await listBalances(context, bearerToken(request)) }),
+    async (request, reply) => {
+      const text = JSON.stringify(await listBalances(context, bearerToken(request)));
+      const etag = `"${hash('sha1', text, 'base64url')}"`;
+      reply.header('etag', etag);
+      if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send(undefined as never);
+      return reply.type('application/json').send(text as never);
+    },
   );
 
   api.get(
@@ -29,7 +39,7 @@ export function balanceRoutes(api: Api, context: Context): void {
       },
     },
     (request) => {
-      const year = request.query.year ?? yearOf(dateInIndia(context.now()));
+      const year = request.query.year ?? yearAt(context.now());
       return readLedger(context, bearerToken(request), request.params.type, year);
     },
   );

@@ -18,8 +18,9 @@ const readHead = callerQuery(`
   from caller left join feed_heads on recipient_id = caller.id`);
 
 const readEvents = prepared(`
-  select c.position, c.mark, c.previous_mark, c.event, c.at, a.employee_id = $1 as mine, ${briefJson('a')} as brief
-  from changes c join applications a on a.id = c.application_id
+  select c.position, c.mark, c.previous_mark, c.event, c.cause, c.at, a.employee_id = $1 as mine,
+    case a.employee_id when $1 then a.request_key end as "requestKey", ${briefJson('a', 'e')} as brief
+  from changes c join applications a on a.id = c.application_id join employees e on e.id = a.employee_id
   where c.recipient_id = $1 and c.position > $2 and c.position <= $2 + ${PAGE}
   order by c.position`);
 
@@ -29,9 +30,9 @@ interface EventRow extends Place, Omit<Change, 'application'> {
 }
 
 /** An item shows the status that the event left, whatever has happened since. */
-function toChange({ event, at, mine, brief }: EventRow): Change {
+function toChange({ event, cause, at, mine, requestKey, brief }: EventRow): Change {
   const status = event === 'submitted' || event === 'deleted' ? 'pending' : event;
-  return { event, application: { ...brief, status }, at, mine };
+  return { event, cause, application: { ...brief, status }, requestKey, at, mine };
 }
 
 /** An idle poll, which is nearly every poll, reads the caller's head and nothing else. */

@@ -2,10 +2,10 @@ import type { Command } from 'commander';
 import { reassignFrom } from '../applications/reassign-from.js';
 import { counted, printable } from '../text.js';
 import { REFUSED } from './run.js';
-import { withDatabase } from './with-database.js';
+import { withExistingDatabase } from './with-database.js';
 
 async function runReassign(officerCode: string) {
-  const { moved, left } = await withDatabase((database) =>
+  const { moved, left } = await withExistingDatabase((database) =>
     reassignFrom({ database, now: () => new Date() }, officerCode),
   );
   for (const line of moved) console.log(printable(line));
@@ -17,7 +17,9 @@ async function runReassign(officerCode: string) {
 export function registerReassign(program: Command): void {
   program
     .command('reassign')
-    .description("move an officer's pending applications to each applicant's present reporting officer")
+    .description(
+      "move an officer's pending and unfinished applications to each applicant's present reporting officer",
+    )
     .argument('<officer-code>')
     .action(runReassign);
 }

@@ -1,11 +1,11 @@
-import { checkSubmission, type DateRange, describeRefusal, type LeaveFacts } from '@employee-records/core';
+import { checkSubmission, type DateRange, type LeaveFacts } from '@employee-records/core';
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { say } from '../../strings';
+import { refusalText } from '../../strings/format';
 import { useStack } from '../routes';
 import { DatesField } from './DatesField';
 import { DayCount } from './DayCount';
@@ -57,7 +57,7 @@ export function DatesCard({ form, applicant: { today, bookings }, leave, sent, q
       {warning && (
         <Notice
           tone="warning"
-          text={describeRefusal(warning, say)}
+          text={refusalText(warning)}
           {...explain(warning, { today, leave, navigation })}
         />
       )}

@@ -23,7 +23,7 @@ export function DayCount({
 }) {
   const { t } = useTranslation();
   const days = toDays(lengthOf(span));
-  const years = leave?.type ? balancesAfter(span, leave.balances) : [];
+  const years = leave?.type ? balancesAfter(span, leave) : [];
   const thisYearOnly = years.every(({ year }) => year === yearOf(today));
   const left = years.map(({ year, charged, left }): Figure => ({
     value: figureText(toDays(left)),

@@ -8,7 +8,9 @@ export function useApplicant() {
   const today = useToday();
   const [leave, tours] = [useApplications('leave'), useApplications('tour')];
   useFreshStanding();
-  const bookings = bookingsOf([...(leave.data ?? []), ...(tours.data ?? [])], me.data?.employee.name ?? '');
+  const bookings = me.data
+    ? bookingsOf([...(leave.data ?? []), ...(tours.data ?? [])], me.data.employee)
+    : [];
   return { me, today, bookings };
 }
 

@@ -68,7 +68,7 @@ export function NewLeaveScreen({ navigation, route: { params } }: ScreenProps<'N
     <ApplicationForm
       kind="leave"
       draft={draft}
-      leave={type && { type, balances: ofType }}
+      leave={type && { type, balances: ofType, holidays: [] }}
       first={
         <Card>
           {!balances.data && <NotYet source={balances} />}

@@ -1,15 +1,19 @@
 import * as z from 'zod';
 import { count, date, id, text } from './common';
 
-export const person = z.object({ id, name: text, designation: text });
+export const person = z.object({
+  id,
+  employeeCode: text,
+  name: text,
+  designation: text,
+  office: text,
+  active: z.boolean(),
+});
 
 export const employee = person.extend({
-  employeeCode: text,
   authSubject: text,
-  office: text,
   department: text,
   reportingOfficerId: id.nullable(),
-  active: z.boolean(),
 });
 
 export const tokens = z.object({ accessToken: text, refreshToken: text });
@@ -19,6 +23,8 @@ export const me = z.object({
   employee,
   reportingOfficer: person.nullable(),
   isOfficer: z.boolean(),
+  isClerk: z.boolean(),
+  personnelTag: text.meta({ description: 'Changes with the personnel data that lists and ledgers show' }),
   today: date,
   counts: z.object({
     pendingLeave: count,

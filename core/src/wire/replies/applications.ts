@@ -1,11 +1,16 @@
 import * as z from 'zod';
-import { EVENTS, KINDS, TRAVEL_MODES } from '../../vocabulary';
+import { CAUSES, EVENTS, HALVES, KINDS, TRAVEL_MODES } from '../../vocabulary';
 import { person } from './accounts';
 import { balance } from './balances';
 import { count, date, days, id, status, text, timestamp } from './common';
 
+const requestKey = text
+  .nullable()
+  .meta({ description: "The submission's Idempotency-Key, for the applicant" });
+
 const cycleFields = z.object({
   id,
+  number: text,
   employeeId: id,
   approverId: id,
   approver: person,
@@ -18,14 +23,26 @@ const cycleFields = z.object({
   cancelReason: text.nullable(),
   createdAt: timestamp,
   decidedAt: timestamp.nullable(),
+  decidedBy: person.nullable(),
   cancelledAt: timestamp.nullable(),
+  cancelledBy: person.nullable(),
+  restoredFrom: date.nullable().meta({ description: 'The first date that a cancellation gave back' }),
+  reassignedAt: timestamp.nullable(),
+  reassignedBy: person.nullable(),
+  requestKey,
 });
 
 export const leaveApplication = cycleFields.extend({
   kind: z.literal('leave'),
   leaveTypeCode: text,
   leaveTypeName: text,
+  leaveTypeNameHi: text.nullable(),
   halfDay: z.boolean(),
+  half: z.enum(HALVES).nullable(),
+  freeDates: z.array(date),
+  chargedTo: text.nullable().meta({ description: 'The type whose balance gives the days, if any does' }),
+  chargeRate: count,
+  orderNumber: text.nullable().meta({ description: 'Set when the office recorded the leave' }),
   reason: text,
   leaveAddress: text.nullable(),
   contact: text.nullable(),
@@ -46,7 +63,10 @@ export const brief = z.object({
   id,
   kind: z.enum(KINDS),
   applicantName: text,
+  applicantCode: text,
+  office: text,
   label: text,
+  labelHi: text.nullable(),
   fromDate: date,
   toDate: date,
   status,
@@ -58,11 +78,17 @@ export const approval = z.object({
   balances: z.array(balance),
   overlaps: z.array(brief),
   overlapTotal: count,
+  sameOffice: z
+    .object({ approved: count, pending: count })
+    .meta({ description: "Other people of the applicant's office who are away then, or have only asked" }),
+  takenBefore: days.nullable().meta({ description: 'For a type with no balance, the days granted before' }),
 });
 
 export const change = z.object({
   event: z.enum(EVENTS),
+  cause: z.enum(CAUSES).nullable(),
   application: brief,
+  requestKey,
   at: timestamp,
   mine: z.boolean().meta({ description: 'True for the applicant, false for the approver' }),
 });

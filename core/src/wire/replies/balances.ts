@@ -1,12 +1,28 @@
 import * as z from 'zod';
-import { LEDGER_KINDS } from '../../vocabulary';
+import { EVENTS, LEDGER_KINDS, OPENING_PARTS } from '../../vocabulary';
+import { person } from './accounts';
 import { count, date, days, id, text, timestamp } from './common';
 
 export const leaveType = z.object({
   code: text,
   name: text,
+  nameHi: text.nullable(),
   allowsHalfDay: z.boolean(),
   maxDaysPerApplication: count.nullable(),
+  carriesForward: z.boolean(),
+  carryLimit: days.nullable(),
+  countsHolidays: z.boolean(),
+  needsBalance: z.boolean(),
+  chargedTo: text.nullable().meta({ description: 'Another type whose balance gives the days' }),
+  chargeRate: count,
+  offered: z.boolean(),
+});
+
+export const holiday = z.object({
+  date: date.nullable(),
+  weekday: count.nullable().meta({ description: 'In place of a date: 0 for Sunday to 6 for Saturday' }),
+  week: count.nullable().meta({ description: 'Only the first, second… such weekday of each month' }),
+  name: text,
 });
 
 export const balance = z.object({
@@ -16,9 +32,17 @@ export const balance = z.object({
   used: days,
   pending: days,
   available: days,
+  usable: days.meta({ description: 'What can be applied for without taking any year below zero' }),
+  carriedForward: days.nullable(),
+  lapsed: days.nullable(),
+  stated: z.boolean().meta({ description: 'The opening was stated, so nothing is brought forward on top' }),
   leaveType,
 });
-export const balances = z.object({ items: z.array(balance) });
+export const balances = z.object({
+  items: z.array(balance),
+  leaveTypes: z.array(leaveType),
+  holidays: z.array(holiday),
+});
 
 export const ledgerItem = z.object({
   id,
@@ -31,10 +55,32 @@ export const ledgerItem = z.object({
   year: count,
   fromDate: date,
   toDate: date,
+  event: z.enum(EVENTS),
+  number: text,
+  orderNumber: text.nullable(),
+  by: person.nullable(),
+  takenAs: leaveType.pick({ name: true, nameHi: true, chargeRate: true }).nullable(),
 });
-export const ledger = z.object({ opening: days, items: z.array(ledgerItem) });
+
+export const openingPart = z.object({
+  kind: z.enum(OPENING_PARTS),
+  days,
+  date: date.nullable(),
+  orderNumber: text.nullable(),
+  note: text.nullable(),
+  by: person.nullable(),
+});
+
+export const ledger = z.object({
+  opening: days,
+  openingParts: z.array(openingPart),
+  items: z.array(ledgerItem),
+});
 
 export type LeaveType = z.infer<typeof leaveType>;
+export type Holiday = z.infer<typeof holiday>;
 export type Balance = z.infer<typeof balance>;
+export type Balances = z.infer<typeof balances>;
 export type LedgerItem = z.infer<typeof ledgerItem>;
+export type OpeningPart = z.infer<typeof openingPart>;
 export type Ledger = z.infer<typeof ledger>;

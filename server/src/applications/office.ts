@@ -1,0 +1,123 @@
+import {
+  blockedDates,
+  checkRecording,
+  correct,
+  invalid,
+  record,
+  type Application,
+  type Correction,
+  type DateRange,
+  type LeaveOfType,
+  type Person,
+} from '@employee-records/core';
+import { readPerson } from '../accounts/employee.js';
+import { yearAt } from '../balances/balances.js';
+import { lockFeeds } from '../changes/record.js';
+import type { Queryable } from '../database/database.js';
+import { Refused } from '../refused.js';
+import { idOf, laterStep } from './act.js';
+import { applicationColumns, type ApplicationRow } from './rows.js';
+import { firstStep } from './submit.js';
+import { lockApplicantOf, writeWithin, type Write } from './write.js';
+
+/** A clerk at work in an open transaction. Whose records they may touch is for the caller to check. */
+export interface ClerkAtWork {
+  transaction: Queryable;
+  clerkId: string;
+  now: Date;
+}
+
+export interface PaperLeave extends Pick<
+  LeaveOfType,
+  'leaveTypeCode' | 'fromDate' | 'toDate' | 'halfDay' | 'half'
+> {
+  orderNumber: string;
+}
+
+function writeAsClerk<Row>({ transaction, clerkId, now }: ClerkAtWork, step: Write<Row>) {
+  return writeWithin<Row>(transaction, clerkId, now, {
+    ...step,
+    decide(...given) {
+      const decided = step.decide(...given);
+      return 'code' in decided ? decided : { ...decided, clerkId };
+    },
+  });
+}
+
+/** Records leave that was sanctioned on paper. Its order number stands as its reason. */
+export async function recordLeave(
+  at: ClerkAtWork,
+  employeeId: string,
+  leave: PaperLeave,
+): Promise<Application> {
+  const { leaveTypeCode, fromDate, toDate, halfDay, half, orderNumber } = leave;
+  const request = {
+    kind: 'leave',
+    leaveTypeCode,
+    fromDate,
+    toDate,
+    halfDay,
+    half,
+    reason: orderNumber,
+    leaveAddress: null,
+    contact: null,
+  } as const;
+  const clerk = (await readPerson(at.transaction, at.clerkId)) as Person;
+  return writeAsClerk(
+    at,
+    firstStep(
+      employeeId,
+      request,
+      yearAt(at.now),
+      ({ officer, facts, submission, filing }) =>
+        checkRecording(request, facts) ??
+        record(
+          submission as LeaveOfType,
+          { ...filing, approver: officer ?? clerk, requestKey: null },
+          orderNumber,
+          clerk,
+        ),
+    ),
+  );
+}
+
+/** Cancels an approved leave or tour from one of its dates, or moves an earlier cancellation's date back. */
+export async function correctApplication(
+  at: ClerkAtWork,
+  id: string,
+  correction: Correction,
+): Promise<Application> {
+  return writeAsClerk(
+    at,
+    laterStep(idOf(id), { approving: false }, (application, circumstances) =>
+      correct(application, correction, circumstances),
+    ),
+  );
+}
+
+/** Corrects a leave, and records the dates given back as another kind. Gives the new application. */
+export async function changeLeaveKind(
+  at: ClerkAtWork,
+  id: string,
+  {
+    leaveTypeCode,
+    orderNumber,
+    ...correction
+  }: Correction & Pick<PaperLeave, 'leaveTypeCode' | 'orderNumber'>,
+): Promise<Application> {
+  await at.transaction.query(lockApplicantOf, [idOf(id)]);
+  const [before] = await at.transaction.query<ApplicationRow & { presentOfficerId: string | null }>(
+    `select ${applicationColumns}, e.reporting_officer_id as "presentOfficerId"
+     from applications a join employees e on e.id = a.employee_id where a.id = $1`,
+    [id],
+  );
+  if (!before) throw new Refused({ code: 'not-found' });
+  if (before.kind === 'tour') throw new Refused(invalid('leaveTypeCode', { code: 'not-valid' }));
+  const { employeeId, halfDay, half } = before;
+  await lockFeeds(at.transaction, [employeeId, before.officerId, before.presentOfficerId]);
+
+  await correctApplication(at, id, correction);
+  const { toDate } = blockedDates({ ...before, status: 'approved' }) as DateRange;
+  const dates = { fromDate: correction.restoreFrom, toDate, halfDay, half: half ?? undefined };
+  return recordLeave(at, employeeId, { leaveTypeCode, orderNumber, ...dates });
+}

@@ -1,0 +1,62 @@
+import type { Holiday, LeaveType } from '@employee-records/core';
+import type { Queryable } from '../database/database.js';
+
+/** The department's kinds of leave, by code, and its holidays. */
+export interface LeavePolicy {
+  version: string | null;
+  types: LeaveType[];
+  holidays: (Holiday & { office: string | null })[];
+}
+
+const typeColumns = Object.entries({
+  code: 'code',
+  name: 'name',
+  nameHi: 'name_hi',
+  allowsHalfDay: 'allows_half_day',
+  maxDaysPerApplication: 'max_days_per_application',
+  carriesForward: 'carries_forward',
+  carryLimit: 'carry_limit',
+  countsHolidays: 'counts_holidays',
+  needsBalance: 'needs_balance',
+  chargedTo: 'charged_to',
+  chargeRate: 'charge_rate',
+  offered: 'offered',
+} satisfies Record<keyof LeaveType, string>).map(([field, column]) => `${column} as "${field}"`);
+
+/** SQL for the `LeavePolicy`, which is null while it is still at the given version. */
+export const policyUnless = (version: string): string => `
+  case when (select version from leave_policy) = ${version}::uuid then null else json_build_object(
+    'version', (select version from leave_policy),
+    'types', array(select t from (select ${typeColumns.join(', ')} from leave_types) t order by code),
+    'holidays', array(select h from holidays h order by date, weekday, week, office)
+  ) end`;
+
+export async function readPolicy(database: Queryable): Promise<LeavePolicy> {
+  const held = heldPolicy();
+  const [row] = await database.query<{ policy: LeavePolicy | null }>(
+    `select ${policyUnless('$1')} as policy`,
+    [held.version],
+  );
+  return held.current(row?.policy ?? null);
+}
+
+let latest: LeavePolicy = { version: null, types: [], holidays: [] };
+
+/**
+ * The policy seldom changes, so a statement is told which version is held here and sends only a different one.
+ * What `current` gives is therefore always of the same moment as the statement's other columns.
+ */
+export function heldPolicy() {
+  const held = latest;
+  return { version: held.version, current: (sent: LeavePolicy | null) => (sent ? (latest = sent) : held) };
+}
+
+export const typeOf = (policy: LeavePolicy, code: string | null): LeaveType | undefined =>
+  policy.types.find((type) => type.code === code);
+
+const officeKey = (office: string) => office.trim().toLowerCase();
+
+export const holidaysAt = (policy: LeavePolicy, ownOffice: string): Holiday[] =>
+  policy.holidays
+    .filter(({ office }) => office === null || officeKey(office) === officeKey(ownOffice))
+    .map(({ date, weekday, week, name }) => ({ date, weekday, week, name }));
