@@ -6,7 +6,7 @@ import { describeOnPostgres } from './support/databases.js';
 import { leave, useOffice } from './support/office.js';
 
 const ROLE_SQL = readFileSync(new URL('../../sql/personnel-role.sql', import.meta.url), 'utf8');
-const OWN_TABLES = ['employees', 'leave_types', 'opening_balances', 'service_book_entries'];
+const OWN_TABLES = ['employees', 'leave_types', 'holidays', 'opening_balances', 'service_book_entries'];
 
 describeOnPostgres("the personnel system's role", (context) => {
   const office = useOffice(context);
@@ -21,7 +21,7 @@ describeOnPostgres("the personnel system's role", (context) => {
   });
   afterAll(() => system.close());
 
-  test('writes the four tables, and the app shows what it wrote', async () => {
+  test('writes its tables, and the app shows what it wrote', async () => {
     await system.transaction(({ script }) =>
       script(`
         insert into employees (employee_code, name, designation, office, department) values ('N1', 'New', 'Officer', 'Theog', 'Revenue');
@@ -40,6 +40,17 @@ describeOnPostgres("the personnel system's role", (context) => {
     ]);
   });
 
+  test('sets a type to carry, lists holidays and adds credits', async () => {
+    await system.transaction(({ script }) =>
+      script(`
+        update leave_types set carries_forward = true, carry_limit = 40 where code = 'EL';
+        insert into holidays (date, name) values ('2027-03-22', 'Holi');
+        insert into leave_credits select id, 'EL', '2027-07-01', 15, '7/2027' from employees`),
+    );
+    expect(await office.meera.balance('EL', 2028)).toMatchObject({ opening: 40 });
+    expect((await office.meera.read('/leave-balances')).holidays).toMatchObject([{ name: 'Holi' }]);
+  });
+
   test('reads applications, and ends the sessions of someone whom it marks inactive', async () => {
     await office.meera.submit(leave('2027-03-15'));
     expect(await system.query('select status, days from applications')).toEqual([
@@ -53,15 +64,18 @@ describeOnPostgres("the personnel system's role", (context) => {
     const rights = await office.sql(
       `select tablename || ' ' || privilege as granted
        from pg_tables, unnest(array['select', 'insert', 'update', 'delete', 'truncate', 'trigger']) privilege
-       where schemaname = 'public' and tablename <> all($1) and has_table_privilege('pmis', tablename::text, privilege)`,
+       where schemaname = 'public' and tablename <> all($1) and has_table_privilege('pmis', tablename::text, privilege)
+       order by 1`,
       OWN_TABLES,
     );
-    expect(rights).toEqual([{ granted: 'applications select' }]);
+    expect(rights).toEqual([{ granted: 'applications select' }, { granted: 'leave_credits select' }]);
   });
 
   test.each([
     'update leave_usage set used = 0, pending = 0',
     'delete from balance_ledger',
+    'update leave_credits set days = 1',
+    'delete from opening_history',
     'select password_hash from accounts',
     `update applications set status = 'approved'`,
     'delete from employees',
