@@ -29,7 +29,8 @@ export interface SubmissionFacts {
 export const withTerms = (span: Span, leave: LeaveFacts | undefined): Span =>
   leave?.type ? { ...span, ...termsOf(span, leave.type, leave.holidays) } : span;
 
-const balancesCharged = ({ type, balances }: LeaveFacts) =>
+/** The balances that leave of this type takes its days from. */
+export const balancesCharged = ({ type, balances }: Pick<LeaveFacts, 'type' | 'balances'>) =>
   balances.filter(({ leaveTypeCode }) => leaveTypeCode === (type?.chargedTo ?? type?.code));
 
 /** What the dates would leave of each year of the balance that their type is charged to. */
