@@ -44,6 +44,8 @@ export function buildWeb() {
   const sources = [...settings, 'index.ts', 'src', 'build', 'assets', 'public'].map((path) => `app/${path}`);
   build('web', sources, (folder) => {
     console.error('Building the web app. This takes a minute or two the first time.');
-    expo('build the web app', ['export', '--platform', 'web', '--output-dir', folder]);
+    expo('build the web app', ['export', '--platform', 'web', '--output-dir', folder], {
+      env: { APP_TARGET: 'web' },
+    });
   });
 }

@@ -8,7 +8,8 @@ import { changeRoutes } from './changes/routes.js';
 import { prepared } from './database/database.js';
 import { SECOND } from './durations.js';
 import { serviceBookRoutes } from './service-book/routes.js';
-import type { Services } from './context.js';
+import type { Accounts } from './accounts/accounts.js';
+import type { Context } from './context.js';
 import type { Api } from './http/api.js';
 import { guardRoutes } from './http/access.js';
 import { authenticate } from './accounts/caller.js';
@@ -18,6 +19,11 @@ import { readBodiesAsJson, useWireSchemas } from './http/parsing.js';
 import { handleClientError, handleError, sendProblem } from './http/problems.js';
 import type { Settings } from './http/settings.js';
 import { webRoutes } from './http/web.js';
+
+/** What a server is built from. `serve`, `demo` and the stand-in differ in these alone. */
+export interface Services extends Context {
+  accounts: Accounts;
+}
 
 const LARGEST_BODY = 64 * 1024;
 const ping = prepared('select 1');
@@ -52,7 +58,8 @@ async function apiRoutes(api: Api, services: Services): Promise<void> {
     () => services.database.query(ping).then(() => ({ status: 'ok' as const })),
   );
 
-  for (const routes of [accountRoutes, serviceBookRoutes, balanceRoutes, applicationRoutes, changeRoutes]) {
+  accountRoutes(api, services, services.accounts);
+  for (const routes of [serviceBookRoutes, balanceRoutes, applicationRoutes, changeRoutes]) {
     routes(api, services);
   }
 }

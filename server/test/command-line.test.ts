@@ -22,7 +22,7 @@ describe('the command line', () => {
     expect(await run(['--version'])).toMatchObject({ status: 0, stdout: `${version}\n` });
     const { stdout } = await run(['--help']);
     expect(stdout.match(/(?<=^ {2})[a-z]+/gm)!.join()).toBe(
-      'demo,serve,codes,import,export,verify,reassign,help',
+      'demo,serve,codes,import,export,verify,reassign,clerk,help',
     );
   });
 

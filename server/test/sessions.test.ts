@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { clearSpentRows } from '../src/database/housekeeping.js';
+import { clearSpentRows } from '../src/housekeeping.js';
 import { DAY, MINUTE, SECOND } from '../src/durations.js';
 import { accountCalls } from './support/accounts.js';
 import { describeOnBoth } from './support/databases.js';
@@ -66,19 +66,55 @@ describeOnBoth('sessions', (context) => {
     }
   });
 
-  it("ends the account's other sessions, and its code, when the password changes", async () => {
-    const [here, elsewhere, code] = [await session(), await session(), await issueCode()];
+  it("ends the account's other sessions when the password changes", async () => {
+    const [here, elsewhere] = [await session(), await session()];
     expect(
       (await setPassword(here, { currentPassword: PASSWORD, newPassword: 'a new password' })).status,
     ).toBe(204);
-    expect([await isSignedIn(here), await isOver(elsewhere), (await login(code)).status]).toEqual([
-      true,
-      true,
-      401,
-    ]);
+    expect([await isSignedIn(here), await isOver(elsewhere)]).toEqual([true, true]);
   });
 
-  it('refuses a short password, the employee code, and guesses at the current password', async () => {
+  it('are taken back by a new code, with the password, from whoever used a stray slip', async () => {
+    const application = await office.meera.submit(leave('2027-04-01'));
+    const signIn = async (credential: object) => (await login(credential, 'anil')).body;
+    const withPassword = await signIn(await issueCode('anil'));
+    await setPassword(withPassword, { newPassword: 'the wrong person' });
+    const withoutPassword = await signIn(await issueCode('anil'));
+    const code = await issueCode('anil');
+
+    for (const stranger of [withPassword, withoutPassword]) {
+      expect((await office.withToken(stranger.accessToken).decide(application, 'approve')).status).toBe(401);
+      expect((await setPassword(stranger, { newPassword: 'once more, then' })).status).toBe(401);
+      expect(await isOver(stranger)).toBe(true);
+    }
+    expect((await signIn({ password: 'the wrong person' })).code).toBe('bad-credentials');
+    expect(await isSignedIn(await signIn(code))).toBe(true);
+  });
+
+  it('leaves nothing of the sign-ins and refreshes that race a new code', async () => {
+    for (let round = 0; round < 6; round++) {
+      const code = await issueCode();
+      const again = () => login(code, 'meera', { 'idempotency-key': 'mine' });
+      const { body: first } = await again();
+      const racing = Promise.all([refresh(first), ...Array.from({ length: 4 }, again)]);
+      await issueCode();
+      for (const { body } of await racing) expect(await isSignedIn(body)).toBe(false);
+    }
+  });
+
+  it.each([
+    ['a first password', issueCode, undefined],
+    ['a change of password', async () => undefined, PASSWORD],
+  ])('says that %s was saved, however often it is sent', async (_, credential, currentPassword) => {
+    const tokens = await session(await credential());
+    const send = async (from = tokens, newPassword = 'a new password') =>
+      (await setPassword(from, { currentPassword, newPassword })).status;
+    expect([...(await Promise.all([send(), send()])), await send()]).toEqual([204, 204, 204]);
+    expect(await send(tokens, 'yet another one')).toBe(422);
+    expect(await send(await session({ password: 'a new password' }))).toBe(422);
+  });
+
+  it('refuses a short password, the employee code, the current password, and guesses at it', async () => {
     await office.sql(`update employees set employee_code = 'HP004512' where employee_code = 'meera'`);
     const { body: tokens } = await login(undefined, 'HP004512');
     const change = async (currentPassword: string, newPassword: string) =>
@@ -86,6 +122,9 @@ describeOnBoth('sessions', (context) => {
     expect((await change(PASSWORD, 'seven77')).faults).toMatchObject({ newPassword: { code: 'too-short' } });
     expect((await change(PASSWORD, 'hp004512')).faults).toEqual({
       newPassword: { code: 'password-is-code' },
+    });
+    expect((await change(PASSWORD, PASSWORD))?.faults).toEqual({
+      newPassword: { code: 'password-unchanged' },
     });
     for (let guess = 0; guess < 5; guess++) {
       expect((await change('a guess', 'a new password')).faults).toEqual({
@@ -98,26 +137,18 @@ describeOnBoth('sessions', (context) => {
 
   it('clears what is spent, and nothing sooner', async () => {
     await office.meera.apply(leave('2027-04-01'), { 'idempotency-key': 'one' });
-    await issueCode();
+    await issueCode('ravi');
     await login({ password: 'a guess' });
     const tables = [
       'access_tokens',
       'sign_in_failures',
-      'accounts where code_hash is not null',
       'idempotency_records',
       'sessions',
       'changes',
+      'accounts where code_hash is not null',
     ];
     let elapsed = 0;
-    for (const [cleared, age] of [
-      0,
-      16 * MINUTE,
-      2 * DAY,
-      7.5 * DAY,
-      9 * DAY,
-      31 * DAY,
-      91 * DAY,
-    ].entries()) {
+    for (const [cleared, age] of [0, 16 * MINUTE, 2 * DAY, 9 * DAY, 31 * DAY, 91 * DAY, 98 * DAY].entries()) {
       office.wait(age - elapsed);
       elapsed = age;
       await clearSpentRows(office.records());

@@ -3,11 +3,11 @@ import type { Context } from '../context.js';
 import type { Caller } from './caller.js';
 import { changePassword } from './change-password.js';
 import { endSession, refreshSession } from './sessions.js';
-import { signIn } from './sign-in.js';
+import { signIn, type Device } from './sign-in.js';
 
 /** How people get and give up their tokens. Each call throws `Refused` when it is refused. */
 export interface Accounts {
-  login(request: LoginRequest, address: string): Promise<LoginReply>;
+  login(request: LoginRequest, device: Device): Promise<LoginReply>;
   refresh(refreshToken: string): Promise<Tokens>;
   logout(caller: Caller): Promise<void>;
   changePassword(caller: Caller, request: PasswordRequest): Promise<void>;
@@ -15,7 +15,7 @@ export interface Accounts {
 
 export function storedAccounts(context: Context): Accounts {
   return {
-    login: (request, address) => signIn(context, request, address),
+    login: (request, device) => signIn(context, request, device),
     refresh: (refreshToken) => refreshSession(context, refreshToken),
     logout: (caller) => endSession(context, caller.sessionId),
     changePassword: (caller, request) => changePassword(context, caller, request),

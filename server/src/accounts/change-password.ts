@@ -1,26 +1,37 @@
-import { invalid, newPasswordFault, type PasswordRequest, type Refusal } from '@employee-records/core';
+import { invalid, newPasswordFault, type PasswordRequest } from '@employee-records/core';
 import { prepared, type Call, type Decision } from '../database/database.js';
 import { Refused } from '../refused.js';
 import type { Context } from '../context.js';
 import type { Caller } from './caller.js';
+import { opens, stillSignedIn } from './links.js';
+import { withAccountLocked } from './lock.js';
 import { passwords } from './secrets.js';
-import { lockAccount } from './sign-in.js';
-import { countFailure, failuresUnder, throttleAccount, type Failures } from './throttle.js';
+import {
+  attemptValues,
+  countFailure,
+  failuresOfAttempt,
+  forgive,
+  throttle,
+  type Attempt,
+  type Failures,
+} from './throttle.js';
 
 const readCredentials = prepared(`
-  select s.may_set_password, a.password_hash, ${failuresUnder('$2')} as failures
-  from sessions s join accounts a using (subject) where s.id = $1`);
+  select s.may_set_password, s.has_set_password, a.password_hash, failures.*
+  from sessions s join employees e on ${stillSignedIn('s', 'e')} join accounts a on ${opens('a', 'e')},
+    ${failuresOfAttempt} failures
+  where s.id = $5`);
 
 const storePassword = prepared(`
-  with other_sessions as (delete from sessions where subject = $1 and id <> $2),
-    this_session as (update sessions set may_set_password = false where id = $2),
-    forgiven as (delete from sign_in_failures where key = upper($4))
-  update accounts set password_hash = $3, code_hash = null, code_expires_at = null where subject = $1`);
+  with other_sessions as (delete from sessions where employee_id = $1 and id <> $2),
+    this_session as (update sessions set may_set_password = false, has_set_password = true where id = $2),
+    forgiven as (${forgive('$4', '$5')})
+  update accounts set password_hash = $3, code_hash = null, code_expires_at = null where employee_id = $1`);
 
-interface CredentialsRow {
+interface CredentialsRow extends Failures {
   may_set_password: boolean;
+  has_set_password: boolean;
   password_hash: string | null;
-  failures: Failures | null;
 }
 
 export function checkNewPassword({ employeeCode }: Caller, newPassword: string): void {
@@ -28,40 +39,45 @@ export function checkNewPassword({ employeeCode }: Caller, newPassword: string):
   if (fault) throw new Refused(invalid('newPassword', fault));
 }
 
-/** Guesses at the current password are throttled like sign-ins, so an unlocked phone does not give it away. */
+/**
+ * Guesses at the current password are throttled like sign-ins, from all addresses as one, so an unlocked phone
+ * does not give it away. The session that set a password may send it again, since its reply may have been lost.
+ */
 export async function changePassword(
   { database, now }: Context,
   caller: Caller,
   { currentPassword, newPassword }: PasswordRequest,
 ): Promise<void> {
   checkNewPassword(caller, newPassword);
-  const { sessionId, subject } = caller;
-  const throttleKey = `password:${subject}`;
-  const read: Call = [readCredentials, [sessionId, throttleKey]];
+  const { employeeId, employeeCode, sessionId, subject } = caller;
+  const attempt: Attempt = { employeeCode, address: employeeId, secret: 'current password' };
+  const read: Call = [readCredentials, [...attemptValues(attempt, now()), sessionId]];
 
   function admit([row]: CredentialsRow[]): CredentialsRow {
     if (!row) throw new Refused({ code: 'session-expired' });
-    if (row.may_set_password) return row;
-    if (!currentPassword) throw new Refused(invalid('currentPassword', { code: 'required' }));
-    throttleAccount(row.failures, now());
+    throttle(row, now());
     return row;
   }
 
   const compared = admit(await database.query(...read));
-  const allowed =
-    compared.may_set_password || (await passwords.matches(compared.password_hash, currentPassword ?? ''));
+  const isStored = (typed: string) => passwords.matches(compared.password_hash, typed);
+  const allowed = compared.may_set_password || (currentPassword && (await isStored(currentPassword)));
   const newHash = allowed ? await passwords.hashOf(newPassword) : null;
+  const repeated = !allowed && compared.has_set_password && (await isStored(newPassword));
 
-  const refusal = await database.readThenWrite(
-    [lockAccount, [subject]],
-    read,
-    (rows: CredentialsRow[]): Decision<Refusal | null> =>
-      admit(rows).password_hash === compared.password_hash && newHash
-        ? { write: [storePassword, [subject, sessionId, newHash, throttleKey]], result: null }
-        : {
-            write: countFailure([throttleKey], now()),
-            result: invalid('currentPassword', { code: 'wrong-password' }),
-          },
-  );
-  if (refusal) throw new Refused(refusal);
+  function settle(rows: CredentialsRow[]): Decision<'saved' | 'refused' | 'overtaken'> {
+    if (admit(rows).password_hash !== compared.password_hash) return { result: 'overtaken' };
+    if (repeated) return { result: 'saved' };
+    if (!newHash) return { write: countFailure(attempt, now()), result: 'refused' };
+    const values = [employeeId, sessionId, newHash, employeeCode, attempt.address];
+    return { write: [storePassword, values], result: 'saved' };
+  }
+
+  const outcome = await withAccountLocked(database, subject, read, settle);
+  // Most likely by this request's own earlier try, which was only slow.
+  if (outcome === 'overtaken')
+    return changePassword({ database, now }, caller, { currentPassword, newPassword });
+  if (outcome === 'refused') {
+    throw new Refused(invalid('currentPassword', { code: currentPassword ? 'wrong-password' : 'required' }));
+  }
 }

@@ -1,20 +1,25 @@
 import { loginRequest, passwordRequest, refreshRequest } from '@employee-records/core';
 import { loginReply, me, tokens } from '@employee-records/core/replies';
-import { noContent, type Api } from '../http/api.js';
+import { idempotencyHeaders, noContent, type Api } from '../http/api.js';
 import { bearerToken } from '../http/access.js';
-import type { Services } from '../context.js';
+import type { Context } from '../context.js';
+import type { Accounts } from './accounts.js';
 import { readMe } from './me.js';
 
-export function accountRoutes(api: Api, services: Services): void {
-  const { accounts } = services;
-
+export function accountRoutes(api: Api, context: Context, accounts: Accounts): void {
   api.post(
     '/auth/login',
     {
       config: { access: 'anyone' },
-      schema: { summary: 'Sign in', body: loginRequest, response: { 200: loginReply } },
+      schema: {
+        summary: 'Sign in',
+        headers: idempotencyHeaders,
+        body: loginRequest,
+        response: { 200: loginReply },
+      },
     },
-    (request) => accounts.login(request.body, request.ip),
+    ({ body, ip, headers }) =>
+      accounts.login(body, { address: ip, idempotencyKey: headers['idempotency-key'] }),
   );
 
   api.post(
@@ -53,6 +58,6 @@ export function accountRoutes(api: Api, services: Services): void {
       config: { access: 'employee-in-query' },
       schema: { summary: 'The signed-in employee', response: { 200: me } },
     },
-    (request) => readMe(services, bearerToken(request)),
+    (request) => readMe(context, bearerToken(request)),
   );
 }

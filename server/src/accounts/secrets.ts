@@ -2,6 +2,7 @@ import { hash as digest, randomBytes, randomInt } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { hash, verify } from '@node-rs/argon2';
 import { Refused } from '../refused.js';
+import { withLatinDigits } from './typed-code.js';
 
 export const randomToken = (): string => randomBytes(24).toString('base64url');
 
@@ -16,26 +17,30 @@ export const randomCode = (): string =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
 const LONGEST_QUEUE = 100;
-let queued = 0;
-let lastInQueue: Promise<unknown> = Promise.resolve();
 
 /**
  * Hashes take turns, and while others wait each is followed by a rest of its own length. So a burst of sign-ins
  * takes at most half a core in each process, and leaves the remainder for other calls.
  */
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (queued >= LONGEST_QUEUE) throw new Refused({ code: 'slow-down', retryAfterSeconds: 5 });
-  queued++;
-  const started = lastInQueue.then(() => performance.now());
-  const result = started.then(work);
-  const rest = async () => --queued > 0 && setTimeout(performance.now() - (await started));
-  lastInQueue = result.then(rest, rest);
-  return result;
+function hashQueue() {
+  let queued = 0;
+  let lastInQueue: Promise<unknown> = Promise.resolve();
+  return <Result>(work: () => Promise<Result>): Promise<Result> => {
+    if (queued >= LONGEST_QUEUE) throw new Refused({ code: 'slow-down', retryAfterSeconds: 5 });
+    queued++;
+    const started = lastInQueue.then(() => performance.now());
+    const result = started.then(work);
+    const rest = async () => --queued > 0 && setTimeout(performance.now() - (await started));
+    lastInQueue = result.then(rest, rest);
+    return result;
+  };
 }
 
 /** Argon2id, the library's default, at a cost in KiB and passes. */
 function secretKind(memoryCost: number, timeCost: number, tidy: (typed: string) => string) {
   const hashOf = (secret: string) => hash(tidy(secret), { memoryCost, timeCost, parallelism: 1 });
+  // Its own queue, so that a flood of wrong passwords does not hold up a one-time code.
+  const inTurn = hashQueue();
   return {
     hashOf,
     /** Takes as long when nothing is stored, so that the time does not tell who has an account. */
@@ -48,4 +53,6 @@ function secretKind(memoryCost: number, timeCost: number, tidy: (typed: string) 
 export const passwords = secretKind(19_456, 2, (typed) => typed.normalize('NFKC'));
 
 /** A code is random and lasts a week, so a light hash protects it, and a state's codes take minutes to make. */
-export const oneTimeCodes = secretKind(1024, 1, (typed) => typed.replace(/[\s-]/g, '').toUpperCase());
+export const oneTimeCodes = secretKind(1024, 1, (typed) =>
+  withLatinDigits(typed).replace(/[\s-]/g, '').toUpperCase(),
+);

@@ -6,14 +6,16 @@ import { Refused } from '../refused.js';
 import type { Context } from '../context.js';
 import { stillSignedIn } from './links.js';
 import { hashToken, randomToken } from './secrets.js';
+import { forgive, type Attempt } from './throttle.js';
 
 const ACCESS_LIFE = 15 * MINUTE;
 const REFRESH_LIFE = 30 * DAY;
+const CODE_REPEAT_LIFE = 15 * MINUTE;
 
 /** Ends a statement whose `session` is the row to issue for. Takes $1 to $4 from `issue`. */
 const insertAccessToken = `
-  insert into access_tokens (token_hash, session_id, employee_id, subject, expires_at)
-  select $1, id, employee_id, subject, $2 from session`;
+  insert into access_tokens (token_hash, session_id, employee_id, subject, session_epoch, expires_at)
+  select $1, id, employee_id, subject, session_epoch, $2 from session`;
 
 function issue(refreshToken: string, now: Date) {
   const accessToken = randomToken();
@@ -28,31 +30,42 @@ function issue(refreshToken: string, now: Date) {
   };
 }
 
+/** A code that came with a key is kept for that key until $11, and one that came without is cleared. */
 const openStatement = prepared(`
   with session as (
-    insert into sessions (refresh_hash, expires_at, family_hash, rotation_key, employee_id, subject, may_set_password)
-    values ($3, $4, $5, $6, $7, $8, $9::text is not null) returning *
+    insert into sessions
+      (refresh_hash, expires_at, family_hash, rotation_key, employee_id, subject, session_epoch, may_set_password)
+    values ($3, $4, $5, $6, $7, $8, $9, $10) returning *
   ), spent_code as (
-    update accounts set code_hash = null, code_expires_at = null where subject = $8 and code_hash = $9
-  ), forgiven as (
-    delete from sign_in_failures where key = upper($10)
-  ) ${insertAccessToken}`);
+    update accounts set has_signed_in = true, code_expires_at = $11, code_key_hash = $12,
+      code_hash = case when $12::bytea is not null then code_hash end
+    where $10 and subject = $8 and code_key_hash is null
+  ), forgiven as (${forgive('$13', '$14')}) ${insertAccessToken}`);
 
-interface Entrant {
+/** An attempt that succeeded. */
+interface Entrant extends Attempt {
   employeeId: string;
   subject: string;
-  /** The hash of the one-time code that this sign-in uses up, if it is by code. */
-  codeHash: string | null;
-  throttleKey: string;
+  /** As read beside the credentials, so that whatever has voided them since then also ends this session. */
+  epoch: number;
+  keyHash: Buffer | null;
 }
 
 /** A refresh token is `family.secret`. The family stays for the whole session, and names it. */
 export function openSession(entrant: Entrant, now: Date): { tokens: Tokens; write: Call } {
   const family = randomToken();
   const { tokens, values } = issue(`${family}.${randomToken()}`, now);
-  const { employeeId, subject, codeHash, throttleKey } = entrant;
-  const session = [hashToken(family), randomBytes(32), employeeId, subject, codeHash, throttleKey];
-  return { tokens, write: [openStatement, [...values, ...session]] };
+  const { employeeId, subject, epoch, secret, keyHash, employeeCode, address } = entrant;
+  const session = [
+    hashToken(family),
+    randomBytes(32),
+    employeeId,
+    subject,
+    epoch,
+    secret === 'one-time code',
+  ];
+  const spentCode = [keyHash && after(now, CODE_REPEAT_LIFE), keyHash];
+  return { tokens, write: [openStatement, [...values, ...session, ...spentCode, employeeCode, address]] };
 }
 
 const lockSession = prepared('select from sessions where family_hash = $1 for update');

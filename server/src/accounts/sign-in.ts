@@ -1,39 +1,45 @@
 import type { Employee, LoginReply, LoginRequest, Refusal } from '@employee-records/core';
 import { prepared, type Call, type Decision } from '../database/database.js';
-import { lockFor } from '../database/locks.js';
 import { Refused } from '../refused.js';
 import type { Context } from '../context.js';
 import { employeeJson } from './employee.js';
-import { oneTimeCodes, passwords } from './secrets.js';
+import { withAccountLocked } from './lock.js';
+import { hashToken, oneTimeCodes, passwords } from './secrets.js';
 import { openSession } from './sessions.js';
 import {
-  addressKey,
+  attemptValues,
   countFailure,
-  failuresUnder,
-  throttleAccount,
-  throttleAddress,
+  failuresOfAttempt,
+  throttle,
+  type Attempt,
   type Failures,
 } from './throttle.js';
+import { employeeWithCode, foldedCode } from './typed-code.js';
 
-/** Held by whatever checks or changes an account's credentials. */
-export const lockAccount = prepared(`select ${lockFor('account', '$1')}`);
+/** Where a sign-in came from. */
+export interface Device {
+  address: string;
+  idempotencyKey?: string;
+}
 
+/** A code that has been used remains only for the key ($5) that used it. */
 const readAccount = prepared(`
-  select link.subject, a.password_hash, case when a.code_expires_at > $2 then a.code_hash end as code_hash,
-    case when e.active then ${employeeJson('e')} end as employee,
-    ${failuresUnder('$3')} as account_failures, ${failuresUnder('$4')} as address_failures
-  from (select upper($1) as code) given
-  left join employees e on upper(e.employee_code) = given.code
-  cross join lateral (select coalesce(upper(e.auth_subject), given.code) as subject) link
-  left join accounts a on a.subject = link.subject`);
+  select link.subject, a.password_hash, a.code_expires_at <= $4 as code_expired,
+    case when a.code_key_hash is null or a.code_key_hash = $5 then a.code_hash end as code_hash,
+    case when e.active then ${employeeJson('e')} end as employee, e.session_epoch, failures.*
+  from ${failuresOfAttempt} failures
+  left join ${employeeWithCode('$1')} e on true
+  cross join lateral (select coalesce(upper(e.auth_subject), ${foldedCode('$1')}) as subject) link
+  left join accounts a on a.subject = link.subject
+    and (select id from employees where id = a.employee_id) is not distinct from e.id`);
 
-interface AccountRow {
+interface AccountRow extends Failures {
   subject: string;
   password_hash: string | null;
   code_hash: string | null;
+  code_expired: boolean | null;
   employee: Employee | null;
-  account_failures: Failures | null;
-  address_failures: Failures | null;
+  session_epoch: number;
 }
 
 /**
@@ -43,17 +49,16 @@ interface AccountRow {
 export async function signIn(
   { database, now }: Context,
   { employeeCode, password, oneTimeCode }: LoginRequest,
-  address: string,
+  { address, idempotencyKey }: Device,
 ): Promise<LoginReply> {
   const byCode = typeof oneTimeCode === 'string';
-  const throttleKey = `code:${employeeCode}`;
-  const keys = [throttleKey, addressKey(address, now())];
-  const read: Call = [readAccount, [employeeCode, now(), ...keys]];
+  const attempt: Attempt = { employeeCode, address, secret: byCode ? 'one-time code' : 'password' };
+  const keyHash = idempotencyKey ? hashToken(idempotencyKey) : null;
+  const read: Call = [readAccount, [...attemptValues(attempt, now()), keyHash]];
 
   function admit(rows: AccountRow[]) {
     const account = rows[0] as AccountRow;
-    throttleAccount(account.account_failures, now());
-    throttleAddress(account.address_failures, now());
+    throttle(account, now());
     return { ...account, stored: byCode ? account.code_hash : account.password_hash };
   }
 
@@ -61,20 +66,21 @@ export async function signIn(
   const kind = byCode ? oneTimeCodes : passwords;
   const matches = await kind.matches(compared.stored, oneTimeCode ?? password ?? '');
 
-  const outcome = await database.readThenWrite(
-    [lockAccount, [compared.subject]],
-    read,
-    (rows: AccountRow[]): Decision<LoginReply | Refusal> => {
-      const { stored, subject, employee } = admit(rows);
-      if (!matches || stored !== compared.stored || subject !== compared.subject) {
-        return { write: countFailure(keys, now()), result: { code: 'bad-credentials' } };
-      }
-      if (!employee) return { result: { code: 'no-service-record' } };
-      const entrant = { employeeId: employee.id, subject, codeHash: byCode ? stored : null, throttleKey };
-      const { tokens, write } = openSession(entrant, now());
-      return { write, result: { ...tokens, employee, mustSetPassword: byCode } };
-    },
-  );
+  function settle(rows: AccountRow[]): Decision<LoginReply | Refusal> {
+    const { stored, subject, employee, code_expired, session_epoch: epoch } = admit(rows);
+    if (!matches || stored !== compared.stored || subject !== compared.subject) {
+      return { write: countFailure(attempt, now()), result: { code: 'bad-credentials' } };
+    }
+    if (byCode && code_expired) return { result: { code: 'bad-credentials', expired: true } };
+    if (!employee) return { result: { code: 'no-service-record' } };
+    const { tokens, write } = openSession(
+      { ...attempt, employeeId: employee.id, subject, epoch, keyHash },
+      now(),
+    );
+    return { write, result: { ...tokens, employee, mustSetPassword: byCode } };
+  }
+
+  const outcome = await withAccountLocked(database, compared.subject, read, settle);
   if ('code' in outcome) throw new Refused(outcome);
   return outcome;
 }

@@ -1,10 +1,15 @@
 import { pipeline } from 'node:stream/promises';
 import type { Command } from 'commander';
 import { stringify } from 'csv-stringify';
-import { issueCodes, recipientsByCode, recipientsWithoutAccess } from '../accounts/codes.js';
+import { issueCodes, issueCodesToNew, recipientsByCode } from '../accounts/codes.js';
 import { withDatabase } from './with-database.js';
 
 const columns = ['employee_code', 'one_time_code', 'expires_at', 'name', 'office'];
+
+const printCsv = (issued: AsyncIterable<object>) =>
+  pipeline(issued, stringify({ header: true, columns, escape_formulas: true }), process.stdout, {
+    end: false,
+  });
 
 async function codes(given: string[], options: { new?: boolean }, command: Command): Promise<void> {
   const employeeCodes = given.map((code) => code.trim());
@@ -14,11 +19,9 @@ async function codes(given: string[], options: { new?: boolean }, command: Comma
 
   await withDatabase(async (database) => {
     const context = { database, now: () => new Date() };
-    const recipients = await (options.new
-      ? recipientsWithoutAccess(context)
-      : recipientsByCode(context, employeeCodes));
-    const csv = stringify({ header: true, columns, escape_formulas: true });
-    await issueCodes(context, recipients, (issued) => pipeline(issued, csv, process.stdout, { end: false }));
+    if (options.new) return issueCodesToNew(context, printCsv);
+    const recipients = await recipientsByCode(context, employeeCodes);
+    await issueCodes(context, recipients, printCsv);
     for (const { employee_code } of recipients.filter(({ name }) => name === null)) {
       console.error(`${employee_code} has no service record yet. The code will work once it is imported.`);
     }
@@ -28,7 +31,7 @@ async function codes(given: string[], options: { new?: boolean }, command: Comma
 export function registerCodes(program: Command): void {
   program
     .command('codes')
-    .description('issue one-time codes for a first sign-in or a forgotten password, and print them as CSV')
+    .description("print new one-time codes as CSV; each voids its person's password and ends their sessions")
     .argument('[employee-codes...]')
     .option('--new', 'every active employee with neither a password nor a live code')
     .action(codes);

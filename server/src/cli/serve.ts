@@ -2,7 +2,7 @@ import cluster from 'node:cluster';
 import { availableParallelism } from 'node:os';
 import type { Command } from 'commander';
 import { storedAccounts } from '../accounts/accounts.js';
-import { startHousekeeping } from '../database/housekeeping.js';
+import { startHousekeeping } from '../housekeeping.js';
 import { openPostgres } from '../database/postgres.js';
 import { buildServer } from '../server.js';
 import { readSettings, type Settings } from '../http/settings.js';

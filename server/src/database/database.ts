@@ -60,6 +60,9 @@ export interface Database extends Queryable {
 /** The database cannot be reached, or is too busy to answer in time. The same call may succeed later. */
 export class DatabaseUnavailable extends Error {}
 
+/** Another transaction holds a lock that the statement needed. */
+export class LockUnavailable extends DatabaseUnavailable {}
+
 /** The name of the constraint that a failed statement broke, if that is why it failed. */
 export function brokenConstraint(error: unknown): string | undefined {
   return error instanceof Error && 'constraint' in error && typeof error.constraint === 'string'

@@ -2,7 +2,13 @@ import { pipeline } from 'node:stream/promises';
 import pg from 'pg';
 import { from as copyStream } from 'pg-copy-streams';
 import { columnParsers, sessionSettings } from './column-types.js';
-import { DatabaseUnavailable, type Database, type Prepared, type Transaction } from './database.js';
+import {
+  DatabaseUnavailable,
+  LockUnavailable,
+  type Database,
+  type Prepared,
+  type Transaction,
+} from './database.js';
 
 /** Prepared statements are index look-ups whatever their values, even in a table that was empty when planned. */
 const preparedSettings = `
@@ -14,9 +20,11 @@ const preparedSettings = `
 const query_timeout = 12_000;
 
 /** Lost connection, refused sign-in, missing database, exhausted resources, shutdown, time-outs, read-only. */
-const unavailableStates = /^(08|28|3D|53|57|55P03|25P03|25006)/;
+const unavailableStates = /^(08|28|3D|53|57|25P03|25006)/;
+const LOCK_NOT_AVAILABLE = '55P03';
 
 function rethrow(error: Error & { code?: string }): never {
+  if (error.code === LOCK_NOT_AVAILABLE) throw new LockUnavailable(error.message, { cause: error });
   if (error instanceof pg.DatabaseError && !unavailableStates.test(error.code ?? '')) throw error;
   throw new DatabaseUnavailable(error.message || error.code, { cause: error });
 }

@@ -3,8 +3,8 @@ import { PASSWORD, type useOffice } from './office.js';
 
 /** The account calls of an office, as someone who is not yet signed in makes them. */
 export function accountCalls(office: ReturnType<typeof useOffice>) {
-  const login = (credential: object = { password: PASSWORD }, employeeCode = 'meera') =>
-    office.signedOut.call('POST', '/auth/login', { employeeCode, ...credential });
+  const login = (credential: object = { password: PASSWORD }, employeeCode = 'meera', headers = {}) =>
+    office.signedOut.call('POST', '/auth/login', { employeeCode, ...credential }, headers);
   return {
     login,
     session: async (credential?: object) => (await login(credential)).body,

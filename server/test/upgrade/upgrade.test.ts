@@ -47,6 +47,13 @@ describeOnBoth(
       expect((await login('0105')).status).toBe(200);
     });
 
+    it('does not open a new hire with an account that it left without a record', async () => {
+      await context.database
+        .query(`insert into employees (employee_code, name, designation, office, department)
+        values ('0107', 'New Hire', 'Clerk', 'Theog', 'Revenue')`);
+      expect((await login('0107', passwords['0106'])).status).toBe(401);
+    });
+
     it('answers a repeat of a write made before the upgrade, and does nothing twice', async () => {
       const stored = () => context.database.query('select id, version from applications order by id');
       const before = await stored();

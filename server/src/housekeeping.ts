@@ -1,7 +1,7 @@
-import { FAILURE_MEMORY } from '../accounts/throttle.js';
-import { after, DAY, HOUR } from '../durations.js';
-import { logFailure } from '../log.js';
-import type { Context } from '../context.js';
+import { FAILURE_MEMORY } from './accounts/throttle.js';
+import { after, DAY, HOUR } from './durations.js';
+import { logFailure } from './log.js';
+import type { Context } from './context.js';
 
 const BATCH = 5000;
 
@@ -9,13 +9,15 @@ const BATCH = 5000;
 const spentRows = [
   { table: 'access_tokens', column: 'expires_at', keptFor: 0 },
   { table: 'sessions', column: 'expires_at', keptFor: 0 },
-  { table: 'sign_in_failures', column: 'last_failed_at', keptFor: FAILURE_MEMORY },
+  { table: 'sign_in_failures', column: 'at', keptFor: FAILURE_MEMORY },
   { table: 'idempotency_records', column: 'created_at', keptFor: 8 * DAY },
+  { table: 'office_receipts', column: 'created_at', keptFor: 8 * DAY },
   { table: 'changes', column: 'at', keptFor: 90 * DAY },
   {
     table: 'accounts',
     column: 'code_expires_at',
-    keptFor: 0,
+    // Until then, whoever types the code is told that it has expired.
+    keptFor: 90 * DAY,
     clear: 'update accounts set code_hash = null, code_expires_at = null',
   },
 ];
