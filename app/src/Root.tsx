@@ -7,22 +7,23 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Toaster } from './components/Toaster';
 import { Navigator } from './navigation/Navigator';
-import { config } from './services/config';
-import { createStore } from './store/createStore';
+import { createStore } from './store';
 import { useAppDispatch } from './store/hooks';
-import { useReachability } from './store/liveness';
-import { start } from './store/signIn';
+import { start } from './store/session/signIn';
+import { useReachability } from './store/sync/hooks';
 import { startStrings } from './strings';
+import { useChosenLanguage } from './strings/language';
 import { cardShadow, colour, COLUMN_WIDTH, paperTheme } from './theme';
 import { fontFiles } from './theme/fonts';
 
-startStrings(config.language);
+startStrings();
 
 function Column() {
   const dispatch = useAppDispatch();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   useEffect(() => void dispatch(start), [dispatch]);
   useReachability();
+  useChosenLanguage(null);
   // A browser swaps the font in when it arrives, so a slow line need not wait for it.
   const canDraw = fontsLoaded || fontError !== null || Platform.OS === 'web';
   return (

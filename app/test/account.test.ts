@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { config } from '../src/services/config';
+import { config } from '../src/config';
 
 let answer, seen, openAccount, noContent;
 const server = createServer((request, response) => {

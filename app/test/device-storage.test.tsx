@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { openVault } from '../src/services/vault';
+import { openVault } from '../src/services/device/vault';
 import { launch, returnToForeground, see, signIn, signOut, stored, tap, type } from './support/phone';
 import { api, failNext, withStandIn } from './support/standIn';
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStore } from '../src/store/createStore';
+import { createStore } from '../src/store';
 import { restore } from '../src/store/persistence';
 
 // Bytes as a released app leaves them on a device. Add a case for each new format; never change one.

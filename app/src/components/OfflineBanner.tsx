@@ -11,7 +11,7 @@ import { useAnnounce } from './useAnnounce';
 export function OfflineBanner() {
   const { t } = useTranslation();
   const online = useOnline();
-  const fetchedAt = useAppSelector((state) => state.feed.fetchedAt);
+  const fetchedAt = useAppSelector((state) => state.sync.fetchedAt);
   const message = fetchedAt
     ? t('network.offlineSince', { moment: momentText(fetchedAt) })
     : t('network.offline');

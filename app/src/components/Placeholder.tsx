@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { isMissing } from '../services/failure';
 import { useOnline } from '../store/hooks';
-import { isMissing } from '../store/outside';
-import type { Source } from '../store/sources';
+import type { Source } from '../store/source';
 import { colour, space } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { failureText } from './failureText';

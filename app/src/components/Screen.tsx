@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../store/hooks';
-import type { Source } from '../store/sources';
+import type { Source } from '../store/source';
 import { colour, space } from '../theme';
 import { IconButton } from './Button';
 import { failureText } from './failureText';

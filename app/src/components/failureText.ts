@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { Failure } from '../store/outside';
+import type { Failure } from '../services/failure';
 import { refusalText } from '../strings/format';
 
 export const failureText = (failure: Failure): string =>

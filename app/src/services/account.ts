@@ -1,9 +1,11 @@
 import type { LoginRequest, PasswordRequest } from '@employee-records/core';
-import { loginReply, tokens } from '@employee-records/core/replies';
+import { loginReply, me, tokens } from '@employee-records/core/replies';
 import * as z from 'zod';
 import { refusalIn, type Result, sessionExpired } from './failure';
 import { type Call, json, noContent, send } from './http';
-import { secrets } from './storage';
+import { secrets } from './device/storage';
+
+export const getMe = () => ({ url: '/me', read: json(me) });
 
 const STORED_AS = 'session';
 
@@ -47,6 +49,7 @@ const isExpired = ({ error }: Result<unknown>) => refusalIn(error)?.code === 'se
 export function openAccount(initial: Credentials, onExpired: () => void): Account {
   let current = initial;
   let closed = false;
+  let expired = false;
   let renewal: Promise<Result<unknown>> | undefined;
 
   async function update(change: Partial<Credentials>) {
@@ -76,10 +79,11 @@ export function openAccount(initial: Credentials, onExpired: () => void): Accoun
   }
 
   async function call<Data>(request: Call<Data>): Promise<Result<Data>> {
-    if (closed) return sessionExpired;
+    if (closed || expired) return sessionExpired;
     const result = await authorised(request);
     if (closed) return sessionExpired;
-    if (isExpired(result)) onExpired();
+    expired ||= isExpired(result);
+    if (expired) onExpired();
     return result;
   }
 

@@ -2,9 +2,9 @@ import { type Refusal, REFUSAL_STATUS } from '@employee-records/core';
 import { problem } from '@employee-records/core/replies';
 import axios, { type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
-import { config } from './config';
+import { config } from '../config';
 import type { Result } from './failure';
-import { reportReachable } from './reachability';
+import { reportReachable } from './device/reachability';
 
 const TIMEOUT_MS = 15_000;
 

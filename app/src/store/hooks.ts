@@ -1,9 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
-import type { Dispatch } from './createStore';
-import type { State } from './types';
+import type { AppDispatch, State } from '.';
 
-export const useAppDispatch = useDispatch.withTypes<Dispatch>();
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<State>();
 
 export const useOnline = () => useAppSelector((state) => state.network.online);
-export const useToday = () => useAppSelector((state) => state.feed.today);
+export const useToday = () => useAppSelector((state) => state.sync.today);

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-afterEach(() => require('../../src/services/toast').hideToast());
+afterEach(() => require('../../src/services/device/toast').hideToast());
 
 /** Starts the app afresh over whatever the device has stored. */
 export function launch() {

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import axios from 'axios';
-import { config } from '../../src/services/config';
+import { config } from '../../src/config';
 
 /** Runs the stand-in for this test file, on 10 March 2027. Load the app only after it has started. */
 export function withStandIn() {

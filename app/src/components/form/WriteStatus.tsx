@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../store/hooks';
-import type { Writer } from '../../store/useWrite';
+import type { Writer } from '../../store/outbox/hooks';
 import type { ButtonProps } from '../Button';
 import { failureText } from '../failureText';
 import { Notice } from '../Notice';

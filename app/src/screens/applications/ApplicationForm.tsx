@@ -14,9 +14,10 @@ import { NotYet } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
 import { Text } from '../../components/Text';
+import { refusalIn } from '../../services/failure';
 import type { FormValues } from '../../store/drafts';
-import { refusalIn, type Write } from '../../store/outside';
-import { useWrite } from '../../store/useWrite';
+import { useWrite } from '../../store/outbox/hooks';
+import type { Write } from '../../store/outbox/write';
 import { refusalText } from '../../strings/format';
 import { useStack } from '../routes';
 import { DatesField } from './DatesField';
@@ -60,7 +61,7 @@ export function ApplicationForm<Values extends FormValues & Dated, Body extends 
     if (done && focused) navigation.popTo('Applications', { kind });
   }, [done, focused, navigation, kind]);
 
-  const send = (body?: Body) => writer.send(body && { type: 'submit', kind, body });
+  const send = (body?: Body) => writer.send(body && ({ type: 'submit', kind, body } as Write));
   // An unconfirmed try can be sent again even if the form has since been made invalid.
   const submit = draft.form.handleSubmit(send, () => writer.unconfirmed && send());
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice';
-import { refusalIn } from '../../store/outside';
-import type { Writer } from '../../store/useWrite';
+import { refusalIn } from '../../services/failure';
+import type { Writer } from '../../store/outbox/hooks';
 import { space } from '../../theme';
 
 /** After a 409: says so above the record as it now is, however far that is scrolled. */

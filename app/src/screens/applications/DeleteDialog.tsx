@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
 import { useWriteButton, WriteStatus } from '../../components/form/WriteStatus';
 import { Text } from '../../components/Text';
-import type { Writer } from '../../store/useWrite';
+import type { Writer } from '../../store/outbox/hooks';
 import { applicationTitle, rangeText } from '../../strings/format';
 
 export interface ActionDialogProps {

@@ -10,8 +10,8 @@ import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
 import { Text } from '../../components/Text';
 import { useAppDispatch } from '../../store/hooks';
-import { signOut } from '../../store/signIn';
-import { useMe } from '../../store/sources';
+import { useMe } from '../../store/session/profile';
+import { signOut } from '../../store/session/signIn';
 import type { ScreenProps } from '../routes';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {

@@ -19,9 +19,10 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
 import { Text } from '../../components/Text';
+import { showToast } from '../../services/device/toast';
+import type { Failure } from '../../services/failure';
 import { useAppDispatch, useOnline, useAppSelector } from '../../store/hooks';
-import { type Failure, showToast } from '../../store/outside';
-import { savePassword, signOut } from '../../store/signIn';
+import { savePassword, signOut } from '../../store/session/signIn';
 import type { ScreenProps } from '../routes';
 
 const blank = { currentPassword: '', newPassword: '', repeated: '' };

@@ -10,9 +10,10 @@ import { checkedBy } from '../../components/form/rules';
 import { PasswordField, TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import type { Failure } from '../../services/failure';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { type Failure, helpContact } from '../../store/outside';
-import { signIn } from '../../store/signIn';
+import { signIn } from '../../store/session/signIn';
+import { helpContact } from '../../strings/department';
 import { space } from '../../theme';
 
 export function SignInForm() {

@@ -7,7 +7,7 @@ import { layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
 import { Text } from '../../components/Text';
-import { departmentName } from '../../store/outside';
+import { departmentName } from '../../strings/department';
 import { colour, space } from '../../theme';
 import { SignInForm } from './SignInForm';
 
@@ -36,9 +36,9 @@ export function SignInScreen() {
             <Text variant="title" level={1} centred colour={colour.onPrimary}>
               {t('appName')}
             </Text>
-            {departmentName !== undefined && (
+            {departmentName() !== undefined && (
               <Text centred colour={colour.onPrimary}>
-                {departmentName}
+                {departmentName()}
               </Text>
             )}
           </View>

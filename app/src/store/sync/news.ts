@@ -1,8 +1,8 @@
 import type { Change } from '@employee-records/core';
 import { t } from 'i18next';
-import type { Alert } from '../services/alerts';
-import { say } from '../strings';
-import { rangeText } from '../strings/format';
+import type { Alert } from '../../services/device/alerts';
+import { say } from '../../strings';
+import { rangeText } from '../../strings/format';
 
 const NEWS_FOR_APPLICANT = ['approved', 'rejected'] as const;
 const NEWS_FOR_APPROVER = ['submitted', 'cancelled'] as const;

@@ -8,4 +8,4 @@ const tabStorage: ListedStore = {
   names: async () => Object.keys(sessionStorage),
 };
 
-export { tabStorage as secrets, tabStorage as shelf };
+export { tabStorage as secrets, tabStorage as deviceStorage };

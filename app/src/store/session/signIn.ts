@@ -1,43 +1,46 @@
 import type { LoginRequest, PasswordRequest } from '@employee-records/core';
-import { type Credentials, openAccount, requestCredentials, storedCredentials } from '../services/account';
-import { clearAlerts } from '../services/alerts';
-import { type Failure, sessionExpired } from '../services/failure';
-import { hideToast } from '../services/toast';
-import { restore } from './persistence';
-import { queries } from './queries';
-import { session } from './session';
-import type { Thunk } from './types';
-import { resumeInterrupted } from './writes';
+import { type Credentials, openAccount, requestCredentials, storedCredentials } from '../../services/account';
+import { clearAlerts } from '../../services/device/alerts';
+import { type Failure, sessionExpired } from '../../services/failure';
+import { hideToast } from '../../services/device/toast';
+import type { Thunk } from '..';
+import { forgetReplies } from '../api';
+import { resumeInterrupted } from '../outbox/sending';
+import { restore } from '../persistence';
+import { createSync } from '../sync/rounds';
+import { session } from './slice';
 
 /** Expiry keeps the drafts for the same person's return. Signing out keeps nothing. */
 const end =
   ({ expiredCode }: { expiredCode?: string }): Thunk<Promise<void>> =>
-  async (dispatch, _, holder) => {
-    const { visit } = holder;
-    if (!visit) return;
-    holder.visit = undefined;
+  async (dispatch, _, extra) => {
+    const { activeSession } = extra;
+    if (!activeSession) return;
+    extra.activeSession = undefined;
     const expired = expiredCode !== undefined;
     const closing = [
-      visit.account.close({ tellServer: !expired }),
-      expired ? visit.persistence.forgetCache() : visit.persistence.forgetEverything(),
+      activeSession.account.close({ tellServer: !expired }),
+      expired ? activeSession.persistence.forgetCache() : activeSession.persistence.forgetEverything(),
       clearAlerts(),
     ];
     hideToast();
     dispatch(session.actions.ended({ expiredCode }));
-    dispatch(queries.util.resetApiState());
+    dispatch(forgetReplies);
     await Promise.allSettled(closing);
   };
 
 const begin =
   (credentials: Credentials): Thunk<Promise<void>> =>
-  async (dispatch, _, holder) => {
+  async (dispatch, _, extra) => {
     const { employeeId, employeeCode, mustSetPassword } = credentials;
     const persistence = await dispatch(restore(employeeId));
     // A turn later, so that the call which met the expiry can first record what became of it.
     const onExpired = () =>
-      setTimeout(() => holder.visit?.account === account && dispatch(end({ expiredCode: employeeCode })));
+      setTimeout(
+        () => extra.activeSession?.account === account && dispatch(end({ expiredCode: employeeCode })),
+      );
     const account = openAccount(credentials, onExpired);
-    holder.visit = { account, persistence };
+    extra.activeSession = { account, persistence, sync: createSync(dispatch) };
     dispatch(session.actions.began({ employeeCode, mustSetPassword }));
     dispatch(resumeInterrupted);
   };
@@ -69,8 +72,8 @@ export const signOut = end({});
 
 export const savePassword =
   (request: PasswordRequest): Thunk<Promise<Failure | undefined>> =>
-  async (dispatch, _, { visit }) => {
-    const { error } = (await visit?.account.changePassword(request)) ?? sessionExpired;
+  async (dispatch, _, { activeSession }) => {
+    const { error } = (await activeSession?.account.changePassword(request)) ?? sessionExpired;
     if (!error) dispatch(session.actions.passwordSet());
     return error;
   };

@@ -1,7 +1,7 @@
 import type { Kind } from '@employee-records/core';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
-import { shelf } from './storage';
+import { deviceStorage } from './storage';
 
 /** Where tapping an alert leads. Without an id, to the list; without a kind, to Home. */
 export type AlertTarget = { mine: boolean; kind?: Kind; id?: string };
@@ -31,8 +31,8 @@ export async function prepareAlerts(): Promise<void> {
     name: t('alerts.channel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
-  if (await shelf.get(ASKED)) return;
-  await shelf.set(ASKED, 'yes');
+  if (await deviceStorage.get(ASKED)) return;
+  await deviceStorage.set(ASKED, 'yes');
   await Notifications.requestPermissionsAsync();
 }
 

@@ -21,7 +21,7 @@ export const secrets: Store = {
 };
 
 /** Ordinary storage. Anything personal is encrypted before it comes here. */
-export const shelf: ListedStore = {
+export const deviceStorage: ListedStore = {
   get: (name) => AsyncStorage.getItem(name),
   set: (name, value) => AsyncStorage.setItem(name, value),
   remove: (name) => AsyncStorage.removeItem(name),

@@ -3,7 +3,7 @@ import { concatBytes } from '@noble/ciphers/utils.js';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { randomBytes } from './random';
-import { secrets, shelf } from './storage';
+import { secrets, deviceStorage } from './storage';
 
 const KEY_BYTES = 32;
 const NONCE_BYTES = 24;
@@ -34,7 +34,7 @@ export async function openVault(employeeId: string): Promise<Vault> {
   const key = await keyNamed(keyName);
   const place = (name: string) => `vault/${employeeId}/${name}`;
   const placesUnder = async (prefix: string) =>
-    (await shelf.names()).filter((name) => name.startsWith(place(prefix)));
+    (await deviceStorage.names()).filter((name) => name.startsWith(place(prefix)));
 
   function seal(at: string, value: unknown): string {
     const nonce = randomBytes(NONCE_BYTES);
@@ -44,11 +44,11 @@ export async function openVault(employeeId: string): Promise<Vault> {
 
   async function unseal(at: string): Promise<unknown[]> {
     try {
-      const sealed = toByteArray((await shelf.get(at)) ?? '');
+      const sealed = toByteArray((await deviceStorage.get(at)) ?? '');
       const cipher = xchacha20poly1305(key, sealed.slice(0, NONCE_BYTES), strToU8(at));
       return [JSON.parse(strFromU8(inflateSync(cipher.decrypt(sealed.slice(NONCE_BYTES)))))];
     } catch {
-      await shelf.remove(at);
+      await deviceStorage.remove(at);
       return [];
     }
   }
@@ -62,7 +62,7 @@ export async function openVault(employeeId: string): Promise<Vault> {
 
   const remove = (prefix: string) =>
     inTurn(async () => {
-      await Promise.all((await placesUnder(prefix)).map(shelf.remove));
+      await Promise.all((await placesUnder(prefix)).map(deviceStorage.remove));
     });
 
   return {
@@ -70,7 +70,9 @@ export async function openVault(employeeId: string): Promise<Vault> {
     write: (name, value) =>
       inTurn(() => {
         const sealed = seal(place(name), value);
-        return sealed.length > LARGEST_ENTRY ? shelf.remove(place(name)) : shelf.set(place(name), sealed);
+        return sealed.length > LARGEST_ENTRY
+          ? deviceStorage.remove(place(name))
+          : deviceStorage.set(place(name), sealed);
       }),
     remove,
     async destroy() {

@@ -1,0 +1,39 @@
+import type { Application, Kind } from '@employee-records/core';
+import { getApplications } from '../../services/applications';
+import { api, everyPage } from '../api';
+import { useOnline } from '../hooks';
+import { load, type Source, type Topic, useTopicSource } from '../source';
+
+const { endpoints, util } = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** All of one's own, since the calendar needs every booked date and filters must work offline. */
+    applications: build.query<Application[], Kind>({
+      queryFn: (kind, caller) => everyPage((cursor) => getApplications(kind, { cursor }), caller),
+    }),
+  }),
+});
+
+export const applicationsTopic = (kind: Kind): Topic => ({
+  name: `applications/${kind}`,
+  isTouchedBy: ({ mine, application }) => mine && application.kind === kind,
+  refresh: ({ stale }) => load(endpoints.applications, kind, stale),
+});
+
+/** Shows the server's word on an application at once. `null` is deleted. */
+export const updateCachedApplication = (kind: Kind, id: string, application: Application | null) =>
+  util.updateQueryData('applications', kind, (items) => {
+    const known = items.find((item) => item.id === id);
+    if (!application) return items.filter((item) => item !== known);
+    if (!known) items.unshift(application);
+    else if (known.version < application.version) Object.assign(known, application);
+    return items;
+  });
+
+export const useApplications = (kind: Kind) => useTopicSource(endpoints.applications.useQueryState(kind));
+
+/** `null` once it is known to be deleted. */
+export function useApplication(kind: Kind, id: string): Source<Application | null> {
+  const list = useApplications(kind);
+  const listIsCurrent = useOnline() && list.data !== undefined && !list.fetching && !list.failure;
+  return { ...list, data: list.data?.find((item) => item.id === id) ?? (listIsCurrent ? null : undefined) };
+}

@@ -1,0 +1,39 @@
+import {
+  type Application,
+  type Kind,
+  KINDS,
+  type LeaveSubmission,
+  type TourSubmission,
+} from '@employee-records/core';
+import * as z from 'zod';
+import {
+  cancelApplication,
+  type Cancellation,
+  deleteApplication,
+  submitApplication,
+} from '../../services/applications';
+import { decideApplication, type Decision } from '../../services/approvals';
+import type { Call } from '../../services/http';
+
+/** A write as plain data, so that it can be stored before it is sent. */
+export type Write =
+  | { type: 'submit'; kind: 'leave'; body: LeaveSubmission }
+  | { type: 'submit'; kind: 'tour'; body: TourSubmission }
+  | { type: 'delete'; kind: Kind; id: string; body: { version: number } }
+  | { type: 'cancel'; kind: Kind; id: string; body: Cancellation }
+  | { type: 'decide'; kind: Kind; id: string; body: Decision };
+
+/** A stored body is left exactly as it was sent, whichever release wrote it. The server is its judge. */
+export const storedWrite = z
+  .looseObject({ type: z.enum(['submit', 'delete', 'cancel', 'decide']), kind: z.enum(KINDS) })
+  .transform((write) => write as Write);
+
+export const slotOf = (write: Write): string => (write.type === 'submit' ? write.kind : write.id);
+
+/** The reply is the application as the write left it, or `null` once deleted. */
+export function callFor(write: Write): Call<Application | null> {
+  if (write.type === 'submit') return submitApplication(write.kind, write.body);
+  if (write.type === 'delete') return deleteApplication(write.kind, write.id, write.body);
+  if (write.type === 'cancel') return cancelApplication(write.kind, write.id, write.body);
+  return decideApplication(write.id, write.body);
+}

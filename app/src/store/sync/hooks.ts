@@ -1,0 +1,72 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { prepareAlerts } from '../../services/device/alerts';
+import { probeServer } from '../../services/http';
+import { watchReachability } from '../../services/device/reachability';
+import { useAppDispatch, useOnline } from '../hooks';
+import { refreshBook } from '../service-book';
+import { synchronise } from '../source';
+import { network } from './network';
+
+const POLL_MS = 60_000;
+const FIRST_PROBE_MS = 1_000;
+const SLOWEST_PROBE_MS = 15_000;
+
+function useInForeground(): boolean {
+  const [inForeground, setInForeground] = useState(AppState.currentState !== 'background');
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setInForeground(state !== 'background'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return inForeground;
+}
+
+/** Keeps `network.online` true to life. Our own server is probed, and only while it seems out of reach. */
+export function useReachability(): void {
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const inForeground = useInForeground();
+  const [networksJoined, setNetworksJoined] = useState(0);
+
+  useEffect(
+    () =>
+      watchReachability(
+        (reachable) => dispatch(network.actions.reachable(reachable)),
+        () => setNetworksJoined((count) => count + 1),
+      ),
+    [dispatch],
+  );
+
+  useEffect(() => {
+    if (online || !inForeground) return;
+    let timer: ReturnType<typeof setTimeout>;
+    const probeAfter = (delay: number) => {
+      timer = setTimeout(() => {
+        void probeServer();
+        probeAfter(Math.min(delay * 2, SLOWEST_PROBE_MS));
+      }, delay);
+    };
+    probeAfter(FIRST_PROBE_MS);
+    return () => clearTimeout(timer);
+  }, [online, inForeground, networksJoined]);
+}
+
+/** While someone is signed in: polls on opening, on coming back, and every minute. Never in the background. */
+export function useSync(): void {
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const inForeground = useInForeground();
+
+  // Without permission there are no alerts, and nothing else changes.
+  useEffect(() => void prepareAlerts().catch(() => undefined), []);
+
+  useEffect(() => {
+    if (!online || !inForeground) return;
+    void dispatch(synchronise('everything'));
+    void dispatch(refreshBook);
+    const timer = setInterval(() => void dispatch(synchronise('feed')), POLL_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, online, inForeground]);
+}
