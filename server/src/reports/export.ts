@@ -1,51 +1,16 @@
-import { createWriteStream } from 'node:fs';
-import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { createWriteStream, mkdirSync, mkdtempSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { Readable } from 'node:stream';
+import { PassThrough, Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { stringify, type Options } from 'csv-stringify';
 import { CommandError } from '../command-error.js';
-import type { Database } from '../database/database.js';
-import { inSnapshot } from './snapshot.js';
+import type { Context } from '../context.js';
+import { MINUTE } from '../durations.js';
+import { TABLES, type ExportOptions, type Table } from './files.js';
+import { inSnapshot, type Snapshot } from './snapshot.js';
 
-/** Each column is its heading, or its heading and the SQL that gives it. */
-type Columns = (string | [heading: string, expression: string])[];
-
-const applicationsOf = (kind: string, fields: Columns) => ({
-  columns: [
-    ['id', 'a.id'],
-    ['employee_code', 'e.employee_code'],
-    ['approver_code', 'approver.employee_code'],
-    ...fields,
-    ...['created_at', 'decided_at', 'cancelled_at'],
-  ] satisfies Columns,
-  from: `applications a join employees e on e.id = a.employee_id join employees approver on approver.id = a.approver_id
-    where a.kind = '${kind}' and a.status <> 'deleted' order by a.created_at, a.write_order`,
-});
-
-const FILES: Record<string, { columns: Columns; from: string }> = {
-  'leave.csv': applicationsOf(
-    'leave',
-    'leave_type_code from_date to_date half_day days reason leave_address contact status remarks cancel_reason days_restored'.split(
-      ' ',
-    ),
-  ),
-  'tours.csv': applicationsOf(
-    'tour',
-    'purpose destination from_date to_date mode estimated_cost days status remarks cancel_reason'.split(' '),
-  ),
-  'balances.csv': {
-    columns: [
-      ...['employee_code', 'leave_type_code', 'year'],
-      ['opening', 'coalesce(opening, 0)'],
-      ['used', 'coalesce(used, 0)'],
-      ['pending', 'coalesce(pending, 0)'],
-      ['available', 'coalesce(opening, 0) - coalesce(used + pending, 0)'],
-    ],
-    from: `opening_balances full join leave_usage using (employee_id, leave_type_code, year)
-      join employees e on e.id = employee_id order by employee_code, year, leave_type_code`,
-  },
-};
+export type ExportFile = keyof typeof TABLES;
+export const EXPORT_FILES = Object.keys(TABLES) as [ExportFile, ...ExportFile[]];
 
 /** The mark makes a spreadsheet read Hindi as Hindi. A negative number is no formula, and stays a number. */
 const CSV: Options = {
@@ -56,37 +21,70 @@ const CSV: Options = {
   cast: { boolean: String, number: (value) => ({ value: String(value), escape_formulas: false }) },
 };
 
-/** Writes the three files from one moment of the database. Earlier ones stay until all three are whole. */
-export async function exportFiles(
-  database: Database,
-  folder: string,
-): Promise<{ file: string; rows: number }[]> {
-  const draft = await mkdir(folder, { recursive: true })
-    .then(() => mkdtemp(join(folder, '.export-')))
-    .catch((error: NodeJS.ErrnoException) => {
-      throw new CommandError(`Cannot write to the folder ${folder} (${error.code}).`);
+/** Gives the number of rows. */
+async function writeCsv(snapshot: Snapshot, { columns, rows }: Table, to: Writable): Promise<number> {
+  let count = 0;
+  const counted = Readable.from(rows(snapshot)).map((row) => (count++, row));
+  await pipeline(counted, stringify({ ...CSV, columns }), to);
+  return count;
+}
+
+/** One file, for a download. It reads the database as fast as it is read itself, and stops when destroyed. */
+export function streamExport({ database, now }: Context, file: ExportFile, options: ExportOptions): Readable {
+  const table = TABLES[file](now(), options);
+  const download = new PassThrough();
+  // A reader who has stalled would otherwise keep one of the few connections for long work.
+  let stalled: NodeJS.Timeout | undefined;
+  const goOn = () => clearTimeout(stalled);
+  download
+    .on('resume', goOn)
+    .on('close', goOn)
+    .on('pause', () => {
+      goOn();
+      stalled = setTimeout(() => download.destroy(), MINUTE).unref();
     });
+  inSnapshot(database, (snapshot) => writeCsv(snapshot, table, download)).catch((error: Error) =>
+    download.destroy(error),
+  );
+  return download;
+}
+
+const remove = (draft: string) => rmSync(draft, { recursive: true, force: true, maxRetries: 2 });
+
+/** A hidden folder to write in, in place of any that a killed export left behind. */
+function startDraft(folder: string): string {
+  try {
+    mkdirSync(folder, { recursive: true });
+    for (const name of readdirSync(folder)) if (/^\.export-\w{6}$/.test(name)) remove(join(folder, name));
+    return mkdtempSync(join(folder, '.export-'));
+  } catch (error) {
+    throw new CommandError(
+      `Cannot write to the folder ${folder} (${(error as NodeJS.ErrnoException).code}).`,
+    );
+  }
+}
+
+/** Writes the files from one moment of the database. Earlier ones stay until all the new ones are whole. */
+export async function exportFiles({ database, now }: Context, folder: string, month?: string) {
+  const moment = now();
+  const draft = startDraft(folder);
+  const removeDraft = () => remove(draft);
+  process.once('exit', removeDraft);
   try {
     const counts = new Map<string, number>();
-    await inSnapshot(database, async (scan) => {
-      for (const [name, { columns, from }] of Object.entries(FILES)) {
-        const pairs = columns.map((column) => (typeof column === 'string' ? [column, column] : column));
-        const selected = pairs.map(([heading, expression]) => `${expression} as ${heading}`);
-        const csv = stringify({ ...CSV, columns: pairs.map(([heading]) => String(heading)) });
-        const file = createWriteStream(join(draft, name), { mode: 0o600 });
-        let count = 0;
-        const rows = Readable.from(scan(`select ${selected.join(', ')} from ${from}`));
-        await pipeline(
-          rows.map((row) => (count++, row)),
-          csv,
-          file,
+    await inSnapshot(database, async (snapshot) => {
+      for (const name of EXPORT_FILES.filter((name) => month || name !== 'register.csv')) {
+        const table = TABLES[name](moment, { month });
+        counts.set(
+          name,
+          await writeCsv(snapshot, table, createWriteStream(join(draft, name), { mode: 0o600 })),
         );
-        counts.set(name, count);
       }
     });
-    for (const name of counts.keys()) await rename(join(draft, name), join(folder, name));
+    for (const name of counts.keys()) renameSync(join(draft, name), join(folder, name));
     return [...counts].map(([name, rows]) => ({ file: join(folder, name), rows }));
   } finally {
-    await rm(draft, { recursive: true, force: true });
+    process.off('exit', removeDraft);
+    removeDraft();
   }
 }

@@ -1,27 +1,32 @@
-import type { Database } from '../database/database.js';
+import type { Database, Transaction } from '../database/database.js';
 
-const BATCH = 5000;
+const BATCH = 2000;
 
-/** Gives the rows of a query without holding more than a batch of them. */
-export type Scan = <Row>(query: string) => AsyncGenerator<Row>;
+/** One moment of the database. */
+export interface Snapshot extends Transaction {
+  /** Gives the rows of a query without holding more than a batch of them. */
+  scan<Row>(query: string, values?: unknown[]): AsyncGenerator<Row>;
+}
 
-/** Runs long reads against one moment of the database, while the API goes on writing. */
+/** Runs long reads, while the API goes on writing. */
 export function inSnapshot<Result>(
   database: Database,
-  work: (scan: Scan) => Promise<Result>,
+  work: (snapshot: Snapshot) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction(async (transaction) => {
     await transaction.script(`
       set transaction isolation level repeatable read, read only;
-      set local statement_timeout = 0; set local cursor_tuple_fraction = 1; set local work_mem = '64MB'`);
-    return work(async function* <Row>(query: string) {
-      await transaction.script(`declare scan no scroll cursor for ${query}`);
+      set local statement_timeout = 0; set local cursor_tuple_fraction = 1; set local work_mem = '64MB';
+      set local jit = off`);
+    async function* scan<Row>(query: string, values?: unknown[]) {
+      await transaction.query(`declare scan no scroll cursor for ${query}`, values);
       let rows: Row[];
       do {
         rows = await transaction.query<Row>(`fetch ${BATCH} from scan`);
         yield* rows;
       } while (rows.length === BATCH);
       await transaction.script('close scan');
-    });
+    }
+    return work({ ...transaction, scan });
   });
 }
