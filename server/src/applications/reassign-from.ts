@@ -27,7 +27,7 @@ export async function reassignFrom(context: Context, officerCode: string) {
   );
   if (!officer) throw new CommandError(`No employee has the code "${officerCode}".`);
   const { moved, left } = await context.database.transaction((transaction) =>
-    reassignApplications(transaction, { fromId: officer.id, now: context.now() }),
+    reassignApplications(transaction, { fromIds: [officer.id], now: context.now() }),
   );
   return {
     moved: moved.map((held) => `${describe(held)}: moved to ${held.application.approver.name}.`),

@@ -7,8 +7,8 @@ import { applicationColumns, toApplication, type ApplicationRow } from './rows.j
 import { storeStep } from './store.js';
 
 export interface Reassignment {
-  /** The officer who holds the applications now. */
-  fromId: string;
+  /** Only from these officers. */
+  fromIds?: string[];
   /** Only these applicants. One whose submission is under way is waited for, so that it moves too. */
   employeeIds?: string[];
   clerkId?: string;
@@ -23,8 +23,10 @@ export interface HeldApplication {
 /** Pending, or approved and not yet ended, and held by an officer whom the applicant no longer reports to. */
 const misplaced = `
   from applications a join employees applicant on applicant.id = a.employee_id
-  where a.approver_id = $1 and (a.status = 'pending' or (a.status = 'approved' and a.blocked_until >= $2))
-    and (applicant.reporting_officer_id is distinct from $1 or not (select active from employees where id = $1))`;
+  join employees holder on holder.id = a.approver_id
+  where ($1::uuid[] is null or a.approver_id = any($1))
+    and (a.status = 'pending' or (a.status = 'approved' and a.blocked_until >= $2))
+    and (applicant.reporting_officer_id is distinct from holder.id or not holder.active)`;
 
 /**
  * Moves live applications to each applicant's present reporting officer. `left` are the pending ones
@@ -32,9 +34,9 @@ const misplaced = `
  */
 export async function reassignApplications(
   transaction: Queryable,
-  { fromId, employeeIds, clerkId, now }: Reassignment,
+  { fromIds, employeeIds, clerkId, now }: Reassignment,
 ): Promise<{ moved: HeldApplication[]; left: HeldApplication[] }> {
-  const values = [fromId, dateInIndia(now)];
+  const values = [fromIds ?? null, dateInIndia(now)];
   const applicantIds =
     employeeIds ??
     (await transaction.query<{ id: string }>(`select distinct applicant.id ${misplaced}`, values)).map(
@@ -45,14 +47,18 @@ export async function reassignApplications(
     `select ${lockFor('applicant', 'id')} from (select id from unnest($1::uuid[]) id order by hashtext(id::text)) ids`,
     [applicantIds],
   );
-  const rows = await transaction.query<ApplicationRow & { applicant: Person; officer: Person | null }>(
+  const rows = await transaction.query<
+    ApplicationRow & { officerId: string; applicant: Person; officer: Person | null }
+  >(
     `select ${applicationColumns}, ${personJson('applicant')} as applicant, ${reportingOfficerOf('applicant')} as officer
      ${misplaced} and a.employee_id = any($3::uuid[]) order by a.created_at, a.write_order`,
     [...values, applicantIds],
   );
   await lockFeeds(
     transaction,
-    rows.flatMap(({ employeeId, officer }) => (officer ? [fromId, employeeId, officer.id] : [])),
+    rows.flatMap(({ employeeId, officerId, officer }) =>
+      officer ? [officerId, employeeId, officer.id] : [],
+    ),
   );
   const clerk = clerkId ? await readPerson(transaction, clerkId) : null;
 
@@ -62,7 +68,9 @@ export async function reassignApplications(
     const application = toApplication(row);
     if (officer) {
       const step = reassign(application, officer, now, clerk);
-      await transaction.query(...storeStep({ step, officerId: officer.id, formerOfficerId: fromId }, now));
+      await transaction.query(
+        ...storeStep({ step, officerId: officer.id, formerOfficerId: row.officerId }, now),
+      );
       moved.push({ application: step.application, applicant });
     } else if (application.status === 'pending') left.push({ application, applicant });
   }
