@@ -1,39 +1,34 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Platform } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { Toaster } from './components/Toaster';
 import { Navigator } from './navigation/Navigator';
+import { CrashScreen } from './screens/CrashScreen';
 import { createStore } from './store';
-import { useAppDispatch } from './store/hooks';
+import { useAppDispatch, useAppSelector } from './store/hooks';
+import { restorePreferences } from './store/preferences';
 import { start } from './store/session/signIn';
 import { useReachability } from './store/sync/hooks';
 import { startStrings } from './strings';
 import { useChosenLanguage } from './strings/language';
-import { cardShadow, colour, COLUMN_WIDTH, paperTheme } from './theme';
+import { paperTheme } from './theme';
 import { fontFiles } from './theme/fonts';
 
 startStrings();
 
-function Column() {
+function App() {
   const dispatch = useAppDispatch();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  useEffect(() => void dispatch(start), [dispatch]);
+  useEffect(() => void dispatch(restorePreferences).then(() => dispatch(start)), [dispatch]);
   useReachability();
-  useChosenLanguage(null);
+  useChosenLanguage(useAppSelector((state) => state.preferences.language));
   // A browser swaps the font in when it arrives, so a slow line need not wait for it.
   const canDraw = fontsLoaded || fontError !== null || Platform.OS === 'web';
-  return (
-    <View style={styles.backdrop}>
-      <View style={styles.column}>
-        {canDraw && <Navigator />}
-        <Toaster />
-      </View>
-    </View>
-  );
+  return <ErrorBoundary FallbackComponent={CrashScreen}>{canDraw && <Navigator />}</ErrorBoundary>;
 }
 
 export function Root() {
@@ -43,14 +38,9 @@ export function Root() {
       <SafeAreaProvider>
         <ThemeProvider theme={paperTheme}>
           <StatusBar style="light" />
-          <Column />
+          <App />
         </ThemeProvider>
       </SafeAreaProvider>
     </Provider>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', backgroundColor: colour.tint },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden', boxShadow: cardShadow },
-});

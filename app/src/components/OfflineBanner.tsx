@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOnline, useAppSelector } from '../store/hooks';
+import { useAppSelector, useOnline } from '../store/hooks';
+import type { Source } from '../store/source';
 import { momentText } from '../strings/format';
 import { colour, space } from '../theme';
 import { Icon } from './Icon';
@@ -8,13 +9,14 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { useAnnounce } from './useAnnounce';
 
-export function OfflineBanner() {
+/** Gives the age of the oldest thing on the screen or, if the screen names nothing, on the device. */
+export function OfflineBanner({ sources }: { sources: readonly Source<unknown>[] }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const fetchedAt = useAppSelector((state) => state.sync.fetchedAt);
-  const message = fetchedAt
-    ? t('network.offlineSince', { moment: momentText(fetchedAt) })
-    : t('network.offline');
+  const oldestHeld = useAppSelector(({ sync }) => Object.values(sync.checkedAt).sort()[0]);
+  const oldest =
+    sources.length > 0 ? sources.flatMap(({ checkedAt }) => checkedAt ?? []).sort()[0] : oldestHeld;
+  const message = oldest ? t('network.offlineSince', { moment: momentText(oldest) }) : t('network.offline');
   useAnnounce(online ? undefined : message);
   if (online) return null;
   return (

@@ -13,7 +13,7 @@ interface Props {
   title: string;
   help?: string;
   icon?: IconName;
-  action?: Pick<ButtonProps, 'label' | 'onPress'>;
+  action?: Pick<ButtonProps, 'label' | 'busy' | 'onPress'>;
 }
 
 /** What stands where there is nothing to list. */
@@ -40,7 +40,7 @@ export function Placeholder({ title, help, icon = 'empty', action }: Props) {
 export function NotYet({ source }: { source: Source<unknown> }) {
   const { t } = useTranslation();
   const online = useOnline();
-  if (!online)
+  if (!online && !source.fetching)
     return (
       <Placeholder icon="offline" title={t('network.notFetched')} help={t('network.notFetchedOffline')} />
     );

@@ -1,61 +1,50 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Surface } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { colour, radius, space } from '../theme';
+import { carryToastToNextScreen, hideToast, useToast } from '../services/device/toast';
+import { colour, space } from '../theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnounce } from './useAnnounce';
 
-/** High enough to leave a floating button or the tab bar free. */
-const ABOVE_CONTROLS = 84;
-
-function Message({ text1, text2, onPress, hide }: ToastConfigParams<unknown>) {
+/** The latest message, in a strip of its own under the header, where it covers nothing and no keyboard covers it. */
+export function Toaster() {
   const { t } = useTranslation();
-  useAnnounce(text1);
+  const toast = useToast();
+  const focused = useIsFocused();
+  const text = typeof toast?.text === 'function' ? toast.text() : toast?.text;
+  useFocusEffect(carryToastToNextScreen);
+  useAnnounce(focused ? text : undefined);
+  if (!toast || !focused) return null;
+
+  function onPress() {
+    hideToast();
+    toast?.onPress?.();
+  }
   return (
-    <Surface role="alert" elevation={2} style={styles.toast}>
+    <Surface role="alert" elevation={0} style={styles.toast}>
       <Touchable onDark onPress={onPress} style={styles.words}>
         <Text variant="smallStrong" colour={colour.onPrimary}>
-          {text1}
+          {text}
         </Text>
-        {text2 ? (
+        {toast.detail !== undefined && (
           <Text variant="small" colour={colour.onPrimary}>
-            {text2}
+            {toast.detail}
           </Text>
-        ) : null}
+        )}
       </Touchable>
-      <IconButton onDark icon="close" size={20} label={t('common.close')} onPress={() => hide()} />
+      <IconButton onDark icon="close" size={20} label={t('common.close')} onPress={hideToast} />
     </Surface>
-  );
-}
-
-const config = {
-  message: (params: ToastConfigParams<unknown>) => params.isVisible && <Message {...params} />,
-};
-
-export function Toaster() {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={bottom + ABOVE_CONTROLS}
-      visibilityTime={5000}
-      swipeable={false}
-    />
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: space.page,
-    borderRadius: radius.control,
+    paddingRight: 4,
     backgroundColor: colour.primaryLight,
   },
   words: { flex: 1, justifyContent: 'center', paddingLeft: space.page, paddingVertical: space.tight },

@@ -14,8 +14,11 @@ export interface Call<Data> {
   params?: object;
   data?: object;
   idempotencyKey?: string;
+  /** The `ETag` of the copy already held. */
+  ifNoneMatch?: string;
+  timeoutMs?: number;
   /** Reads a successful reply, and throws if it is not ours. */
-  read(reply: { status: number; text: string }): Data;
+  read(reply: { status: number; text: string; etag?: string }): Data;
 }
 
 export const json =
@@ -29,22 +32,25 @@ export const noContent: Call<null>['read'] = ({ status }) => {
   return null;
 };
 
-const client = axios.create({
-  baseURL: config.apiUrl,
-  timeout: TIMEOUT_MS,
-  responseType: 'text',
-  validateStatus: null,
-  transitional: { clarifyTimeoutError: true },
+export type Tagged<Data> = { value: Data; etag?: string };
+
+/** The same read, which downloads nothing while the copy held is still good. */
+export const unlessUnchanged = <Data>(call: Call<Data>, held?: Tagged<Data>): Call<Tagged<Data>> => ({
+  ...call,
+  ifNoneMatch: held?.etag,
+  read: (reply) => (held && reply.status === 304 ? held : { value: call.read(reply), etag: reply.etag }),
 });
 
+const client = axios.create({ baseURL: config.apiUrl, responseType: 'text', validateStatus: null });
+
 function interpret<Data>(
-  { status, data: text }: AxiosResponse<string>,
+  { status, data: text, headers }: AxiosResponse<string>,
   read: Call<Data>['read'],
 ): Result<Data> {
   // 511 is a Wi-Fi login page saying what it is.
   if (status >= 500 && status !== 511) return { error: { kind: 'server' } };
   try {
-    if (status < 300) return { data: read({ status, text }) };
+    if (status < 300 || status === 304) return { data: read({ status, text, etag: headers.etag }) };
     const refusal = problem.parse(JSON.parse(text));
     if (!(refusal.code in REFUSAL_STATUS)) return { error: { kind: 'server' } };
     return { error: { kind: 'refused', refusal: refusal as unknown as Refusal } };
@@ -55,20 +61,26 @@ function interpret<Data>(
 
 /** Never throws: every way a call can go wrong is a `Failure`. */
 export async function send<Data>(
-  { read, idempotencyKey, ...request }: Call<Data>,
+  { read, idempotencyKey, ifNoneMatch, timeoutMs = TIMEOUT_MS, ...request }: Call<Data>,
   accessToken?: string,
 ): Promise<Result<Data>> {
   const headers = {
     Authorization: accessToken && `Bearer ${accessToken}`,
     'Idempotency-Key': idempotencyKey,
+    'If-None-Match': ifNoneMatch,
   };
+  // Android reports its own timeout as a dropped line, so the time is kept here.
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), timeoutMs);
   let response: AxiosResponse<string>;
   try {
-    response = await client.request({ ...request, headers });
-  } catch (error) {
-    if (axios.isAxiosError(error) && error.code === 'ETIMEDOUT') return { error: { kind: 'timeout' } };
+    response = await client.request({ ...request, headers, signal: deadline.signal });
+  } catch {
+    if (deadline.signal.aborted) return { error: { kind: 'timeout' } };
     reportReachable(false);
     return { error: { kind: 'offline' } };
+  } finally {
+    clearTimeout(timer);
   }
   reportReachable(true);
   return interpret(response, read);

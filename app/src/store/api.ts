@@ -2,8 +2,8 @@ import type { Page } from '@employee-records/core';
 import { type BaseQueryApi, createApi } from '@reduxjs/toolkit/query/react';
 import type { Account } from '../services/account';
 import { type Result, sessionExpired } from '../services/failure';
-import type { Call } from '../services/http';
-import type { Thunk } from '.';
+import { type Call, type Tagged, unlessUnchanged } from '../services/http';
+import type { State, Thunk } from '.';
 
 type Caller = Pick<BaseQueryApi, 'extra'>;
 
@@ -26,6 +26,20 @@ export const forgetReplies: Thunk = (dispatch) => {
   dispatch(api.util.resetApiState());
   dispatch(liveApi.util.resetApiState());
 };
+
+/** One signed-in call whose reply is kept nowhere. */
+export const callServer =
+  <Data>(call: Call<Data>): Thunk<Promise<Result<Data>>> =>
+  (_, __, extra) =>
+    signedIn(call, { extra });
+
+/** A `queryFn` for a read that the server answers with 304 while it is unchanged. */
+export const revalidating =
+  <Data>(call: Call<Data>) =>
+  (_: undefined, caller: BaseQueryApi): Promise<Result<Tagged<Data>>> => {
+    const held = (caller.getState() as State).api.queries[caller.queryCacheKey ?? '']?.data;
+    return signedIn(unlessUnchanged(call, held as Tagged<Data> | undefined), caller);
+  };
 
 export async function everyPage<Item>(
   pageAt: (cursor?: string) => Call<Page<Item>>,

@@ -12,6 +12,7 @@ import { drafts } from './drafts';
 import { writeListeners } from './outbox/listeners';
 import { outbox, writeEnded } from './outbox/slice';
 import type { Persistence } from './persistence';
+import { preferences } from './preferences';
 import { session } from './session/slice';
 import { network } from './sync/network';
 import type { Sync } from './sync/rounds';
@@ -25,7 +26,7 @@ export type State = ReturnType<typeof combined>;
 export type AppDispatch = ThunkDispatch<State, Extra, UnknownAction>;
 export type Thunk<Result = void> = ThunkAction<Result, State, Extra, UnknownAction>;
 
-const combined = combineSlices(session, network, sync, api, liveApi, {
+const combined = combineSlices(session, preferences, network, sync, api, liveApi, {
   drafts: combineReducers({ forms: drafts.reducer, attempts: outbox.reducer }),
   completions: (state: Record<string, number> = {}, action: UnknownAction) =>
     writeEnded.match(action) && action.payload.write.type === 'submit'

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import * as z from 'zod';
 import { showToast } from '../services/device/toast';
 import { openVault } from '../services/device/vault';
+import { probeServer } from '../services/http';
 import type { State, Thunk } from '.';
 import { api, forgetReplies } from './api';
 import { drafts, storedForms } from './drafts';
@@ -12,8 +13,14 @@ import { sync, type SyncState } from './sync/slice';
 const CACHE = 'cache/2/';
 /** Drafts cannot be fetched again: a new format needs a new name here, and a migration from this one. */
 const DRAFTS = 'drafts/1';
-const FEED = `${CACHE}feed`;
+/** Outlasts an expiry, so that what happened meanwhile is told after signing in again. */
+const CURSOR = 'cursor/1';
+const SYNC = `${CACHE}sync`;
 const QUERIES = `${CACHE}query/`;
+const LATE_QUERIES = `${CACHE}late-query/`;
+
+/** Too large to make the first screen wait for. */
+const LATE_ENDPOINTS = ['book'];
 
 const storedDrafts = z.object({ forms: storedForms, attempts: storedAttempts });
 
@@ -22,6 +29,8 @@ type StoredQueries = Parameters<typeof api.util.upsertQueryEntries>[0];
 export interface Persistence {
   /** Writes whatever has changed since the last call. */
   save(): Promise<void>;
+  /** Loads, once, what the first screen did not wait for. */
+  restoreLate(): Promise<void>;
   forgetCache(): Promise<void>;
   forgetEverything(): Promise<void>;
 }
@@ -29,49 +38,82 @@ export interface Persistence {
 /** Each thing to keep: its name, what tells that it has changed, and what is written. */
 function* persistedEntries(state: State): Generator<[name: string, identity: unknown, value: unknown]> {
   yield [DRAFTS, state.drafts, state.drafts];
-  yield [FEED, state.sync, state.sync];
   for (const [key, entry] of Object.entries(state.api.queries)) {
     if (entry?.data === undefined) continue;
-    yield [
-      QUERIES + key,
-      entry.data,
-      { endpointName: entry.endpointName, arg: entry.originalArgs, value: entry.data },
-    ];
+    const { endpointName, originalArgs: arg, data: value } = entry;
+    const folder = LATE_ENDPOINTS.includes(endpointName) ? LATE_QUERIES : QUERIES;
+    yield [folder + key, value, { endpointName, arg, value }];
   }
+  // Each vouches for what comes before it, so the order keeps them true if the app is killed midway.
+  yield [SYNC, state.sync, state.sync];
+  yield [CURSOR, state.sync.cursor, { cursor: state.sync.cursor }];
 }
 
 /** Loads what this employee has on the device into the store. */
 export const restore =
   (employeeId: string): Thunk<Promise<Persistence>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, extra) => {
     const vault = await openVault(employeeId);
-    const [[savedDrafts], [savedFeed], savedQueries] = await Promise.all([
+    const [[savedDrafts], [savedCursor], [savedSync], savedQueries] = await Promise.all([
       vault.read(DRAFTS),
-      vault.read(FEED),
+      vault.read(CURSOR),
+      vault.read(SYNC),
       vault.read(QUERIES),
     ]);
+    // Whatever an earlier release cached.
+    if (savedQueries.length === 0) await vault.remove('cache/');
+
+    const fromDevice = new WeakSet<object>();
+    function restoreQueries(entries: StoredQueries) {
+      for (const { value } of entries) fromDevice.add(value);
+      dispatch(api.util.upsertQueryEntries(entries));
+    }
     const { forms = {}, attempts = {} } = storedDrafts.safeParse(savedDrafts).data ?? {};
     dispatch(drafts.actions.restored(forms));
     dispatch(outbox.actions.restored(attempts));
     dispatch(forgetReplies);
-    dispatch(api.util.upsertQueryEntries(savedQueries as StoredQueries));
-    dispatch(sync.actions.restored(savedFeed as SyncState));
+    restoreQueries(savedQueries as StoredQueries);
+    dispatch(sync.actions.restored((savedSync ?? savedCursor ?? {}) as Partial<SyncState>));
 
-    const written = new Map(Array.from(persistedEntries(getState()), ([name, identity]) => [name, identity]));
+    const written = new Map<string, unknown>([[DRAFTS, getState().drafts]]);
     let lastWrite = Promise.resolve();
-    return {
+    let late: Promise<void> | undefined;
+
+    async function write(name: string, value: unknown) {
+      try {
+        await vault.write(name, value);
+      } catch {
+        if (name === DRAFTS) showToast(t('failure.notSaved'));
+        // The older copy must not pass for this one. A missing entry is simply fetched again.
+        else await vault.remove(name).catch(() => undefined);
+      }
+    }
+
+    async function restoreLate() {
+      const entries = await vault.read(LATE_QUERIES).catch(() => []);
+      if (extra.activeSession?.persistence === persistence) restoreQueries(entries as StoredQueries);
+    }
+
+    const persistence: Persistence = {
       save() {
         for (const [name, identity, value] of persistedEntries(getState())) {
           if (written.get(name) === identity) continue;
           written.set(name, identity);
-          // A cache entry that cannot be written is only fetched again, so nobody needs telling.
-          lastWrite = vault.write(name, value).catch(() => {
-            if (name === DRAFTS) showToast(t('failure.notSaved'));
-          });
+          if (!fromDevice.delete(identity as object)) lastWrite = write(name, value);
         }
         return lastWrite;
       },
+      restoreLate: () => (late ??= restoreLate()),
       forgetCache: () => vault.remove('cache/'),
       forgetEverything: vault.destroy,
     };
+    return persistence;
   };
+
+/** Forgets every cached record, in case one of them is what a screen choked on, unless they cannot be fetched again. */
+export const dropCache: Thunk<Promise<void>> = async (dispatch, getState, { activeSession }) => {
+  if ((await probeServer()).error) return;
+  await activeSession?.persistence.forgetCache();
+  dispatch(forgetReplies);
+  dispatch(sync.actions.restored({ cursor: getState().sync.cursor }));
+};

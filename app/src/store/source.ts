@@ -11,6 +11,8 @@ export interface Source<Data> {
   data: Data | undefined;
   failure: Failure | undefined;
   fetching: boolean;
+  /** When the server last gave or confirmed this data. */
+  checkedAt: string | undefined;
   refresh(): Promise<unknown>;
 }
 
@@ -25,7 +27,7 @@ export interface Topic {
 }
 
 type QueryError = { error?: Failure | SerializedError };
-type QueryState = QueryError & { currentData?: unknown; isFetching: boolean };
+type QueryState = QueryError & { currentData?: unknown; isFetching: boolean; fulfilledTimeStamp?: number };
 
 interface Endpoint<Arg> {
   initiate(arg: Arg, options: { subscribe: false; forceRefetch?: boolean }): Thunk<Promise<QueryError>>;
@@ -51,13 +53,14 @@ export const synchronise =
   async (_, __, { activeSession }) =>
     activeSession?.sync(depth);
 
+export const syncRecords = synchronise('records');
 const syncEverything = synchronise('everything');
 
 /**
  * Refreshes when a screen opens, and is true once that has ended. It waits until the cached copy is on
  * screen, because starting a fetch redraws every screen that shows the same data.
  */
-export function useSyncOnOpening(refresh: Thunk<Promise<unknown>> = syncEverything): boolean {
+export function useSyncOnOpening(refresh: Thunk<Promise<unknown>> = syncRecords): boolean {
   const dispatch = useAppDispatch();
   const [refreshed, setRefreshed] = useState(false);
   useEffect(() => {
@@ -73,22 +76,34 @@ export function useSyncOnOpening(refresh: Thunk<Promise<unknown>> = syncEverythi
   return refreshed;
 }
 
-export function useSource<Query extends QueryState>(
-  query: Query,
-  refresh: Thunk<Promise<unknown>> = syncEverything,
+/** A live read, which is as old as its reply. */
+export function sourceOf<Query extends QueryState>(
+  query: Query & { refetch(): PromiseLike<unknown> },
 ): Source<Query['currentData']> {
-  const dispatch = useAppDispatch();
+  const { currentData: data, isFetching: fetching, fulfilledTimeStamp: time } = query;
   return {
-    data: query.currentData,
-    failure: query.isFetching ? undefined : failureOf(query),
-    fetching: query.isFetching,
-    refresh: () => dispatch(refresh),
+    data,
+    failure: fetching ? undefined : failureOf(query),
+    fetching,
+    checkedAt: time && data !== undefined ? new Date(time).toISOString() : undefined,
+    refresh: async () => query.refetch(),
   };
 }
 
-/** A topic's records, checked when their screen opens. They are in doubt for as long as the news is. */
-export function useTopicSource<Query extends QueryState>(query: Query) {
-  const checked = useSyncOnOpening();
+/** A kept read, which is as old as the last check of its endpoint or topic. */
+export function useKeptSource<Query extends QueryState>(
+  query: Query,
+  { name }: { name: string },
+  refresh: Thunk<Promise<unknown>> = syncEverything,
+) {
+  const dispatch = useAppDispatch();
+  const checkedAt = useAppSelector((state) => state.sync.checkedAt[name]);
+  const source = sourceOf<Query>({ ...query, refetch: () => dispatch(refresh) });
+  return { ...source, checkedAt: source.data === undefined ? undefined : checkedAt };
+}
+
+/** A topic's records. They may be out of date for as long as the news cannot be had. */
+export function useTopicSource<Query extends QueryState>(query: Query, topic: Topic, checked = true) {
   const error = useAppSelector((state) => query.error ?? state.sync.failure);
-  return useSource<Query>({ ...query, error, isFetching: query.isFetching || !checked });
+  return useKeptSource<Query>({ ...query, error, isFetching: query.isFetching || !checked }, topic);
 }

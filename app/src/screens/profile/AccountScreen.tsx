@@ -4,12 +4,14 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
 import { Facts } from '../../components/Facts';
+import { LanguageSwitch } from '../../components/LanguageSwitch';
 import { PersonLine } from '../../components/PersonLine';
 import { NotYet } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
 import { Text } from '../../components/Text';
 import { useAppDispatch } from '../../store/hooks';
+import { chooseLanguage } from '../../store/preferences';
 import { useMe } from '../../store/session/profile';
 import { signOut } from '../../store/session/signIn';
 import type { ScreenProps } from '../routes';
@@ -47,6 +49,9 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         ) : (
           <NotYet source={me} />
         )}
+        <Card>
+          <LanguageSwitch onChange={(language) => dispatch(chooseLanguage(language))} />
+        </Card>
         <Button icon="lock" label={t('password.change')} onPress={() => navigation.navigate('Password')} />
         <Button
           icon="signOut"

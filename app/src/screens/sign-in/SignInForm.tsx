@@ -8,10 +8,12 @@ import { Card } from '../../components/Card';
 import { failureText } from '../../components/failureText';
 import { checkedBy } from '../../components/form/rules';
 import { PasswordField, TextField } from '../../components/form/TextField';
+import { LanguageSwitch } from '../../components/LanguageSwitch';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import type { Failure } from '../../services/failure';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { chooseLanguage } from '../../store/preferences';
 import { signIn } from '../../store/session/signIn';
 import { helpContact } from '../../strings/department';
 import { space } from '../../theme';
@@ -50,6 +52,7 @@ export function SignInForm() {
   } as const;
   return (
     <Card style={styles.card}>
+      <LanguageSwitch onChange={(language) => dispatch(chooseLanguage(language))} />
       <Text variant="title" level={2} centred>
         {t('signIn.title')}
       </Text>

@@ -27,3 +27,6 @@ export const deviceStorage: ListedStore = {
   remove: (name) => AsyncStorage.removeItem(name),
   names: () => AsyncStorage.getAllKeys(),
 };
+
+/** For choices that say nothing about the person, and outlast a sign-out. */
+export const settings: Store = deviceStorage;

@@ -1,11 +1,13 @@
 import type { ListedStore } from './storage';
 
-/** A browser has no secure storage and office computers are shared, so nothing outlives the tab. */
-const tabStorage: ListedStore = {
-  get: async (name) => sessionStorage.getItem(name),
-  set: async (name, value) => sessionStorage.setItem(name, value),
-  remove: async (name) => sessionStorage.removeItem(name),
-  names: async () => Object.keys(sessionStorage),
-};
+const storeIn = (area: 'sessionStorage' | 'localStorage'): ListedStore => ({
+  get: async (name) => window[area].getItem(name),
+  set: async (name, value) => window[area].setItem(name, value),
+  remove: async (name) => window[area].removeItem(name),
+  names: async () => Object.keys(window[area]),
+});
 
-export { tabStorage as secrets, tabStorage as deviceStorage };
+/** A browser has no secure storage and office computers are shared, so nothing personal outlives the tab. */
+export const secrets = storeIn('sessionStorage');
+export const deviceStorage = secrets;
+export const settings = storeIn('localStorage');

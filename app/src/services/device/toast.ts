@@ -1,23 +1,41 @@
-import Toast from 'react-native-toast-message';
+import { useSyncExternalStore } from 'react';
 
-interface Options {
+interface Toast {
+  /** A function is put into words as it is drawn, and so follows a change of language. */
+  text: string | (() => string);
   detail?: string;
   /** For news that must not be missed: it stays until it is tapped or closed. */
   stays?: boolean;
   onPress?: () => void;
 }
 
-export function showToast(text: string, { detail, stays = false, onPress }: Options = {}): void {
-  Toast.show({
-    type: 'message',
-    text1: text,
-    text2: detail,
-    autoHide: !stays,
-    onPress() {
-      Toast.hide();
-      onPress?.();
-    },
-  });
+let shown: Toast | undefined;
+let carried = false;
+const listeners = new Set<() => void>();
+
+function show(toast: Toast | undefined) {
+  shown = toast;
+  carried = false;
+  for (const listener of listeners) listener();
 }
 
-export const hideToast = (): void => Toast.hide();
+export const showToast = (text: Toast['text'], options?: Omit<Toast, 'text'>): void =>
+  show({ text, ...options });
+
+export const hideToast = (): void => show(undefined);
+
+/**
+ * A message follows the person to one more screen, since a write often closes its own. It never goes
+ * on a timer, which would hurry a slow reader and move the page under a thumb.
+ */
+export function carryToastToNextScreen(): void {
+  if (carried && !shown?.stays) hideToast();
+  else carried = true;
+}
+
+function subscribe(listener: () => void) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useToast = () => useSyncExternalStore(subscribe, () => shown);

@@ -29,10 +29,15 @@ async function keyNamed(name: string): Promise<Uint8Array> {
   return key;
 }
 
+const placeOf = (employeeId: string, name: string) => `vault/${employeeId}/${name}`;
+
+export const hasVault = async (employeeId: string): Promise<boolean> =>
+  (await deviceStorage.names()).some((name) => name.startsWith(placeOf(employeeId, '')));
+
 export async function openVault(employeeId: string): Promise<Vault> {
   const keyName = `key.${employeeId}`;
   const key = await keyNamed(keyName);
-  const place = (name: string) => `vault/${employeeId}/${name}`;
+  const place = (name: string) => placeOf(employeeId, name);
   const placesUnder = async (prefix: string) =>
     (await deviceStorage.names()).filter((name) => name.startsWith(place(prefix)));
 

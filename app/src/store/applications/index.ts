@@ -1,8 +1,9 @@
 import type { Application, Kind } from '@employee-records/core';
 import { getApplications } from '../../services/applications';
+import type { State } from '..';
 import { api, everyPage } from '../api';
 import { useOnline } from '../hooks';
-import { load, type Source, type Topic, useTopicSource } from '../source';
+import { load, type Source, type Topic, useSyncOnOpening, useTopicSource } from '../source';
 
 const { endpoints, util } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -29,7 +30,15 @@ export const updateCachedApplication = (kind: Kind, id: string, application: App
     return items;
   });
 
-export const useApplications = (kind: Kind) => useTopicSource(endpoints.applications.useQueryState(kind));
+export const selectApplications = (state: State, kind: Kind) =>
+  endpoints.applications.select(kind)(state).data;
+
+export const useApplications = (kind: Kind) =>
+  useTopicSource(endpoints.applications.useQueryState(kind), applicationsTopic(kind), useSyncOnOpening());
+
+/** The same, for a screen whose opening should cost no call. */
+export const useHeldApplications = (kind: Kind) =>
+  useTopicSource(endpoints.applications.useQueryState(kind), applicationsTopic(kind));
 
 /** `null` once it is known to be deleted. */
 export function useApplication(kind: Kind, id: string): Source<Application | null> {

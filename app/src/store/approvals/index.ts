@@ -1,11 +1,23 @@
-import type { Application, Approval, Kind, Page, Status } from '@employee-records/core';
+import {
+  type Application,
+  type Approval,
+  blockedDates,
+  type IsoDate,
+  type Kind,
+  KINDS,
+  LIMITS,
+  type Page,
+  type Status,
+  STATUSES,
+} from '@employee-records/core';
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { getApprovals } from '../../services/approvals';
 import type { State, Thunk } from '..';
-import { api, liveApi } from '../api';
+import { api, everyPage, liveApi } from '../api';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { me } from '../session/profile';
-import { load, type Source, type Topic, useSource, useTopicSource } from '../source';
+import { load, type Source, sourceOf, type Topic, useSyncOnOpening, useTopicSource } from '../source';
 
 type ListKey = { kind: Kind; status: Status };
 
@@ -27,21 +39,48 @@ const live = liveApi.injectEndpoints({
       transformResponse: ({ items }: Page<Approval>) => items[0] ?? null,
       providesTags: ['Approval'],
     }),
+    away: build.query<Approval[], IsoDate>({
+      queryFn: (on, caller) =>
+        everyPage((cursor) => getApprovals({ on, cursor, limit: LIMITS.largestPage }), caller),
+      providesTags: ['Approval'],
+    }),
   }),
 });
-const { review } = live.endpoints;
+const { review, away } = live.endpoints;
 
-export const refreshOpenReviews = live.util.invalidateTags(['Approval']);
+export const refreshLiveApprovals = live.util.invalidateTags(['Approval']);
 
-export const approvalsTopic = (key: ListKey): Topic => ({
+const LISTS = STATUSES.flatMap((status) => KINDS.map((kind) => ({ kind, status })));
+
+const topicOf = (key: ListKey): Topic => ({
   name: `approvals/${key.kind}/${key.status}`,
-  isTouchedBy: ({ mine, application }) => !mine && application.kind === key.kind,
+  isTouchedBy({ mine, event, cause, application: { kind, status } }) {
+    // Whatever is pending shows balances and overlaps, which any event can move.
+    if (mine || key.status === 'pending') return !mine;
+    const leftApproved = event === 'cancelled' || cause === 'reassigned';
+    return kind === key.kind && (status === key.status || (leftApproved && key.status === 'approved'));
+  },
   refresh: (need) => async (dispatch, getState) => {
     const wanted =
       me.select(undefined)(getState()).data?.isOfficer || approvals.select(key)(getState()).requestId;
     return wanted ? dispatch(load(approvals, key, need.stale)) : undefined;
   },
 });
+
+export const approvalsTopics = LISTS.map(topicOf);
+
+const pagesOf = (state: State, key: ListKey) => approvals.select(key)(state).data?.pages;
+const heldIn = (state: State, keys: readonly ListKey[]) =>
+  keys.flatMap((key) => pagesOf(state, key) ?? []).flatMap(({ items }) => items);
+
+export const selectPendingTotal = (state: State, kind: Kind) =>
+  pagesOf(state, { kind, status: 'pending' })?.[0]?.total;
+
+export const selectListedApproval = (state: State, id: string) =>
+  heldIn(state, LISTS)
+    .filter(({ application }) => application.id === id)
+    .sort((a, b) => b.application.version - a.application.version)
+    .at(0);
 
 /** Shows the server's word on a decision at once. `null` is withdrawn. */
 export const updateCachedApproval =
@@ -57,7 +96,10 @@ export const updateCachedApproval =
     if (application?.status === 'pending') return;
     dispatch(
       lists.util.updateQueryData('approvals', { kind, status: 'pending' }, ({ pages }) => {
-        for (const page of pages) page.items = page.items.filter((item) => item.application.id !== id);
+        const isOther = (item: Approval) => item.application.id !== id;
+        if (pages.every(({ items }) => items.every(isOther))) return;
+        for (const page of pages)
+          Object.assign(page, { items: page.items.filter(isOther), total: page.total - 1 });
       }),
     );
   };
@@ -66,7 +108,7 @@ export const updateCachedApproval =
 export function useApprovals(key: ListKey): Source<Approval[]> & { more?: Source<never> } {
   const dispatch = useAppDispatch();
   const query = approvals.useInfiniteQuery(key);
-  const source = useTopicSource(query);
+  const source = useTopicSource(query, topicOf(key), useSyncOnOpening());
   const data = useMemo(() => source.data?.pages.flatMap(({ items }) => items), [source.data]);
   async function fetchMore() {
     // While the pages already held are being refreshed, asking for the next would be ignored.
@@ -77,18 +119,40 @@ export function useApprovals(key: ListKey): Source<Approval[]> & { more?: Source
   return { ...source, data, more: data && query.hasNextPage ? more : undefined };
 }
 
-const listedApproval = (state: State, id: string) =>
-  lists.util
-    .selectCachedArgsForQuery(state, 'approvals')
-    .flatMap((key) => approvals.select(key)(state).data?.pages ?? [])
-    .flatMap(({ items }) => items.filter(({ application }) => application.id === id))
-    .sort((a, b) => b.application.version - a.application.version)
-    .at(0);
+/** The copy from the held lists stands in, with their age, until the live reply arrives. */
+function useHeldMeanwhile<Data>(fresh: Source<Data | undefined>, held: Data | undefined): Source<Data> {
+  const key = { kind: 'leave', status: 'pending' } as const;
+  const { checkedAt } = useTopicSource(approvals.useInfiniteQueryState(key), topicOf(key));
+  const standsIn = fresh.data === undefined && held !== undefined;
+  return { ...fresh, ...(standsIn && { data: held, checkedAt }) };
+}
 
-/** Shows the copy from the lists until a fresh one arrives. `null` when it is no longer there to review. */
+/** `null` when it is no longer there to review. */
 export function useReview(kind: Kind, id: string): Source<Approval | null> {
-  const key = { kind, id };
-  const fresh = useSource(review.useQuery(key, { refetchOnMountOrArgChange: true }), load(review, key));
-  const listed = useAppSelector((state) => listedApproval(state, id));
-  return { ...fresh, data: fresh.data === undefined ? listed : fresh.data };
+  const query = review.useQuery({ kind, id }, { refetchOnMountOrArgChange: true });
+  const listed = useAppSelector((state) => selectListedApproval(state, id));
+  return useHeldMeanwhile(sourceOf(query), listed);
+}
+
+/** Only lists that are held to their end can say that nobody else is away. */
+function heldAway(state: State, date: IsoDate): Approval[] | undefined {
+  const keys = LISTS.filter(({ status }) => status !== 'rejected');
+  if (!keys.every((key) => pagesOf(state, key)?.at(-1)?.nextCursor === null)) return undefined;
+  return heldIn(state, keys).filter(({ application }) => {
+    const blocks = blockedDates(application);
+    return blocks && blocks.fromDate <= date && date <= blocks.toDate;
+  });
+}
+
+/** The leave and tours with this officer that block a date. */
+export function useAway(date: IsoDate): Source<Approval[]> {
+  const query = away.useQuery(date, { refetchOnMountOrArgChange: true });
+  const held = useAppSelector((state) => heldAway(state, date), shallowEqual);
+  return useHeldMeanwhile(sourceOf(query), held);
+}
+
+/** The oldest other pending application, of the same kind if there is one. */
+export function useNextPending(kind: Kind, id: string): Approval | undefined {
+  const keys = [kind, ...KINDS].map((each) => ({ kind: each, status: 'pending' as const }));
+  return useAppSelector((state) => heldIn(state, keys).find(({ application }) => application.id !== id));
 }

@@ -1,11 +1,11 @@
 import { type Balance, type Ledger, replay, toTenths } from '@employee-records/core';
 import { getBalances, getLedger, type LedgerKey } from '../../services/balances';
-import { api } from '../api';
-import { load, type Source, type Topic, useSource, useTopicSource } from '../source';
+import { api, revalidating } from '../api';
+import { load, type Source, type Topic, useKeptSource, useSyncOnOpening, useTopicSource } from '../source';
 
-const { balances, ledger } = api.injectEndpoints({
+export const { balances, ledger } = api.injectEndpoints({
   endpoints: (build) => ({
-    balances: build.query<{ items: Balance[] }, undefined>({ query: getBalances }),
+    balances: build.query({ queryFn: revalidating(getBalances()) }),
     ledger: build.query<Ledger, LedgerKey>({ query: getLedger }),
   }),
 }).endpoints;
@@ -27,7 +27,7 @@ export const balancesTopic: Topic = {
     if (failure) return failure;
     const loads = balances
       .select(undefined)(getState())
-      .data?.items.map((balance) => {
+      .data?.value.items.map((balance) => {
         const key = { type: balance.leaveTypeCode, year: balance.year };
         return dispatch(
           load(ledger, key, need.stale || !explains(ledger.select(key)(getState()).data, balance)),
@@ -37,9 +37,16 @@ export const balancesTopic: Topic = {
   },
 };
 
+/** The balances, with the kinds of leave on offer and the holidays. */
+export function useLeaveAccount() {
+  const source = useKeptSource(balances.useQuery(undefined), balances);
+  return { ...source, data: source.data?.value };
+}
+
 export function useBalances(): Source<Balance[]> {
-  const source = useSource(balances.useQuery(undefined));
+  const source = useLeaveAccount();
   return { ...source, data: source.data?.items };
 }
 
-export const useLedger = (key: LedgerKey) => useTopicSource(ledger.useQuery(key));
+export const useLedger = (key: LedgerKey) =>
+  useTopicSource(ledger.useQuery(key), balancesTopic, useSyncOnOpening());

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
+import { useAppSelector } from '../hooks';
 
 const formValues = z.record(z.string(), z.union([z.string(), z.boolean()]));
 export type FormValues = z.infer<typeof formValues>;
@@ -24,3 +25,6 @@ export const drafts = createSlice({
     discarded: without<FormValues>,
   },
 });
+
+export const useDraft = (slot: string): FormValues | undefined =>
+  useAppSelector((state) => state.drafts.forms[slot]);

@@ -7,7 +7,7 @@ import { applicationTitle, daysText, rangeText } from '../../strings/format';
 import type { AppDispatch, State } from '..';
 import { updateCachedApplication } from '../applications';
 import { updateCachedApproval } from '../approvals';
-import { synchronise } from '../source';
+import { syncRecords } from '../source';
 import { type WriteEnd, writeEnded } from './slice';
 import { slotOf } from './write';
 
@@ -17,7 +17,7 @@ function updateCaches({ write, result }: WriteEnd, dispatch: AppDispatch) {
   const update = write.type === 'decide' ? updateCachedApproval : updateCachedApplication;
   if (application !== undefined)
     dispatch<unknown>(update(write.kind, application?.id ?? slotOf(write), application));
-  if (!result.error || refusal) void dispatch(synchronise('everything'));
+  if (!result.error || refusal) void dispatch(syncRecords);
 }
 
 function outcomeText(application: Application | null): string {

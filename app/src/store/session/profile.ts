@@ -1,10 +1,10 @@
 import type { Me } from '@employee-records/core';
 import { getMe } from '../../services/account';
 import { api } from '../api';
-import { useSource } from '../source';
+import { useKeptSource } from '../source';
 
 export const { me } = api.injectEndpoints({
   endpoints: (build) => ({ me: build.query<Me, undefined>({ query: getMe }) }),
 }).endpoints;
 
-export const useMe = () => useSource(me.useQuery(undefined));
+export const useMe = () => useKeptSource(me.useQuery(undefined), me);

@@ -1,8 +1,9 @@
 import type { LoginRequest, PasswordRequest } from '@employee-records/core';
 import { type Credentials, openAccount, requestCredentials, storedCredentials } from '../../services/account';
 import { clearAlerts } from '../../services/device/alerts';
-import { type Failure, sessionExpired } from '../../services/failure';
 import { hideToast } from '../../services/device/toast';
+import { hasVault } from '../../services/device/vault';
+import { type Failure, sessionExpired } from '../../services/failure';
 import type { Thunk } from '..';
 import { forgetReplies } from '../api';
 import { resumeInterrupted } from '../outbox/sending';
@@ -49,7 +50,9 @@ const begin =
 export const start: Thunk<Promise<void>> = async (dispatch) => {
   try {
     const credentials = await storedCredentials();
-    if (credentials) return await dispatch(begin(credentials));
+    if (credentials && (await hasVault(credentials.employeeId))) return await dispatch(begin(credentials));
+    // An iPhone keeps its keychain when the app is removed. Whoever installs it again must sign in.
+    if (credentials) await openAccount(credentials, () => undefined).close({ tellServer: true });
   } catch {
     // A keystore that can no longer be read holds no session. Signing in again replaces it.
   }

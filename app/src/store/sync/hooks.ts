@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { prepareAlerts } from '../../services/device/alerts';
-import { probeServer } from '../../services/http';
 import { watchReachability } from '../../services/device/reachability';
+import { probeServer } from '../../services/http';
+import { useLanguage } from '../../strings/language';
 import { useAppDispatch, useOnline } from '../hooks';
-import { refreshBook } from '../service-book';
 import { synchronise } from '../source';
 import { network } from './network';
 
@@ -59,13 +59,13 @@ export function useSync(): void {
   const online = useOnline();
   const inForeground = useInForeground();
 
-  // Without permission there are no alerts, and nothing else changes.
-  useEffect(() => void prepareAlerts().catch(() => undefined), []);
+  // Without permission there are no alerts, and nothing else changes. Android's channel has a name to translate.
+  const language = useLanguage();
+  useEffect(() => void prepareAlerts().catch(() => undefined), [language]);
 
   useEffect(() => {
     if (!online || !inForeground) return;
     void dispatch(synchronise('everything'));
-    void dispatch(refreshBook);
     const timer = setInterval(() => void dispatch(synchronise('feed')), POLL_MS);
     return () => clearInterval(timer);
   }, [dispatch, online, inForeground]);

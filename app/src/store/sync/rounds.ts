@@ -1,27 +1,27 @@
-import { type Changes, KINDS, STATUSES } from '@employee-records/core';
+import { type Changes, KINDS } from '@employee-records/core';
 import type { Account } from '../../services/account';
 import { getChanges } from '../../services/changes';
 import { raiseAlert } from '../../services/device/alerts';
 import type { Result } from '../../services/failure';
 import type { AppDispatch, Thunk } from '..';
 import { applicationsTopic } from '../applications';
-import { approvalsTopic, refreshOpenReviews } from '../approvals';
+import { approvalsTopics, refreshLiveApprovals } from '../approvals';
 import { balancesTopic } from '../balances';
 import { confirmOvertaken } from '../outbox/sending';
+import { checkBook, retryBook } from '../service-book';
 import { me } from '../session/profile';
 import { load } from '../source';
-import { alertFor } from './news';
+import { alertFor, newsIn } from './news';
 import { sync } from './slice';
 
-/** `everything` also asks after what the personnel system changes without a word in the feed. */
-export type Depth = 'feed' | 'everything';
+/**
+ * `feed` costs one call while nothing happens. `records` also asks after what the personnel system
+ * changes without a word in the feed, and `everything` after the service book too.
+ */
+export type Depth = 'feed' | 'records' | 'everything';
 export type Sync = (depth: Depth) => Promise<void>;
 
-const TOPICS = [
-  balancesTopic,
-  ...KINDS.map(applicationsTopic),
-  ...STATUSES.flatMap((status) => KINDS.map((kind) => approvalsTopic({ kind, status }))),
-];
+const TOPICS = [balancesTopic, ...KINDS.map(applicationsTopic), ...approvalsTopics];
 
 async function readFeed(account: Account, since: string | undefined): Promise<Result<Changes>> {
   const { data, error } = await account.call(getChanges(since));
@@ -33,51 +33,54 @@ async function readFeed(account: Account, since: string | undefined): Promise<Re
 
 const takeNews =
   ({ items, cursor, today, reset }: Changes): Thunk<Promise<void>> =>
-  async (dispatch, getState, { activeSession }) => {
-    const touched = TOPICS.filter((topic) => reset || items.some(topic.isTouchedBy));
-    const current = Object.fromEntries(touched.map(({ name }) => [name, false]));
-    dispatch(sync.actions.advanced({ cursor, today, current }));
-    if (reset || items.some(({ mine }) => !mine)) dispatch(refreshOpenReviews);
+  async (dispatch, getState, extra) => {
+    const { activeSession } = extra;
+    const touched = TOPICS.filter((topic) => reset || items.some(topic.isTouchedBy)).map(({ name }) => name);
+    const news = newsIn(items, getState());
+    dispatch(sync.actions.feedRead({ cursor, today, touched, news }));
     // The cursor is saved first, so that a restart cannot tell the same news twice.
     await activeSession?.persistence.save();
-    const alert = getState().session.phase === 'signed-in' && alertFor(items);
+    const alert = extra.activeSession === activeSession && alertFor(news);
     if (alert) raiseAlert(alert).catch(() => undefined);
     await dispatch(confirmOvertaken(items));
   };
 
 /** Reads the news, then fetches whatever it touched and whatever is missing, so that all works offline. */
 const round =
-  (depth: Depth): Thunk<Promise<void>> =>
+  (thorough: boolean): Thunk<Promise<void>> =>
   async (dispatch, getState, extra) => {
     const { activeSession } = extra;
     if (!activeSession) return;
-    const { cursor, today } = getState().sync;
-    const { data: news, error } = await readFeed(activeSession.account, cursor);
-    if (news) await dispatch(takeNews(news));
-    else if (depth === 'feed') return;
+    const before = getState().sync;
+    const profile = thorough && dispatch(load(me, undefined));
+    const { data: feed, error } = await readFeed(activeSession.account, before.cursor);
+    if (feed) await dispatch(takeNews(feed));
+    else if (!thorough) return;
 
-    const recheck = depth === 'everything' || news?.items.length !== 0 || news.today !== today;
-    const failure = (await dispatch(load(me, undefined, recheck))) ?? error;
-    const refreshes = TOPICS.map(async ({ name, refresh }) => {
-      const stale = !getState().sync.current[name];
-      return [name, !(await dispatch(refresh({ stale, recheck }))) || !stale];
-    });
-    const current = Object.fromEntries(await Promise.all(refreshes));
-    if (extra.activeSession === activeSession) dispatch(sync.actions.advanced({ current, failure }));
+    const recheck = thorough || !feed || feed.reset || feed.items.length > 0 || feed.today !== before.today;
+    const failure = (await (profile || dispatch(load(me, undefined, recheck)))) ?? error;
+    const { current } = getState().sync;
+    if (before.failure || approvalsTopics.some(({ name }) => !current[name])) dispatch(refreshLiveApprovals);
+    const refreshes = TOPICS.map(async ({ name, refresh }) =>
+      (await dispatch(refresh({ stale: !current[name], recheck }))) ? [] : [name],
+    );
+    const refreshed = (await Promise.all(refreshes)).flat();
+    if (extra.activeSession === activeSession) dispatch(sync.actions.roundEnded({ refreshed, failure }));
   };
 
 /** Runs one round at a time. All who ask during a round share the next one. */
 export function createSync(dispatch: AppDispatch): Sync {
   let last = Promise.resolve();
-  let waiting: Depth | undefined;
-  function next() {
-    const depth = waiting;
-    waiting = undefined;
-    return depth && dispatch(round(depth));
+  let asked: Depth[] = [];
+  async function next() {
+    const depths = asked;
+    asked = [];
+    await dispatch(round(depths.some((depth) => depth !== 'feed')));
+    // The book comes last and holds nothing up: it is the slowest to unseal and to download.
+    void dispatch(depths.includes('everything') ? checkBook : retryBook);
   }
   return (depth) => {
-    if (!waiting) last = last.then(next, next);
-    if (waiting !== 'everything') waiting = depth;
+    if (asked.push(depth) === 1) last = last.then(next, next);
     return last;
   };
 }

@@ -1,6 +1,8 @@
-import type { IsoDate } from '@employee-records/core';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Change, IsoDate } from '@employee-records/core';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { Failure } from '../../services/failure';
+import { balances } from '../balances';
+import { book } from '../service-book';
 import { me } from '../session/profile';
 
 export interface SyncState {
@@ -8,27 +10,59 @@ export interface SyncState {
   cursor?: string;
   /** The server's date. The device's clock is never asked. */
   today?: IsoDate;
-  /** When the profile last came from the server, for the offline banner. */
-  fetchedAt?: string;
+  /** Stands for the personnel data that the topics were fetched under. */
+  personnelTag?: string;
   /** By topic: nothing is known to have changed since it was fetched. */
   current: Record<string, boolean>;
+  /** By endpoint or topic: when the server last gave or confirmed it. */
+  checkedAt: Record<string, string | undefined>;
+  /** What the latest alerts were about, newest first. */
+  news: Change[];
   /** Why the news could not be had at the last try. */
   failure?: Failure;
 }
 
+type FeedRead = { cursor: string; today: IsoDate; touched: string[]; news: Change[] };
+
+const EARLIER_NEWS_KEPT = 20;
+const initialState: SyncState = { current: {}, checkedAt: {}, news: [] };
+
 export const sync = createSlice({
   name: 'sync',
-  initialState: { current: {} } as SyncState,
+  initialState,
   reducers: {
-    restored: (_, { payload }: PayloadAction<SyncState>) => ({ ...payload, current: {}, failure: undefined }),
-    advanced(state, { payload: { current, ...rest } }: PayloadAction<SyncState>) {
-      Object.assign(state, rest);
-      Object.assign(state.current, current);
+    restored: (_, { payload }: PayloadAction<Partial<SyncState>>) => ({
+      ...initialState,
+      ...payload,
+      failure: undefined,
+    }),
+    feedRead(state, { payload: { cursor, today, touched, news } }: PayloadAction<FeedRead>) {
+      Object.assign(state, { cursor, today });
+      for (const topic of touched) state.current[topic] = false;
+      if (news.length > 0) state.news = [...news, ...state.news.slice(0, EARLIER_NEWS_KEPT)];
+    },
+    roundEnded(
+      state,
+      { payload: { refreshed, failure } }: PayloadAction<{ refreshed: string[]; failure?: Failure }>,
+    ) {
+      state.failure = failure;
+      for (const topic of refreshed) {
+        state.current[topic] = true;
+        // The feed and the profile's tag vouch for a topic, so it is as fresh as they are.
+        if (!failure) state.checkedAt[topic] = state.checkedAt[me.name];
+      }
     },
   },
   extraReducers: (builder) =>
-    builder.addMatcher(me.matchFulfilled, (state, { payload, meta }) => {
-      state.today = payload.today;
-      state.fetchedAt = new Date(meta.fulfilledTimeStamp).toISOString();
-    }),
+    builder
+      .addMatcher(me.matchFulfilled, (state, { payload: { today, personnelTag } }) => {
+        if (personnelTag !== state.personnelTag) state.current = {};
+        Object.assign(state, { today, personnelTag });
+      })
+      .addMatcher(
+        isAnyOf(me.matchFulfilled, balances.matchFulfilled, book.matchFulfilled),
+        (state, { meta }) => {
+          state.checkedAt[meta.arg.endpointName] = new Date(meta.fulfilledTimeStamp).toISOString();
+        },
+      ),
 });

@@ -30,11 +30,36 @@ export const sync = {
   },
   alerts: {
     channel: 'Applications',
-    approved: 'Your {{kind}} was approved',
-    rejected: 'Your {{kind}} was rejected',
-    submitted: '{{name}} applied for {{kind}}',
-    cancelled: '{{name}} cancelled {{kind}}',
-    summary: '{{count}} applications have news',
-    summaryBody: 'Tap to see them.',
+    leave: {
+      approved: 'Your leave was approved',
+      rejected: 'Your leave was rejected',
+      cancelled: 'The office corrected your leave',
+      applied: '{{name}} applied for leave',
+      cancelledByApplicant: '{{name}} cancelled leave',
+      changedByOffice: 'The office recorded or corrected leave for {{name}}',
+    },
+    tour: {
+      approved: 'Your tour was approved',
+      rejected: 'Your tour was rejected',
+      cancelled: 'The office corrected your tour',
+      applied: '{{name}} applied for tour',
+      cancelledByApplicant: '{{name}} cancelled tour',
+      changedByOffice: 'The office corrected a tour for {{name}}',
+    },
+    counted: {
+      pending_one: '{{count}} new',
+      pending_other: '{{count}} new',
+      approved: '{{count}} approved',
+      rejected: '{{count}} rejected',
+      cancelled: '{{count}} cancelled',
+    },
+    summaryBody: 'Tap to see these applications.',
+    list: 'Latest news',
+    none: 'No news',
   },
-};
+  crash: {
+    title: 'This screen could not be shown',
+    help: 'Anything you were writing has been kept.',
+    restart: 'Start again',
+  },
+} as const;
