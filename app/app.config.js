@@ -28,6 +28,8 @@ module.exports = {
   plugins: [
     // Listed first, since the first to be listed edits a file last.
     './build/without-push',
+    './build/mark-release',
+    ['expo-localization', { supportedLocales: ['en', 'hi'], supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: NAVY }],

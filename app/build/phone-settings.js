@@ -1,8 +1,9 @@
 // What a department sets for its own phone build: in the environment, or in app/.env.local.
-const { API_URL, DEPARTMENT_NAME, HELP_CONTACT, APP_LANGUAGE, APP_ID, BUILD_NUMBER, NODE_ENV } = process.env;
+const { API_URL, APP_LANGUAGE, APP_ID, BUILD_NUMBER, CONFIGURATION = 'Debug' } = process.env;
+const { DEPARTMENT_NAME, DEPARTMENT_NAME_HI, HELP_CONTACT, HELP_CONTACT_HI } = process.env;
 
-/** Gradle and Xcode bundle a release in production mode. So does `expo export`, but it makes no phone app. */
-const isRelease = NODE_ENV === 'production' && !process.argv.includes('export');
+/** Xcode names the configuration that it is building, and so does Gradle: see mark-release.js. */
+const isRelease = !CONFIGURATION.includes('Debug');
 
 function refuse(message) {
   // Expo would wrap a thrown error in its own words and a stack trace.
@@ -24,7 +25,9 @@ if (BUILD_NUMBER && !/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) {
 const given = {
   apiUrl: API_URL,
   departmentName: DEPARTMENT_NAME,
+  departmentNameHi: DEPARTMENT_NAME_HI,
   helpContact: HELP_CONTACT,
+  helpContactHi: HELP_CONTACT_HI,
   language: APP_LANGUAGE,
 };
 

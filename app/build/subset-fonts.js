@@ -1,5 +1,5 @@
 // Writes the fonts named on the command line into a folder, without hinting or scripts that we do not show.
-const { mkdirSync, readFileSync, writeFileSync, existsSync } = require('node:fs');
+const { mkdirSync, readFileSync, renameSync, statSync, writeFileSync } = require('node:fs');
 const { basename, join } = require('node:path');
 const subsetFont = require('subset-font');
 
@@ -19,17 +19,37 @@ const characters = Object.values(KEPT)
   .map((codePoint) => String.fromCodePoint(codePoint))
   .join('');
 
+/** What shaping uses by itself. Small capitals, old-style figures and other options go. */
+const FEATURES = {
+  anyScript: ['kern', 'liga', 'locl'],
+  devanagari: 'nukt akhn rphf rkrf blwf half vatu cjct pres abvs blws psts haln abvm blwm'.split(' '),
+};
+
+/** A phone reads the first and a browser the second. */
+const FORMATS = { '.ttf': 'sfnt', '.woff2': 'woff2' };
+
 /** The licence and its address, which the Open Font License asks every copy to carry. */
 const LICENCE_NAMES = [13, 14];
+
+const options = {
+  noHinting: true,
+  keepFeatures: Object.values(FEATURES).flat(),
+  preserveNameIds: LICENCE_NAMES,
+};
+
+const changedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
 async function write(folder, fonts) {
   mkdirSync(folder, { recursive: true });
   for (const font of fonts) {
-    const target = join(folder, basename(font));
-    const options = { targetFormat: 'sfnt', noHinting: true, preserveNameIds: LICENCE_NAMES };
-    const subset = await subsetFont(readFileSync(font), characters, options);
-    // Another bundler may be reading it.
-    if (!existsSync(target) || !subset.equals(readFileSync(target))) writeFileSync(target, subset);
+    for (const [extension, targetFormat] of Object.entries(FORMATS)) {
+      const target = join(folder, basename(font, '.ttf') + extension);
+      if (changedAt(target) > Math.max(changedAt(font), changedAt(__filename))) continue;
+      const subset = await subsetFont(readFileSync(font), characters, { ...options, targetFormat });
+      // Another bundler may be reading it.
+      writeFileSync(`${target}.${process.pid}`, subset);
+      renameSync(`${target}.${process.pid}`, target);
+    }
   }
 }
 

@@ -51,9 +51,8 @@ export function momentText(instant: string): string {
 }
 
 export function lengthText(application: core.Application): string {
-  return application.kind === 'leave' && application.halfDay
-    ? t('units.halfDay')
-    : daysText(application.days);
+  if (application.kind === 'tour' || !application.halfDay) return daysText(application.days);
+  return application.half ? t(`units.halves.${application.half}`) : t('units.halfDay');
 }
 
 type NamesLeaveType =

@@ -57,4 +57,8 @@ export const typeScale = {
 export const paperTheme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colour.primary, outlineVariant: colour.rail },
+  fonts: {
+    ...DefaultTheme.fonts,
+    labelLarge: { fontFamily: font.semibold, ...sized(16), fontWeight: 'normal', letterSpacing: 0 } as const,
+  },
 };

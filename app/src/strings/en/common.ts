@@ -23,6 +23,7 @@ export const common = {
     dayWord_one: 'day',
     dayWord_other: 'days',
     halfDay: 'Half day',
+    halves: { forenoon: 'Half day, forenoon', afternoon: 'Half day, afternoon' },
     rupees: '₹{{amount}}',
     morning: '{{date}}, {{time}} am',
     afternoon: '{{date}}, {{time}} pm',

@@ -26,6 +26,7 @@ export const common: Translation<typeof english> = {
     dayWord_one: 'दिन',
     dayWord_other: 'दिन',
     halfDay: 'आधा दिन',
+    halves: { forenoon: 'आधा दिन, पूर्वाह्न', afternoon: 'आधा दिन, अपराह्न' },
     rupees: '₹{{amount}}',
     morning: '{{date}}, पूर्वाह्न {{time}}',
     afternoon: '{{date}}, अपराह्न {{time}}',
