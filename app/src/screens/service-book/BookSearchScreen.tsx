@@ -2,24 +2,26 @@ import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { TextBox } from '../../components/form/TextBox';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { List } from '../../components/scrolling';
+import { Searchbar } from '../../components/Searchbar';
 import { Text } from '../../components/Text';
 import type { BookEntry } from '../../store/outside';
 import { useBook } from '../../store/sources';
 import { colour, space } from '../../theme';
 import { useStack } from '../routes';
-import { indexBook, matchingDetails, search, type Word, wordsIn } from './search';
-import { datesOf, SECTION_LOOK } from './sections';
+import { datesOf, factOf } from './entryText';
+import { indexBook, matchingDetails, search } from './search';
+import { type Term, termsIn } from './search/terms';
+import { SECTION_LOOK } from './sections';
 
 const DETAILS_SHOWN = 2;
 const NO_ENTRIES: BookEntry[] = [];
 
-const Found = memo(function Found({ entry, words }: { entry: BookEntry; words: readonly Word[] }) {
+const Found = memo(function Found({ entry, terms }: { entry: BookEntry; terms: readonly Term[] }) {
   const { t } = useTranslation();
   const navigation = useStack();
   const section = t(`book.sections.${entry.section}`);
@@ -35,11 +37,12 @@ const Found = memo(function Found({ entry, words }: { entry: BookEntry; words: r
           {entry.title}
         </Text>
         <Text variant="small">{dates ? t('common.pair', { first: section, second: dates }) : section}</Text>
-        {matchingDetails(entry, words)
+        {matchingDetails(entry, terms)
           .slice(0, DETAILS_SHOWN)
+          .map(factOf)
           .map(([label, value], index) => (
             <Text key={index} variant="small" colour={colour.primary} numberOfLines={2}>
-              {t('book.detail', { label: label ?? t('book.details'), value: value ?? t('book.blank') })}
+              {t('book.detail', { label, value })}
             </Text>
           ))}
       </View>
@@ -56,12 +59,12 @@ export function BookSearchScreen() {
   // Deferred, so that the screen and its keyboard open before the index is built.
   const entries = useDeferredValue(book.data, NO_ENTRIES);
   const index = useMemo(() => indexBook(entries ?? []), [entries]);
-  const words = useMemo(() => wordsIn(query), [query]);
-  const found = useMemo(() => (words.length > 0 ? search(index, words) : []), [index, words]);
+  const terms = useMemo(() => termsIn(query), [query]);
+  const found = useMemo(() => (terms.length > 0 ? search(index, terms) : []), [index, terms]);
 
   function empty() {
     if (!book.data) return <NotYet source={book} />;
-    if (words.length === 0 || entries === NO_ENTRIES)
+    if (query.trim() === '' || entries === NO_ENTRIES)
       return <Placeholder icon="search" title={t('book.search')} help={t('book.searchHelp')} />;
     return (
       <Placeholder
@@ -73,18 +76,9 @@ export function BookSearchScreen() {
   }
 
   return (
-    <Screen title={t('book.searchTitle')}>
+    <Screen title={t('book.searchTitle')} sources={[book]}>
       <View style={styles.top}>
-        <TextBox
-          autoFocus
-          icon="search"
-          aria-label={t('book.search')}
-          placeholder={t('book.search')}
-          inputMode="search"
-          autoCorrect={false}
-          value={typed}
-          onChangeText={setTyped}
-        />
+        <Searchbar autoFocus label={t('book.search')} value={typed} onChangeText={setTyped} />
         <Text role="status" aria-live="polite" variant="small">
           {found.length > 0 ? t('book.found', { count: found.length }) : ' '}
         </Text>
@@ -97,7 +91,7 @@ export function BookSearchScreen() {
         windowSize={5}
         contentContainerStyle={[layout.page, styles.list]}
         ListEmptyComponent={empty()}
-        renderItem={({ item }) => <Found entry={item} words={words} />}
+        renderItem={({ item }) => <Found entry={item} terms={terms} />}
       />
     </Screen>
   );

@@ -2,23 +2,21 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { type Fact, Facts } from '../../components/Facts';
+import { Facts } from '../../components/Facts';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { TimelineStop } from '../../components/Timeline';
 import type { BookEntry } from '../../store/outside';
 import { colour, radius, space } from '../../theme';
-import { datesOf, SECTION_LOOK } from './sections';
+import { datesOf, factOf, yearIn } from './entryText';
+import { SECTION_LOOK } from './sections';
 
 function EntryCard({ entry, found }: { entry: BookEntry; found: boolean }) {
   const { t } = useTranslation();
   const { icon, layout: look } = SECTION_LOOK[entry.section];
   const dates = datesOf(entry);
-  const facts = entry.details.map(([label, value]): Fact => [
-    label ?? t('book.details'),
-    value ?? t('book.blank'),
-  ]);
+  const facts = entry.details.map(factOf);
   return (
     <Card style={found && styles.found}>
       {found && (
@@ -55,8 +53,6 @@ interface Props {
   newest: boolean;
   found: boolean;
 }
-
-const yearIn = (entry: BookEntry) => entry.fromDate?.slice(0, 4);
 
 /** An entry in its section's layout, under a year heading if it is the first of its year. */
 export const EntryRow = memo(function EntryRow({ entry, previous, newest, found }: Props) {

@@ -7,23 +7,25 @@ import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colour, space } from '../../theme';
+import { colour, space, TARGET } from '../../theme';
 import { SECTION_LOOK, useSections } from './sections';
 
 const CLEAR = 'rgba(255, 255, 255, 0)';
 
-/** An arrow over the end of the bar, where more tabs are out of view. */
-function More({ side }: { side: 'left' | 'right' }) {
+/** An arrow over the end of the bar, which brings the tabs beyond it into view. */
+function More({ side, onPress }: { side: 'left' | 'right'; onPress(): void }) {
+  const { t } = useTranslation();
   const [start, end] = side === 'left' ? [1, 0] : [0, 1];
   return (
-    <LinearGradient
-      colors={[CLEAR, colour.card, colour.card]}
-      start={{ x: start, y: 0 }}
-      end={{ x: end, y: 0 }}
-      style={[styles.more, side === 'left' ? styles.left : styles.right]}
-    >
+    <Touchable aria-label={t(`book.moreTabs.${side}`)} onPress={onPress} style={[styles.more, styles[side]]}>
+      <LinearGradient
+        colors={[CLEAR, colour.card, colour.card, colour.card]}
+        start={{ x: start, y: 0 }}
+        end={{ x: end, y: 0 }}
+        style={StyleSheet.absoluteFill}
+      />
       <Icon name={side} />
-    </LinearGradient>
+    </Touchable>
   );
 }
 
@@ -31,6 +33,7 @@ export function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const sections = useSections().data;
   const scroller = useRef<ScrollView>(null);
+  const scrolled = useRef(0);
   const [width, setWidth] = useState(0);
   const [places, setPlaces] = useState<Partial<Record<Section, LayoutRectangle>>>({});
   const [atStart, setAtStart] = useState(true);
@@ -42,6 +45,9 @@ export function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
     if (place) scroller.current?.scrollTo({ x: Math.max(place.x + place.width / 2 - width / 2, 0) });
   }, [place, width]);
 
+  const turn = (direction: 1 | -1) =>
+    scroller.current?.scrollTo({ x: Math.max(scrolled.current + direction * (width - 3 * TARGET), 0) });
+
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View>
@@ -52,6 +58,7 @@ export function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
           scrollEventThrottle={50}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+            scrolled.current = contentOffset.x;
             setAtStart(contentOffset.x < 4);
             setAtEnd(contentOffset.x + layoutMeasurement.width > contentSize.width - 4);
           }}
@@ -82,8 +89,8 @@ export function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
             })}
           </View>
         </ScrollView>
-        {!atStart && <More side="left" />}
-        {!atEnd && <More side="right" />}
+        {!atStart && <More side="left" onPress={() => turn(-1)} />}
+        {!atEnd && <More side="right" onPress={() => turn(1)} />}
       </View>
     </View>
   );
@@ -101,14 +108,7 @@ const styles = StyleSheet.create({
   },
   chosen: { borderTopColor: colour.accent },
   label: { fontSize: 12 },
-  more: {
-    position: 'absolute',
-    top: 3,
-    bottom: 0,
-    width: 40,
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
+  more: { position: 'absolute', top: 3, bottom: 0, justifyContent: 'center' },
   left: { left: 0, alignItems: 'flex-start' },
   right: { right: 0, alignItems: 'flex-end' },
 });

@@ -1,5 +1,6 @@
 import { KINDS } from '@employee-records/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -7,37 +8,48 @@ import { layout } from '../../components/layout';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { List } from '../../components/scrolling';
 import { Text } from '../../components/Text';
-import { helpContact } from '../../store/outside';
+import { helpContact } from '../../strings/department';
 import { dayText } from '../../strings/format';
 import { space } from '../../theme';
 import { type BookTabs, useStack } from '../routes';
 import { EntryRow } from './EntryRow';
+import { yearIn } from './entryText';
+import { PrintBook } from './PrintBook';
 import { SECTION_LOOK, useSections } from './sections';
+import { YearJump } from './YearJump';
+
+const LONG_SECTION = 10;
 
 export function SectionTab({ navigation, route: { name: section, params } }: BottomTabScreenProps<BookTabs>) {
   const { t } = useTranslation();
   const stack = useStack();
   const book = useSections();
+  // Counted, so that the same year chosen again also goes back to its top.
+  const [jump, setJump] = useState<{ year: string; count: number }>();
   const entries = book.data?.[section] ?? [];
   const updatedAt = entries.reduce(
     (latest, entry) => (entry.updatedAt > latest ? entry.updatedAt : latest),
     '',
   );
   const kind = KINDS.find((name) => name === section);
-  // A search result opens the list at its entry. Rows differ in height, so scrolling there would mean drawing all above it.
+  const years = [...new Set(entries.flatMap((entry) => yearIn(entry) ?? []))];
+  // A search result or a year opens the list at its entry. Rows differ in height, so scrolling there would mean drawing all above it.
   const newer = Math.max(
-    entries.findIndex(({ id }) => id === params?.entry),
+    entries.findIndex((entry) => (jump ? yearIn(entry) === jump.year : entry.id === params?.entry)),
     0,
   );
   const shown = entries.slice(newer);
 
+  function startAt(year?: string) {
+    setJump(year ? { year, count: (jump?.count ?? 0) + 1 } : undefined);
+    if (params?.entry) navigation.setParams({ entry: undefined });
+  }
+
   const header = (
     <View style={styles.header}>
       <View style={layout.spread}>
-        <Text variant="title" level={2} style={layout.shrink}>
-          {t(`book.sections.${section}`)}
-        </Text>
         {updatedAt !== '' && <Text variant="caption">{t('book.updated', { date: dayText(updatedAt) })}</Text>}
+        <PrintBook section={section} />
       </View>
       {kind && newer === 0 && (
         <>
@@ -55,46 +67,57 @@ export function SectionTab({ navigation, route: { name: section, params } }: Bot
           look="outline"
           icon="up"
           label={t('book.showNewer', { count: newer })}
-          onPress={() => navigation.setParams({ entry: undefined })}
+          onPress={() => startAt()}
         />
       )}
     </View>
   );
 
   return (
-    <List
-      key={params?.entry}
-      data={shown}
-      initialNumToRender={3}
-      maxToRenderPerBatch={4}
-      contentContainerStyle={[layout.page, styles.list]}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        book.data ? (
-          <Placeholder icon={SECTION_LOOK[section].icon} title={t('book.empty')} />
-        ) : (
-          <NotYet source={book} />
-        )
-      }
-      ListFooterComponent={
-        <Text variant="small" centred selectable style={styles.footer}>
-          {t('book.mistake', { contact: helpContact() })}
+    <>
+      <View style={[layout.spread, styles.top]}>
+        <Text variant="title" level={2} style={layout.shrink}>
+          {t(`book.sections.${section}`)}
         </Text>
-      }
-      renderItem={({ item, index }) => (
-        <EntryRow
-          entry={item}
-          previous={shown[index - 1]}
-          newest={newer + index === 0}
-          found={item.id === params?.entry}
-        />
-      )}
-    />
+        {entries.length >= LONG_SECTION && years.length > 1 && (
+          <YearJump years={years} chosen={jump?.year} onChoose={startAt} />
+        )}
+      </View>
+      <List
+        key={jump?.count ?? params?.entry}
+        data={shown}
+        initialNumToRender={3}
+        maxToRenderPerBatch={4}
+        contentContainerStyle={[layout.page, styles.list]}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          book.data ? (
+            <Placeholder icon={SECTION_LOOK[section].icon} title={t('book.empty')} />
+          ) : (
+            <NotYet source={book} />
+          )
+        }
+        ListFooterComponent={
+          <Text variant="small" centred selectable style={styles.footer}>
+            {t('book.mistake', { contact: helpContact() })}
+          </Text>
+        }
+        renderItem={({ item, index }) => (
+          <EntryRow
+            entry={item}
+            previous={shown[index - 1]}
+            newest={newer + index === 0}
+            found={item.id === params?.entry}
+          />
+        )}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 0 },
-  header: { gap: space.tight, paddingBottom: space.gap },
+  top: { paddingHorizontal: space.page, paddingTop: space.tight, paddingBottom: 4 },
+  list: { gap: 0, paddingTop: 0 },
+  header: { gap: space.tight, paddingBottom: space.tight },
   footer: { paddingTop: space.gap },
 });

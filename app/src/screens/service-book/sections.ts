@@ -1,10 +1,8 @@
 import { type Section, SECTIONS } from '@employee-records/core';
-import { t } from 'i18next';
 import { useMemo } from 'react';
 import type { IconName } from '../../components/Icon';
 import type { BookEntry } from '../../store/outside';
 import { type Source, useBook } from '../../store/sources';
-import { dateText, rangeText } from '../../strings/format';
 
 export type Layout = 'record' | 'cards' | 'timeline' | 'years';
 
@@ -35,12 +33,4 @@ export function useSections(): Source<Sections> {
     [entries],
   );
   return { ...book, data };
-}
-
-/** A lone date in the service history starts a posting; elsewhere it is the day of an event. */
-export function datesOf({ section, fromDate, toDate }: BookEntry): string | undefined {
-  if (fromDate && toDate) return rangeText({ fromDate, toDate });
-  if (fromDate)
-    return section === 'service' ? t('book.from', { date: dateText(fromDate) }) : dateText(fromDate);
-  return toDate ? t('book.until', { date: dateText(toDate) }) : undefined;
 }

@@ -1,0 +1,63 @@
+import { type Period, periodIn } from './periods';
+import { oneNasal, plain, spaced } from './text';
+
+/** One word, number or date of a search. */
+export interface Term {
+  /** As a word of its own, as a part of one between punctuation, and anywhere. A year is never the last. */
+  exact: RegExp;
+  whole: RegExp;
+  partial?: RegExp;
+  period?: Period;
+}
+
+/** Said around a number or a date, and seldom written in the record as they are typed. */
+const FILLERS = new RegExp(
+  oneNasal(
+    ' ((order )?(no|number)|(आदेश )?(संख्या|सं|क्रमांक|क्र|नंबर|नं)|rs|रु|dated|dt|दिनांक|year|वर्ष|साल|in|on|of|for|में|का|की|के|को)(/|(?=[ \\d]))',
+  ),
+  'g',
+);
+
+/** An amount that only looks like a year. */
+const RUPEES = /(?:₹|\brs|रु)\.? *\d{4}|\d,\d{3}/g;
+
+const LONGEST_DATE = 3;
+
+const isNumber = (part = '') => /^\d/.test(part);
+
+function termOf(text: string, period?: Period): Term {
+  const parts = text.match(/\d+|[^\d /]+/g) ?? [];
+  const joined = (spell: (part: string) => string) =>
+    parts
+      .map((part, index) => {
+        if (index === 0) return spell(part);
+        return (isNumber(part) && isNumber(parts[index - 1]) ? '[ /]' : '[ /]?') + spell(part);
+      })
+      .join('');
+  // A whole word may be written with stops or spaces, as BSc is, and a whole number with zeros in front.
+  const loose = joined((part) =>
+    isNumber(part) ? part.replace(/^0*(?=\d)/, '0*') : [...part].join('[ /]?'),
+  );
+  const edge = (part?: string) => (isNumber(part) ? '\\D' : '[ /\\d]');
+  return {
+    exact: new RegExp(` ${loose} `),
+    whole: new RegExp(edge(parts[0]) + loose + edge(parts.at(-1))),
+    partial: period && period.unit !== 'month' ? undefined : new RegExp(joined((part) => part)),
+    period,
+  };
+}
+
+export function termsIn(query: string): Term[] {
+  const amounts = (plain(query).match(RUPEES) ?? []).map((amount) => amount.replace(/\D/g, ''));
+  const typed = oneNasal(spaced(query));
+  const words = (/\d/.test(typed) ? typed.replace(FILLERS, ' ') : typed).split(' ').filter(Boolean);
+
+  const terms: Term[] = [];
+  while (words.length > 0) {
+    let length = LONGEST_DATE;
+    while (length > 1 && !periodIn(words.slice(0, length).join(' '))) length--;
+    const text = words.splice(0, length).join(' ');
+    terms.push(termOf(text, amounts.includes(text) ? undefined : periodIn(text)));
+  }
+  return terms;
+}
