@@ -1,86 +1,42 @@
-import { yearOf } from '@employee-records/core';
+import { hasOwnBalance, yearOf } from '@employee-records/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Choices } from '../../components/Choices';
-import { Figures } from '../../components/Figures';
-import { Icon } from '../../components/Icon';
-import { layout } from '../../components/layout';
 import { NotYet, Placeholder } from '../../components/Placeholder';
-import { Ring } from '../../components/Ring';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
-import { Text } from '../../components/Text';
+import { useLeaveAccount } from '../../store/balances';
 import { useToday } from '../../store/hooks';
-import { helpContact } from '../../store/outside';
-import { useBalances, useFreshStanding, useMe } from '../../store/sources';
-import { figureText } from '../../strings/format';
-import { colour } from '../../theme';
-import { useStack } from '../routes';
-import { type Holding, holdingsIn } from './holdings';
-
-const FIGURES = ['opening', 'used', 'pending', 'available'] as const;
-
-function BalanceCard({ holding: { type, balance }, year }: { holding: Holding; year: number }) {
-  const { t } = useTranslation();
-  const navigation = useStack();
-  if (!balance) {
-    return (
-      <Card title={type.name}>
-        <Text variant="small">{t('home.notRecorded', { year })}</Text>
-      </Card>
-    );
-  }
-  return (
-    <Card
-      hint={t('balances.ledgerHint')}
-      onPress={() => navigation.navigate('Ledger', { type: type.code, year })}
-    >
-      <View style={layout.row}>
-        <Ring balance={balance} size={64} />
-        <View style={layout.fill}>
-          <Text variant="strong">{type.name}</Text>
-          <Text variant="small">
-            {t('balances.daysAvailable', { count: balance.available, figure: figureText(balance.available) })}
-          </Text>
-        </View>
-        <Icon name="right" />
-      </View>
-      <Figures
-        figures={FIGURES.map((name) => ({
-          value: figureText(balance[name]),
-          caption: t(`balances.${name}`),
-          short: balance[name] < 0,
-        }))}
-      />
-      {balance.available < 0 && (
-        <Text variant="small" colour={colour.danger}>
-          {t('balances.overdrawn', { contact: helpContact() })}
-        </Text>
-      )}
-    </Card>
-  );
-}
+import { useMe } from '../../store/session/profile';
+import { useSyncOnOpening } from '../../store/source';
+import { leaveTypeText } from '../../strings/format';
+import { BalanceCard } from './BalanceCard';
+import { notesOn, termsOfType } from './explain';
+import { holdingsIn } from './holdings';
+import { Lines } from './Lines';
 
 export function BalancesScreen() {
   const { t } = useTranslation();
-  const [me, balances, today] = [useMe(), useBalances(), useToday()];
+  const [me, account, today] = [useMe(), useLeaveAccount(), useToday()];
   const [chosenYear, setChosenYear] = useState<number>();
-  useFreshStanding();
+  useSyncOnOpening();
 
-  if (!balances.data || !today) {
+  if (!account.data || !today) {
     return (
-      <Screen title={t('balances.title')} sources={[balances]}>
-        <NotYet source={balances.data ? me : balances} />
+      <Screen title={t('balances.title')} sources={[account]}>
+        <NotYet source={account.data ? me : account} />
       </Screen>
     );
   }
-  const year = chosenYear ?? yearOf(today);
-  const years = [...new Set([yearOf(today), ...balances.data.map((balance) => balance.year)])].sort();
-  const holdings = holdingsIn(year, balances.data);
+  const { items: balances, leaveTypes } = account.data;
+  const thisYear = yearOf(today);
+  const year = chosenYear ?? thisYear;
+  const years = [...new Set([thisYear, ...balances.map((balance) => balance.year)])].sort();
+  const holdings = holdingsIn(year, balances).filter(({ type, balance }) => type.offered || balance);
+  const others = year < thisYear ? [] : leaveTypes.filter((type) => !hasOwnBalance(type));
   return (
-    <Screen title={t('balances.title')} sources={[balances]}>
+    <Screen title={t('balances.title')} sources={[account]}>
       {years.length > 1 && (
         <Choices
           look="tabs"
@@ -91,12 +47,23 @@ export function BalancesScreen() {
         />
       )}
       <Page>
-        {holdings.map((holding) => (
-          <BalanceCard key={holding.type.code} holding={holding} year={year} />
-        ))}
         {holdings.length === 0 && (
           <Placeholder title={t('balances.none')} help={t('balances.noneForYear', { year })} />
         )}
+        {holdings.map(({ type, balance }) =>
+          balance ? (
+            <BalanceCard key={type.code} balance={balance} notes={notesOn(balance, leaveTypes, thisYear)} />
+          ) : (
+            <Card key={type.code} title={leaveTypeText(type)}>
+              <Lines lines={[t('home.notRecorded', { year })]} />
+            </Card>
+          ),
+        )}
+        {others.map((type) => (
+          <Card key={type.code} title={leaveTypeText(type)}>
+            <Lines lines={termsOfType(type, balances)} />
+          </Card>
+        ))}
       </Page>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { type Ledger, type LedgerItem, toDays, toTenths } from '@employee-records/core';
+import { type Ledger, toDays, toTenths } from '@employee-records/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../components/layout';
@@ -6,59 +6,82 @@ import { NotYet } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { List } from '../../components/scrolling';
 import { Text } from '../../components/Text';
-import { useBalances, useLedger } from '../../store/sources';
-import { dayText, figureText, rangeText } from '../../strings/format';
+import { useBalances, useLedger } from '../../store/balances';
+import { figureText, leaveTypeText } from '../../strings/format';
 import { colour, space } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { BalanceWarning } from './BalanceCard';
+import { hasEnded, outcomeOf } from './explain';
 import { LabelledFigure } from './LabelledFigure';
+import { itemLine, type LedgerLine, partLine } from './ledgerLines';
+import { Lines } from './Lines';
 
 const availableBy = ({ opening, items }: Ledger) =>
   toDays(items.reduce((sum, { change }) => sum + toTenths(change), toTenths(opening)));
 
-function Row({ item }: { item: LedgerItem }) {
-  const { t } = useTranslation();
+function Row({ date, title, notes, days }: LedgerLine) {
   return (
     <View accessible style={[layout.row, styles.row]}>
       <View style={layout.fill}>
-        <Text variant="caption">{dayText(item.at)}</Text>
-        <Text variant="smallStrong">{t(`ledger.${item.kind}`)}</Text>
-        <Text variant="small">{t('ledger.forDates', { dates: rangeText(item) })}</Text>
+        {date !== null && <Text variant="caption">{date}</Text>}
+        <Text variant="smallStrong">{title}</Text>
+        <Lines lines={notes} />
       </View>
-      <Text variant="strong" colour={item.change > 0 ? colour.success : colour.body}>
-        {item.change > 0 ? `+${item.change}` : figureText(item.change)}
+      <Text variant="strong" colour={days > 0 ? colour.success : colour.body}>
+        {days > 0 ? `+${days}` : figureText(days)}
       </Text>
     </View>
   );
 }
 
-export function LedgerScreen({ route: { params } }: ScreenProps<'Ledger'>) {
+/** Reads downwards like a passbook, with what it comes to always in view at the foot. */
+export function LedgerScreen({ route }: ScreenProps<'Ledger'>) {
   const { t } = useTranslation();
-  const ledger = useLedger({ type: params.type, year: params.year });
-  const type =
-    useBalances().data?.find(({ leaveTypeCode }) => leaveTypeCode === params.type)?.leaveType.name ??
-    params.type;
+  const { type, year } = route.params;
+  const ledger = useLedger({ type, year });
+  const balances = useBalances().data?.filter(({ leaveTypeCode }) => leaveTypeCode === type) ?? [];
+
+  if (!ledger.data) {
+    return (
+      <Screen title={t('ledger.title')} sources={[ledger]}>
+        <NotYet source={ledger} />
+      </Screen>
+    );
+  }
+  const available = availableBy(ledger.data);
+  const balance = balances.find((candidate) => candidate.year === year);
+  const ended = balance !== undefined && hasEnded(balance);
   return (
     <Screen title={t('ledger.title')} sources={[ledger]}>
-      {ledger.data ? (
-        <List
-          data={ledger.data.items}
-          initialNumToRender={8}
-          style={styles.sheet}
-          ListHeaderComponent={
-            <View style={layout.stack}>
-              <Text variant="strong" level={2}>
-                {t('ledger.heading', { type, year: params.year })}
-              </Text>
-              <LabelledFigure label={t('balances.available')} days={availableBy(ledger.data)} />
-            </View>
-          }
-          ListEmptyComponent={<Text variant="small">{t('ledger.empty')}</Text>}
-          ListFooterComponent={<LabelledFigure label={t('ledger.opening')} days={ledger.data.opening} />}
-          renderItem={({ item }) => <Row item={item} />}
-        />
-      ) : (
-        <NotYet source={ledger} />
-      )}
+      <List
+        data={[...ledger.data.items].reverse()}
+        style={styles.sheet}
+        ListHeaderComponent={
+          <View style={layout.stack}>
+            <Text variant="strong" level={2}>
+              {t('ledger.heading', { type: balances[0] ? leaveTypeText(balances[0].leaveType) : type, year })}
+            </Text>
+            {ledger.data.openingParts.map((part, index) => (
+              <Row key={index} {...partLine(part, year, balances)} />
+            ))}
+            <LabelledFigure label={t('ledger.opening')} days={ledger.data.opening} />
+          </View>
+        }
+        ListEmptyComponent={<Text variant="small">{t('ledger.empty')}</Text>}
+        ListFooterComponent={
+          // The balance comes in another reply, and explains this one only while the two agree.
+          balance?.available === available ? (
+            <>
+              {ended && <Lines lines={outcomeOf(balance)} />}
+              <BalanceWarning balance={balance} />
+            </>
+          ) : null
+        }
+        renderItem={({ item }) => <Row {...itemLine(item)} />}
+      />
+      <View style={[styles.sheet, styles.foot]}>
+        <LabelledFigure label={t(ended ? 'balances.closing' : 'balances.available')} days={available} />
+      </View>
     </Screen>
   );
 }
@@ -66,4 +89,5 @@ export function LedgerScreen({ route: { params } }: ScreenProps<'Ledger'>) {
 const styles = StyleSheet.create({
   sheet: { backgroundColor: colour.card },
   row: { paddingHorizontal: space.gap },
+  foot: { paddingHorizontal: space.page, paddingVertical: space.gap, borderTopWidth: 1, borderTopColor: colour.divider },
 });
