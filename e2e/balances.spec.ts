@@ -10,7 +10,8 @@ test('Home, Leave Balance, the ledger, the form and Review give one figure', asy
   await expect(phone.select('Leave type').locator(':checked')).toHaveText('Earned Leave · 24 available');
   await phone.hasBalance('Earned', [30, 4, 2, 24]);
   await phone.tap(/^Earned Leave/);
-  await phone.reads('Earned Leave, 2027 Available 24');
+  await phone.sees('Earned Leave, 2027');
+  await phone.reads('−2 Available 24');
   await phone.signOut();
   await phone.signIn(officer);
   await phone.tap(/^Pending approvals/, /Meera Thakur/);
@@ -20,6 +21,7 @@ test('Home, Leave Balance, the ledger, the form and Review give one figure', asy
 test('the ledger explains every day, a deleted application included', async ({ office, phone }) => {
   const { employee } = await office.team();
   await office.withdraw(await office.leave(employee, '2027-03-15', '2027-03-16'));
+  await office.decide(office.leave(employee, '2027-03-17'), 'reject', 'Audit that day');
   const approved = await office.approve(office.leave(employee, '2027-03-22', '2027-03-26'));
   await office.setClock('2027-03-24T10:00:00+05:30');
   await office.cancel(approved);
@@ -27,14 +29,16 @@ test('the ledger explains every day, a deleted application included', async ({ o
   await phone.tap(/^Leave Balance/, /^Earned Leave/);
   await phone.reads(
     [
-      'Available 28',
-      '24 Mar 2027 Returned after cancelling Leave of 22–26 Mar 2027 +3',
-      '10 Mar 2027 Leave approved Leave of 22–26 Mar 2027 −5',
-      '10 Mar 2027 Hold released Leave of 22–26 Mar 2027 +5',
-      '10 Mar 2027 Held for an application Leave of 22–26 Mar 2027 −5',
-      '10 Mar 2027 Hold released Leave of 15–16 Mar 2027 +2',
+      'Set by the office +30 Opening balance 30',
       '10 Mar 2027 Held for an application Leave of 15–16 Mar 2027 −2',
-      'Opening balance 30',
+      '10 Mar 2027 Hold released: deleted Leave of 15–16 Mar 2027 +2',
+      '10 Mar 2027 Held for an application Leave of 17 Mar 2027 −1',
+      '10 Mar 2027 Hold released: rejected Leave of 17 Mar 2027 +1',
+      '10 Mar 2027 Held for an application Leave of 22–26 Mar 2027 −5',
+      '10 Mar 2027 Hold released: approved Leave of 22–26 Mar 2027 +5',
+      '10 Mar 2027 Leave approved Leave of 22–26 Mar 2027 −5',
+      '24 Mar 2027 Returned after cancelling Leave of 22–26 Mar 2027 +3',
+      'Available 28',
     ].join(' '),
   );
   await phone.tap('Back', /^Casual Leave/);
@@ -97,4 +101,85 @@ test('someone with no records at all is told so on each screen', async ({ office
     await phone.sees(words);
     await phone.goHome();
   }
+});
+
+// Types of their own, which nobody in another test holds.
+const PRIVILEGE = { code: 'PL', name: 'Privilege Leave', allows_half_day: 'no', carries_forward: 'yes', carry_limit: 300 };
+const onPrivilege = { leaveTypeCode: 'PL' };
+
+test("next year's ledger reads from brought forward, and this year says what that has taken up", async ({ office, phone }) => {
+  await office.setClock('2027-12-20T10:00:00+05:30');
+  await office.load([PRIVILEGE]);
+  const { employee } = await office.team({ 'PL 2027': 30 });
+  const credit = { employee_code: employee, leave_type: 'PL' };
+  await office.load([
+    { ...credit, date: '2028-01-01', days: 15, order_number: 'RD/1/2028', note: 'First half year' },
+    { ...credit, date: '2028-01-02', days: -10, order_number: 'RD/2/2028', note: 'Encashment' },
+  ]);
+  await office.leave(employee, '2028-01-10', '2028-01-29', onPrivilege);
+  await phone.signIn(employee);
+  await phone.hasBalance('Privilege', [30, 0, 0, 30]);
+  await phone.sees('You can apply for 15 of these in 2027. 15 days are already taken up in a later year.');
+
+  await phone.tap(phone.tab('2028'), /^Privilege Leave/);
+  await phone.reads(
+    [
+      'Brought forward from 2027 +30',
+      '1 Jan 2028 Credited First half year Order RD/1/2028 +15',
+      '2 Jan 2028 Deducted Encashment Order RD/2/2028 −10',
+      'Opening balance 35',
+      '20 Dec 2027 Held for an application Leave of 10–29 Jan 2028 −20',
+      'Available 15',
+    ].join(' '),
+  );
+});
+
+test("a past year's days are carried forward or lapsed, and never available", async ({ office, phone }) => {
+  await office.load([PRIVILEGE]);
+  await phone.signIn((await office.team({ 'PL 2026': 310, 'CL 2026': 8 })).employee);
+  await phone.tap(/^Leave Balance/, /^Privilege Leave/);
+  await phone.reads('Brought forward from 2026 10 days over the limit of 300 are not brought forward. +300');
+  await phone.tap('Back', phone.tab('2026'));
+  await phone.reads('Casual Leave 8 days lapsed');
+  await phone.seesNo(/available/i);
+  await phone.tap(/^Privilege Leave/);
+  await phone.reads('300 days carried forward to 2027 10 days lapsed At year end 310');
+});
+
+test("a rejection of December's leave reaches an opening that the office has already set", async ({ office, phone }) => {
+  await office.setClock('2027-12-20T10:00:00+05:30');
+  await office.load([PRIVILEGE]);
+  const { employee } = await office.team({ 'PL 2027': 30 });
+  const december = await office.leave(employee, '2027-12-21', '2027-12-30', onPrivilege);
+  await office.setOpenings(employee, { 'PL 2028': 33 });
+  await office.setOpenings(employee, { 'PL 2028': 35 });
+  await office.decide(december, 'reject', 'Year-end accounts');
+  await phone.signIn(employee);
+  await phone.tap(/^Leave Balance/, phone.tab('2028'), /^Privilege Leave/);
+  await phone.reads('Set by the office This figure includes any days from 2027. +33');
+  await phone.reads('Changed by the office +2');
+  await phone.sees("Change to an earlier year's leave");
+  await phone.reads('+10 Opening balance 45');
+});
+
+test('leave charged at a rate is explained on both types, and stays in the ledger once they are retired', async ({ office, phone }) => {
+  const types = (offered: string) =>
+    office.load([
+      { code: 'SHP', name: 'Sick Leave', allows_half_day: 'no', charged_to: '', charge_rate: '', offered },
+      { code: 'SFP', name: 'Full Pay Leave', allows_half_day: 'no', charged_to: 'SHP', charge_rate: 2, offered },
+    ]);
+  await types('yes');
+  const { employee } = await office.team({ 'SHP 2027': 120 });
+  await office.leave(employee, '2027-03-11', '2027-03-20', { leaveTypeCode: 'SFP' });
+  await phone.signIn(employee);
+  await phone.hasBalance('Sick', [120, 0, 20, 100]);
+  await phone.sees('Each day of Full Pay Leave takes 2 days from this balance.');
+  await phone.reads('Full Pay Leave Each day takes 2 days of Sick Leave.');
+
+  await types('no');
+  await phone.tap('Refresh');
+  await phone.sees('This leave can no longer be applied for.');
+  await phone.seesNo('Full Pay Leave');
+  await phone.tap(/^Sick Leave/);
+  await phone.reads('Leave of 11–20 Mar 2027 Full Pay Leave: each day takes 2 days −20');
 });

@@ -154,7 +154,7 @@ describeOnBoth('the service book', (context) => {
 
     await addScans(1);
     const { body } = await meera.call('GET', '/service-book');
-    expect(body.code).toBe('too-large');
+    expect(body.code).toBe('book-too-large');
     expect(await titles('/service-book?section=salary')).toEqual(['Pay']);
   });
 });

@@ -64,7 +64,7 @@ export async function readBook(
     bookStatement,
     [section ?? null, ifNoneMatch],
   );
-  if (book.items === null && !book.unchanged) throw new Refused({ code: 'too-large' });
+  if (book.items === null && !book.unchanged) throw new Refused({ code: 'book-too-large' });
   // Weak, because compression changes the bytes.
   return { etag: `W/${book.tag}`, items: book.items };
 }

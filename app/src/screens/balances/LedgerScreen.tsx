@@ -13,7 +13,7 @@ import type { ScreenProps } from '../routes';
 import { BalanceWarning } from './BalanceCard';
 import { hasEnded, outcomeOf } from './explain';
 import { LabelledFigure } from './LabelledFigure';
-import { itemLine, type LedgerLine, partLine } from './ledgerLines';
+import { itemLine, type LedgerLine, openingLines } from './ledgerLines';
 import { Lines } from './Lines';
 
 const availableBy = ({ opening, items }: Ledger) =>
@@ -61,8 +61,8 @@ export function LedgerScreen({ route }: ScreenProps<'Ledger'>) {
             <Text variant="strong" level={2}>
               {t('ledger.heading', { type: balances[0] ? leaveTypeText(balances[0].leaveType) : type, year })}
             </Text>
-            {ledger.data.openingParts.map((part, index) => (
-              <Row key={index} {...partLine(part, year, balances)} />
+            {openingLines(ledger.data.openingParts, year, balances).map((line, index) => (
+              <Row key={index} {...line} />
             ))}
             <LabelledFigure label={t('ledger.opening')} days={ledger.data.opening} />
           </View>

@@ -16,21 +16,30 @@ const authorityOf = ({ orderNumber, by }: LedgerItem | OpeningPart) => [
 ];
 
 /** `balances` are the listed years of the ledger's own type. */
-export function partLine(part: OpeningPart, year: number, balances: readonly Balance[]): LedgerLine {
-  const { kind, days, date, note } = part;
+export function openingLines(parts: readonly OpeningPart[], year: number, balances: readonly Balance[]): LedgerLine[] {
   const last = year - 1;
-  const left = balances.find((balance) => balance.year === last)?.available ?? days;
-  return {
-    date: date && dateText(date),
-    title: t(`ledger.${kind === 'credit' && days < 0 ? 'deduction' : kind}`, { last }),
-    notes: present([
-      kind === 'stated' && balances[0]?.leaveType.carriesForward && t('ledger.statedIncludes', { last }),
-      kind === 'brought_forward' && left > days && t('ledger.overLimit', { count: daysBetween(left, days), limit: days }),
-      note,
-      ...authorityOf(part),
-    ]),
-    days,
-  };
+  const before = balances.find((balance) => balance.year === last && balance.leaveType.carriesForward);
+  const firstStated = parts.find(({ kind }) => kind === 'stated');
+
+  function nameOf(part: OpeningPart) {
+    if (part.kind === 'stated' && part !== firstStated) return 'restated';
+    return part.kind === 'credit' && part.days < 0 ? 'deduction' : part.kind;
+  }
+
+  /** Says where last year's days went, when they are not all on this line. */
+  function lastYearsDays(part: OpeningPart) {
+    if (!before) return undefined;
+    if (part === firstStated) return t('ledger.statedIncludes', { last });
+    const count = daysBetween(before.available, part.days);
+    return part.kind === 'brought_forward' && part.days === before.leaveType.carryLimit && count > 0 && t('ledger.overLimit', { count, limit: part.days });
+  }
+
+  return parts.map((part) => ({
+    date: part.date && dateText(part.date),
+    title: t(`ledger.${nameOf(part)}`, { last }),
+    notes: present([lastYearsDays(part), part.note, ...authorityOf(part)]),
+    days: part.days,
+  }));
 }
 
 export function itemLine(item: LedgerItem): LedgerLine {

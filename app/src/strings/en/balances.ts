@@ -38,6 +38,7 @@ export const balances = {
     title: 'Ledger',
     heading: '{{type}}, {{year}}',
     stated: 'Set by the office',
+    restated: 'Changed by the office',
     statedIncludes: 'This figure includes any days from {{last}}.',
     brought_forward: 'Brought forward from {{last}}',
     overLimit_one: '{{count}} day over the limit of {{limit}} is not brought forward.',

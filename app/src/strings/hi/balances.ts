@@ -41,6 +41,7 @@ export const balances: Translation<typeof english> = {
     title: 'अवकाश खाता',
     heading: '{{type}}, {{year}}',
     stated: 'कार्यालय द्वारा दर्ज शेष',
+    restated: 'कार्यालय द्वारा बदलाव',
     statedIncludes: '{{last}} के बचे दिन इसी में शामिल हैं।',
     brought_forward: '{{last}} से अग्रेनीत',
     overLimit_one: '{{limit}} की सीमा से ऊपर का {{count}} दिन आगे नहीं जुड़ता।',
