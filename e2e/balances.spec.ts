@@ -104,10 +104,19 @@ test('someone with no records at all is told so on each screen', async ({ office
 });
 
 // Types of their own, which nobody in another test holds.
-const PRIVILEGE = { code: 'PL', name: 'Privilege Leave', allows_half_day: 'no', carries_forward: 'yes', carry_limit: 300 };
+const PRIVILEGE = {
+  code: 'PL',
+  name: 'Privilege Leave',
+  allows_half_day: 'no',
+  carries_forward: 'yes',
+  carry_limit: 300,
+};
 const onPrivilege = { leaveTypeCode: 'PL' };
 
-test("next year's ledger reads from brought forward, and this year says what that has taken up", async ({ office, phone }) => {
+test("next year's ledger reads from brought forward, and this year says what that has taken up", async ({
+  office,
+  phone,
+}) => {
   await office.setClock('2027-12-20T10:00:00+05:30');
   await office.load([PRIVILEGE]);
   const { employee } = await office.team({ 'PL 2027': 30 });
@@ -146,7 +155,10 @@ test("a past year's days are carried forward or lapsed, and never available", as
   await phone.reads('300 days carried forward to 2027 10 days lapsed At year end 310');
 });
 
-test("a rejection of December's leave reaches an opening that the office has already set", async ({ office, phone }) => {
+test("a rejection of December's leave reaches an opening that the office has already set", async ({
+  office,
+  phone,
+}) => {
   await office.setClock('2027-12-20T10:00:00+05:30');
   await office.load([PRIVILEGE]);
   const { employee } = await office.team({ 'PL 2027': 30 });
@@ -162,11 +174,21 @@ test("a rejection of December's leave reaches an opening that the office has alr
   await phone.reads('+10 Opening balance 45');
 });
 
-test('leave charged at a rate is explained on both types, and stays in the ledger once they are retired', async ({ office, phone }) => {
+test('leave charged at a rate is explained on both types, and stays in the ledger once they are retired', async ({
+  office,
+  phone,
+}) => {
   const types = (offered: string) =>
     office.load([
       { code: 'SHP', name: 'Sick Leave', allows_half_day: 'no', charged_to: '', charge_rate: '', offered },
-      { code: 'SFP', name: 'Full Pay Leave', allows_half_day: 'no', charged_to: 'SHP', charge_rate: 2, offered },
+      {
+        code: 'SFP',
+        name: 'Full Pay Leave',
+        allows_half_day: 'no',
+        charged_to: 'SHP',
+        charge_rate: 2,
+        offered,
+      },
     ]);
   await types('yes');
   const { employee } = await office.team({ 'SHP 2027': 120 });

@@ -6,7 +6,11 @@ import { expect, test } from './support/test.js';
 test.describe('the service book', () => {
   test.use({ backend: 'open database' });
 
-  test('prints whole on A4 while offline, with its owner and date on each page', async ({ context, office, phone }) => {
+  test('prints whole on A4 while offline, with its owner and date on each page', async ({
+    context,
+    office,
+    phone,
+  }) => {
     const code = await office.hire('मीरा ठाकुर');
     const entries = thousandEntries().filter((_, index) => index % 10 === 0);
     await writeEntries(office, code, entries);
@@ -19,12 +23,16 @@ test.describe('the service book', () => {
     expect(pdf.toString('latin1')).toMatch(/MediaBox \[0 0 59[45][.\d]* 84[12][.\d]*\]/);
     expect(pages).toBeGreaterThan(5);
     expect(text.split(`मीरा ठाकुर · Employee code ${code} Records as of `)).toHaveLength(pages + 1);
-    for (const words of [...TABS, ...entries.map((entry) => `${entry.title} `)]) expect(text).toContain(words);
+    for (const words of [...TABS, ...entries.map((entry) => `${entry.title} `)])
+      expect(text).toContain(words);
     expect(text).toContain('Education No records in this section.');
     expect(text).not.toContain('Whole book');
   });
 
-  test('prints one section with its records as text, and leaves nothing behind', async ({ office, phone }) => {
+  test('prints one section with its records as text, and leaves nothing behind', async ({
+    office,
+    phone,
+  }) => {
     const markup = `</td></table><img src="x"><style>*{display:none}</style> &amp; 'आदेश'`;
     const code = await office.hire('<b>Meera</b>');
     await writeEntries(office, code, [
@@ -44,7 +52,11 @@ test.describe('the service book', () => {
   });
 });
 
-test('a sanction slip proves an approval offline without its reason, and then shows the cancellation', async ({ context, office, phone }) => {
+test('a sanction slip proves an approval offline without its reason, and then shows the cancellation', async ({
+  context,
+  office,
+  phone,
+}) => {
   const { employee } = await office.team();
   const leave = await office.leave(employee, '2027-03-15', '2027-03-21');
   await phone.signIn(employee);

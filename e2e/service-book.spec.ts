@@ -63,7 +63,10 @@ test('a slip from 2009 among 420 is two taps away', async ({ office, phone }) =>
   await phone.seesUncovered('1 Feb 2027');
 });
 
-test('an entry added meanwhile is there when the book opens, and when the app is returned to', async ({ office, phone }) => {
+test('an entry added meanwhile is there when the book opens, and when the app is returned to', async ({
+  office,
+  phone,
+}) => {
   const code = await office.hire('Meera Thakur');
   await phone.signIn(code);
   await writeEntries(office, code, [{ section: 'personal', title: 'Home town' }]);
@@ -146,7 +149,10 @@ test('a book of 1,000 entries comes in one compressed reply, and few rows are dr
   const code = await office.hire('Meera Thakur');
   await writeEntries(office, code, thousandEntries());
   const statuses: number[] = [];
-  phone.page.on('response', (response) => response.url().endsWith('/service-book') && statuses.push(response.status()));
+  phone.page.on(
+    'response',
+    (response) => response.url().endsWith('/service-book') && statuses.push(response.status()),
+  );
   const reply = phone.page.waitForResponse('**/service-book');
   await phone.signIn(code);
   expect((await reply).headers()['content-encoding']).toMatch(/^(br|gzip)$/);

@@ -89,5 +89,10 @@ export function LedgerScreen({ route }: ScreenProps<'Ledger'>) {
 const styles = StyleSheet.create({
   sheet: { backgroundColor: colour.card },
   row: { paddingHorizontal: space.gap },
-  foot: { paddingHorizontal: space.page, paddingVertical: space.gap, borderTopWidth: 1, borderTopColor: colour.divider },
+  foot: {
+    paddingHorizontal: space.page,
+    paddingVertical: space.gap,
+    borderTopWidth: 1,
+    borderTopColor: colour.divider,
+  },
 });

@@ -3,7 +3,8 @@ import { t } from 'i18next';
 import { helpContact } from '../../strings/department';
 import { figureText, leaveTypeText } from '../../strings/format';
 
-export const present = (lines: (string | false | null | undefined)[]) => lines.filter((line) => typeof line === 'string');
+export const present = (lines: (string | false | null | undefined)[]) =>
+  lines.filter((line) => typeof line === 'string');
 
 export const daysBetween = (more: number, less: number) => toDays(toTenths(more) - toTenths(less));
 
@@ -11,7 +12,8 @@ export const hasEnded = (balance: Balance) => balance.carriedForward !== null;
 
 /** What a balance comes to: days in hand, or what became of them when its year ended. */
 export function outcomeOf({ year, available, carriedForward, lapsed }: Balance): string[] {
-  if (carriedForward === null) return [t('balances.daysAvailable', { count: available, figure: figureText(available) })];
+  if (carriedForward === null)
+    return [t('balances.daysAvailable', { count: available, figure: figureText(available) })];
   const carried = { count: Math.abs(carriedForward), next: year + 1 };
   const lines = present([
     carriedForward > 0 && t('balances.carried', carried),
@@ -32,7 +34,8 @@ export function warningOf(balance: Balance): string | undefined {
 function carryingOf(balance: Balance, thisYear: number): string | undefined {
   const { year, stated, leaveType } = balance;
   if (!leaveType.carriesForward || hasEnded(balance)) return undefined;
-  if (year > thisYear) return t(stated ? 'ledger.statedIncludes' : 'balances.followsLastYear', { last: year - 1 });
+  if (year > thisYear)
+    return t(stated ? 'ledger.statedIncludes' : 'balances.followsLastYear', { last: year - 1 });
   const limit = leaveType.carryLimit;
   return t(limit === null ? 'balances.carries' : 'balances.carriesUpTo', { next: year + 1, limit });
 }
@@ -52,7 +55,9 @@ export function notesOn(balance: Balance, offered: readonly LeaveType[], thisYea
 export function termsOfType(type: LeaveType, balances: readonly Balance[]): string[] {
   const charged = balances.find(({ leaveTypeCode }) => leaveTypeCode === type.chargedTo)?.leaveType;
   return present([
-    charged ? t('balances.chargedTo', { type: leaveTypeText(charged), count: type.chargeRate }) : t('balances.needsNone'),
+    charged
+      ? t('balances.chargedTo', { type: leaveTypeText(charged), count: type.chargeRate })
+      : t('balances.needsNone'),
     type.maxDaysPerApplication !== null && t('balances.atATime', { count: type.maxDaysPerApplication }),
   ]);
 }

@@ -16,7 +16,11 @@ const authorityOf = ({ orderNumber, by }: LedgerItem | OpeningPart) => [
 ];
 
 /** `balances` are the listed years of the ledger's own type. */
-export function openingLines(parts: readonly OpeningPart[], year: number, balances: readonly Balance[]): LedgerLine[] {
+export function openingLines(
+  parts: readonly OpeningPart[],
+  year: number,
+  balances: readonly Balance[],
+): LedgerLine[] {
   const last = year - 1;
   const before = balances.find((balance) => balance.year === last && balance.leaveType.carriesForward);
   const firstStated = parts.find(({ kind }) => kind === 'stated');
@@ -31,7 +35,12 @@ export function openingLines(parts: readonly OpeningPart[], year: number, balanc
     if (!before) return undefined;
     if (part === firstStated) return t('ledger.statedIncludes', { last });
     const count = daysBetween(before.available, part.days);
-    return part.kind === 'brought_forward' && part.days === before.leaveType.carryLimit && count > 0 && t('ledger.overLimit', { count, limit: part.days });
+    return (
+      part.kind === 'brought_forward' &&
+      part.days === before.leaveType.carryLimit &&
+      count > 0 &&
+      t('ledger.overLimit', { count, limit: part.days })
+    );
   }
 
   return parts.map((part) => ({
@@ -46,7 +55,10 @@ export function itemLine(item: LedgerItem): LedgerLine {
   const { kind, event, by, takenAs } = item;
   return {
     date: dayText(item.at),
-    title: kind === 'release' ? t('ledger.release', { context: event }) : t(`ledger.${kind === 'restore' && by ? 'corrected' : kind}`),
+    title:
+      kind === 'release'
+        ? t('ledger.release', { context: event })
+        : t(`ledger.${kind === 'restore' && by ? 'corrected' : kind}`),
     notes: present([
       t('ledger.forDates', { dates: rangeText(item) }),
       takenAs && t('ledger.takenAs', { type: leaveTypeText(takenAs), count: takenAs.chargeRate }),

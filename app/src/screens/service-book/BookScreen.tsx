@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { useBook } from '../../store/sources';
+import { useBook, useBookCheckOnOpening } from '../../store/service-book';
 import type { BookTabs, ScreenProps } from '../routes';
 import { SectionBar } from './SectionBar';
 import { SectionTab } from './SectionTab';
@@ -13,6 +13,7 @@ const Tabs = createBottomTabNavigator<BookTabs>();
 export function BookScreen({ navigation }: ScreenProps<'Book'>) {
   const { t } = useTranslation();
   const book = useBook();
+  useBookCheckOnOpening();
   const search = (
     <IconButton
       onDark

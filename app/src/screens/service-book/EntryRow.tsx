@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { TimelineStop } from '../../components/Timeline';
-import type { BookEntry } from '../../store/outside';
+import type { BookEntry } from '../../store/service-book';
 import { colour, radius, space } from '../../theme';
 import { datesOf, factOf, yearIn } from './entryText';
 import { SECTION_LOOK } from './sections';

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { PrintButton, PRINTER } from '../../components/PrintButton';
 import { Text } from '../../components/Text';
-import { useMe } from '../../store/sources';
+import { useMe } from '../../store/session/profile';
 import { bookPaper } from './bookPaper';
 import { useSections } from './sections';
 

@@ -1,5 +1,5 @@
 import type { Section } from '@employee-records/core';
-import type { BookEntry } from '../../store/outside';
+import type { BookEntry } from '../../store/service-book';
 import { datesOf, factOf } from './entryText';
 import type { Sections } from './sections';
 

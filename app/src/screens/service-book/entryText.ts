@@ -1,6 +1,6 @@
 import { type DatePrecision, formatDateAs, type IsoDate } from '@employee-records/core';
 import { t } from 'i18next';
-import type { BookEntry, Detail } from '../../store/outside';
+import type { BookEntry, Detail } from '../../store/service-book';
 import { dateLocale, dateText, rangeText } from '../../strings/format';
 
 const asKnown = (date: IsoDate, precision: DatePrecision) =>

@@ -1,4 +1,12 @@
-import { type Application, blockedDates, type Employee, lengthOf, partOf, restoredDates, toDays } from '@employee-records/core';
+import {
+  type Application,
+  blockedDates,
+  type Employee,
+  lengthOf,
+  partOf,
+  restoredDates,
+  toDays,
+} from '@employee-records/core';
 import { t } from 'i18next';
 import type { Fact } from '../../components/Facts';
 import { html } from '../../printing/html';
@@ -17,7 +25,14 @@ const css = `
 
 const table = (facts: Fact[]) =>
   html`<table class="ruled facts">
-    ${facts.map(([label, value]) => value !== null && html`<tr><td class="muted">${label}</td><td><b>${value}</b></td></tr>`)}
+    ${facts.map(
+      ([label, value]) =>
+        value !== null &&
+        html`<tr>
+          <td class="muted">${label}</td>
+          <td><b>${value}</b></td>
+        </tr>`,
+    )}
   </table>`;
 
 const personText = (person: Application['decidedBy']) => person && `${person.name}, ${person.designation}`;
@@ -29,7 +44,10 @@ function cancellation(application: Application) {
     <h2>${t(taken ? 'slip.cancelledInPart' : 'status.cancelled')}</h2>
     ${table([
       [t('slip.datesCancelled'), restored && rangeText(restored)],
-      [t('slip.datesTaken'), taken && `${rangeText(taken)} (${daysText(toDays(lengthOf(partOf(application, taken))))})`],
+      [
+        t('slip.datesTaken'),
+        taken && `${rangeText(taken)} (${daysText(toDays(lengthOf(partOf(application, taken))))})`,
+      ],
       [t('slip.cancelledBy'), personText(cancelledBy)],
       [t('slip.cancelledAt'), cancelledAt && momentText(cancelledAt)],
     ])}
@@ -62,7 +80,10 @@ export function slipPaper(application: Application, employee: Employee, checkedA
   const title = t(`slip.title.${kind}`);
   // The clerk who enters leave sanctioned on paper is not the one who approved it.
   const step = application.kind === 'leave' && application.orderNumber !== null ? 'recorded' : 'approved';
-  const body = html`<header><h2>${departmentName()}</h2><h1>${title}</h1></header>
+  const body = html`<header>
+      <h2>${departmentName()}</h2>
+      <h1>${title}</h1>
+    </header>
     ${status === 'cancelled' && cancellation(application)}
     ${table([
       [t('slip.number'), number],

@@ -16,11 +16,14 @@ export const balances = {
     lapsed_one: '{{count}} day lapsed',
     lapsed_other: '{{count}} days lapsed',
     nothingLeft: 'No days were left',
-    neededLater_one: 'You can apply for {{usable}} of these in {{year}}. {{count}} day is already taken up in a later year.',
-    neededLater_other: 'You can apply for {{usable}} of these in {{year}}. {{count}} days are already taken up in a later year.',
+    neededLater_one:
+      'You can apply for {{usable}} of these in {{year}}. {{count}} day is already taken up in a later year.',
+    neededLater_other:
+      'You can apply for {{usable}} of these in {{year}}. {{count}} days are already taken up in a later year.',
     carries: 'Unused days carry forward to {{next}}.',
     carriesUpTo: 'Unused days carry forward to {{next}}, up to {{limit}}.',
-    followsLastYear: 'Includes the days brought forward from {{last}}, so leave taken in {{last}} can lower it.',
+    followsLastYear:
+      'Includes the days brought forward from {{last}}, so leave taken in {{last}} can lower it.',
     alsoCharged_one: 'Each day of {{type}} takes {{count}} day from this balance.',
     alsoCharged_other: 'Each day of {{type}} takes {{count}} days from this balance.',
     chargedTo_one: 'Each day takes {{count}} day of {{type}}.',

@@ -72,5 +72,5 @@ export const serviceBook = {
     cancelledBy: 'Cancelled by',
     cancelledAt: 'Cancelled on',
     checked: "Last checked with the department's records on {{moment}}. Any later change is not shown.",
-},
+  },
 } as const;

@@ -19,8 +19,10 @@ export const balances: Translation<typeof english> = {
     lapsed_one: '{{count}} दिन व्यपगत (समाप्त)',
     lapsed_other: '{{count}} दिन व्यपगत (समाप्त)',
     nothingLeft: 'कोई दिन नहीं बचा',
-    neededLater_one: '{{year}} में इनमें से {{usable}} दिन के लिए आवेदन हो सकता है। {{count}} दिन आगे के वर्ष में लग चुका है।',
-    neededLater_other: '{{year}} में इनमें से {{usable}} दिन के लिए आवेदन हो सकता है। {{count}} दिन आगे के वर्ष में लग चुके हैं।',
+    neededLater_one:
+      '{{year}} में इनमें से {{usable}} दिन के लिए आवेदन हो सकता है। {{count}} दिन आगे के वर्ष में लग चुका है।',
+    neededLater_other:
+      '{{year}} में इनमें से {{usable}} दिन के लिए आवेदन हो सकता है। {{count}} दिन आगे के वर्ष में लग चुके हैं।',
     carries: 'बचे हुए दिन {{next}} में जुड़ जाएँगे।',
     carriesUpTo: 'बचे हुए दिन {{next}} में जुड़ जाएँगे, अधिकतम {{limit}}।',
     followsLastYear: 'इसमें {{last}} से अग्रेनीत दिन शामिल हैं, इसलिए {{last}} में अवकाश लेने पर यह घट सकता है।',

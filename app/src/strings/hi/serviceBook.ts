@@ -75,5 +75,5 @@ export const serviceBook: Translation<typeof english> = {
     cancelledBy: 'किसने रद्द किया',
     cancelledAt: 'रद्द करने की तारीख',
     checked: 'विभाग के अभिलेखों से अंतिम मिलान: {{moment}}। इसके बाद का कोई बदलाव इसमें नहीं दिखता।',
-},
+  },
 };

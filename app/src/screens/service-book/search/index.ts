@@ -1,6 +1,6 @@
 import { type DatePrecision, type IsoDate, rangesOverlap, SECTIONS } from '@employee-records/core';
 import { t } from 'i18next';
-import type { BookEntry, Detail } from '../../../store/outside';
+import type { BookEntry, Detail } from '../../../store/service-book';
 import { LANGUAGES } from '../../../strings/language';
 import { MONTH_NAMES, type Period } from './periods';
 import type { Term } from './terms';
