@@ -1,5 +1,5 @@
 import type { IsoDate } from '@employee-records/core';
-import { type ComponentProps, useState } from 'react';
+import type { ComponentProps } from 'react';
 import Calendar from 'react-native-calendars/src/calendar';
 import { TARGET } from '../theme';
 
@@ -16,14 +16,20 @@ const theme = {
   },
 } as CalendarProps['theme'];
 
-interface Props {
-  openAt: IsoDate;
-  day: CalendarProps['dayComponent'];
-  header: CalendarProps['customHeader'];
-}
+const NoHeader = () => null;
 
-export function MonthGrid({ openAt, day, header }: Props) {
-  // Mid-month, because the library reads a date in the device's time zone, which can move it by a day.
-  const [midMonth] = useState(`${openAt.slice(0, 8)}15`);
-  return <Calendar current={midMonth} hideExtraDays theme={theme} dayComponent={day} customHeader={header} />;
+/** Stands for a month. The library reads a date in the device's time zone, which can move it by a day. */
+export const midMonth = (date: IsoDate): IsoDate => `${date.slice(0, 8)}15`;
+
+export function MonthGrid({ month, day }: { month: IsoDate; day: CalendarProps['dayComponent'] }) {
+  return (
+    <Calendar
+      key={month}
+      current={month}
+      hideExtraDays
+      theme={theme}
+      dayComponent={day}
+      customHeader={NoHeader}
+    />
+  );
 }

@@ -1,17 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Avatar } from 'react-native-paper';
-import { colour, font } from '../theme';
+import { View } from 'react-native';
+import { Avatar } from './Avatar';
 import { layout } from './layout';
 import { Text } from './Text';
-
-function initialsOf(name: string): string {
-  const letters = name
-    .trim()
-    .split(/\s+/)
-    .map(([letter = '']) => letter.toUpperCase());
-  return letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('');
-}
 
 interface Props {
   name: string;
@@ -24,15 +15,7 @@ interface Props {
 export function PersonLine({ name, above, below = [], children }: Props) {
   return (
     <View style={layout.row}>
-      <Avatar.Text
-        aria-hidden
-        size={40}
-        label={initialsOf(name)}
-        color={colour.primary}
-        style={styles.avatar}
-        labelStyle={styles.initials}
-        maxFontSizeMultiplier={1}
-      />
+      <Avatar name={name} />
       <View style={layout.fill}>
         {above !== undefined && <Text variant="caption">{above}</Text>}
         <View style={layout.spread}>
@@ -50,8 +33,3 @@ export function PersonLine({ name, above, below = [], children }: Props) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  avatar: { backgroundColor: colour.tint },
-  initials: { fontFamily: font.semibold, fontSize: 14, lineHeight: 40 },
-});

@@ -36,6 +36,10 @@ export const linking: LinkingOptions<Routes> = {
       Review: withKind('approvals/:kind/:id'),
       Book: { path: 'service-book', screens: tabs },
       BookSearch: 'search',
+      Office: 'office/:page?/:id?',
     },
   },
 };
+
+/** A clerk's bookmark outlasts signing in. No other address does: it may be the last person's record. */
+export const openedAtDesk = Platform.OS === 'web' && location.pathname.startsWith('/app/office');

@@ -21,6 +21,7 @@ export type Routes = {
   Review: { kind: Kind; id: string };
   Book: NavigatorScreenParams<BookTabs> | undefined;
   BookSearch: undefined;
+  Office: { page?: string; id?: string; q?: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;

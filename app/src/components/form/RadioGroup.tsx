@@ -4,6 +4,7 @@ import { colour, radius, space, tone as tones } from '../../theme';
 import { layout } from '../layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { onlyAMark } from './Field';
 
 interface Props<Value> {
   label: string;
@@ -12,9 +13,6 @@ interface Props<Value> {
   disabled?: boolean;
   onChange(value: Value): void;
 }
-
-/** Paper's radio button is too small a target and tells a browser nothing, so it is only the mark. */
-const decoration = { 'aria-hidden': true, inert: true };
 
 export function RadioGroup<Value extends string>({
   label,
@@ -40,14 +38,13 @@ export function RadioGroup<Value extends string>({
               chosen && { backgroundColor: ground, borderColor: ink, boxShadow: `inset 0 0 0 1px ${ink}` },
             ]}
           >
-            <View {...decoration} style={styles.mark}>
-              <RadioButton.Android
-                value={option.value}
-                status={chosen ? 'checked' : 'unchecked'}
-                color={ink}
-                uncheckedColor={colour.outline}
-              />
-            </View>
+            <RadioButton.Android
+              {...onlyAMark}
+              value={option.value}
+              status={chosen ? 'checked' : 'unchecked'}
+              color={ink}
+              uncheckedColor={colour.outline}
+            />
             <Text variant="strong" colour={ink} style={layout.shrink}>
               {option.label}
             </Text>
@@ -73,5 +70,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colour.card,
   },
-  mark: { pointerEvents: 'none' },
 });

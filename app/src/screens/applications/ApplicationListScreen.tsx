@@ -45,7 +45,7 @@ function ApplicationList({ kind }: { kind: Kind }) {
   function empty() {
     if (!applications.data) return <NotYet source={applications} />;
     if (filter === 'all') return <Placeholder title={t(`${kind}.empty`)} help={t(`${kind}.emptyHelp`)} />;
-    return <Placeholder title={t('application.noneWithStatus', { status: t(`rules.${filter}`) })} />;
+    return <Placeholder title={t(`application.none.${filter}`)} />;
   }
 
   return (

@@ -1,14 +1,7 @@
-import {
-  type Booking,
-  countDates,
-  type DateRange,
-  earlierOf,
-  type IsoDate,
-  laterOf,
-} from '@employee-records/core';
+import { countDates, type DateRange, earlierOf, type IsoDate, laterOf } from '@employee-records/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dialog } from '../../components/Dialog';
 import { control, Field } from '../../components/form/Field';
 import { Icon } from '../../components/Icon';
@@ -16,17 +9,23 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { daysText, rangeText } from '../../strings/format';
 import { colour, space } from '../../theme';
-import { RangeCalendar } from './RangeCalendar';
+import { type CalendarProps, RangeCalendar } from './RangeCalendar';
 
-interface Props {
-  today: IsoDate;
-  range: DateRange | undefined;
-  bookings: readonly Booking[];
+interface Props extends Omit<CalendarProps, 'onPick'> {
   error: string | undefined;
+  disabled?: boolean;
+  /** How long some dates would be, where that is not simply their number. */
+  lengthText?(range: DateRange): string;
   onChange(range: DateRange): void;
 }
 
-function RangeDialog({ today, bookings, range: initial, onChange, onClose }: Props & { onClose(): void }) {
+function RangeDialog({
+  range: initial,
+  lengthText = (dates) => daysText(countDates(dates)),
+  onChange,
+  onClose,
+  ...calendar
+}: Props & { onClose(): void }) {
   const { t } = useTranslation();
   const [range, setRange] = useState(initial);
   const [firstTap, setFirstTap] = useState<IsoDate>();
@@ -41,7 +40,6 @@ function RangeDialog({ today, bookings, range: initial, onChange, onClose }: Pro
     onClose();
   }
 
-  const chosen = range && t('common.pair', { first: rangeText(range), second: daysText(countDates(range)) });
   return (
     <Dialog
       wide
@@ -49,33 +47,59 @@ function RangeDialog({ today, bookings, range: initial, onChange, onClose }: Pro
       dismiss={{ label: t('common.close'), onPress: onClose }}
       confirm={{ label: t('common.done'), disabled: !range, onPress: finish }}
     >
-      <Text aria-live="polite" variant={chosen && !firstTap ? 'strong' : 'body'}>
-        {firstTap ? t('calendar.pickLast') : (chosen ?? t('calendar.pickFirst'))}
-      </Text>
-      <RangeCalendar today={today} range={range} bookings={bookings} onPick={pick} />
+      <View aria-live="polite">
+        <Text variant="strong">
+          {range
+            ? t('common.pair', { first: rangeText(range), second: lengthText(range) })
+            : t('calendar.pickFirst')}
+        </Text>
+        <Text variant="small" colour={colour.body}>
+          {t(firstTap ? 'calendar.pickLast' : range ? 'calendar.pickAgain' : 'calendar.thenLast')}
+        </Text>
+      </View>
+      <RangeCalendar {...calendar} range={range} onPick={pick} />
     </Dialog>
+  );
+}
+
+interface ButtonProps {
+  label: string;
+  text: string;
+  empty?: boolean;
+  wrong?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+/** Looks like a field, and opens a calendar. */
+export function CalendarButton({ label, text, empty, wrong, ...press }: ButtonProps) {
+  return (
+    <Touchable aria-label={label} {...press} style={[control.box, styles.button, wrong && control.wrong]}>
+      <Icon name="calendar" size={20} />
+      <Text style={[control.value, empty && { color: colour.muted }]}>{text}</Text>
+      <Icon name="down" size={20} />
+    </Touchable>
   );
 }
 
 export function DatesField(props: Props) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const { range, error } = props;
+  const { range, error, disabled } = props;
   const text = range ? rangeText(range) : t('form.chooseDates');
   return (
     <Field prominent label={t('form.dates')} error={error}>
-      <Touchable
-        aria-label={t('form.datesButton', { dates: text })}
+      <CalendarButton
+        label={t('form.datesButton', { dates: text })}
+        text={text}
+        empty={!range}
+        wrong={error !== undefined}
+        disabled={disabled}
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);
         }}
-        style={[control.box, styles.button, error !== undefined && control.wrong]}
-      >
-        <Icon name="calendar" size={20} />
-        <Text style={[control.value, !range && { color: colour.muted }]}>{text}</Text>
-        <Icon name="down" size={20} />
-      </Touchable>
+      />
       {open && <RangeDialog {...props} onClose={() => setOpen(false)} />}
     </Field>
   );

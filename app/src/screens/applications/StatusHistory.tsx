@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { TimelineStop } from '../../components/Timeline';
-import { say } from '../../strings';
 import { dayText, momentText } from '../../strings/format';
 import { colour } from '../../theme';
 
@@ -19,7 +18,7 @@ interface Stop {
 
 export function cancelledText(application: Application): string {
   return cancelledOnceStarted(application)
-    ? translate('application.cancelledOnceStarted', { kind: say(application.kind) })
+    ? translate(`${application.kind}.cancelledOnceStarted`)
     : translate('application.cancelled');
 }
 

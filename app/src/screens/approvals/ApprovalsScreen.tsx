@@ -25,7 +25,7 @@ function Row({ approval: { application, applicant } }: { approval: Approval }) {
     <Card onPress={() => navigation.navigate('Review', { kind, id })}>
       <PersonLine name={applicant.name} below={applicationTitle(application)}>
         {status === 'pending' ? (
-          <Text variant="caption">{t('approvals.sent', { date: dayText(createdAt) })}</Text>
+          <Text variant="caption">{t('approvals.dated.pending', { date: dayText(createdAt) })}</Text>
         ) : (
           <StatusChip status={status} />
         )}
@@ -60,7 +60,7 @@ export function ApprovalsScreen({ navigation, route }: ScreenProps<'Approvals'>)
       return (
         <Placeholder icon="check" title={t('home.nothingWaiting')} help={t('approvals.nonePendingHelp')} />
       );
-    return <Placeholder title={t('application.noneWithStatus', { status: t(`rules.${status}`) })} />;
+    return <Placeholder title={t(`application.none.${status}`)} />;
   }
 
   return (

@@ -56,7 +56,7 @@ function Overlaps({ approval: { overlaps, overlapTotal } }: { approval: Approval
         </View>
       ))}
       {overlapTotal === 0 && <Text variant="small">{t('approvals.noOverlaps')}</Text>}
-      {unlisted > 0 && <Text variant="small">{t('approvals.moreOverlaps', { count: unlisted })}</Text>}
+      {unlisted > 0 && <Text variant="small">{t('approvals.more', { count: unlisted })}</Text>}
     </Card>
   );
 }

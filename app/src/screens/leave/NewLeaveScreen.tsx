@@ -48,7 +48,10 @@ export function NewLeaveScreen({ navigation, route: { params } }: ScreenProps<'N
   const options = holdings.map(({ type: { code, name }, balance }) => ({
     value: code,
     label: balance
-      ? t('leave.typeAvailable', { name, available: figureText(balance.available) })
+      ? t('common.pair', {
+          first: name,
+          second: t('leave.available', { available: figureText(balance.available) }),
+        })
       : t('common.pair', { first: name, second: t('home.notRecorded', { year }) }),
   }));
 

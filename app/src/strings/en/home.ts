@@ -3,6 +3,7 @@ export const home = {
     title: 'Home',
     left: '{{available}} of {{opening}} left',
     pending: '{{days}} pending',
+    usable: 'Only {{usable}} usable: the rest is spent in a later year',
     notRecorded: 'Not recorded for {{year}}',
     applyHint: 'Starts an application for this leave',
     approvals: 'Pending approvals ({{count}})',
@@ -11,9 +12,14 @@ export const home = {
     tourCount_one: '{{count}} tour',
     tourCount_other: '{{count}} tours',
     nothingWaiting: 'Nothing is waiting for you',
+    onLeave: 'On leave: {{dates}}',
+    nextLeave: 'Next leave: {{dates}}',
+    draftHelp: 'Not sent yet. Tap to finish it.',
     ownPending: '{{count}} pending',
     nonePending: 'None pending',
     sections: 'Nine sections',
+    desk: 'Office desk',
+    deskHelp: 'People, credits, uploads and reports',
     apply: 'Apply for leave',
   },
-};
+} as const;
