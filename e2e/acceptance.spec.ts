@@ -18,7 +18,7 @@ test.describe('with the demo command and real accounts', () => {
     }
     async function review() {
       await officer.goHome();
-      await officer.tap(/^Pending approvals/, /Asha Verma Earned Leave .* 11–15 Mar 2027 5 days/);
+      await officer.tap(/^Pending approvals/, /^Asha Verma 100001 .* Earned Leave .* 11–15 Mar 2027 5 days/);
     }
     async function lookAgain() {
       await asha.setHidden(true);

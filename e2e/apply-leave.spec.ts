@@ -31,6 +31,9 @@ test('a half day counts 0.5, and clears itself when it is no longer allowed', as
   await phone.fillLeave('Casual', ['2027-03-12']);
   await phone.tap(halfDay);
   await phone.reads('0.5 days 7.5 left after this');
+  await phone.tap(/^Dates/);
+  await phone.seesUncovered('12 Mar 2027 · Half day');
+  await phone.tap('Close');
 
   await phone.pickDates('2027-03-12', '2027-03-13');
   await phone.reads('2 days 6 left after this');
@@ -44,19 +47,21 @@ test('a half day counts 0.5, and clears itself when it is no longer allowed', as
   await expect(halfDay).toHaveCount(0);
 
   await phone.select('Leave type').selectOption('CL');
-  await phone.tap(halfDay, 'Submit');
-  await phone.reads('Casual Leave Pending 12 Mar 2027 Half day');
+  await phone.tap(halfDay, phone.radio('Afternoon'), 'Submit');
+  await phone.reads('Casual Leave Pending 12 Mar 2027 Half day, afternoon');
   await phone.hasBalance('Casual', [8, 0, 0.5, 7.5]);
 });
 
 test('leave across New Year is charged to each year', async ({ office, phone }) => {
   await office.setClock('2027-12-20T10:00:00+05:30');
-  await phone.signIn((await office.team({ 'EL 2027': 30, 'EL 2028': 15 })).employee);
-  await phone.fillLeave('Earned', ['2027-12-29', '2028-01-02']);
+  await phone.signIn((await office.team({ 'ML 2027': 30, 'ML 2028': 15 })).employee);
+  await phone.fillLeave('Medical', ['2027-12-29', '2028-01-02']);
   await phone.reads('5 days 27 left in 2027, after 3 days 13 left in 2028, after 2 days');
   await phone.tap('Submit');
   await phone.reads('Pending 29 Dec 2027 – 2 Jan 2028 5 days');
-  await phone.hasBalance('Earned', [30, 0, 3, 27]);
+  await phone.tap(/^Medical Leave Pending/);
+  await phone.reads('3 days held from Medical Leave, 2027 2 days held from Medical Leave, 2028');
+  await phone.hasBalance('Medical', [30, 0, 3, 27]);
   await phone.tap(phone.tab('2028'));
   await phone.reads('15 Opening 0 Used 2 Pending 13 Available');
 });

@@ -39,8 +39,12 @@ test('cancelling leave under way gives back only the days from today', async ({ 
   await phone.field('Reason for cancelling').fill('Work finished early');
   await phone.tap('Cancel leave');
   await phone.sees('Leave cancelled. 3 days restored.');
+  await phone.reads('Dates taken 8–9 Mar 2027 Dates restored 10–12 Mar 2027');
   await phone.tap('Back');
-  await phone.sees('2 taken, 3 restored');
+  await phone.reads('Cancelled Taken 8–9 Mar 2027 8–12 Mar 2027 5 days 2 taken, 3 restored');
+  await phone.goHome();
+  await phone.fillLeave('Earned', ['2027-03-09', '2027-03-11']);
+  await phone.sees('(Earned Leave, 8–9 Mar 2027)');
   await phone.hasBalance('Earned', [30, 2, 0, 28]);
 
   await phone.signOut();
@@ -73,4 +77,40 @@ test('leave that ended while its dialog was open can no longer be cancelled', as
   await phone.tap('Cancel leave');
   await expect(phone.button('Cancel leave')).toHaveCount(0);
   await phone.sees('The last day has passed, so this can no longer be cancelled.');
+});
+
+test('Home leads to the leave under way, and Extend fills in the form for the day after', async ({
+  office,
+  phone,
+}) => {
+  const { employee } = await office.team();
+  await office.approve(office.leave(employee, '2027-03-01'));
+  await office.approve(office.leave(employee, '2027-04-05'));
+  const { number } = await office.approve(
+    office.leave(employee, '2027-03-08', '2027-03-11', { contact: '90000 00001' }),
+  );
+  await phone.signIn(employee);
+  await phone.tap('On leave: 8–11 Mar 2027 Earned Leave · 4 days');
+  await phone.reads(`Application number ${number} Applicant Meera Thakur · ${employee}`);
+  await phone.tap('Extend');
+  await expect(phone.field('Reason')).toHaveValue('Family function');
+  await expect(phone.field('Contact number (optional)')).toHaveValue('90000 00001');
+  await phone.tap('Submit');
+  await phone.reads('Earned Leave Pending 12 Mar 2027 1 day');
+
+  await office.setClock('2027-03-12T09:00:00+05:30');
+  await phone.goHome();
+  await phone.tap('Refresh');
+  await phone.sees('Next leave: 5 Apr 2027');
+});
+
+test('a rejected half day is applied for again as it was', async ({ office, phone }) => {
+  const { employee } = await office.team();
+  const half = { leaveTypeCode: 'CL', halfDay: true, half: 'forenoon' };
+  await office.decide(office.leave(employee, '2027-03-15', '2027-03-15', half), 'reject', 'Ask next week');
+  await phone.signIn(employee);
+  await phone.tap(/^My Leave/, /^Casual Leave Rejected/, 'Apply again');
+  await expect(phone.radio('Forenoon')).toBeChecked();
+  await phone.tap('Submit');
+  await phone.reads('Casual Leave Pending 15 Mar 2027 Half day, forenoon');
 });

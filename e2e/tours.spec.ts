@@ -18,7 +18,7 @@ test('a tour is applied for, approved and cancelled, and touches no balance', as
   await expect(phone.button('My Tours 1 pending')).toBeVisible();
 
   await otherPhone.signIn(officer);
-  await otherPhone.tap(/^Pending approvals \(1\) 0 leave, 1 tour/, /Meera Thakur Tour to नालदेहरा/);
+  await otherPhone.tap(/^Pending approvals \(1\) 0 leave, 1 tour/, /Meera Thakur .* Tour to नालदेहरा/);
   await otherPhone.reads(
     'Purpose Inspection of works Mode of travel Official vehicle Estimated cost ₹1,25,000',
   );
@@ -47,7 +47,10 @@ test('a pending tour blocks leave until it is deleted', async ({ office, phone }
   await phone.reads('Earned Leave Pending 17 Mar 2027');
 });
 
-test("a rejected tour shows the officer's remarks", async ({ office, phone }) => {
+test("a rejected tour shows the officer's remarks, and can be applied for again", async ({
+  office,
+  phone,
+}) => {
   const { employee, officer } = await office.team();
   await office.tour(employee, '2027-03-15');
   await phone.signIn(officer);
@@ -60,4 +63,6 @@ test("a rejected tour shows the officer's remarks", async ({ office, phone }) =>
   await phone.tap(/^My Tours None pending/, /^Tour to Shimla Rejected/);
   await phone.sees('Rejected by Kavita Negi', 'Remarks: Join by video');
   await phone.seesNo('Estimated cost');
+  await phone.tap('Apply again', 'Submit');
+  await phone.reads('Tour to Shimla Pending 15 Mar 2027');
 });

@@ -16,7 +16,7 @@ let hired = 0;
 export class Office {
   private tokens = new Map<string, string>();
   private applicants = new Map<string, string>();
-  private officers = new Map<string, string>();
+  private employees = new Map<string, Record<string, string>>();
 
   constructor(readonly server: Server) {}
 
@@ -67,11 +67,22 @@ export class Office {
     { officer = '', openings = USUAL, office = 'Block Office, Theog', designation = 'Clerk' } = {},
   ): Promise<string> {
     const code = `T${String(++hired).padStart(5, '0')}`;
-    const post = { designation, office, department: 'Rural Development' };
-    await this.load([{ employee_code: code, name, ...post, reporting_officer_code: officer }]);
+    await this.amend(code, {
+      name,
+      designation,
+      office,
+      department: 'Rural Development',
+      reporting_officer_code: officer,
+      active: 'yes',
+    });
     if (Object.keys(openings).length > 0) await this.setOpenings(code, openings);
-    this.officers.set(code, officer);
     return code;
+  }
+
+  /** Changes some columns of a hired employee's row. */
+  amend(employee_code: string, columns: Record<string, string>) {
+    this.employees.set(employee_code, { employee_code, ...this.employees.get(employee_code), ...columns });
+    return this.load([this.employees.get(employee_code)!]);
   }
 
   /** Meera Thakur and her officer Kavita Negi. */
@@ -99,7 +110,7 @@ export class Office {
   /** The officer of a hired applicant decides what `leave` or `tour` gave. */
   async decide(application: any, decision: 'approve' | 'reject', remarks?: string) {
     const { id, version } = await application;
-    const officer = this.officers.get(this.applicants.get(id)!)!;
+    const officer = this.employees.get(this.applicants.get(id)!)!.reporting_officer_code;
     return this.call(officer, 'POST', `/approvals/${id}/decision`, { version, decision, remarks });
   }
 

@@ -7,6 +7,7 @@ import { OfficeScreen } from '../office/entry';
 import { ApplicationListScreen } from '../screens/applications/ApplicationListScreen';
 import { ApplicationScreen } from '../screens/applications/ApplicationScreen';
 import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
+import { AwayScreen } from '../screens/approvals/AwayScreen';
 import { ReviewScreen } from '../screens/approvals/ReviewScreen';
 import { BalancesScreen } from '../screens/balances/BalancesScreen';
 import { LedgerScreen } from '../screens/balances/LedgerScreen';
@@ -19,9 +20,9 @@ import { BookScreen } from '../screens/service-book/BookScreen';
 import { BookSearchScreen } from '../screens/service-book/BookSearchScreen';
 import { SignInScreen } from '../screens/sign-in/SignInScreen';
 import { NewTourScreen } from '../screens/tours/NewTourScreen';
+import { watchAlertTaps } from '../services/device/alerts';
 import { useAppSelector } from '../store/hooks';
-import { useSync } from '../store/liveness';
-import { watchAlertTaps } from '../store/outside';
+import { useSync } from '../store/sync/hooks';
 import { colour } from '../theme';
 import { linking, openedAtDesk } from './linking';
 
@@ -48,6 +49,7 @@ const signedIn = (
     <Stack.Screen name="NewTour" component={NewTourScreen} />
     <Stack.Screen name="Approvals" component={ApprovalsScreen} />
     <Stack.Screen name="Review" component={ReviewScreen} getId={recordId} />
+    <Stack.Screen name="Away" component={AwayScreen} />
     <Stack.Screen name="Book" component={BookScreen} />
     <Stack.Screen name="BookSearch" component={BookSearchScreen} />
     {OfficeScreen && <Stack.Screen name="Office" component={OfficeScreen} />}
@@ -84,7 +86,10 @@ export function Navigator() {
       onReady={() => setReady(true)}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={screenOptions} UNSTABLE_routeNamesChangeBehavior={openedAtDesk ? 'lastUnhandled' : 'firstMatch'}>
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        UNSTABLE_routeNamesChangeBehavior={openedAtDesk ? 'lastUnhandled' : 'firstMatch'}
+      >
         {session.phase === 'signed-out' && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {session.phase === 'signed-in' && !inside && (
           <Stack.Screen name="FirstPassword" component={PasswordScreen} />

@@ -1,4 +1,12 @@
-import { type Kind, KINDS, type Section, SECTIONS, type Status, STATUSES } from '@employee-records/core';
+import {
+  isIsoDate,
+  type Kind,
+  KINDS,
+  type Section,
+  SECTIONS,
+  type Status,
+  STATUSES,
+} from '@employee-records/core';
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { Routes } from '../screens/routes';
@@ -34,6 +42,7 @@ export const linking: LinkingOptions<Routes> = {
       NewTour: 'apply/tour',
       Approvals: withKind('approvals'),
       Review: withKind('approvals/:kind/:id'),
+      Away: { path: 'away', parse: { date: (text) => (isIsoDate(text) ? text : undefined) } },
       Book: { path: 'service-book', screens: tabs },
       BookSearch: 'search',
       Office: 'office/:page?/:id?',

@@ -1,4 +1,4 @@
-import type { Kind, Section, Status } from '@employee-records/core';
+import type { IsoDate, Kind, Section, Status } from '@employee-records/core';
 import { type NavigatorScreenParams, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import { useEffect } from 'react';
@@ -15,10 +15,12 @@ export type Routes = {
   Ledger: { type: string; year: number };
   Applications: { kind: Kind };
   Application: { kind: Kind; id: string };
-  NewLeave: { type?: string } | undefined;
-  NewTour: undefined;
+  /** `follows` is the id of an application to extend, or to make again. */
+  NewLeave: { type?: string; follows?: string } | undefined;
+  NewTour: { follows?: string } | undefined;
   Approvals: { kind?: Kind; status?: Status } | undefined;
   Review: { kind: Kind; id: string };
+  Away: { date?: IsoDate } | undefined;
   Book: NavigatorScreenParams<BookTabs> | undefined;
   BookSearch: undefined;
   Office: { page?: string; id?: string; q?: string } | undefined;

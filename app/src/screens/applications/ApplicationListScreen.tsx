@@ -1,39 +1,62 @@
 import { type Application, type Kind, type Status, STATUSES, toDays, toTenths } from '@employee-records/core';
 import { t as translate } from 'i18next';
-import { useState } from 'react';
+import { useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { StyleSheet, View } from 'react-native';
+import { FAB } from 'react-native-paper';
 import { Card } from '../../components/Card';
 import { Choices } from '../../components/Choices';
+import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { List } from '../../components/scrolling';
 import { Text } from '../../components/Text';
-import { useAppSelector } from '../../store/hooks';
-import { useApplications } from '../../store/sources';
-import { applicationTitle, dayText } from '../../strings/format';
-import { cardShadow, radius, space } from '../../theme';
+import { useApplications } from '../../store/applications';
+import { useOnWritten } from '../../store/outbox/hooks';
+import { dayText } from '../../strings/format';
+import { colour, space } from '../../theme';
 import { FORM_ROUTE, type ScreenProps, useStack } from '../routes';
 import { DatesLine } from './DatesLine';
+import { reasonOf } from './facts';
+import { heldSince } from './StatusHistory';
 import { TitleLine } from './TitleLine';
 
 /** The line that matters most for each status. */
 function gistOf(application: Application): string {
-  const { status, approver, createdAt, remarks, cancelReason } = application;
+  const { status, approver, remarks, cancelReason } = application;
   if (status === 'pending')
-    return translate('application.with', { name: approver.name, date: dayText(createdAt) });
+    return translate('application.with', { name: approver.name, date: dayText(heldSince(application)) });
   if (status === 'rejected' && remarks) return remarks;
-  if (application.kind === 'tour') return cancelReason ?? application.purpose;
-  const { days, daysRestored: restored, reason } = application;
-  if (restored === null) return reason;
+  if (application.kind === 'tour' || application.daysRestored === null)
+    return cancelReason ?? reasonOf(application);
+  const { days, daysRestored: restored } = application;
   if (restored === days) return translate('application.allRestored', { count: days });
   return translate('application.takenAndRestored', {
     taken: toDays(toTenths(days) - toTenths(restored)),
     restored,
   });
 }
+
+function Row({ application }: { application: Application }) {
+  useTranslation();
+  const navigation = useStack();
+  const { kind, id, number } = application;
+  return (
+    <Card onPress={() => navigation.navigate('Application', { kind, id })} style={styles.row}>
+      <TitleLine application={application} />
+      <DatesLine application={application} />
+      <View style={layout.spread}>
+        <Text variant="small" numberOfLines={2} style={styles.gist}>
+          {gistOf(application)}
+        </Text>
+        <Text variant="caption">{number}</Text>
+      </View>
+    </Card>
+  );
+}
+
+const plus = () => <Icon name="plus" colour={colour.onPrimary} />;
 
 function ApplicationList({ kind }: { kind: Kind }) {
   const { t } = useTranslation();
@@ -62,19 +85,13 @@ function ApplicationList({ kind }: { kind: Kind }) {
         data={applications.data?.filter(({ status }) => filter === 'all' || status === filter)}
         contentContainerStyle={[layout.page, styles.list]}
         ListEmptyComponent={empty()}
-        renderItem={({ item }) => (
-          <Card onPress={() => navigation.navigate('Application', { kind, id: item.id })} style={styles.row}>
-            <TitleLine title={applicationTitle(item)} status={item.status} />
-            <DatesLine application={item} />
-            <Text variant="small" numberOfLines={2}>
-              {gistOf(item)}
-            </Text>
-          </Card>
-        )}
+        renderItem={({ item }) => <Row application={item} />}
       />
-      <Button
-        icon="plus"
+      <FAB
+        icon={plus}
+        animated={false}
         label={t('application.new')}
+        color={colour.onPrimary}
         onPress={() => navigation.navigate(FORM_ROUTE[kind])}
         style={styles.floating}
       />
@@ -83,25 +100,16 @@ function ApplicationList({ kind }: { kind: Kind }) {
 }
 
 /** Starts afresh after a submission, unfiltered and at the top, where the new application is. */
-export function ApplicationListScreen({
-  route: {
-    params: { kind },
-  },
-}: ScreenProps<'Applications'>) {
-  const submissions = useAppSelector((state) => state.completions[kind]);
+export function ApplicationListScreen({ route }: ScreenProps<'Applications'>) {
+  const { kind } = route.params;
+  const [submissions, count] = useReducer((earlier: number) => earlier + 1, 0);
+  useOnWritten(kind, count);
   return <ApplicationList key={`${kind} ${submissions}`} kind={kind} />;
 }
 
 const styles = StyleSheet.create({
   list: { paddingTop: space.tight, paddingBottom: 96 },
   row: { gap: 4 },
-  floating: {
-    position: 'absolute',
-    right: space.page,
-    bottom: space.page,
-    minHeight: 56,
-    paddingHorizontal: 22,
-    borderRadius: radius.card,
-    boxShadow: cardShadow,
-  },
+  gist: { flexGrow: 1, flexShrink: 1, flexBasis: '75%' },
+  floating: { position: 'absolute', right: space.page, bottom: space.page, backgroundColor: colour.primary },
 });

@@ -8,15 +8,18 @@ import { WriteStatus } from '../../components/form/WriteStatus';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
+import { useApplication } from '../../store/applications';
 import { useOnline, useToday } from '../../store/hooks';
-import { useApplication } from '../../store/sources';
-import { useWrite, type Writer } from '../../store/useWrite';
-import { applicationTitle } from '../../strings/format';
+import { useWrite, type Writer } from '../../store/outbox/hooks';
+import { useMe } from '../../store/session/profile';
 import { type ScreenProps, useBackWhen } from '../routes';
+import { SanctionSlipButton } from '../slip/SanctionSlipButton';
 import { CancelDialog } from './CancelDialog';
 import { ChangedNotice, withoutChanged } from './ChangedNotice';
+import { Charges } from './Charges';
 import { DeleteDialog } from './DeleteDialog';
 import { factsOf } from './facts';
+import { FollowUpButton } from './FollowUp';
 import { StatusHistory } from './StatusHistory';
 import { TitleLine } from './TitleLine';
 
@@ -59,6 +62,10 @@ export function ApplicationScreen({
   const source = useApplication(kind, id);
   const writer = useWrite(id);
   const application = source.data;
+  const employee = useMe().data?.employee;
+  const applicant = employee
+    ? t('common.pair', { first: employee.name, second: employee.employeeCode })
+    : null;
   useBackWhen(writer.done && !application);
 
   return (
@@ -70,10 +77,13 @@ export function ApplicationScreen({
         {application && (
           <>
             <Card>
-              <TitleLine heading title={applicationTitle(application)} status={application.status} />
-              <Facts facts={factsOf(application)} />
+              <TitleLine heading application={application} />
+              <Facts facts={[...factsOf(application), [t('application.applicant'), applicant]]} />
+              {application.kind === 'leave' && <Charges leave={application} />}
             </Card>
             <StatusHistory application={application} />
+            <SanctionSlipButton application={application} />
+            <FollowUpButton application={application} />
             <Action key={application.version} application={application} writer={writer} />
           </>
         )}

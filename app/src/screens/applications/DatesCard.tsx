@@ -1,11 +1,19 @@
-import { checkSubmission, type DateRange, type LeaveFacts } from '@employee-records/core';
+import {
+  checkSubmission,
+  type DateRange,
+  type LeaveFacts,
+  lengthOf,
+  toDays,
+  withTerms,
+} from '@employee-records/core';
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { errorText } from '../../components/form/rules';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
-import { refusalText } from '../../strings/format';
+import { useLeaveAccount } from '../../store/balances';
+import { daysText, refusalText } from '../../strings/format';
 import { useStack } from '../routes';
 import { DatesField } from './DatesField';
 import { DayCount } from './DayCount';
@@ -30,7 +38,9 @@ interface Props {
 export function DatesCard({ form, applicant: { today, bookings }, leave, sent, quiet, children }: Props) {
   const { t } = useTranslation();
   const navigation = useStack();
+  const holidays = useLeaveAccount().data?.holidays;
   const { watch, setValue, formState } = form;
+  const values = watch();
   if (!today) return null;
 
   function setDates({ fromDate, toDate }: DateRange) {
@@ -38,8 +48,15 @@ export function DatesCard({ form, applicant: { today, bookings }, leave, sent, q
     setValue('toDate', toDate, { shouldValidate: formState.isSubmitted });
   }
 
-  const values = watch();
-  const span = values.fromDate && values.toDate ? values : undefined;
+  const spanOf = ({ fromDate, toDate }: DateRange) =>
+    withTerms({ fromDate, toDate, halfDay: values.halfDay && fromDate === toDate }, leave);
+
+  function lengthText(range: DateRange) {
+    const days = toDays(lengthOf(spanOf(range)));
+    return days === 0.5 ? t('units.halfDay') : daysText(days);
+  }
+
+  const span = values.fromDate && values.toDate ? spanOf(values) : undefined;
   const warning = span && !quiet && checkSubmission(span, { today, hasOfficer: true, bookings, leave });
   const { fromDate, toDate, halfDay } = formState.errors;
   return (
@@ -48,12 +65,14 @@ export function DatesCard({ form, applicant: { today, bookings }, leave, sent, q
         today={today}
         range={span}
         bookings={bookings}
-        error={(fromDate ?? toDate ?? halfDay)?.message}
+        holidays={holidays}
+        lengthText={lengthText}
+        disabled={formState.disabled}
+        error={errorText(fromDate ?? toDate ?? halfDay)}
         onChange={setDates}
       />
       {children}
-      {span && <DayCount span={span} leave={sent ? undefined : leave} today={today} />}
-      <Text variant="caption">{t('form.holidaysCount')}</Text>
+      <DayCount span={span} leave={leave} sent={sent} today={today} />
       {warning && (
         <Notice
           tone="warning"

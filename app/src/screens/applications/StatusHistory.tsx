@@ -1,5 +1,5 @@
 import { type Application, cancelledOnceStarted } from '@employee-records/core';
-import { t as translate } from 'i18next';
+import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -7,58 +7,91 @@ import { Text } from '../../components/Text';
 import { TimelineStop } from '../../components/Timeline';
 import { dayText, momentText } from '../../strings/format';
 import { colour } from '../../theme';
+import { orderOf, reasonOf } from './facts';
 
 interface Stop {
   title: string;
-  when: string;
+  at: string;
   dot: string;
   note?: string | null;
-  hollow?: boolean;
+  /** It began at that time, and has not ended. */
+  ongoing?: boolean;
 }
 
-export function cancelledText(application: Application): string {
-  return cancelledOnceStarted(application)
-    ? translate(`${application.kind}.cancelledOnceStarted`)
-    : translate('application.cancelled');
+/** What sets a cancellation apart from an ordinary one, if anything. */
+export function unusualCancellation(application: Application): string | undefined {
+  const { kind, cancelledBy, employeeId } = application;
+  if (cancelledBy && cancelledBy.id !== employeeId)
+    return t('application.corrected', { name: cancelledBy.name });
+  return cancelledOnceStarted(application) ? t(`${kind}.cancelledOnceStarted`) : undefined;
 }
 
-export function StatusHistory({ application }: { application: Application }) {
-  const { t } = useTranslation();
+/** When it came to its present officer. */
+export const heldSince = ({ reassignedAt, createdAt }: Application) => reassignedAt ?? createdAt;
+
+function stopsOf(application: Application): Stop[] {
   const {
     status,
-    approver: { name },
+    approver,
     createdAt,
     decidedAt,
+    reassignedAt,
+    reassignedBy,
     cancelledAt,
     remarks,
     cancelReason,
   } = application;
-  const stops: Stop[] = [
-    { title: t('application.submitted'), when: momentText(createdAt), dot: colour.primary },
-  ];
-  if (decidedAt) {
-    stops.push({
-      title: t(status === 'rejected' ? 'application.rejected' : 'application.approved', { name }),
-      when: momentText(decidedAt),
-      dot: status === 'rejected' ? colour.danger : colour.success,
-      note: remarks && t('application.remarks', { text: remarks }),
-    });
+  const { name } = application.decidedBy ?? approver;
+  const stops: Stop[] = [];
+  if (orderOf(application) !== null) {
+    const title = t('application.recorded', { name });
+    stops.push({ title, at: createdAt, dot: colour.success, note: reasonOf(application) });
   } else {
-    const when = t('application.since', { date: dayText(createdAt) });
-    stops.push({ title: t('application.waiting', { name }), when, dot: colour.warning, hollow: true });
+    stops.push({ title: t('application.submitted'), at: createdAt, dot: colour.primary });
+    if (decidedAt) {
+      stops.push({
+        title: t(status === 'rejected' ? 'application.rejected' : 'application.approved', { name }),
+        at: decidedAt,
+        dot: status === 'rejected' ? colour.danger : colour.success,
+        note: remarks && t('application.remarks', { text: remarks }),
+      });
+    }
+  }
+  if (reassignedAt) {
+    stops.push({
+      title: t('application.reassigned', { name: approver.name }),
+      at: reassignedAt,
+      dot: colour.primary,
+      note: reassignedBy && t('application.doneBy', { name: reassignedBy.name }),
+    });
   }
   if (cancelledAt) {
-    const note = cancelReason && t('application.cancelledBecause', { text: cancelReason });
-    stops.push({ title: cancelledText(application), when: momentText(cancelledAt), dot: colour.muted, note });
+    stops.push({
+      title: unusualCancellation(application) ?? t('application.cancelled'),
+      at: cancelledAt,
+      dot: colour.muted,
+      note: cancelReason && t('application.cancelledBecause', { text: cancelReason }),
+    });
   }
+  if (status === 'pending') {
+    const title = t('application.waiting', { name });
+    stops.push({ title, at: heldSince(application), dot: colour.warning, ongoing: true });
+  }
+  return stops.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+}
 
+export function StatusHistory({ application }: { application: Application }) {
+  useTranslation();
+  const stops = stopsOf(application);
   return (
     <Card title={t('application.timeline')}>
       <View aria-live="polite">
-        {stops.map(({ title, when, note, dot, hollow }, index) => (
-          <TimelineStop key={index} dot={dot} hollow={hollow} last={index === stops.length - 1}>
+        {stops.map(({ title, at, note, dot, ongoing }, index) => (
+          <TimelineStop key={index} dot={dot} hollow={ongoing} last={index === stops.length - 1}>
             <Text variant="strong">{title}</Text>
-            <Text variant="small">{when}</Text>
+            <Text variant="small">
+              {ongoing ? t('application.since', { date: dayText(at) }) : momentText(at)}
+            </Text>
             {note ? (
               <Text variant="small" colour={colour.body} selectable>
                 {note}

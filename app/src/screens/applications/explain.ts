@@ -1,6 +1,6 @@
-import { type IsoDate, type LeaveFacts, type Refusal, yearOf } from '@employee-records/core';
+import { balancesCharged, type IsoDate, type LeaveFacts, type Refusal, yearOf } from '@employee-records/core';
 import { t } from 'i18next';
-import { helpContact } from '../../store/outside';
+import { helpContact } from '../../strings/department';
 import type { useStack } from '../routes';
 
 interface Context {
@@ -14,8 +14,9 @@ export function explain(refusal: Refusal | undefined, { today, leave, navigation
   switch (refusal?.code) {
     case 'insufficient-balance': {
       const { year } = refusal;
-      if (!leave?.balances.some((balance) => balance.year === year))
-        return { detail: t('balances.noneForYear', { year }) };
+      const balance = leave && balancesCharged(leave).find((held) => held.year === year);
+      if (!balance) return { detail: t('balances.noneForYear', { year }) };
+      if (balance.usable < balance.available) return { detail: t('leave.restSpentLater', { year }) };
       return year === yearOf(today) ? {} : { detail: t('leave.shortYear', { year }) };
     }
     case 'no-reporting-officer':

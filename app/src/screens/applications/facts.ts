@@ -1,29 +1,65 @@
-import type { Application } from '@employee-records/core';
+import {
+  type Application,
+  blockedDates,
+  type DateRange,
+  formatDayAndMonth,
+  restoredDates,
+} from '@employee-records/core';
 import { t } from 'i18next';
 import type { Fact } from '../../components/Facts';
-import { lengthText, rangeText, rupeesText } from '../../strings/format';
+import { dateLocale, lengthText, rangeText, rupeesText } from '../../strings/format';
+
+/** `null` unless it was cut short. */
+export const takenBeforeCancelling = (application: Application): DateRange | null =>
+  application.status === 'cancelled' ? blockedDates(application) : null;
+
+/** The order under which the office recorded leave that was sanctioned on paper. */
+export const orderOf = (application: Application): string | null =>
+  application.kind === 'leave' ? application.orderNumber : null;
+
+export function reasonOf(application: Application): string {
+  if (application.kind === 'tour') return application.purpose;
+  const { orderNumber: number, reason } = application;
+  return number === null ? reason : t('application.order', { number });
+}
+
+function dateFacts(application: Application): Fact[] {
+  const leave = application.kind === 'leave' ? application : undefined;
+  const taken = takenBeforeCancelling(application);
+  const restored = taken && restoredDates(application);
+  return [
+    [t('application.dates'), rangeText(application)],
+    [t('application.days'), lengthText(application)],
+    [
+      t('application.freeDates'),
+      leave?.freeDates.map((date) => formatDayAndMonth(date, dateLocale())).join(', ') || null,
+    ],
+    [t('application.datesTaken'), taken && rangeText(taken)],
+    [t(`${application.kind}.datesRestored`), restored && rangeText(restored)],
+    [t('application.daysRestored'), leave?.daysRestored?.toString() ?? null],
+  ];
+}
 
 /** Every field of an application but its type or title, as label and value rows. */
 export function factsOf(application: Application): Fact[] {
-  const when: Fact[] = [
-    [t('application.dates'), rangeText(application)],
-    [t('application.days'), lengthText(application)],
-  ];
+  const number: Fact = [t('application.number'), application.number];
   if (application.kind === 'tour') {
     const { destination, purpose, mode, estimatedCost } = application;
     return [
       [t('tour.destination'), destination],
-      ...when,
+      ...dateFacts(application),
       [t('tour.purpose'), purpose],
       [t('tour.mode'), t(`tour.modes.${mode}`)],
       [t('tour.cost'), estimatedCost === null ? null : rupeesText(estimatedCost)],
+      number,
     ];
   }
+  const { orderNumber, reason, leaveAddress, contact } = application;
   return [
-    ...when,
-    [t('application.daysRestored'), application.daysRestored?.toString() ?? null],
-    [t('leave.reason'), application.reason],
-    [t('leave.address'), application.leaveAddress],
-    [t('leave.contact'), application.contact],
+    ...dateFacts(application),
+    orderNumber === null ? [t('leave.reason'), reason] : [t('application.orderNumber'), orderNumber],
+    [t('leave.address'), leaveAddress],
+    [t('leave.contact'), contact],
+    number,
   ];
 }

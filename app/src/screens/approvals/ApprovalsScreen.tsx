@@ -1,57 +1,29 @@
-import { type Approval, cancelledOnceStarted, KINDS, STATUSES } from '@employee-records/core';
+import { KINDS, STATUSES } from '@employee-records/core';
+import { mdiAccountClock } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
+import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
 import { layout } from '../../components/layout';
-import { PersonLine } from '../../components/PersonLine';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { List } from '../../components/scrolling';
-import { StatusChip } from '../../components/StatusChip';
-import { Text } from '../../components/Text';
-import { useApprovals, useMe } from '../../store/sources';
-import { applicationTitle, dayText } from '../../strings/format';
-import { colour, space } from '../../theme';
-import { DatesLine } from '../applications/DatesLine';
-import { cancelledText } from '../applications/StatusHistory';
-import { type ScreenProps, useStack } from '../routes';
+import { useApprovals } from '../../store/approvals';
+import { useCounts } from '../../store/sync/counts';
+import { space } from '../../theme';
+import type { ScreenProps } from '../routes';
+import { ApprovalRow } from './ApprovalRow';
 
-function Row({ approval: { application, applicant } }: { approval: Approval }) {
-  const { t } = useTranslation();
-  const navigation = useStack();
-  const { kind, id, status, createdAt } = application;
-  return (
-    <Card onPress={() => navigation.navigate('Review', { kind, id })}>
-      <PersonLine name={applicant.name} below={applicationTitle(application)}>
-        {status === 'pending' ? (
-          <Text variant="caption">{t('approvals.dated.pending', { date: dayText(createdAt) })}</Text>
-        ) : (
-          <StatusChip status={status} />
-        )}
-      </PersonLine>
-      <DatesLine application={application} />
-      {cancelledOnceStarted(application) && (
-        <Text variant="smallStrong" colour={colour.warning}>
-          {cancelledText(application)}
-        </Text>
-      )}
-    </Card>
-  );
-}
+const COUNT_OF = { leave: 'pendingLeaveApprovals', tour: 'pendingTourApprovals' } as const;
 
 export function ApprovalsScreen({ navigation, route }: ScreenProps<'Approvals'>) {
   const { t } = useTranslation();
   const { kind = 'leave', status = 'pending' } = route.params ?? {};
-  const me = useMe();
   const approvals = useApprovals({ kind, status });
-  const counts = me.data && {
-    leave: me.data.counts.pendingLeaveApprovals,
-    tour: me.data.counts.pendingTourApprovals,
-  };
+  const counts = useCounts();
   const kinds = KINDS.map((value) => {
     const label = t(`${value}.name`);
-    return { value, label: counts ? t('common.counted', { label, count: counts[value] }) : label };
+    return { value, label: counts ? t('common.counted', { label, count: counts[COUNT_OF[value]] }) : label };
   });
 
   function empty() {
@@ -64,7 +36,7 @@ export function ApprovalsScreen({ navigation, route }: ScreenProps<'Approvals'>)
   }
 
   return (
-    <Screen title={t('approvals.title')} sources={[approvals, me]}>
+    <Screen title={t('approvals.title')} sources={[approvals]}>
       <Choices
         look="tabs"
         label={t('approvals.kind')}
@@ -84,11 +56,19 @@ export function ApprovalsScreen({ navigation, route }: ScreenProps<'Approvals'>)
         data={approvals.data}
         keyExtractor={({ application }) => application.id}
         contentContainerStyle={[layout.page, styles.list]}
+        ListHeaderComponent={
+          <Button
+            look="outline"
+            icon={{ path: mdiAccountClock }}
+            label={t('away.title')}
+            onPress={() => navigation.navigate('Away')}
+          />
+        }
         ListEmptyComponent={empty()}
         ListFooterComponent={approvals.more ? <NotYet source={approvals.more} /> : null}
         onEndReached={approvals.more?.refresh}
         onEndReachedThreshold={2}
-        renderItem={({ item }) => <Row approval={item} />}
+        renderItem={({ item }) => <ApprovalRow approval={item} />}
       />
     </Screen>
   );

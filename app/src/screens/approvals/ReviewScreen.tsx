@@ -1,88 +1,73 @@
 import type { Approval } from '@employee-records/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '../../components/Card';
-import { type Fact, Facts } from '../../components/Facts';
+import { Facts } from '../../components/Facts';
 import { PersonLine } from '../../components/PersonLine';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
-import { StatusChip } from '../../components/StatusChip';
-import { Text } from '../../components/Text';
-import { refusalIn } from '../../store/outside';
-import { useReview } from '../../store/sources';
-import { useWrite } from '../../store/useWrite';
-import { briefTitle, rangeText } from '../../strings/format';
+import { refusalIn } from '../../services/failure';
+import { useNextPending, useReview } from '../../store/approvals';
+import { useWrite } from '../../store/outbox/hooks';
 import { ChangedNotice, withoutChanged } from '../applications/ChangedNotice';
 import { factsOf } from '../applications/facts';
 import { StatusHistory } from '../applications/StatusHistory';
 import { TitleLine } from '../applications/TitleLine';
-import { LabelledFigure } from '../balances/LabelledFigure';
-import { type ScreenProps, useBackWhen } from '../routes';
+import type { ScreenProps } from '../routes';
+import { ApplicantBalance } from './ApplicantBalance';
 import { DecisionForm } from './DecisionForm';
+import { Marks } from './Marks';
+import { Overlaps, OwnOfficeNotice } from './Overlaps';
 
-function Summary({ approval: { application, applicant, balances } }: { approval: Approval }) {
+function Particulars({ approval }: { approval: Approval }) {
   const { t } = useTranslation();
-  const type: Fact = [t('leave.type'), application.kind === 'leave' ? application.leaveTypeName : null];
-  const charged = application.status === 'pending' || application.status === 'approved';
+  const { application, applicant } = approval;
+  const { name, employeeCode, designation, office } = applicant;
   return (
-    <Card>
-      <PersonLine name={applicant.name} below={applicant.designation}>
-        <StatusChip status={application.status} />
-      </PersonLine>
-      <Facts facts={[type, ...factsOf(application)]} />
-      {balances.map(({ year, available }) => (
-        <LabelledFigure
-          key={year}
-          label={t(charged ? 'approvals.availableAfter' : 'approvals.availableNow', { year })}
-          days={available}
+    <>
+      <Card>
+        <PersonLine
+          name={name}
+          below={[t('common.pair', { first: employeeCode, second: designation }), office]}
         />
-      ))}
-    </Card>
+        <Marks approval={approval} />
+        <OwnOfficeNotice approval={approval} />
+      </Card>
+      <Card>
+        <TitleLine heading application={application} />
+        <Facts facts={factsOf(application)} />
+        <ApplicantBalance approval={approval} />
+      </Card>
+      <Overlaps approval={approval} />
+    </>
   );
 }
 
-function Overlaps({ approval: { overlaps, overlapTotal } }: { approval: Approval }) {
+export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>) {
   const { t } = useTranslation();
-  const unlisted = overlapTotal - overlaps.length;
-  return (
-    <Card title={t('approvals.overlaps')}>
-      {overlaps.map((other) => (
-        <View key={other.id} accessible>
-          <TitleLine title={other.applicantName} status={other.status} />
-          <Text variant="small">
-            {t('common.pair', { first: briefTitle(other), second: rangeText(other) })}
-          </Text>
-        </View>
-      ))}
-      {overlapTotal === 0 && <Text variant="small">{t('approvals.noOverlaps')}</Text>}
-      {unlisted > 0 && <Text variant="small">{t('approvals.more', { count: unlisted })}</Text>}
-    </Card>
-  );
-}
-
-export function ReviewScreen({
-  route: {
-    params: { kind, id },
-  },
-}: ScreenProps<'Review'>) {
-  const { t } = useTranslation();
+  const { kind, id } = route.params;
   const review = useReview(kind, id);
   const writer = useWrite(id);
-  const approval = review.data;
   const refusal = refusalIn(writer.failure);
   const withdrawn = refusal?.code === 'changed' && refusal.current === null;
-  useBackWhen(writer.done);
 
-  const shown = withdrawn ? null : approval;
+  // Whichever way the officer came, a decision ends on the list that holds the next application.
+  const nextKind = useNextPending(kind, id)?.application.kind ?? kind;
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (writer.done && focused) navigation.popTo('Approvals', { kind: nextKind });
+  }, [writer.done, focused, navigation, nextKind]);
+
+  const shown = withdrawn ? null : review.data;
   const record = (
     <>
       {shown === undefined && <NotYet source={review} />}
       {shown === null && (
         <Placeholder icon="delete" title={t(withdrawn ? 'application.withdrawn' : 'application.notYours')} />
       )}
-      {shown && <Summary approval={shown} />}
-      {shown && <Overlaps approval={shown} />}
+      {shown && <Particulars approval={shown} />}
     </>
   );
 

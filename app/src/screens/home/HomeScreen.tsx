@@ -1,22 +1,28 @@
 import { KINDS, yearOf } from '@employee-records/core';
+import { mdiOfficeBuilding } from '@mdi/js';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page, RefreshButton } from '../../components/scrolling';
 import { Text } from '../../components/Text';
+import { OfficeScreen } from '../../office/entry';
+import { useBalances } from '../../store/balances';
 import { useAppSelector, useToday } from '../../store/hooks';
-import { useBalances, useMe } from '../../store/sources';
+import { useMe } from '../../store/session/profile';
+import { useCounts } from '../../store/sync/counts';
 import { colour, radius, space } from '../../theme';
 import { holdingsIn } from '../balances/holdings';
 import { FORM_ROUTE, type ScreenProps } from '../routes';
 import { Grid } from './Grid';
-import { ApprovalsTile, HoldingTile, LinkTile } from './tiles';
+import { DraftTile, NextLeaveTile } from './reminders';
+import { ApprovalsTile, HoldingTile, LinkTile, WideTile } from './tiles';
 
 const OVERLAP = 48;
 
@@ -31,7 +37,8 @@ function Holdings() {
     );
   }
   const year = yearOf(today);
-  if (balances.data.length === 0) {
+  const holdings = holdingsIn(year, balances.data).filter(({ type }) => type.offered);
+  if (holdings.length === 0) {
     return (
       <Card>
         <Placeholder title={t('balances.none')} help={t('balances.noneForYear', { year })} />
@@ -40,7 +47,7 @@ function Holdings() {
   }
   return (
     <Grid>
-      {holdingsIn(year, balances.data).map((holding) => (
+      {holdings.map((holding) => (
         <HoldingTile key={holding.type.code} holding={holding} year={year} />
       ))}
     </Grid>
@@ -51,7 +58,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
   const [me, balances, today] = [useMe(), useBalances(), useToday()];
   const attempts = useAppSelector((state) => state.drafts.attempts);
-  const { employee, counts, isOfficer } = me.data ?? {};
+  const counts = useCounts();
+  const { employee, isOfficer, isClerk } = me.data ?? {};
   const pending = (count: number | undefined) =>
     count === undefined ? undefined : count > 0 ? t('home.ownPending', { count }) : t('home.nonePending');
 
@@ -90,6 +98,18 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             />
           ))}
           {isOfficer && counts && <ApprovalsTile counts={counts} />}
+          {isClerk && OfficeScreen && (
+            <WideTile
+              mark={<Icon name={{ path: mdiOfficeBuilding }} />}
+              title={t('home.desk')}
+              caption={t('home.deskHelp')}
+              onPress={() => navigation.navigate('Office')}
+            />
+          )}
+          {KINDS.map((kind) => (
+            <DraftTile key={kind} kind={kind} />
+          ))}
+          <NextLeaveTile />
           <Grid>
             <LinkTile
               icon="leave"

@@ -1,4 +1,5 @@
 import type { Me } from '@employee-records/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
@@ -7,10 +8,14 @@ import { Icon, type IconName } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Ring } from '../../components/Ring';
 import { Text } from '../../components/Text';
-import { figureText } from '../../strings/format';
+import { figureText, leaveTypeText } from '../../strings/format';
 import { colour, font, space } from '../../theme';
+import { IconLine } from '../applications/IconLine';
+import { LeaveIcon } from '../applications/KindIcon';
 import type { Holding } from '../balances/holdings';
 import { useStack } from '../routes';
+
+const MARK = 40;
 
 export function HoldingTile({ holding: { type, balance }, year }: { holding: Holding; year: number }) {
   const { t } = useTranslation();
@@ -21,13 +26,18 @@ export function HoldingTile({ holding: { type, balance }, year }: { holding: Hol
       onPress={() => navigation.navigate('NewLeave', { type: type.code })}
       style={styles.holding}
     >
-      <Text variant="smallStrong">{type.name}</Text>
+      <IconLine icon={<LeaveIcon type={type} size={18} />}>
+        <Text variant="smallStrong">{leaveTypeText(type)}</Text>
+      </IconLine>
       <View style={styles.ringRow}>
         {balance && <Ring balance={balance} size={52} />}
         <View style={styles.captions}>
           <Text variant="caption">
             {balance
-              ? t('home.left', { available: figureText(balance.available), opening: balance.opening })
+              ? t('home.left', {
+                  available: figureText(balance.available),
+                  opening: figureText(balance.opening),
+                })
               : t('home.notRecorded', { year })}
           </Text>
           {balance && balance.pending > 0 && (
@@ -37,6 +47,33 @@ export function HoldingTile({ holding: { type, balance }, year }: { holding: Hol
           )}
         </View>
       </View>
+      {balance && balance.usable < balance.available && (
+        <Text variant="caption" colour={colour.warning}>
+          {t('home.usable', { usable: balance.usable })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+interface TileProps {
+  title: string;
+  caption?: string;
+  onPress(): void;
+}
+
+/** A card as wide as the page, with a mark at its start. */
+export function WideTile({ mark, title, caption, onPress }: TileProps & { mark: ReactNode }) {
+  return (
+    <Card onPress={onPress} style={layout.row}>
+      <View aria-hidden style={styles.mark}>
+        {mark}
+      </View>
+      <View style={layout.fill}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="small">{caption}</Text>
+      </View>
+      <Icon name="right" />
     </Card>
   );
 }
@@ -50,35 +87,20 @@ export function ApprovalsTile({ counts }: Pick<Me, 'counts'>) {
     tours: t('home.tourCount', { count: tours }),
   });
   return (
-    <Card
-      onPress={() => navigation.navigate('Approvals', { kind: leave === 0 && tours > 0 ? 'tour' : 'leave' })}
-      style={layout.row}
-    >
-      <View aria-hidden>
-        <Badge size={40} allowFontScaling={false} style={[styles.badge, count > 0 && styles.waiting]}>
+    <WideTile
+      mark={
+        <Badge size={MARK} allowFontScaling={false} style={[styles.badge, count > 0 && styles.waiting]}>
           {count}
         </Badge>
-      </View>
-      <View style={layout.fill}>
-        <Text variant="strong">{t('home.approvals', { count })}</Text>
-        <Text variant="small">{count > 0 ? split : t('home.nothingWaiting')}</Text>
-      </View>
-      <Icon name="right" />
-    </Card>
+      }
+      title={t('home.approvals', { count })}
+      caption={count > 0 ? split : t('home.nothingWaiting')}
+      onPress={() => navigation.navigate('Approvals', { kind: leave === 0 && tours > 0 ? 'tour' : 'leave' })}
+    />
   );
 }
 
-export function LinkTile({
-  icon,
-  title,
-  caption,
-  onPress,
-}: {
-  icon: IconName;
-  title: string;
-  caption?: string;
-  onPress(): void;
-}) {
+export function LinkTile({ icon, title, caption, onPress }: TileProps & { icon: IconName }) {
   return (
     <Card onPress={onPress} style={styles.link}>
       <Icon name={icon} size={28} />
@@ -90,8 +112,16 @@ export function LinkTile({
 
 const styles = StyleSheet.create({
   holding: { flexGrow: 1, padding: space.gap, paddingTop: 10, gap: 4 },
-  captions: { flex: 1, minWidth: 56 },
+  captions: { flex: 1, minWidth: 52 },
   ringRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.tight },
+  mark: {
+    minWidth: MARK,
+    height: MARK,
+    borderRadius: MARK / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colour.tint,
+  },
   badge: { fontFamily: font.semibold, fontSize: 16, color: colour.primary, backgroundColor: colour.tint },
   waiting: { backgroundColor: colour.accent },
   link: { flexGrow: 1, gap: 0, paddingVertical: space.gap },

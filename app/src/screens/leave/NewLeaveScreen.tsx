@@ -1,21 +1,33 @@
-import { leaveSubmission, LIMITS, parseFields, yearOf } from '@employee-records/core';
+import {
+  type Balance,
+  type Balances,
+  balancesCharged,
+  HALVES,
+  type LeaveApplication,
+  leaveSubmission,
+  type LeaveType,
+  LIMITS,
+  parseFields,
+  yearOf,
+} from '@employee-records/core';
+import { t as translate } from 'i18next';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { Checkbox } from '../../components/form/Checkbox';
+import { RadioGroup } from '../../components/form/RadioGroup';
 import { Select } from '../../components/form/Select';
 import { TextField } from '../../components/form/TextField';
 import { useDraftForm } from '../../components/form/useDraftForm';
-import { Icon } from '../../components/Icon';
-import { layout } from '../../components/layout';
 import { NotYet, Placeholder } from '../../components/Placeholder';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Screen } from '../../components/Screen';
+import { Page } from '../../components/scrolling';
+import { useLeaveAccount } from '../../store/balances';
 import { useToday } from '../../store/hooks';
-import { useBalances } from '../../store/sources';
-import { figureText } from '../../strings/format';
-import { colour } from '../../theme';
+import { useSyncOnOpening } from '../../store/source';
+import { figureText, leaveTypeText } from '../../strings/format';
 import { ApplicationForm } from '../applications/ApplicationForm';
-import { holdingsIn } from '../balances/holdings';
+import { useFollowed } from '../applications/FollowUp';
 import type { ScreenProps } from '../routes';
 
 const blank = {
@@ -23,84 +35,109 @@ const blank = {
   fromDate: '',
   toDate: '',
   halfDay: false,
+  half: '',
   reason: '',
   leaveAddress: '',
   contact: '',
 };
 
-export function NewLeaveScreen({ navigation, route: { params } }: ScreenProps<'NewLeave'>) {
+function valuesFrom(earlier: LeaveApplication): typeof blank {
+  const { leaveTypeCode, fromDate, toDate } = earlier;
+  const halfDay = earlier.halfDay && earlier.status === 'rejected';
+  return {
+    leaveTypeCode,
+    fromDate,
+    toDate,
+    halfDay,
+    half: (halfDay && earlier.half) || '',
+    reason: earlier.orderNumber === null ? earlier.reason : '',
+    leaveAddress: earlier.leaveAddress ?? '',
+    contact: earlier.contact ?? '',
+  };
+}
+
+/** What a type has to give in a year, in a few words. */
+function supplyOf(type: LeaveType, balances: Balance[], year: number): string {
+  if (!type.needsBalance) return translate('leave.needsNoBalance');
+  const balance = balancesCharged({ type, balances }).find((held) => held.year === year);
+  if (!balance) return translate('home.notRecorded', { year });
+  return type.chargedTo === null
+    ? translate('leave.available', { available: figureText(balance.available) })
+    : translate('leave.chargedTo', { type: leaveTypeText(balance.leaveType) });
+}
+
+function LeaveForm({ route: { params }, account }: ScreenProps<'NewLeave'> & { account: Balances }) {
   const { t } = useTranslation();
-  const balances = useBalances();
   const today = useToday() ?? '';
+  const followed = useFollowed('leave', params?.follows);
+  const { items: balances, leaveTypes, holidays } = account;
+  const offered = (code: string) => leaveTypes.find((type) => type.code === code);
+  const tapped = params?.type === undefined ? undefined : { leaveTypeCode: params.type };
   const draft = useDraftForm({
     slot: 'leave',
     blank,
-    preset: params?.type === undefined ? undefined : { leaveTypeCode: params.type },
-    parse: (values) => parseFields(leaveSubmission, values),
+    preset: followed ? valuesFrom(followed) : tapped,
+    // A draft may name a type that has since been retired. The form then shows none, so it sends none.
+    parse: (values) =>
+      parseFields(leaveSubmission, {
+        ...values,
+        leaveTypeCode: offered(values.leaveTypeCode)?.code ?? '',
+        half: (values.halfDay && values.half) || undefined,
+      }),
   });
-  const { control, watch, setValue } = draft.form;
-  const { leaveTypeCode, fromDate, toDate, halfDay } = watch();
-
-  const year = yearOf(fromDate || today);
-  const holdings = holdingsIn(year, balances.data ?? []);
-  const type = holdings.find((holding) => holding.type.code === leaveTypeCode)?.type;
-  const ofType = balances.data?.filter((balance) => balance.leaveTypeCode === leaveTypeCode) ?? [];
-  const options = holdings.map(({ type: { code, name }, balance }) => ({
-    value: code,
-    label: balance
-      ? t('common.pair', {
-          first: name,
-          second: t('leave.available', { available: figureText(balance.available) }),
-        })
-      : t('common.pair', { first: name, second: t('home.notRecorded', { year }) }),
-  }));
+  const { control, watch, setValue, formState } = draft.form;
+  const { leaveTypeCode, fromDate, toDate, halfDay, half } = watch();
+  const type = offered(leaveTypeCode);
 
   const halfDayAllowed = type?.allowsHalfDay === true && fromDate === toDate;
   useEffect(() => {
-    if (halfDay && type && !halfDayAllowed) setValue('halfDay', false);
-  }, [halfDay, type, halfDayAllowed, setValue]);
+    if (halfDay && !halfDayAllowed) setValue('halfDay', false);
+  }, [halfDay, halfDayAllowed, setValue]);
 
-  // The type in a browser's address wins over the draft's at a reload, so it goes once another is chosen.
-  const preset = params?.type;
-  useEffect(() => {
-    if (preset !== undefined && preset !== leaveTypeCode) navigation.setParams({ type: undefined });
-  }, [preset, leaveTypeCode, navigation]);
-
+  const options = leaveTypes.map((option) => ({
+    value: option.code,
+    label: t('common.pair', {
+      first: leaveTypeText(option),
+      second: supplyOf(option, balances, yearOf(fromDate || today)),
+    }),
+  }));
   const optional = (label: string) => t('common.optional', { label });
   return (
     <ApplicationForm
       kind="leave"
       draft={draft}
-      leave={type && { type, balances: ofType, holidays: [] }}
+      leave={type && { type, balances, holidays }}
       first={
         <Card>
-          {!balances.data && <NotYet source={balances} />}
-          {balances.data?.length === 0 && (
-            <Placeholder title={t('balances.none')} help={t('balances.noneForYear', { year })} />
-          )}
-          {options.length > 0 && (
-            <Select
-              prominent
-              control={control}
-              name="leaveTypeCode"
-              label={t('leave.type')}
-              prompt={t('leave.chooseType')}
-              options={options}
-            />
-          )}
+          <Select
+            prominent
+            control={control}
+            name="leaveTypeCode"
+            label={t('leave.type')}
+            prompt={t('leave.chooseType')}
+            options={options}
+          />
         </Card>
       }
       withDates={
         halfDayAllowed && (
-          <Touchable
-            role="checkbox"
-            aria-checked={halfDay}
-            onPress={() => setValue('halfDay', !halfDay)}
-            style={layout.row}
-          >
-            <Icon name={halfDay ? 'checked' : 'unchecked'} />
-            <Text colour={colour.primary}>{t('leave.halfDay')}</Text>
-          </Touchable>
+          <>
+            <Checkbox
+              label={t('leave.halfDay')}
+              checked={halfDay}
+              disabled={formState.disabled}
+              onChange={(checked) => setValue('halfDay', checked)}
+            />
+            {halfDay && (
+              <RadioGroup
+                label={t('leave.whichHalf')}
+                options={HALVES.map((value) => ({ value, label: t(`leave.halves.${value}`) }))}
+                value={half}
+                disabled={formState.disabled}
+                onChange={(value) => setValue('half', value)}
+              />
+            )}
+          </>
         )
       }
       last={
@@ -130,4 +167,27 @@ export function NewLeaveScreen({ navigation, route: { params } }: ScreenProps<'N
       }
     />
   );
+}
+
+/** In place of a form that could not be sent, for want of a type of leave to choose. */
+function NothingToApplyFor() {
+  const { t } = useTranslation();
+  const [account, today] = [useLeaveAccount(), useToday()];
+  useSyncOnOpening();
+  return (
+    <Screen title={t('leave.apply')} sources={[account]}>
+      <Page>
+        {account.data && today ? (
+          <Placeholder title={t('balances.none')} help={t('balances.noneForYear', { year: yearOf(today) })} />
+        ) : (
+          <NotYet source={account} />
+        )}
+      </Page>
+    </Screen>
+  );
+}
+
+export function NewLeaveScreen(props: ScreenProps<'NewLeave'>) {
+  const account = useLeaveAccount().data;
+  return account?.leaveTypes.length ? <LeaveForm {...props} account={account} /> : <NothingToApplyFor />;
 }

@@ -1,10 +1,18 @@
-import { LIMITS, parseFields, tourSubmission, TRAVEL_MODES } from '@employee-records/core';
+import {
+  LIMITS,
+  parseFields,
+  type TourApplication,
+  tourSubmission,
+  TRAVEL_MODES,
+} from '@employee-records/core';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Select } from '../../components/form/Select';
 import { TextField } from '../../components/form/TextField';
 import { useDraftForm } from '../../components/form/useDraftForm';
 import { ApplicationForm } from '../applications/ApplicationForm';
+import { useFollowed } from '../applications/FollowUp';
+import type { ScreenProps } from '../routes';
 
 const blank = { destination: '', purpose: '', fromDate: '', toDate: '', mode: '', estimatedCost: '' };
 
@@ -15,11 +23,20 @@ function rupeesIn(typed: string): number | null {
   return /^(\d+|\d{1,3}(,\d{2,3})*,\d{3})$/.test(text) ? Number(text.replaceAll(',', '')) : -1;
 }
 
-export function NewTourScreen() {
+function valuesFrom(earlier: TourApplication): typeof blank {
+  const { destination, purpose, fromDate, toDate, mode } = earlier;
+  // The cost of a tour that is being extended has been approved already.
+  const cost = earlier.status === 'rejected' ? earlier.estimatedCost : null;
+  return { destination, purpose, fromDate, toDate, mode, estimatedCost: cost?.toString() ?? '' };
+}
+
+export function NewTourScreen({ route: { params } }: ScreenProps<'NewTour'>) {
   const { t } = useTranslation();
+  const followed = useFollowed('tour', params?.follows);
   const draft = useDraftForm({
     slot: 'tour',
     blank,
+    preset: followed && valuesFrom(followed),
     parse: (values) =>
       parseFields(tourSubmission, { ...values, estimatedCost: rupeesIn(values.estimatedCost) }),
   });

@@ -1,0 +1,55 @@
+import type { Approval } from '@employee-records/core';
+import { mdiMessageTextOutline } from '@mdi/js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { PersonLine } from '../../components/PersonLine';
+import { Text } from '../../components/Text';
+import { applicationTitle, dayText } from '../../strings/format';
+import { colour } from '../../theme';
+import { DatesLine } from '../applications/DatesLine';
+import { reasonOf } from '../applications/facts';
+import { IconLine } from '../applications/IconLine';
+import { KindIcon } from '../applications/KindIcon';
+import { Standing } from '../applications/Standing';
+import { useStack } from '../routes';
+import { Marks } from './Marks';
+
+const REASON = { path: mdiMessageTextOutline };
+
+export const ApprovalRow = memo(function ApprovalRow({ approval }: { approval: Approval }) {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const { application, applicant } = approval;
+  const { kind, id, status, createdAt, decidedAt, cancelledAt } = application;
+  return (
+    <Card onPress={() => navigation.navigate('Review', { kind, id })} style={styles.row}>
+      <PersonLine
+        name={applicant.name}
+        below={t('common.pair', { first: applicant.employeeCode, second: applicant.office })}
+      >
+        {status !== 'pending' && <Standing application={application} />}
+      </PersonLine>
+      <View style={layout.spread}>
+        <IconLine icon={<KindIcon application={application} size={20} />}>
+          <Text variant="smallStrong">{applicationTitle(application)}</Text>
+        </IconLine>
+        <Text variant="caption" style={layout.shrink}>
+          {t(`approvals.dated.${status}`, { date: dayText(cancelledAt ?? decidedAt ?? createdAt) })}
+        </Text>
+      </View>
+      <DatesLine application={application} />
+      <IconLine icon={<Icon name={REASON} size={20} colour={colour.muted} />}>
+        <Text variant="small" numberOfLines={1}>
+          {reasonOf(application)}
+        </Text>
+      </IconLine>
+      <Marks approval={approval} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ row: { gap: 4 } });
