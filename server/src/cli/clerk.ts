@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import type { Database } from '../database/database.js';
 import { appointClerk, removeClerk } from '../office/clerks.js';
 import { printable } from '../text.js';
-import { withDatabase } from './with-database.js';
+import { withExistingDatabase } from './with-database.js';
 
 interface Options {
   under?: string;
@@ -30,6 +30,6 @@ export function registerClerk(program: Command): void {
     .option('--remove', 'end it, at once')
     .action(async (code: string, options: Options, command: Command) => {
       if (Object.keys(options).length !== 1) command.error('Give one of --under, --all and --remove.');
-      console.log(printable(await withDatabase((database) => change(database, code, options))));
+      console.log(printable(await withExistingDatabase((database) => change(database, code, options))));
     });
 }

@@ -23,7 +23,7 @@ const readClerk = prepared(
 
 export async function clerkOf(database: Queryable, employeeId: string): Promise<Clerk> {
   const [clerk] = await database.query<Clerk>(readClerk, [employeeId]);
-  if (!clerk) throw new Refused({ code: 'own-application' });
+  if (!clerk) throw new Refused({ code: 'not-allowed' });
   return clerk;
 }
 

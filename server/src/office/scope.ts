@@ -1,6 +1,6 @@
-import type { Employee } from '@employee-records/core';
+import type { Employee, Person } from '@employee-records/core';
 import * as z from 'zod';
-import { employeeJson } from '../accounts/employee.js';
+import { employeeJson, personJson } from '../accounts/employee.js';
 import type { Queryable } from '../database/database.js';
 import { Refused } from '../refused.js';
 import type { Clerk } from './clerks.js';
@@ -38,13 +38,39 @@ export const scopesHolding = (id: string): string => `array(
     where onward)
   select distinct id from above where id is not null)`;
 
-/** SQL that holds for an id in the clerk's scope, for a statement that asks it of many. */
-export const inScope = ({ underId }: Clerk, id: string): string =>
-  underId === null ? 'true' : `${id} in (${scopeSql(underId)})`;
+/**
+ * SQL that holds for an employee `e` in the clerk's scope, for statements that ask it of many. It names only the
+ * scope's officers, who are far fewer than its people.
+ */
+export async function scopeFilter(database: Queryable, { underId }: Clerk): Promise<string> {
+  if (underId === null) return 'true';
+  const officers = `(select id, reporting_officer_id from employees officer
+    where exists (select from employees where reporting_officer_id = officer.id))`;
+  const [lists] = await database.query<Record<'heads' | 'officers' | 'lent', string>>(
+    `select array(${scopeSql(underId, officers)})::text as officers,
+       array(select $1 union select employee_id from handover_lines where $1::uuid = any(scopes))::text as heads,
+       array(select employee_id from handover_lines)::text as lent`,
+    [underId],
+  );
+  return `(e.id = any('${lists?.heads}')
+    or e.reporting_officer_id = any('${lists?.officers}') and e.id <> all('${lists?.lent}'))`;
+}
 
-/** The same for a statement that asks it of a few, which need not list the whole scope. */
+/** SQL that holds for an id in the clerk's scope, for a statement that asks it of a few. */
 export const oneInScope = ({ underId }: Clerk, id: string): string =>
   underId === null ? 'true' : `'${uuid.parse(underId)}' = any(${scopesHolding(id)})`;
+
+/** SQL for the `Person` with an id, or null for someone outside the scope. */
+export const personInScope = (clerk: Clerk, id: string): string =>
+  `(select ${personJson('named')} from employees named where named.id = ${id} and ${oneInScope(clerk, 'named.id')})`;
+
+export async function peopleWithIds(database: Queryable, ids: string[]): Promise<Person[]> {
+  const rows = await database.query<{ person: Person }>(
+    `select ${personJson('e')} as person from employees e where id = any($1::uuid[]) order by name`,
+    [ids],
+  );
+  return rows.map(({ person }) => person);
+}
 
 /** The people with these ids. Anyone outside the scope is refused just as an id that nobody has. */
 export async function findPeople(database: Queryable, clerk: Clerk, given: string[]): Promise<Employee[]> {
@@ -63,6 +89,6 @@ export const findPerson = async (database: Queryable, clerk: Clerk, id: string):
 
 /** Someone whose record, balance and leave the clerk may change: anyone in scope but themselves. */
 export async function findOther(database: Queryable, clerk: Clerk, id: string): Promise<Employee> {
-  if (knownId(id) === clerk.id) throw new Refused({ code: 'own-application' });
+  if (knownId(id) === clerk.id) throw new Refused({ code: 'not-allowed' });
   return findPerson(database, clerk, id);
 }

@@ -1,0 +1,121 @@
+import { dateInIndia, type Balance, type Page } from '@employee-records/core';
+import {
+  TO_DO_LISTS,
+  type PageQuery,
+  type ToDo,
+  type ToDoItem,
+  type ToDoList,
+} from '@employee-records/core/office';
+import { personJson } from '../accounts/employee.js';
+import { neverSignedIn } from '../accounts/links.js';
+import { numberOf } from '../applications/rows.js';
+import { balancesOf, yearAt } from '../balances/balances.js';
+import type { Context } from '../context.js';
+import { after, DAY } from '../durations.js';
+import type { Clerk } from './clerks.js';
+import { readPage, scan, type Listing } from './lists.js';
+import { personInScope, scopeFilter } from './scope.js';
+
+const SHOWN_AT_FIRST = 5;
+const BATCH = 2000;
+
+/** The negative balances of each active person in scope. Whoever has none is no longer watched. */
+async function findDeficits({ database }: Context, inScope: string, thisYear: number) {
+  const watched = await scan<{ id: string; write_order: number }>(
+    database,
+    `select e.id, w.write_order from watched_balances w join employees e on e.id = w.employee_id
+     where e.active and ${inScope} order by e.id`,
+  );
+  const deficits = new Map<string, Balance[]>();
+  for (let start = 0; start < watched.length; start += BATCH) {
+    const batch = watched.slice(start, start + BATCH);
+    for (const [id, balances] of await balancesOf(
+      database,
+      [...new Set(batch.map(({ id }) => id))],
+      thisYear,
+    )) {
+      const negative = balances.filter(({ available }) => available < 0);
+      if (negative.length > 0)
+        deficits.set(
+          id,
+          negative.filter(({ year }) => year >= thisYear),
+        );
+    }
+    const sound = batch.filter(({ id }) => !deficits.has(id)).map((row) => row.write_order);
+    await database.query('delete from watched_balances where write_order = any($1::bigint[])', [sound]);
+  }
+  return new Map([...deficits].filter(([, balances]) => balances.length > 0));
+}
+
+const LEFT = '(select id from employees where not active)';
+
+function listings(clerk: Clerk, inScope: string, now: Date, inDeficit: string[]): Record<ToDoList, Listing> {
+  const today = dateInIndia(now);
+  const people = (condition: string, ...values: unknown[]) => ({
+    found: `select e.id, e.employee_code collate "C" as rank from employees e where e.active and ${inScope} and ${condition}`,
+    item: `select json_build_object('person', ${personJson('e')}) from employees e where e.id = found.id`,
+    values,
+  });
+  const applications = (condition: string, ...values: unknown[]) => ({
+    found: `select a.id, a.created_at as rank from applications a join employees e on e.id = a.employee_id
+      where ${inScope} and ${condition}`,
+    item: `select json_build_object('person', ${personJson('e')}, 'officer', ${personInScope(clerk, 'a.approver_id')},
+        'application', json_build_object(
+          'number', ${numberOf('a')}, 'fromDate', a.from_date, 'toDate', a.to_date, 'createdAt', a.created_at))
+      from applications a join employees e on e.id = a.employee_id where a.id = found.id`,
+    values,
+  });
+  const carrying = 'leave_type_code in (select code from leave_types where carries_forward)';
+
+  return {
+    waiting: applications(`a.status = 'pending' and a.created_at < $1`, after(now, -7 * DAY)),
+    'officer-away': applications(
+      `a.status = 'pending' and a.approver_id in (
+         ${LEFT} union select employee_id from applications
+         where daterange(from_date, blocked_until, '[]') @> $1::date and blocked_until is not null and status <> 'pending')`,
+      today,
+    ),
+    'no-officer': people(
+      `(coalesce(e.reporting_officer_id, e.id) = e.id or e.reporting_officer_id in ${LEFT})`,
+    ),
+    leavers: applications(
+      `not e.active and (a.status = 'pending' or a.status = 'approved' and a.to_date >= $1)`,
+      today,
+    ),
+    negative: people('e.id = any($1::uuid[])', inDeficit),
+    'no-balance': people(
+      `not exists (select from opening_balances where employee_id = e.id and (year = $1 or year < $1 and ${carrying}))
+       and not exists (select from leave_credits where employee_id = e.id
+         and date < make_date($1 + 1, 1, 1) and (date >= make_date($1, 1, 1) or ${carrying}))`,
+      yearAt(now),
+    ),
+    'never-signed-in': people(neverSignedIn('e')),
+  };
+}
+
+async function readList(context: Context, clerk: Clerk, inScope: string, list: ToDoList, query: PageQuery) {
+  const now = context.now();
+  const deficits = list === 'negative' ? await findDeficits(context, inScope, yearAt(now)) : undefined;
+  const listing = listings(clerk, inScope, now, [...(deficits?.keys() ?? [])])[list];
+  const page = await readPage<ToDoItem>(context.database, listing, query);
+  return { ...page, items: page.items.map((item) => ({ ...item, deficits: deficits?.get(item.person.id) })) };
+}
+
+export async function readToDoList(
+  context: Context,
+  clerk: Clerk,
+  list: ToDoList,
+  query: PageQuery,
+): Promise<Page<ToDoItem>> {
+  return readList(context, clerk, await scopeFilter(context.database, clerk), list, query);
+}
+
+/** The first few of each list, with its total. */
+export async function readToDo(context: Context, clerk: Clerk): Promise<ToDo> {
+  const inScope = await scopeFilter(context.database, clerk);
+  const pages = TO_DO_LISTS.map(async (list) => [
+    list,
+    await readList(context, clerk, inScope, list, { limit: SHOWN_AT_FIRST }),
+  ]);
+  return Object.fromEntries(await Promise.all(pages)) as ToDo;
+}

@@ -1,0 +1,98 @@
+import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto';
+import { prepared, type Transaction } from '../database/database.js';
+import { lockFor } from '../database/locks.js';
+import type { Context } from '../context.js';
+import { Refused } from '../refused.js';
+import type { Clerk } from './clerks.js';
+
+/** One write of a clerk's. Its effects, its log entry and its receipt commit together. */
+export interface Desk {
+  transaction: Transaction;
+  clerk: Clerk;
+  now: Date;
+  reportProgress(percent: number): void;
+}
+
+export interface WriteRequest {
+  clerk: Clerk;
+  url: string;
+  headers: { 'idempotency-key'?: string };
+  body: unknown;
+}
+
+const keyHashOf = (clerk: Clerk, key: string) => hash('sha256', `name ${clerk.id} ${key}`);
+
+/** A reply may hold one-time codes, so it is sealed with the request's key, of which only a hash is kept. */
+function sealedWith(clerk: Clerk, key: string) {
+  const secret = hash('sha256', `seal ${clerk.id} ${key}`, 'buffer');
+  return {
+    seal(reply: unknown): Buffer {
+      const nonce = randomBytes(12);
+      const cipher = createCipheriv('aes-256-gcm', secret, nonce);
+      return Buffer.concat([
+        nonce,
+        cipher.update(JSON.stringify(reply)),
+        cipher.final(),
+        cipher.getAuthTag(),
+      ]);
+    },
+    open(sealed: Uint8Array): unknown {
+      const cipher = createDecipheriv('aes-256-gcm', secret, sealed.subarray(0, 12));
+      cipher.setAuthTag(sealed.subarray(-16));
+      return JSON.parse(Buffer.concat([cipher.update(sealed.subarray(12, -16)), cipher.final()]).toString());
+    },
+  };
+}
+
+const storeProgress = prepared(`
+  insert into office_progress values ($1, $2, $3)
+  on conflict (clerk_id) do update set key_hash = $2, percent = $3`);
+const storedProgress = prepared('select percent from office_progress where clerk_id = $1 and key_hash = $2');
+
+export async function readProgress({ database }: Context, clerk: Clerk, key: string) {
+  const [row] = await database.query<{ percent: number }>(storedProgress, [clerk.id, keyHashOf(clerk, key)]);
+  return row ?? { percent: 0 };
+}
+
+/**
+ * Runs a write in one transaction. A repeat under the same `Idempotency-Key` does nothing, and gets the first
+ * reply again. One that wrote nothing, such as a preview, leaves its key free.
+ */
+export function writeOnce<Reply>(
+  { database, now }: Context,
+  { clerk, url, body, headers: { 'idempotency-key': key } }: WriteRequest,
+  work: (desk: Desk) => Promise<Reply>,
+  wrote: (reply: Reply) => boolean = () => true,
+): Promise<Reply> {
+  let reported = 0;
+  function reportProgress(percent: number) {
+    if (key === undefined || Math.floor(percent) <= reported) return;
+    reported = Math.floor(percent);
+    // Outside the transaction, so that it is seen at once. The work matters more than word of it.
+    database.query(storeProgress, [clerk.id, keyHashOf(clerk, key), reported]).catch(() => undefined);
+  }
+
+  return database.transaction(async (transaction) => {
+    await transaction.script(`set local lock_timeout = '10s'; set local jit = off`);
+    const desk = { transaction, clerk, now: now(), reportProgress };
+    if (key === undefined) return work(desk);
+
+    const keyHash = keyHashOf(clerk, key);
+    const requestHash = hash('sha256', JSON.stringify([url, body]));
+    const { seal, open } = sealedWith(clerk, key);
+    await transaction.query(`select ${lockFor('deskRequest', '$1')}`, [keyHash]);
+    const [first] = await transaction.query<{ request_hash: string; sealed_reply: Uint8Array }>(
+      'select request_hash, sealed_reply from office_receipts where key_hash = $1',
+      [keyHash],
+    );
+    if (first && first.request_hash !== requestHash) throw new Refused({ code: 'key-reused', first: null });
+    if (first) return open(first.sealed_reply) as Reply;
+
+    const reply = await work(desk);
+    if (wrote(reply)) {
+      const receipt = [keyHash, requestHash, seal(reply), desk.now];
+      await transaction.query('insert into office_receipts values ($1, $2, $3, $4)', receipt);
+    }
+    return reply;
+  });
+}
