@@ -1,13 +1,15 @@
 import type { LoginRequest, PasswordRequest } from '@employee-records/core';
 import { loginReply, me, tokens } from '@employee-records/core/replies';
 import * as z from 'zod';
-import { refusalIn, type Result, sessionExpired } from './failure';
-import { type Call, json, noContent, send } from './http';
+import { randomKey } from './device/random';
 import { secrets } from './device/storage';
+import { type Failure, refusalIn, type Result, sessionExpired } from './failure';
+import { type Call, json, noContent, send } from './http';
 
 export const getMe = () => ({ url: '/me', read: json(me) });
 
 const STORED_AS = 'session';
+const SIGN_IN_KEY = 'sign-in-key';
 
 const credentials = tokens.extend({
   employeeId: z.string(),
@@ -22,17 +24,26 @@ export async function storedCredentials(): Promise<Credentials | undefined> {
 
 const store = (value: Credentials) => secrets.set(STORED_AS, JSON.stringify(value));
 
+/** Kept until a sign-in succeeds, so that a one-time code whose reply was lost still works on this device. */
+async function signInKey(): Promise<string> {
+  const key = (await secrets.get(SIGN_IN_KEY)) ?? randomKey();
+  await secrets.set(SIGN_IN_KEY, key);
+  return key;
+}
+
 export async function requestCredentials(request: LoginRequest): Promise<Result<Credentials>> {
   const { data, error } = await send({
     method: 'POST',
     url: '/auth/login',
     data: request,
+    idempotencyKey: request.oneTimeCode ? await signInKey() : undefined,
     read: json(loginReply),
   });
   if (error) return { error };
   const { employee, ...rest } = data;
   const granted = { ...rest, employeeId: employee.id, employeeCode: employee.employeeCode };
   await store(granted);
+  await secrets.remove(SIGN_IN_KEY);
   return { data: granted };
 }
 
@@ -45,6 +56,12 @@ export interface Account {
 }
 
 const isExpired = ({ error }: Result<unknown>) => refusalIn(error)?.code === 'session-expired';
+
+/** A first password is refused for want of the current one when an earlier choice, its reply lost, was saved. */
+export function passwordAlreadyChosen(failure: Failure | undefined): boolean {
+  const refusal = refusalIn(failure);
+  return refusal?.code === 'invalid' && refusal.faults.currentPassword?.code === 'required';
+}
 
 export function openAccount(initial: Credentials, onExpired: () => void): Account {
   let current = initial;
@@ -91,7 +108,7 @@ export function openAccount(initial: Credentials, onExpired: () => void): Accoun
     call,
     async changePassword(data) {
       const result = await call({ method: 'POST', url: '/auth/password', data, read: noContent });
-      if (!result.error) await update({ mustSetPassword: false });
+      if (!result.error || passwordAlreadyChosen(result.error)) await update({ mustSetPassword: false });
       return result;
     },
     async close({ tellServer }) {

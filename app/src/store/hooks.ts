@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import type { AppDispatch, State } from '.';
 
@@ -6,3 +7,13 @@ export const useAppSelector = useSelector.withTypes<State>();
 
 export const useOnline = () => useAppSelector((state) => state.network.online);
 export const useToday = () => useAppSelector((state) => state.sync.today);
+
+/** For asking, after a wait, whether the screen or dialog that began it is still there. */
+export function useIsOpen(): () => boolean {
+  const open = useRef(false);
+  useEffect(() => {
+    open.current = true;
+    return () => void (open.current = false);
+  }, []);
+  return () => open.current;
+}

@@ -49,9 +49,9 @@ export const load =
   };
 
 export const synchronise =
-  (depth: Depth): Thunk<Promise<void>> =>
+  (depth: Depth, stale?: Topic): Thunk<Promise<void>> =>
   async (_, __, { activeSession }) =>
-    activeSession?.sync(depth);
+    activeSession?.sync(depth, stale);
 
 export const syncRecords = synchronise('records');
 const syncEverything = synchronise('everything');
@@ -105,5 +105,9 @@ export function useKeptSource<Query extends QueryState>(
 /** A topic's records. They may be out of date for as long as the news cannot be had. */
 export function useTopicSource<Query extends QueryState>(query: Query, topic: Topic, checked = true) {
   const error = useAppSelector((state) => query.error ?? state.sync.failure);
-  return useKeptSource<Query>({ ...query, error, isFetching: query.isFetching || !checked }, topic);
+  return useKeptSource<Query>(
+    { ...query, error, isFetching: query.isFetching || !checked },
+    topic,
+    synchronise('everything', topic),
+  );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../store/hooks';
 import type { Writer } from '../../store/outbox/hooks';
+import { sortOf } from '../../store/outbox/wording';
 import type { ButtonProps } from '../Button';
 import { failureText } from '../failureText';
 import { Notice } from '../Notice';
@@ -29,16 +30,23 @@ interface Props {
   /** More about a refusal, from the form that knows its context. */
   detail?: string;
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** False where there is already another way to give the write up. */
+  dismissible?: boolean;
 }
 
 /** Goes above a write's button: why it is off, or what became of the last try. */
-export function WriteStatus({ writer: { failure, unconfirmed }, ...more }: Props) {
+export function WriteStatus({ writer, dismissible = true, ...more }: Props) {
   const { t } = useTranslation();
-  const doubt = t('failure.unconfirmed');
+  const { write, failure, unconfirmed, dismiss } = writer;
   return (
     <>
-      {unconfirmed && (
-        <Notice tone="warning" text={failure ? failureText(failure) : doubt} detail={failure && doubt} />
+      {unconfirmed && write && (
+        <Notice
+          tone="warning"
+          text={failure ? failureText(failure) : t(`writes.${sortOf(write)}.unconfirmed`)}
+          detail={t(failure ? 'failure.unconfirmed' : 'failure.safeToRetry')}
+          action={dismissible ? { label: t('failure.dismiss'), onPress: dismiss } : undefined}
+        />
       )}
       {!unconfirmed && failure && <Notice text={failureText(failure)} {...more} />}
       <ConnectNotice />

@@ -1,6 +1,6 @@
-import { checkSubmission, type DateRange, type Kind, type LeaveFacts } from '@employee-records/core';
+import type { Kind, LeaveFacts } from '@employee-records/core';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -13,20 +13,19 @@ import { PersonLine } from '../../components/PersonLine';
 import { NotYet } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
-import { Text } from '../../components/Text';
 import { refusalIn } from '../../services/failure';
 import type { FormValues } from '../../store/drafts';
 import { useWrite } from '../../store/outbox/hooks';
 import type { Write } from '../../store/outbox/write';
-import { refusalText } from '../../strings/format';
+import { leaveTypeText, rangeText } from '../../strings/format';
 import { useStack } from '../routes';
-import { DatesField } from './DatesField';
-import { DayCount } from './DayCount';
-import { DiscardDraft } from './DiscardDraft';
+import { type Dated, DatesCard } from './DatesCard';
+import { DiscardDraft, DraftChoice } from './DiscardDraft';
+import { EarlierTryDialog } from './EarlierTryDialog';
 import { explain } from './explain';
 import { useApplicant } from './useApplicant';
 
-type Dated = { fromDate: string; toDate: string; halfDay?: boolean };
+type Submission = Extract<Write, { type: 'submit' }>;
 
 interface Props<Values extends FormValues, Body> {
   kind: Kind;
@@ -39,37 +38,43 @@ interface Props<Values extends FormValues, Body> {
   last: ReactNode;
 }
 
-/** The frame of Apply Leave and Apply Tour. It warns from the cache; only the server refuses. */
-export function ApplicationForm<Values extends FormValues & Dated, Body extends Write['body']>(
+const gistOf = (values: Dated, leave: LeaveFacts | undefined) =>
+  [leave?.type && leaveTypeText(leave.type), values.toDate && rangeText(values)].filter(Boolean).join(', ');
+
+/** The frame of Apply Leave and Apply Tour. */
+export function ApplicationForm<Values extends FormValues & Dated, Body extends Submission['body']>(
   props: Props<Values, Body>,
 ) {
   const { kind, draft, leave } = props;
   const { t } = useTranslation();
   const navigation = useStack();
-  const { me, today, bookings } = useApplicant();
+  const applicant = useApplicant();
   const writer = useWrite(kind);
   const button = useWriteButton(writer, t('form.submit'));
-  const { watch, setValue, setError, formState } = draft.form as unknown as UseFormReturn<Dated>;
-  const { failure, clearFailure, done } = writer;
+  const form = draft.form as unknown as UseFormReturn<Dated>;
+  const { watch, setError, formState } = form;
+  const { failure, clearFailure, done, overtaken } = writer;
   const focused = useIsFocused();
+  const [postponed, setPostponed] = useState(false);
 
   useEffect(() => void showBesideFields(failure, setError), [failure, setError]);
   useEffect(() => watch((_, { name }) => name && clearFailure()).unsubscribe, [watch, clearFailure]);
   // Away from the form, the person may well remove what a refusal was about.
   useEffect(clearFailure, [focused, clearFailure]);
   useEffect(() => {
+    if (!draft.hasDraft) clearFailure();
+  }, [draft.hasDraft, clearFailure]);
+  useEffect(() => {
     if (done && focused) navigation.popTo('Applications', { kind });
   }, [done, focused, navigation, kind]);
 
-  const send = (body?: Body) => writer.send(body && ({ type: 'submit', kind, body } as Write));
-  // An unconfirmed try can be sent again even if the form has since been made invalid.
-  const submit = draft.form.handleSubmit(send, () => writer.unconfirmed && send());
+  const submit = draft.form.handleSubmit((body) => {
+    if (done) return undefined;
+    draft.keep();
+    return writer.send({ type: 'submit', kind, body } as Submission);
+  });
 
-  function setDates({ fromDate, toDate }: DateRange) {
-    setValue('fromDate', fromDate, { shouldValidate: formState.isSubmitted });
-    setValue('toDate', toDate, { shouldValidate: formState.isSubmitted });
-  }
-
+  const { me, today } = applicant;
   if (!me.data || !today) {
     return (
       <Screen title={t(`${kind}.apply`)}>
@@ -79,16 +84,11 @@ export function ApplicationForm<Values extends FormValues & Dated, Body extends 
   }
 
   const { reportingOfficer } = me.data;
-  const values = watch();
-  const span = values.fromDate && values.toDate ? values : undefined;
   const context = { today, leave, navigation };
   const refusal = refusalIn(failure);
-  // Once sent, the cache may hold this very application: it is no conflict, and its days are not taken twice.
   const sent = writer.sending || writer.unconfirmed || done;
-  const quiet = sent || refusal !== undefined;
-  const warning = span && !quiet && checkSubmission(span, { today, hasOfficer: true, bookings, leave });
-  const { fromDate, toDate, halfDay } = formState.errors;
   const faulty = formState.isSubmitted && !failure && Object.keys(formState.errors).length > 0;
+  const choose = { label: t('earlier.choose'), onPress: () => setPostponed(false) };
 
   return (
     <Screen title={t(`${kind}.apply`)}>
@@ -106,28 +106,35 @@ export function ApplicationForm<Values extends FormValues & Dated, Body extends 
           />
         )}
         {props.first}
-        <Card>
-          <DatesField
-            today={today}
-            range={span}
-            bookings={bookings}
-            error={(fromDate ?? toDate ?? halfDay)?.message}
-            onChange={setDates}
-          />
+        <DatesCard
+          form={form}
+          applicant={applicant}
+          leave={leave}
+          sent={sent}
+          quiet={sent || overtaken || refusal !== undefined}
+        >
           {props.withDates}
-          {span && <DayCount span={span} leave={sent ? undefined : leave} today={today} />}
-          <Text variant="caption">{t('form.holidaysCount')}</Text>
-          {warning && <Notice tone="warning" text={refusalText(warning)} {...explain(warning, context)} />}
-        </Card>
+        </DatesCard>
         {props.last}
         {draft.hasDraft && !writer.sending && (
           <DiscardDraft unconfirmed={writer.unconfirmed} onDiscard={draft.discard} />
         )}
       </Page>
-      <Footer button={{ ...button, onPress: submit }}>
+      <Footer button={overtaken ? choose : { ...button, onPress: submit }}>
         {faulty && <Notice text={t('form.checkFields')} />}
-        <WriteStatus writer={writer} {...explain(refusal, context)} />
+        {overtaken && postponed && <Notice tone="warning" text={t('earlier.notSent')} />}
+        <WriteStatus writer={writer} dismissible={false} {...explain(refusal, context)} />
       </Footer>
+      {focused && overtaken && !postponed && (
+        <EarlierTryDialog kind={kind} writer={writer} onPostpone={() => setPostponed(true)} />
+      )}
+      {focused && !overtaken && !writer.sending && draft.choice && (
+        <DraftChoice
+          gist={gistOf(form.getValues(), leave)}
+          unconfirmed={writer.unconfirmed}
+          {...draft.choice}
+        />
+      )}
     </Screen>
   );
 }

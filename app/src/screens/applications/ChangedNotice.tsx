@@ -1,23 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { refusalIn } from '../../services/failure';
+import { useDraft } from '../../store/drafts';
 import type { Writer } from '../../store/outbox/hooks';
 import { space } from '../../theme';
 
-/** After a 409: says so above the record as it now is, however far that is scrolled. */
+/**
+ * Goes above a record, however far that is scrolled, when it did not end as the person last asked: somebody
+ * else changed it, or an earlier try went through. Its form is then gone, so this shows what was typed.
+ */
 export function ChangedNotice({ writer }: { writer: Writer }) {
   const { t } = useTranslation();
+  const draft = useDraft(writer.slot);
   const refusal = refusalIn(writer.failure);
-  if (refusal?.code !== 'changed') return null;
+  const changed = refusal?.code === 'changed' ? refusal : undefined;
+  if (!changed && !writer.overtaken) return null;
+
+  const typed = draft?.remarks || draft?.cancelReason;
+  const detail = [
+    changed?.current !== null && t('application.nowStands'),
+    typed && t('earlier.typed', { text: typed }),
+  ];
   return (
-    <View style={styles.place}>
+    <ScrollView style={styles.place} contentContainerStyle={styles.margins}>
       <Notice
         tone="warning"
-        text={t('rules.changed')}
-        detail={refusal.current ? t('application.nowStands') : undefined}
+        text={t(changed ? 'rules.changed' : 'earlier.notSent')}
+        detail={detail.filter(Boolean).join('\n') || undefined}
+        action={changed ? undefined : { label: t('earlier.drop'), onPress: writer.discard }}
       />
-    </View>
+    </ScrollView>
   );
 }
 
@@ -25,4 +38,7 @@ export function ChangedNotice({ writer }: { writer: Writer }) {
 export const withoutChanged = (writer: Writer): Writer =>
   refusalIn(writer.failure)?.code === 'changed' ? { ...writer, failure: undefined } : writer;
 
-const styles = StyleSheet.create({ place: { paddingHorizontal: space.page, paddingTop: space.page } });
+const styles = StyleSheet.create({
+  place: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
+  margins: { paddingHorizontal: space.page, paddingTop: space.page },
+});

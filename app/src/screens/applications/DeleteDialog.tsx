@@ -5,6 +5,7 @@ import { useWriteButton, WriteStatus } from '../../components/form/WriteStatus';
 import { Text } from '../../components/Text';
 import type { Writer } from '../../store/outbox/hooks';
 import { applicationTitle, rangeText } from '../../strings/format';
+import { DaysReturned } from './DaysReturned';
 
 export interface ActionDialogProps {
   application: Application;
@@ -14,7 +15,7 @@ export interface ActionDialogProps {
 
 export function DeleteDialog({ application, writer, onClose }: ActionDialogProps) {
   const { t } = useTranslation();
-  const { id, kind, version, days } = application;
+  const { id, kind, version } = application;
   const button = useWriteButton(writer, t('application.delete'));
   const confirm = () => writer.send({ type: 'delete', kind, id, body: { version } });
 
@@ -27,8 +28,8 @@ export function DeleteDialog({ application, writer, onClose }: ActionDialogProps
       <Text variant="strong">
         {t('common.pair', { first: applicationTitle(application), second: rangeText(application) })}
       </Text>
-      {kind === 'leave' && <Text>{t('application.deleteReturns', { count: days })}</Text>}
-      <WriteStatus writer={writer} />
+      {kind === 'leave' && <DaysReturned span={application} />}
+      <WriteStatus writer={writer} dismissible={false} />
     </Dialog>
   );
 }

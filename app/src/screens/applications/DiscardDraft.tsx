@@ -24,3 +24,27 @@ export function DiscardDraft({ unconfirmed, onDiscard }: { unconfirmed: boolean;
     </>
   );
 }
+
+interface ChoiceProps {
+  /** What the draft is, since the dialog hides much of it. */
+  gist: string;
+  unconfirmed: boolean;
+  goOn(): void;
+  startAnew(): void;
+}
+
+/** For someone who set out to start an application while a different one is waiting as a draft. */
+export function DraftChoice({ gist, unconfirmed, goOn, startAnew }: ChoiceProps) {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t('draftChoice.title')}
+      dismiss={{ label: t('draftChoice.goOn'), onPress: goOn }}
+      confirm={{ label: t('draftChoice.startAnew'), look: 'danger', onPress: startAnew }}
+    >
+      {gist !== '' && <Text variant="strong">{gist}</Text>}
+      <Text>{t('draftChoice.body')}</Text>
+      {unconfirmed && <Notice tone="warning" text={t('form.discardUnconfirmed')} />}
+    </Dialog>
+  );
+}

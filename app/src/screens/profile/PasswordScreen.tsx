@@ -5,6 +5,7 @@ import {
   parseFields,
   passwordRequest,
 } from '@employee-records/core';
+import { t as translate } from 'i18next';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -37,9 +38,12 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password' | '
     session.phase === 'signed-in' ? session.employeeCode : '',
   );
   const [failure, setFailure] = useState<Failure>();
+  const [sending, setSending] = useState(false);
+  const [unconfirmed, setUnconfirmed] = useState(false);
 
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     defaultValues: blank,
+    disabled: sending,
     resolver: checkedBy(({ currentPassword, newPassword, repeated }: typeof blank) => {
       const parsed = parseFields(passwordRequest, first ? { newPassword } : { currentPassword, newPassword });
       const faults: FieldFaults = { ...parsed.faults };
@@ -51,10 +55,13 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password' | '
   });
 
   const submit = handleSubmit(async (request) => {
-    const result = await dispatch(savePassword(request));
-    setFailure(showBesideFields(result, setError) ? undefined : result);
-    if (result) return;
-    showToast(t('password.saved'));
+    setSending(true);
+    const { data: saved, error } = await dispatch(savePassword(request));
+    setSending(false);
+    setFailure(showBesideFields(error, setError) ? undefined : error);
+    if (error) return setUnconfirmed(unconfirmed || error.kind !== 'refused');
+    if (saved === 'earlier') showToast(() => translate('password.earlierSaved'), { stays: true });
+    else showToast(() => translate(first ? 'password.chosen' : 'password.saved'));
     if (!first) navigation.goBack();
   });
 
@@ -91,12 +98,13 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password' | '
       <Footer
         button={{
           label: t('password.save'),
-          busy: formState.isSubmitting,
+          busy: sending,
           disabled: !online,
           onPress: submit,
         }}
       >
         {failure && <Notice text={failureText(failure)} />}
+        {unconfirmed && <Notice tone="warning" text={t('password.unconfirmed')} />}
         <ConnectNotice />
       </Footer>
     </Screen>

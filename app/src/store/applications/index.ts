@@ -41,8 +41,16 @@ export const useHeldApplications = (kind: Kind) =>
   useTopicSource(endpoints.applications.useQueryState(kind), applicationsTopic(kind));
 
 /** `null` once it is known to be deleted. */
-export function useApplication(kind: Kind, id: string): Source<Application | null> {
+function useOneApplication(
+  kind: Kind,
+  matches: (application: Application) => boolean,
+): Source<Application | null> {
   const list = useApplications(kind);
   const listIsCurrent = useOnline() && list.data !== undefined && !list.fetching && !list.failure;
-  return { ...list, data: list.data?.find((item) => item.id === id) ?? (listIsCurrent ? null : undefined) };
+  return { ...list, data: list.data?.find(matches) ?? (listIsCurrent ? null : undefined) };
 }
+
+export const useApplication = (kind: Kind, id: string) => useOneApplication(kind, (item) => item.id === id);
+
+export const useApplicationMadeUnder = (kind: Kind, key: string | undefined) =>
+  useOneApplication(kind, ({ requestKey }) => requestKey === key);

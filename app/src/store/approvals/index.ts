@@ -82,6 +82,9 @@ export const selectListedApproval = (state: State, id: string) =>
     .sort((a, b) => b.application.version - a.application.version)
     .at(0);
 
+export const selectApproval = (state: State, key: { kind: Kind; id: string }) =>
+  review.select(key)(state).data ?? selectListedApproval(state, key.id);
+
 /** Shows the server's word on a decision at once. `null` is withdrawn. */
 export const updateCachedApproval =
   (kind: Kind, id: string, application: Application | null): Thunk =>

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { useAppSelector } from '../hooks';
 
-const formValues = z.record(z.string(), z.union([z.string(), z.boolean()]));
+export const formValues = z.record(z.string(), z.union([z.string(), z.boolean()]));
 export type FormValues = z.infer<typeof formValues>;
 
 /** What is typed, by slot: `leave` or `tour` for a new application, else the application's id. */

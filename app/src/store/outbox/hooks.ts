@@ -1,9 +1,10 @@
 import { addListener, type UnsubscribeListener } from '@reduxjs/toolkit';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import type { Failure } from '../../services/failure';
-import { useAppDispatch, useAppSelector } from '../hooks';
+import { drafts } from '../drafts';
+import { useAppDispatch, useAppSelector, useIsOpen } from '../hooks';
 import { sendWrite } from './sending';
-import { type WriteEnd, writeEnded } from './slice';
+import { outbox, type WriteEnd, writeEnded } from './slice';
 import { slotOf, type Write } from './write';
 
 export type Writer = ReturnType<typeof useWrite>;
@@ -19,28 +20,44 @@ function useOnWriteEnd(slot: string, listener: (end: WriteEnd) => void): void {
 }
 
 export const useOnWritten = (slot: string, listener: () => void) =>
-  useOnWriteEnd(slot, ({ result }) => !result.error && listener());
+  useOnWriteEnd(slot, ({ outcome }) => outcome.kind === 'done' && listener());
+
+export const useAttempts = () => useAppSelector((state) => state.drafts.attempts);
+export const useAttempt = (slot: string) => useAppSelector((state) => state.drafts.attempts[slot]);
 
 export function useWrite(slot: string) {
   const dispatch = useAppDispatch();
-  const attempt = useAppSelector((state) => state.drafts.attempts[slot]);
+  const attempt = useAttempt(slot);
+  const isOpen = useIsOpen();
   const [done, setDone] = useState(false);
   const [failure, setFailure] = useState<Failure>();
   useOnWritten(slot, () => setDone(true));
-  useOnWriteEnd(slot, ({ result }) => setFailure(result.error));
+  useOnWriteEnd(slot, ({ outcome }) => setFailure('failure' in outcome ? outcome.failure : undefined));
+
   return {
+    slot,
+    /** The latest try, until it is settled. */
+    write: attempt?.write,
     sending: attempt?.sending ?? false,
-    /** An earlier try may or may not have gone through. */
-    unconfirmed: attempt?.sending === false,
-    /** A write has gone through since the screen opened. */
+    /** A try may or may not have gone through. */
+    unconfirmed: attempt?.sending === false && !attempt.answer,
+    /** A try went through, and the edits made since did not. */
+    overtaken: attempt?.answer === 'earlier',
+    /** What was on the screen has gone through since it opened. */
     done,
     failure,
     clearFailure: useCallback(() => setFailure(undefined), []),
-    /** Without a write, only sends the unconfirmed try again. */
-    async send(write?: Write) {
-      if (done) return;
+    async send(write: Write) {
+      if (done) return undefined;
       setFailure(undefined);
-      await dispatch(sendWrite(slot, write));
+      return dispatch(sendWrite(write, isOpen));
     },
+    /** Forgets the tries so far, so that the next is a new request. What is typed stays. */
+    dismiss() {
+      setFailure(undefined);
+      dispatch(outbox.actions.settled(slot));
+    },
+    /** Forgets what is typed as well. */
+    discard: () => void dispatch(drafts.actions.discarded(slot)),
   };
 }

@@ -1,47 +1,57 @@
 import type { Application } from '@employee-records/core';
 import { createListenerMiddleware } from '@reduxjs/toolkit';
-import { t } from 'i18next';
 import { showToast } from '../../services/device/toast';
 import { refusalIn } from '../../services/failure';
-import { applicationTitle, daysText, rangeText } from '../../strings/format';
-import type { AppDispatch, State } from '..';
-import { updateCachedApplication } from '../applications';
+import type { AppDispatch, State, Thunk } from '..';
+import { applicationsTopic, updateCachedApplication } from '../applications';
 import { updateCachedApproval } from '../approvals';
-import { syncRecords } from '../source';
-import { type WriteEnd, writeEnded } from './slice';
+import { balances } from '../balances';
+import { load, synchronise } from '../source';
+import { type Outcome, type WriteEnd, writeEnded } from './slice';
+import { outcomeText, selectSubject } from './wording';
 import { slotOf } from './write';
 
-function updateCaches({ write, result }: WriteEnd, dispatch: AppDispatch) {
-  const refusal = refusalIn(result.error);
-  const application = refusal?.code === 'changed' ? refusal.current : result.data;
-  const update = write.type === 'decide' ? updateCachedApproval : updateCachedApplication;
-  if (application !== undefined)
-    dispatch<unknown>(update(write.kind, application?.id ?? slotOf(write), application));
-  if (!result.error || refusal) void dispatch(syncRecords);
+/** A screen that is still open shows a failure in place. Success usually closes it, so that is always told. */
+const tell =
+  ({ write, outcome, watched }: WriteEnd): Thunk =>
+  (_, getState) => {
+    // Edits that were left behind are asked about on Home and beside their record.
+    if (outcome.kind === 'earlier' || (watched && outcome.kind !== 'done')) return;
+    const subject = selectSubject(getState(), write);
+    showToast(() => outcomeText(write, outcome, subject), { stays: outcome.kind === 'refused' });
+  };
+
+function applicationIn(outcome: Outcome): Application | null | undefined {
+  if (!('failure' in outcome)) return outcome.application;
+  const refusal = refusalIn(outcome.failure);
+  return refusal?.code === 'changed' ? refusal.current : undefined;
 }
 
-function outcomeText(application: Application | null): string {
-  if (!application) return t('outcome.deleted');
-  const { approver, status } = application;
-  const values = { name: approver.name, title: applicationTitle(application), dates: rangeText(application) };
-  if (status === 'pending') return t('outcome.submitted', values);
-  if (status !== 'cancelled') return t(`outcome.${status}`, values);
-  if (application.kind === 'tour') return t('outcome.cancelled');
-  return t('outcome.restored', { days: daysText(application.daysRestored ?? 0) });
-}
-
-function tell({ result, edited }: WriteEnd) {
-  if (result.error) return;
-  const outcome = outcomeText(result.data);
-  showToast(edited ? t('failure.earlierWentThrough', { outcome }) : outcome, { stays: edited });
-}
+const updateCaches =
+  ({ write, outcome }: WriteEnd): Thunk =>
+  (dispatch) => {
+    if (outcome.kind === 'unconfirmed') return;
+    const { kind, type } = write;
+    const application = applicationIn(outcome);
+    const id = application?.id ?? slotOf(write);
+    if (type === 'decide') {
+      if (application !== undefined) dispatch(updateCachedApproval(kind, id, application));
+      return void dispatch(synchronise('records'));
+    }
+    if (application !== undefined) dispatch(updateCachedApplication(kind, id, application));
+    // The list has just moved, so the balances do not wait for their turn.
+    if (kind === 'leave') void dispatch(load(balances, undefined));
+    void dispatch(synchronise('records', applicationsTopic(kind)));
+  };
 
 export function writeListeners() {
   const { middleware, startListening } = createListenerMiddleware<State, AppDispatch>();
-  startListening({
-    actionCreator: writeEnded,
-    effect: ({ payload }, { dispatch }) => updateCaches(payload, dispatch),
-  });
-  startListening({ actionCreator: writeEnded, effect: ({ payload }) => tell(payload) });
+  // Telling comes first, while the caches still name the applicant.
+  for (const respond of [tell, updateCaches]) {
+    startListening({
+      actionCreator: writeEnded,
+      effect: ({ payload }, { dispatch }) => dispatch(respond(payload)),
+    });
+  }
   return middleware;
 }

@@ -1,76 +1,103 @@
-import type { Change } from '@employee-records/core';
+import type { Application } from '@employee-records/core';
+import { getApplications } from '../../services/applications';
+import { getApprovals } from '../../services/approvals';
 import { randomKey } from '../../services/device/random';
 import { type Failure, refusalIn } from '../../services/failure';
 import type { Thunk } from '..';
-import { drafts } from '../drafts';
-import { type Attempt, outbox, writeEnded } from './slice';
+import { callServer } from '../api';
+import { drafts, type FormValues } from '../drafts';
+import { synchronise } from '../source';
+import { type Attempt, outbox, type Outcome, writeEnded } from './slice';
 import { callFor, slotOf, type Write } from './write';
 
-/** A write cut off longer ago than this waits for the person to choose Retry. */
-const RESUME_WITHIN_MS = 24 * 3_600_000;
+/** The application as it now stands: `null` if it is gone, `undefined` if the server does not say. */
+export const lookUp =
+  ({ type, kind }: Write, id: string): Thunk<Promise<Application | null | undefined>> =>
+  async (dispatch) => {
+    const found =
+      type === 'decide'
+        ? (await dispatch(callServer(getApprovals({ kind, id })))).data?.items.map((item) => item.application)
+        : (await dispatch(callServer(getApplications(kind, { id })))).data?.items;
+    return found && (found[0] ?? null);
+  };
 
-/** A refusal for the session or the rate comes before the key is looked up, so it says nothing of earlier tries. */
-function settlesEarlierTries(failure: Failure | undefined): boolean {
-  const code = refusalIn(failure)?.code;
-  return code !== undefined && code !== 'session-expired' && code !== 'slow-down';
+/** An attempt stored without its form is compared with what it sent. */
+function isEditedSince({ typed, write }: Attempt, form: FormValues = {}): boolean {
+  const sent: Record<string, unknown> = typed ?? write.body;
+  const text = (value: unknown) => String(value ?? '').trim();
+  return Object.entries(form).some(([field, value]) => text(value) !== text(sent[field]));
 }
 
-/** Sends one attempt, which is on the device before it leaves. */
-const sendAttempt =
-  (attempt: Attempt, { first = false, edited = false }): Thunk<Promise<Failure | undefined>> =>
-  async (dispatch, _, extra) => {
+/** Records an outcome and announces it. A draft goes only if it is exactly what went through. */
+export const conclude =
+  (attempt: Attempt, learnt: Outcome, watched = false): Thunk<Outcome> =>
+  (dispatch, getState) => {
+    const { write } = attempt;
+    const slot = slotOf(write);
+    const overtaken = learnt.kind === 'done' && isEditedSince(attempt, getState().drafts.forms[slot]);
+    const outcome: Outcome = overtaken ? { ...learnt, kind: 'earlier' } : learnt;
+
+    if (outcome.kind === 'done') dispatch(drafts.actions.discarded(slot));
+    else if (outcome.kind === 'unconfirmed') dispatch(outbox.actions.stopped({ slot }));
+    // What refused an action on an application would refuse a late try at it too.
+    else if (outcome.kind === 'refused' && write.type !== 'submit') dispatch(outbox.actions.settled(slot));
+    else dispatch(outbox.actions.stopped({ slot, answer: outcome.kind }));
+    dispatch(writeEnded({ write, outcome, watched }));
+    return outcome;
+  };
+
+function outcomeOf(failure: Failure, inDoubt: boolean): Outcome {
+  const refusal = refusalIn(failure);
+  if (refusal?.code === 'key-reused') return { kind: 'earlier', application: refusal.first };
+  // These come before the key is looked up, so they say nothing of earlier tries.
+  const unheard = refusal?.code === 'session-expired' || refusal?.code === 'slow-down';
+  return { kind: !refusal || (unheard && inDoubt) ? 'unconfirmed' : 'refused', failure };
+}
+
+/** Sends an attempt's latest try, which is on the device before it leaves. */
+export const sendAttempt =
+  (attempt: Attempt, isWatched = () => false): Thunk<Promise<Outcome | undefined>> =>
+  async (dispatch, getState, extra) => {
     const { activeSession } = extra;
     if (!activeSession) return undefined;
     const { write, key } = attempt;
+    const earlier = getState().drafts.attempts[slotOf(write)];
+    const repeat = earlier?.key === key;
     dispatch(outbox.actions.attempted({ ...attempt, sending: true }));
     await activeSession.persistence.save();
-    const result = await activeSession.account.call({ ...callFor(write), idempotencyKey: key });
-    if (extra.activeSession !== activeSession) return undefined;
 
-    const known = first ? refusalIn(result.error) : settlesEarlierTries(result.error);
-    if (!result.error) dispatch(drafts.actions.discarded(slotOf(write)));
-    else if (known) dispatch(outbox.actions.settled(slotOf(write)));
-    else dispatch(outbox.actions.attempted({ ...attempt, sending: false }));
-    dispatch(writeEnded({ write, result, edited }));
-    return result.error;
+    const { data, error } = await activeSession.account.call({ ...callFor(write), idempotencyKey: key });
+    // The reply to a repeat may be the first one again, however much has happened since.
+    const application = repeat && data ? await dispatch(lookUp(write, data.id)) : data;
+    if (extra.activeSession !== activeSession) return undefined;
+    const outcome: Outcome = error
+      ? outcomeOf(error, repeat && !earlier.answer)
+      : { kind: 'done', application };
+    return dispatch(conclude(attempt, outcome, isWatched()));
   };
 
 /**
- * Makes a write happen at most once. While an earlier try's outcome is unknown, that try is sent again,
- * unchanged, and an edited write follows only if the server refuses it.
+ * Sends what is on the screen, under the key of any earlier try that is not known to have gone through.
+ * Gives nothing for a double tap.
  */
 export const sendWrite =
-  (slot: string, write?: Write): Thunk<Promise<void>> =>
+  (write: Write, isWatched?: () => boolean): Thunk<Promise<Outcome | undefined>> =>
   async (dispatch, getState) => {
-    const earlier = getState().drafts.attempts[slot];
-    if (earlier?.sending) return;
-    if (earlier) {
-      const edited = write !== undefined && JSON.stringify(write) !== JSON.stringify(earlier.write);
-      const failure = await dispatch(sendAttempt(earlier, { edited }));
-      if (!edited || !settlesEarlierTries(failure)) return;
-    }
-    const attempt = write && { write, key: randomKey(), startedAt: Date.now(), sending: true };
-    if (attempt) await dispatch(sendAttempt(attempt, { first: true }));
+    const { forms, attempts } = getState().drafts;
+    const held = attempts[slotOf(write)];
+    if (held?.sending) return undefined;
+    const earlier = held?.answer === 'earlier' ? undefined : held;
+    const attempt: Attempt = {
+      write,
+      key: earlier?.key ?? randomKey(),
+      startedAt: Date.now(),
+      sending: true,
+      typed: forms[slotOf(write)],
+      revised: earlier && (earlier.revised || JSON.stringify(earlier.write) !== JSON.stringify(write)),
+      inFeed: earlier?.inFeed,
+    };
+    const outcome = await dispatch(sendAttempt(attempt, isWatched));
+    // The feed may already know. Without a connection it is asked as soon as there is one.
+    if (outcome?.kind === 'unconfirmed' && getState().network.online) void dispatch(synchronise('feed'));
+    return outcome;
   };
-
-/**
- * Learns the outcome of an unconfirmed delete, cancel or decision whose application has since moved on.
- * Its version is then out of date, so sending it again can only fetch the first reply, or a refusal.
- */
-export const confirmOvertaken =
-  (changes: readonly Change[]): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    for (const { event, application } of changes) {
-      const type = getState().drafts.attempts[application.id]?.write.type;
-      const overtaken = type === 'cancel' ? event === 'cancelled' : event !== 'submitted';
-      if (overtaken) await dispatch(sendWrite(application.id));
-    }
-  };
-
-/** At the start of a session, finishes the writes that the app was killed in the middle of. */
-export const resumeInterrupted: Thunk = (dispatch, getState) => {
-  for (const attempt of Object.values(getState().drafts.attempts).filter(({ sending }) => sending)) {
-    if (Date.now() - attempt.startedAt < RESUME_WITHIN_MS) void dispatch(sendAttempt(attempt, {}));
-    else dispatch(outbox.actions.attempted({ ...attempt, sending: false }));
-  }
-};

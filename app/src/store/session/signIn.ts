@@ -1,12 +1,18 @@
 import type { LoginRequest, PasswordRequest } from '@employee-records/core';
-import { type Credentials, openAccount, requestCredentials, storedCredentials } from '../../services/account';
+import {
+  type Credentials,
+  openAccount,
+  passwordAlreadyChosen,
+  requestCredentials,
+  storedCredentials,
+} from '../../services/account';
 import { clearAlerts } from '../../services/device/alerts';
 import { hideToast } from '../../services/device/toast';
 import { hasVault } from '../../services/device/vault';
-import { type Failure, sessionExpired } from '../../services/failure';
+import { type Failure, type Result, sessionExpired } from '../../services/failure';
 import type { Thunk } from '..';
 import { forgetReplies } from '../api';
-import { resumeInterrupted } from '../outbox/sending';
+import { resumeInterrupted } from '../outbox/doubts';
 import { restore } from '../persistence';
 import { createSync } from '../sync/rounds';
 import { session } from './slice';
@@ -73,10 +79,12 @@ export const signIn =
 
 export const signOut = end({});
 
+/** Gives which password is now in force: the one just sent, or one chosen at an earlier try. */
 export const savePassword =
-  (request: PasswordRequest): Thunk<Promise<Failure | undefined>> =>
+  (request: PasswordRequest): Thunk<Promise<Result<'this' | 'earlier'>>> =>
   async (dispatch, _, { activeSession }) => {
     const { error } = (await activeSession?.account.changePassword(request)) ?? sessionExpired;
-    if (!error) dispatch(session.actions.passwordSet());
-    return error;
+    if (error && !passwordAlreadyChosen(error)) return { error };
+    dispatch(session.actions.passwordSet());
+    return { data: error ? 'earlier' : 'this' };
   };

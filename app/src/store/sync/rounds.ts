@@ -7,10 +7,11 @@ import type { AppDispatch, Thunk } from '..';
 import { applicationsTopic } from '../applications';
 import { approvalsTopics, refreshLiveApprovals } from '../approvals';
 import { balancesTopic } from '../balances';
-import { confirmOvertaken } from '../outbox/sending';
+import { settleDoubts } from '../outbox/doubts';
+import { outbox } from '../outbox/slice';
 import { checkBook, retryBook } from '../service-book';
 import { me } from '../session/profile';
-import { load } from '../source';
+import { load, type Topic } from '../source';
 import { alertFor, newsIn } from './news';
 import { sync } from './slice';
 
@@ -19,7 +20,9 @@ import { sync } from './slice';
  * changes without a word in the feed, and `everything` after the service book too.
  */
 export type Depth = 'feed' | 'records' | 'everything';
-export type Sync = (depth: Depth) => Promise<void>;
+
+/** `stale` is fetched again whatever the feed says. */
+export type Sync = (depth: Depth, stale?: Topic) => Promise<void>;
 
 const TOPICS = [balancesTopic, ...KINDS.map(applicationsTopic), ...approvalsTopics];
 
@@ -37,17 +40,17 @@ const takeNews =
     const { activeSession } = extra;
     const touched = TOPICS.filter((topic) => reset || items.some(topic.isTouchedBy)).map(({ name }) => name);
     const news = newsIn(items, getState());
+    dispatch(outbox.actions.feedRead(items));
     dispatch(sync.actions.feedRead({ cursor, today, touched, news }));
     // The cursor is saved first, so that a restart cannot tell the same news twice.
     await activeSession?.persistence.save();
     const alert = extra.activeSession === activeSession && alertFor(news);
     if (alert) raiseAlert(alert).catch(() => undefined);
-    await dispatch(confirmOvertaken(items));
   };
 
 /** Reads the news, then fetches whatever it touched and whatever is missing, so that all works offline. */
 const round =
-  (thorough: boolean): Thunk<Promise<void>> =>
+  (thorough: boolean, forced: readonly (string | undefined)[]): Thunk<Promise<void>> =>
   async (dispatch, getState, extra) => {
     const { activeSession } = extra;
     if (!activeSession) return;
@@ -59,28 +62,32 @@ const round =
 
     const recheck = thorough || !feed || feed.reset || feed.items.length > 0 || feed.today !== before.today;
     const failure = (await (profile || dispatch(load(me, undefined, recheck)))) ?? error;
-    const { current } = getState().sync;
-    if (before.failure || approvalsTopics.some(({ name }) => !current[name])) dispatch(refreshLiveApprovals);
-    const refreshes = TOPICS.map(async ({ name, refresh }) =>
-      (await dispatch(refresh({ stale: !current[name], recheck }))) ? [] : [name],
+    const isStale = ({ name }: Topic) => !getState().sync.current[name] || forced.includes(name);
+    if (before.failure || approvalsTopics.some(isStale)) dispatch(refreshLiveApprovals);
+    const refreshes = TOPICS.map(async (topic) =>
+      (await dispatch(topic.refresh({ stale: isStale(topic), recheck }))) ? [] : [topic.name],
     );
     const refreshed = (await Promise.all(refreshes)).flat();
-    if (extra.activeSession === activeSession) dispatch(sync.actions.roundEnded({ refreshed, failure }));
+    if (extra.activeSession !== activeSession) return;
+    dispatch(sync.actions.roundEnded({ refreshed, failure }));
+    if (feed) await dispatch(settleDoubts);
   };
 
 /** Runs one round at a time. All who ask during a round share the next one. */
 export function createSync(dispatch: AppDispatch): Sync {
   let last = Promise.resolve();
-  let asked: Depth[] = [];
+  let asked: { depth: Depth; stale?: Topic }[] = [];
   async function next() {
-    const depths = asked;
+    const depths = asked.map(({ depth }) => depth);
+    const forced = asked.map(({ stale }) => stale?.name);
     asked = [];
-    await dispatch(round(depths.some((depth) => depth !== 'feed')));
+    const thorough = depths.some((depth) => depth !== 'feed');
+    await dispatch(round(thorough, forced));
     // The book comes last and holds nothing up: it is the slowest to unseal and to download.
     void dispatch(depths.includes('everything') ? checkBook : retryBook);
   }
-  return (depth) => {
-    if (asked.push(depth) === 1) last = last.then(next, next);
+  return (depth, stale) => {
+    if (asked.push({ depth, stale }) === 1) last = last.then(next, next);
     return last;
   };
 }

@@ -20,6 +20,11 @@ export const account = {
     repeat: 'New password again',
     rule: 'At least {{limit}} characters. A few words make a good one.',
     save: 'Save password',
+    chosen: 'Password saved.',
+    earlierSaved:
+      'The password that you chose at your earlier try had been saved. Use that one, or change it in Profile.',
+    unconfirmed:
+      'We could not confirm that your new password was saved. Save the same one again to find out.',
     saved: 'Password saved. Your other devices have been signed out.',
   },
   profile: {
@@ -33,4 +38,4 @@ export const account = {
     signOutBody: 'Your records and any drafts will be removed from this device.',
     stay: 'Stay signed in',
   },
-};
+} as const;
