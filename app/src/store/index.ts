@@ -10,7 +10,7 @@ import type { Account } from '../services/account';
 import { api, liveApi } from './api';
 import { drafts } from './drafts';
 import { writeListeners } from './outbox/listeners';
-import { outbox, writeEnded } from './outbox/slice';
+import { outbox } from './outbox/slice';
 import type { Persistence } from './persistence';
 import { preferences } from './preferences';
 import { session } from './session/slice';
@@ -28,10 +28,6 @@ export type Thunk<Result = void> = ThunkAction<Result, State, Extra, UnknownActi
 
 const combined = combineSlices(session, preferences, network, sync, api, liveApi, {
   drafts: combineReducers({ forms: drafts.reducer, attempts: outbox.reducer }),
-  completions: (state: Record<string, number> = {}, action: UnknownAction) =>
-    writeEnded.match(action) && action.payload.write.type === 'submit'
-      ? { ...state, [action.payload.write.kind]: (state[action.payload.write.kind] ?? 0) + 1 }
-      : state,
 });
 
 /** When a session ends, that person's drafts and place in the feed leave memory with it. */

@@ -10,14 +10,22 @@ import {
   type Status,
   STATUSES,
 } from '@employee-records/core';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { getApprovals } from '../../services/approvals';
 import type { State, Thunk } from '..';
 import { api, everyPage, liveApi } from '../api';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { me } from '../session/profile';
-import { load, type Source, sourceOf, type Topic, useSyncOnOpening, useTopicSource } from '../source';
+import {
+  load,
+  type Source,
+  sourceOf,
+  synchronise,
+  type Topic,
+  useSyncOnOpening,
+  useTopicSource,
+} from '../source';
 
 type ListKey = { kind: Kind; status: Status };
 
@@ -134,6 +142,9 @@ function useHeldMeanwhile<Data>(fresh: Source<Data | undefined>, held: Data | un
 export function useReview(kind: Kind, id: string): Source<Approval | null> {
   const query = review.useQuery({ kind, id }, { refetchOnMountOrArgChange: true });
   const listed = useAppSelector((state) => selectListedApproval(state, id));
+  const dispatch = useAppDispatch();
+  const listsAreBehind = query.isSuccess && query.data?.application.version !== listed?.application.version;
+  useEffect(() => void (listsAreBehind && dispatch(synchronise('feed'))), [dispatch, listsAreBehind]);
   return useHeldMeanwhile(sourceOf(query), listed);
 }
 

@@ -1,1 +1,0 @@
-export { useSync } from './sync/hooks';

@@ -1,1 +1,0 @@
-export { useWrite, type Writer } from './outbox/hooks';
