@@ -13,6 +13,7 @@ import { BalancesScreen } from '../screens/balances/BalancesScreen';
 import { LedgerScreen } from '../screens/balances/LedgerScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NewLeaveScreen } from '../screens/leave/NewLeaveScreen';
+import { NewsScreen } from '../screens/news/NewsScreen';
 import { AccountScreen } from '../screens/profile/AccountScreen';
 import { PasswordScreen } from '../screens/profile/PasswordScreen';
 import type { Routes } from '../screens/routes';
@@ -50,6 +51,7 @@ const signedIn = (
     <Stack.Screen name="Approvals" component={ApprovalsScreen} />
     <Stack.Screen name="Review" component={ReviewScreen} getId={recordId} />
     <Stack.Screen name="Away" component={AwayScreen} />
+    <Stack.Screen name="News" component={NewsScreen} />
     <Stack.Screen name="Book" component={BookScreen} />
     <Stack.Screen name="BookSearch" component={BookSearchScreen} />
     {OfficeScreen && <Stack.Screen name="Office" component={OfficeScreen} />}
@@ -62,7 +64,7 @@ function SyncAndAlerts({ navigation }: { navigation: ReturnType<typeof useNaviga
   useEffect(
     () =>
       watchAlertTaps(({ mine, kind, id }) => {
-        if (!kind) navigation.navigate('Home', undefined, { pop: true });
+        if (!kind) navigation.navigate('News');
         else if (id) navigation.navigate(mine ? 'Application' : 'Review', { kind, id });
         else navigation.navigate(mine ? 'Applications' : 'Approvals', { kind });
       }),

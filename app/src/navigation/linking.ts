@@ -43,6 +43,7 @@ export const linking: LinkingOptions<Routes> = {
       Approvals: withKind('approvals'),
       Review: withKind('approvals/:kind/:id'),
       Away: { path: 'away', parse: { date: (text) => (isIsoDate(text) ? text : undefined) } },
+      News: 'news',
       Book: { path: 'service-book', screens: tabs },
       BookSearch: 'search',
       Office: 'office/:page?/:id?',

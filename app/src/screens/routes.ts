@@ -21,6 +21,7 @@ export type Routes = {
   Approvals: { kind?: Kind; status?: Status } | undefined;
   Review: { kind: Kind; id: string };
   Away: { date?: IsoDate } | undefined;
+  News: undefined;
   Book: NavigatorScreenParams<BookTabs> | undefined;
   BookSearch: undefined;
   Office: { page?: string; id?: string; q?: string } | undefined;

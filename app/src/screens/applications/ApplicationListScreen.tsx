@@ -13,7 +13,8 @@ import { Screen } from '../../components/Screen';
 import { List } from '../../components/scrolling';
 import { Text } from '../../components/Text';
 import { useApplications } from '../../store/applications';
-import { useOnWritten } from '../../store/outbox/hooks';
+import { useAttempt, useOnWritten } from '../../store/outbox/hooks';
+import { isUnsettled } from '../../store/outbox/slice';
 import { dayText } from '../../strings/format';
 import { colour, space } from '../../theme';
 import { FORM_ROUTE, type ScreenProps, useStack } from '../routes';
@@ -21,6 +22,7 @@ import { DatesLine } from './DatesLine';
 import { reasonOf } from './facts';
 import { heldSince } from './StatusHistory';
 import { TitleLine } from './TitleLine';
+import { UnsettledMark, UnsettledNotices } from './Unsettled';
 
 /** The line that matters most for each status. */
 function gistOf(application: Application): string {
@@ -52,6 +54,7 @@ function Row({ application }: { application: Application }) {
         </Text>
         <Text variant="caption">{number}</Text>
       </View>
+      <UnsettledMark id={id} />
     </Card>
   );
 }
@@ -62,6 +65,7 @@ function ApplicationList({ kind }: { kind: Kind }) {
   const { t } = useTranslation();
   const navigation = useStack();
   const applications = useApplications(kind);
+  const attempt = useAttempt(kind);
   const [filter, setFilter] = useState<Status | 'all'>('all');
   const filters = (['all', ...STATUSES] as const).map((value) => ({ value, label: t(`status.${value}`) }));
 
@@ -84,6 +88,7 @@ function ApplicationList({ kind }: { kind: Kind }) {
         key={filter}
         data={applications.data?.filter(({ status }) => filter === 'all' || status === filter)}
         contentContainerStyle={[layout.page, styles.list]}
+        ListHeaderComponent={isUnsettled(attempt) ? <UnsettledNotices only={kind} /> : null}
         ListEmptyComponent={empty()}
         renderItem={({ item }) => <Row application={item} />}
       />

@@ -1,10 +1,11 @@
 import { type Application, applicantAction } from '@employee-records/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Facts } from '../../components/Facts';
-import { WriteStatus } from '../../components/form/WriteStatus';
+import { ConnectNotice, WriteStatus } from '../../components/form/WriteStatus';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
@@ -12,12 +13,14 @@ import { useApplication } from '../../store/applications';
 import { useOnline, useToday } from '../../store/hooks';
 import { useWrite, type Writer } from '../../store/outbox/hooks';
 import { useMe } from '../../store/session/profile';
+import { space } from '../../theme';
 import { type ScreenProps, useBackWhen } from '../routes';
 import { SanctionSlipButton } from '../slip/SanctionSlipButton';
 import { CancelDialog } from './CancelDialog';
 import { ChangedNotice, withoutChanged } from './ChangedNotice';
 import { Charges } from './Charges';
 import { DeleteDialog } from './DeleteDialog';
+import { DoubtNotice } from './DoubtNotice';
 import { factsOf } from './facts';
 import { FollowUpButton } from './FollowUp';
 import { StatusHistory } from './StatusHistory';
@@ -36,7 +39,7 @@ function Action({ application, writer }: { application: Application; writer: Wri
   const dialog = { application, writer, onClose: () => setAsking(false) };
   return (
     <>
-      {!asking && status}
+      {!asking && (writer.unconfirmed ? <ConnectNotice /> : status)}
       <Button
         look="dangerOutline"
         icon={action === 'delete' ? 'delete' : 'close'}
@@ -71,6 +74,11 @@ export function ApplicationScreen({
   return (
     <Screen title={t(`${kind}.detail`)} sources={[source]}>
       <ChangedNotice writer={writer} />
+      {application && (
+        <View style={writer.unconfirmed && styles.doubt}>
+          <DoubtNotice application={application} writer={writer} />
+        </View>
+      )}
       <Page>
         {application === undefined && <NotYet source={source} />}
         {application === null && <Placeholder icon="delete" title={t('application.deleted')} />}
@@ -91,3 +99,5 @@ export function ApplicationScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ doubt: { paddingHorizontal: space.page, paddingTop: space.page } });

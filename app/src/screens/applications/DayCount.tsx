@@ -21,7 +21,7 @@ import { takesText, usableText } from './charging';
 interface Props {
   span: Span | undefined;
   leave: LeaveFacts | undefined;
-  sent?: boolean;
+  sent: boolean;
   today: IsoDate;
 }
 

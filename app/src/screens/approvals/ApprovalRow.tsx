@@ -15,6 +15,7 @@ import { reasonOf } from '../applications/facts';
 import { IconLine } from '../applications/IconLine';
 import { KindIcon } from '../applications/KindIcon';
 import { Standing } from '../applications/Standing';
+import { UnsettledMark } from '../applications/Unsettled';
 import { useStack } from '../routes';
 import { Marks } from './Marks';
 
@@ -48,6 +49,7 @@ export const ApprovalRow = memo(function ApprovalRow({ approval }: { approval: A
         </Text>
       </IconLine>
       <Marks approval={approval} />
+      <UnsettledMark id={id} />
     </Card>
   );
 });

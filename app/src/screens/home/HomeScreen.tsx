@@ -7,19 +7,20 @@ import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page, RefreshButton } from '../../components/scrolling';
 import { Text } from '../../components/Text';
 import { OfficeScreen } from '../../office/entry';
+import { useHeldApplications } from '../../store/applications';
 import { useBalances } from '../../store/balances';
-import { useAppSelector, useToday } from '../../store/hooks';
+import { useToday } from '../../store/hooks';
 import { useMe } from '../../store/session/profile';
 import { useCounts } from '../../store/sync/counts';
 import { colour, radius, space } from '../../theme';
+import { UnsettledNotices } from '../applications/Unsettled';
 import { holdingsIn } from '../balances/holdings';
-import { FORM_ROUTE, type ScreenProps } from '../routes';
+import type { ScreenProps } from '../routes';
 import { Grid } from './Grid';
 import { DraftTile, NextLeaveTile } from './reminders';
 import { ApprovalsTile, HoldingTile, LinkTile, WideTile } from './tiles';
@@ -57,14 +58,14 @@ function Holdings() {
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
   const [me, balances, today] = [useMe(), useBalances(), useToday()];
-  const attempts = useAppSelector((state) => state.drafts.attempts);
+  const leave = useHeldApplications('leave');
   const counts = useCounts();
   const { employee, isOfficer, isClerk } = me.data ?? {};
   const pending = (count: number | undefined) =>
     count === undefined ? undefined : count > 0 ? t('home.ownPending', { count }) : t('home.nonePending');
 
   return (
-    <Screen bare title={t('home.title')} sources={[me, balances]}>
+    <Screen bare title={t('home.title')} sources={[me, balances, leave]}>
       <Page contentContainerStyle={styles.page}>
         <LinearGradient colors={[colour.primary, colour.heroEnd]} style={styles.hero}>
           <View style={layout.fill}>
@@ -89,14 +90,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         </LinearGradient>
         <View style={[layout.page, styles.cards]}>
           <Holdings />
-          {KINDS.filter((kind) => attempts[kind]?.sending === false).map((kind) => (
-            <Notice
-              key={kind}
-              tone="warning"
-              text={t(`${kind}.unconfirmed`)}
-              action={{ label: t('common.view'), onPress: () => navigation.navigate(FORM_ROUTE[kind]) }}
-            />
-          ))}
+          <UnsettledNotices />
           {isOfficer && counts && <ApprovalsTile counts={counts} />}
           {isClerk && OfficeScreen && (
             <WideTile

@@ -5,7 +5,8 @@ import { Icon } from '../../components/Icon';
 import { useHeldApplications } from '../../store/applications';
 import { useDraft } from '../../store/drafts';
 import { useToday } from '../../store/hooks';
-import { useWrite } from '../../store/outbox/hooks';
+import { useAttempt } from '../../store/outbox/hooks';
+import { isUnsettled } from '../../store/outbox/slice';
 import { applicationTitle, lengthText, rangeText } from '../../strings/format';
 import { KindIcon } from '../applications/KindIcon';
 import { FORM_ROUTE, useStack } from '../routes';
@@ -36,8 +37,8 @@ export function DraftTile({ kind }: { kind: Kind }) {
   const { t } = useTranslation();
   const navigation = useStack();
   const draft = useDraft(kind);
-  const { sending, unconfirmed } = useWrite(kind);
-  if (!draft || sending || unconfirmed) return null;
+  const attempt = useAttempt(kind);
+  if (!draft || isUnsettled(attempt)) return null;
   return (
     <WideTile
       mark={<Icon name={{ path: mdiPencilOutline }} />}

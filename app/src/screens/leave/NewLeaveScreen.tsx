@@ -66,7 +66,11 @@ function supplyOf(type: LeaveType, balances: Balance[], year: number): string {
     : translate('leave.chargedTo', { type: leaveTypeText(balance.leaveType) });
 }
 
-function LeaveForm({ route: { params }, account }: ScreenProps<'NewLeave'> & { account: Balances }) {
+function LeaveForm({
+  navigation,
+  route: { params },
+  account,
+}: ScreenProps<'NewLeave'> & { account: Balances }) {
   const { t } = useTranslation();
   const today = useToday() ?? '';
   const followed = useFollowed('leave', params?.follows);
@@ -77,6 +81,7 @@ function LeaveForm({ route: { params }, account }: ScreenProps<'NewLeave'> & { a
     slot: 'leave',
     blank,
     preset: followed ? valuesFrom(followed) : tapped,
+    onPresetUsed: () => navigation.setParams({ type: undefined, follows: undefined }),
     // A draft may name a type that has since been retired. The form then shows none, so it sends none.
     parse: (values) =>
       parseFields(leaveSubmission, {

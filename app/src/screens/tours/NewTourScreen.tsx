@@ -30,13 +30,14 @@ function valuesFrom(earlier: TourApplication): typeof blank {
   return { destination, purpose, fromDate, toDate, mode, estimatedCost: cost?.toString() ?? '' };
 }
 
-export function NewTourScreen({ route: { params } }: ScreenProps<'NewTour'>) {
+export function NewTourScreen({ navigation, route: { params } }: ScreenProps<'NewTour'>) {
   const { t } = useTranslation();
   const followed = useFollowed('tour', params?.follows);
   const draft = useDraftForm({
     slot: 'tour',
     blank,
     preset: followed && valuesFrom(followed),
+    onPresetUsed: () => navigation.setParams({ follows: undefined }),
     parse: (values) =>
       parseFields(tourSubmission, { ...values, estimatedCost: rupeesIn(values.estimatedCost) }),
   });
