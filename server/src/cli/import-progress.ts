@@ -1,8 +1,5 @@
 import { SingleBar } from 'cli-progress';
-import type { Phase } from '../import/load/load.js';
-
-/** Where each phase begins and ends on the bar, in hundredths, by its usual share of the time. */
-const STRETCH: Record<Phase, [number, number]> = { reading: [0, 30], checking: [30, 50], writing: [50, 100] };
+import { percentOf, type Phase } from '../import/import.js';
 
 /** Shows a bar on standard error while the work runs, if that is a terminal. */
 export async function withProgressBar<Result>(
@@ -17,10 +14,7 @@ export async function withProgressBar<Result>(
   });
   bar.start(100, 0, { phase: 'reading' });
   try {
-    return await work((phase, share) => {
-      const [start, end] = STRETCH[phase];
-      bar.update(start + (end - start) * share, { phase });
-    });
+    return await work((phase, share) => bar.update(percentOf(phase, share), { phase }));
   } finally {
     bar.stop();
   }

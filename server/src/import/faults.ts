@@ -1,43 +1,54 @@
+import {
+  importWords,
+  message,
+  type FaultCode,
+  type ImportFault,
+  type Message,
+  type Origin,
+  type ValuesFor,
+} from '@employee-records/core/import-messages';
 import { LIMITS } from './limits.js';
 
-/** A text file, or one sheet of a workbook. */
-export interface Origin {
-  file: string;
-  sheet: string | null;
-}
+export const words = importWords('en', 'command-line');
 
-/** Rows are numbered as a spreadsheet shows them: from 1, counting titles, the header and blank rows. */
-export interface Fault extends Origin {
-  row: number | null;
-  column: string | null;
-  value: string | null;
-  cause: string;
-}
-
-export type FaultDetail = Pick<Fault, 'cause'> & Partial<Pick<Fault, 'row' | 'column' | 'value'>>;
+export type Cause = Message<FaultCode>;
+export type FaultDetail = Cause & Partial<Pick<ImportFault, 'row' | 'column' | 'value'>>;
 
 /** Ends the reading of one file or sheet. The others are still checked. */
-export class Unreadable extends Error {
-  constructor(
-    cause: string,
-    readonly row: number | null = null,
-  ) {
-    super(cause);
+export class Unreadable<Code extends FaultCode = FaultCode> extends Error {
+  readonly fault: FaultDetail;
+
+  constructor(code: Code, ...values: ValuesFor<Code>) {
+    super(code);
+    this.fault = message(code, ...values);
+  }
+
+  atRow(row: number): this {
+    this.fault.row = row;
+    return this;
   }
 }
 
 const SHOWN_CHARACTERS = 80;
 
-function abridge(value: string): string {
+export function abridge(value: string): string {
   if (value.length <= SHOWN_CHARACTERS) return value;
   return `${[...value.slice(0, SHOWN_CHARACTERS + 1)].slice(0, -1).join('')}…`;
+}
+
+export const quoted = (text: string): string => `"${abridge(text)}"`;
+
+/** The first few of `total` things, and how many more there are, in a form that needs no translating. */
+export function firstFew(items: string[], total = items.length): string[] {
+  const named = items.slice(0, LIMITS.named);
+  return total > named.length ? [...named, `… +${total - named.length}`] : named;
 }
 
 /** Counts every fault, and keeps the first few in file and row order, whichever check found them. */
 export class FaultLog {
   count = 0;
   private readonly origins: Origin[] = [];
-  private readonly kept: { part: number; fault: Fault }[] = [];
+  private readonly kept: { part: number; fault: ImportFault }[] = [];
 
   /** Gives the number by which staged rows and faults refer to a file or sheet. */
   register(origin: Origin): number {
@@ -50,14 +61,15 @@ export class FaultLog {
     return origin;
   }
 
-  add(part: number, { row = null, column = null, value = null, cause }: FaultDetail): void {
+  add(part: number, { row = null, column = null, value = null, code, values }: FaultDetail): void {
     this.count += 1;
     const position =
       this.kept.findLastIndex(
         (other) => other.part < part || (other.part === part && (other.fault.row ?? 0) <= (row ?? 0)),
       ) + 1;
     if (position >= LIMITS.listed) return;
-    const fault = { ...this.origin(part), row, column, value: value && abridge(value), cause };
+    const cause = words.say({ code, values });
+    const fault = { ...this.origin(part), row, column, value: value && abridge(value), cause, code, values };
     this.kept.splice(position, 0, { part, fault });
     this.kept.length = Math.min(this.kept.length, LIMITS.listed);
   }
@@ -67,10 +79,7 @@ export class FaultLog {
     this.count += count;
   }
 
-  list(): Fault[] {
+  list(): ImportFault[] {
     return this.kept.map(({ fault }) => fault);
   }
 }
-
-export const describeOrigin = ({ file, sheet }: Origin): string =>
-  sheet === null ? file : `${file}, sheet "${sheet}"`;

@@ -18,8 +18,12 @@ export const LIMITS = {
   headingCharacters: 200,
   rowsAboveHeader: 50,
   entriesPerEmployee: 5_000,
+  yearsAhead: 5,
+  leaveTypes: 200,
   /** How many faults, and how many changed openings, a report lists before it only counts them. */
   listed: 100,
+  /** How many rows, people or headings one note names. */
+  named: 30,
 } as const;
 
 export const formatMegabytes = (bytes: number): string => `${formatCount(Math.ceil(bytes / MB))} MB`;

@@ -6,6 +6,10 @@ export interface Row {
   exact?: (string | undefined)[];
 }
 
+export const cellOf = (row: Row, index: number): string => row.cells[index]?.trim() ?? '';
+
+export const isBlank = (row: Row): boolean => row.cells.every((cell) => cell.trim() === '');
+
 /** A grid of cells, in batches so that a large one costs few turns of the event loop. */
 export interface Sheet {
   /** Null for a text file. */
@@ -15,7 +19,7 @@ export interface Sheet {
   mayHaveLostLetters?: boolean;
 }
 
-/** What the loader takes: a file, or rows made by a program. Reading may throw `Unreadable`. */
+/** What the loader takes: a file, or rows made by a program. It may be read twice, and may throw `Unreadable`. */
 export interface Source {
   file: string;
   /** Its size, where that is known before reading. */

@@ -8,9 +8,12 @@ import { emptyDatabase, type TestDatabase } from '../support/databases.js';
 
 export const SAMPLES = fileURLToPath(new URL('../../../examples/personnel-files', import.meta.url));
 
+const NOW = new Date('2027-03-10T06:00:00Z');
+
 export const EMPLOYEES = 'employee_code,name,designation,office,department';
 export const TYPES = 'code,name,allows_half_day';
 export const OPENINGS = 'employee_code,leave_type,year,opening';
+export const CREDITS = 'employee_code,leave_type,date,days,order_number';
 export const BOOK = 'employee_code,section,title,from_date,to_date';
 
 export const lines = (...rows: string[]) => `${rows.join('\n')}\n`;
@@ -50,9 +53,12 @@ export function useImports(context: TestDatabase) {
   beforeEach(clear);
 
   const attempt = (files: Files | string, options?: ImportOptions) =>
-    importFiles(context.database, [typeof files === 'string' ? files : folderOf(files)], options);
+    importFiles(context.database, [typeof files === 'string' ? files : folderOf(files)], {
+      now: NOW,
+      ...options,
+    });
 
-  /** The four tables, without ids. */
+  /** The personnel tables, without ids. */
   const stored = async () => ({
     employees: await sql(`
       select e.employee_code as code, e.name, e.designation, e.office, e.department, o.employee_code as officer,
@@ -62,6 +68,10 @@ export function useImports(context: TestDatabase) {
     openings: await sql(`
       select employee_code as code, leave_type_code as type, year, opening
       from opening_balances join employees e on e.id = employee_id order by 1, 2, 3`),
+    holidays: await sql('select * from holidays order by date, weekday, week, office'),
+    credits: await sql(`
+      select employee_code as code, leave_type_code as type, date, days, order_number as "order", note
+      from leave_credits join employees e on e.id = employee_id order by 1, 2, 3, 5`),
     entries: await sql(`
       select employee_code as code, section, title, from_date as "from", to_date as "to", details::text
       from service_book_entries join employees e on e.id = employee_id order by 1, 2, write_order`),

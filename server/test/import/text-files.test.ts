@@ -12,7 +12,7 @@ import { workbook } from './workbooks.js';
 type Grid = string[][];
 const samples = readdirSync(SAMPLES).map((name): [string, Grid] => [
   name,
-  parse(readFileSync(join(SAMPLES, name))),
+  parse(readFileSync(join(SAMPLES, name)), { bom: true }),
 ]);
 
 const respell = (change: (cell: string, heading: string) => string) => (grid: Grid) =>
@@ -105,15 +105,22 @@ describeOnBoth('text files', (context) => {
     }
   });
 
-  test('a legacy code page is refused until it is named, and naming it spares the Unicode files', async () => {
+  test('a legacy code page is refused until it is named, which spares the files with a byte-order mark', async () => {
     const files = {
-      'new.csv': lines(EMPLOYEES, '008,रमेश,Clerk,Almora,Agriculture'),
+      'new.csv': lines(`\ufeff${EMPLOYEES}`, '008,रमेश,Clerk,Almora,Agriculture'),
       'old.csv': iconv.encode(
         lines(EMPLOYEES, '009,Anil D’Souza,Clerk – II,Almora,Agriculture'),
         'windows-1252',
       ),
     };
-    expect(await refuse(files)).toMatchObject([cause(/lost its Hindi.*--encoding/, { file: 'old.csv' })]);
+    expect(await refuse(files)).toMatchObject(
+      ['name', 'designation'].map((column) =>
+        cause(/lost its Hindi.*--encoding/, { file: 'old.csv', row: 2, column }),
+      ),
+    );
+    expect(
+      await refuse({ 'new.csv': files['new.csv'].slice(1) }, { encoding: 'windows-1252' }),
+    ).toMatchObject([cause('read in an older code page', { column: 'name' })]);
     await load(files, { encoding: 'windows-1252' });
     expect((await stored()).employees).toMatchObject([
       { name: 'रमेश' },
@@ -143,12 +150,12 @@ describeOnBoth('text files', (context) => {
     [
       'another table',
       'Vehicle,Driver\nJeep,Ramu\n',
-      cause(/none of the four.*Employees \(employee_code, name/),
+      cause(/none of the personnel tables.*Employees \(employee_code, name/),
     ],
     [
       'a column missing',
-      'Title\nemployee_code,leave_type,opening\n',
-      cause(/Opening balances, but lacks year/, { row: 2 }),
+      'Title\nemployee_code,leave_type,year\n',
+      cause(/Opening balances, but lacks opening/, { row: 2 }),
     ],
     ['a column twice', lines(`${OPENINGS},Opening`), cause('Two columns are headed "Opening"')],
     ['a detail twice', lines(`${BOOK},Pay,Pay`), cause('Two columns are headed "Pay"')],
@@ -159,7 +166,7 @@ describeOnBoth('text files', (context) => {
     ],
     [
       'a misnamed optional column',
-      lines(`${EMPLOYEES},Reporting officer`),
+      lines(`${EMPLOYEES},Reporting officer name`),
       cause('may be meant as reporting_officer_code'),
     ],
     [

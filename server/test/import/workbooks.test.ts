@@ -86,7 +86,7 @@ describeOnBoth('workbooks', (context) => {
     expect(notes).toEqual([expect.stringContaining('sheet "Cover": not read')]);
     for (const Other of [[row('Vehicle,Driver')], [[OPENINGS], ['1,EL,2027,30']]]) {
       expect(await refuse({ 'a.xlsx': workbook({ People, Other }) })).toMatchObject([
-        cause('none of the four', { sheet: 'Other' }),
+        cause('none of the personnel tables', { sheet: 'Other' }),
       ]);
     }
   });

@@ -117,9 +117,11 @@ export const faults = {
   'previous-code-twice': 'Another row renumbers the same person, or still lists them under this code.',
   'previous-code-of-another':
     'This code belongs to {{name}}, but the row has the name of employee {{code}}. Check it. If it is right: [[overwrite]]',
-  'code-taken': 'This code already belongs to {{name}}, so nobody else can be renumbered to it.',
+  'code-taken':
+    'This code already belongs to {{name}}, so nobody else can be renumbered to it. If that is this person, empty previous_code.',
 
   'unknown-type': 'Unknown leave type. The known codes are {{codes}}.',
+  'many-types': 'A department can have at most {{limit}} leave types.',
   'no-types': 'Unknown leave type. Import the leave types first, or together with this file.',
   'limit-without-carrying': '{{type}} has a carry_limit, so carries_forward must be yes. Change one of them.',
   'carrying-without-balance':

@@ -3,13 +3,13 @@ import { buffer } from 'node:stream/consumers';
 import { Unreadable } from '../faults.js';
 import { formatMegabytes, LIMITS } from '../limits.js';
 import type { Sheet } from '../sheet.js';
-import { chooseEncoding, decodeFile } from './decode.js';
+import { decodeFile } from './decode.js';
 import { readDelimited } from './delimited.js';
 import type { FoundFile } from './find.js';
 import { readWorkbook } from './workbook.js';
 
 export interface ReadOptions {
-  /** The code page of text files that are neither UTF-8 nor marked as UTF-16. */
+  /** The code page of text files that have no byte-order mark. UTF-8 by default. */
   encoding?: string;
   /** Told how much of the file has been read, from 0 to 1. */
   onRead(share: number): void;
@@ -17,28 +17,28 @@ export interface ReadOptions {
 
 const ZIP_MARK = '504b0304';
 const COMPOUND_FILE_MARK = 'd0cf11e0';
+const BYTE_ORDER_MARKS = [
+  ['efbbbf', 'utf-8'],
+  ['fffe', 'utf-16le'],
+  ['feff', 'utf-16be'],
+] as const;
 
 /** The sheets of a file, whose format is told by its first bytes, since offices rename files freely. */
 export async function* openFile(file: FoundFile, options: ReadOptions): AsyncGenerator<Sheet> {
-  if (file.problem) throw new Unreadable(file.problem);
+  if (file.problem) throw file.problem;
   const head = await buffer(createReadStream(file.path, { end: 255 }));
   const mark = head.toString('hex', 0, 4);
 
   if (mark === ZIP_MARK) return yield* readWorkbook(file.path, options.onRead);
-  if (mark === COMPOUND_FILE_MARK) {
-    throw new Unreadable(
-      'This is an old .xls workbook, or one with a password. Open it and save it as .xlsx, with no password.',
-    );
-  }
+  if (mark === COMPOUND_FILE_MARK) throw new Unreadable('old-workbook');
   if (/^\s*<(\?xml|!doctype|html|table|meta|style|div)/i.test(head.toString())) {
-    throw new Unreadable('This is a web page or XML. Open it in a spreadsheet and save it as .xlsx.');
+    throw new Unreadable('web-page');
   }
   if (file.bytes > LIMITS.textFileBytes) {
-    throw new Unreadable(
-      `The file is larger than ${formatMegabytes(LIMITS.textFileBytes)}. Split it into several files.`,
-    );
+    throw new Unreadable('large-file', { size: formatMegabytes(LIMITS.textFileBytes) });
   }
-  const encoding = await chooseEncoding(file.path, mark, options.encoding);
+  const encoding =
+    BYTE_ORDER_MARKS.find(([bytes]) => mark.startsWith(bytes))?.[1] ?? options.encoding ?? 'utf-8';
   const text = decodeFile(file.path, encoding, (bytes) => options.onRead(bytes / file.bytes));
   yield { name: null, batches: readDelimited(text), mayHaveLostLetters: options.encoding === undefined };
 }

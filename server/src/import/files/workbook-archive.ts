@@ -5,8 +5,6 @@ import { Unreadable } from '../faults.js';
 import { formatCount } from '../../text.js';
 import { formatMegabytes, LIMITS } from '../limits.js';
 
-export const DAMAGED_WORKBOOK = 'The workbook is damaged or incomplete. Open it and save it again as .xlsx.';
-const SAVE_AS_TEXT = 'Save its sheets as "CSV UTF-8" files, or split it.';
 const MAX_DEPTH = 64;
 
 export type Attributes = Record<string, string | undefined>;
@@ -35,18 +33,14 @@ export class WorkbookArchive {
   /** Sizes come from the archive's directory; yauzl fails a part that unpacks to more than it declared. */
   async list(): Promise<void> {
     if (this.zip.entryCount > LIMITS.workbookParts) {
-      throw new Unreadable(
-        `The workbook has over ${formatCount(LIMITS.workbookParts)} parts. ${SAVE_AS_TEXT}`,
-      );
+      throw new Unreadable('many-workbook-parts', { limit: formatCount(LIMITS.workbookParts) });
     }
     for await (const entry of this.zip.eachEntry()) {
       this.parts.set(entry.fileName.toLowerCase(), entry);
       this.unpackedBytes += entry.uncompressedSize;
     }
     if (this.unpackedBytes > LIMITS.unpackedWorkbookBytes) {
-      throw new Unreadable(
-        `The workbook unpacks to more than ${formatMegabytes(LIMITS.unpackedWorkbookBytes)}. ${SAVE_AS_TEXT}`,
-      );
+      throw new Unreadable('large-workbook', { size: formatMegabytes(LIMITS.unpackedWorkbookBytes) });
     }
   }
 
@@ -60,7 +54,7 @@ export class WorkbookArchive {
 
   private entry(part: string): yauzl.Entry {
     const entry = this.parts.get(part.toLowerCase());
-    if (!entry) throw new Unreadable(DAMAGED_WORKBOOK);
+    if (!entry) throw new Unreadable('damaged-workbook');
     return entry;
   }
 
@@ -73,7 +67,7 @@ export class WorkbookArchive {
       checksum = crc32(bytes, checksum);
       yield decoder.decode(bytes, { stream: true });
     }
-    if (checksum !== entry.crc32) throw new Unreadable(DAMAGED_WORKBOOK);
+    if (checksum !== entry.crc32) throw new Unreadable('damaged-workbook');
   }
 
   /** Pauses after each piece of the part, so that the caller can pass on what the handlers collected. */
@@ -82,7 +76,7 @@ export class WorkbookArchive {
     let depth = 0;
     let sinceLastElement = 0;
     parser.on('opentag', ({ name, attributes }) => {
-      if (++depth > MAX_DEPTH) throw new Unreadable(DAMAGED_WORKBOOK);
+      if (++depth > MAX_DEPTH) throw new Unreadable('damaged-workbook');
       sinceLastElement = 0;
       handlers.open?.(localName(name), attributes);
     });
@@ -96,7 +90,7 @@ export class WorkbookArchive {
     for await (const text of this.text(part)) {
       sinceLastElement += text.length;
       if (sinceLastElement > LIMITS.rowBytes) {
-        throw new Unreadable(`A cell is longer than ${formatCount(LIMITS.cellCharacters)} characters.`);
+        throw new Unreadable('long-cell', { limit: formatCount(LIMITS.cellCharacters) });
       }
       parser.write(text);
       this.parsedBytes += text.length;
@@ -108,9 +102,7 @@ export class WorkbookArchive {
   /** For a part whose contents the handlers keep in memory. */
   async parseWhole(part: string, handlers: XmlHandlers): Promise<void> {
     if (this.entry(part).uncompressedSize > LIMITS.heldWorkbookPartBytes) {
-      throw new Unreadable(
-        `The workbook holds more than ${formatMegabytes(LIMITS.heldWorkbookPartBytes)} of distinct text. ${SAVE_AS_TEXT}`,
-      );
+      throw new Unreadable('much-workbook-text', { size: formatMegabytes(LIMITS.heldWorkbookPartBytes) });
     }
     const pieces = this.parse(part, handlers);
     while (!(await pieces.next()).done);

@@ -1,4 +1,5 @@
 import { format, getFormatDateInfo, isDateFormat, isValidFormat } from 'numfmt';
+import { YEARS } from '../rows/dates.js';
 import type { WorkbookArchive } from './workbook-archive.js';
 
 const DAYS_FROM_1900_TO_1904 = 1462;
@@ -54,9 +55,16 @@ function readerFor(pattern: string | undefined, countsFrom1904: boolean): Number
   const { year, month, day } = getFormatDateInfo(pattern);
   const hasDate = year || month || day;
   return (value) => {
+    // A year typed into a cell that is formatted as a date is shown as a day in 1905.
+    if (hasDate && Number.isInteger(value) && value >= YEARS.first && value <= YEARS.last) {
+      return readPlainNumber(value);
+    }
     const serial = hasDate && countsFrom1904 ? value + DAYS_FROM_1900_TO_1904 : value;
     const shown = format(pattern, serial);
-    return { shown, exact: hasDate ? format('yyyy-mm-dd', serial) : shown };
+    if (!hasDate) return { shown, exact: shown };
+    // Typing "Oct 2026" stores the first of the month, under a format that hides the day.
+    const date = format('yyyy-mm-dd', serial);
+    return { shown, exact: day ? date : date.replace(month ? /-01$/ : /-01-01$/, '') };
   };
 }
 

@@ -2,7 +2,7 @@ import { Unreadable } from '../faults.js';
 import { formatCount } from '../../text.js';
 import { LIMITS } from '../limits.js';
 import type { Row } from '../sheet.js';
-import { DAMAGED_WORKBOOK, type WorkbookArchive } from './workbook-archive.js';
+import type { WorkbookArchive } from './workbook-archive.js';
 
 const MERGED_RANGE = /<(?:\w+:)?mergeCell\s+ref=["']([A-Z]+)(\d+):[A-Z]+(\d+)["']/g;
 const LONGEST_MATCH = 100;
@@ -32,9 +32,7 @@ async function findMerges(archive: WorkbookArchive, part: string): Promise<Map<n
       const [firstRow, lastRow] = [Number(match[2]), Number(match[3])];
       if (lastRow <= firstRow) continue;
       if (++count > LIMITS.mergedRanges) {
-        throw new Unreadable(
-          `The sheet has over ${formatCount(LIMITS.mergedRanges)} merged ranges. Split it.`,
-        );
+        throw new Unreadable('many-merges', { limit: formatCount(LIMITS.mergedRanges) });
       }
       const merges = byFirstRow.get(firstRow) ?? [];
       merges.push({ column: columnIndex(match[1] ?? ''), lastRow });
@@ -51,7 +49,7 @@ export async function mergedCellFiller(archive: WorkbookArchive, part: string): 
   let open: (Merge & { source: Row })[] = [];
   return (row) => {
     open = open.filter(({ lastRow }) => lastRow >= row.number);
-    if (open.length > LIMITS.columns) throw new Unreadable(DAMAGED_WORKBOOK);
+    if (open.length > LIMITS.columns) throw new Unreadable('damaged-workbook');
     for (const { column, source } of open) {
       const shown = source.cells[column];
       if (!shown) continue;

@@ -1,8 +1,7 @@
 import { Unreadable } from '../faults.js';
-import { formatCount } from '../../text.js';
 import { formatMegabytes, LIMITS } from '../limits.js';
 import type { Row } from '../sheet.js';
-import { DAMAGED_WORKBOOK, type Attributes, type WorkbookArchive } from './workbook-archive.js';
+import type { Attributes, WorkbookArchive } from './workbook-archive.js';
 import { readPlainNumber, type NumberReader } from './workbook-formats.js';
 import { columnIndex, mergedCellFiller } from './workbook-merges.js';
 
@@ -48,11 +47,11 @@ function readCell({ t: type = 'n', s: style = '0' }: Attributes, text: string, l
   if (type === 'n' && Number.isFinite(value)) {
     // Without its format, a date or a code with leading zeros would pass for a plain number.
     const read = lookups.formats[Number(style)];
-    if (!read && style !== '0') throw new Unreadable(DAMAGED_WORKBOOK);
+    if (!read && style !== '0') throw new Unreadable('damaged-workbook');
     return (read ?? readPlainNumber)(value);
   }
   const shown = lookups.strings[value];
-  if (shown === undefined) throw new Unreadable(DAMAGED_WORKBOOK);
+  if (shown === undefined) throw new Unreadable('damaged-workbook');
   return { shown };
 }
 
@@ -70,23 +69,20 @@ export async function* readSheetRows(
   let column = -1;
   let hasFormula = false;
 
-  function refuse(cause: string): never {
-    throw new Unreadable(cause, row.number);
-  }
-
   function closeCell() {
     const text = collector.take();
     if (text === '') {
       if (!hasFormula || cell.t === 'str') return;
-      refuse(
-        `The formula in ${cell.r ?? 'a cell'} has no stored result. Open the workbook and save it again.`,
-      );
+      throw new Unreadable('formula-without-result', {
+        cell: cell.r ?? `R${row.number}C${column + 1}`,
+      }).atRow(row.number);
     }
     if (column < 0 || column >= LIMITS.columns)
-      refuse(`The row has over ${formatCount(LIMITS.columns)} columns.`);
+      throw new Unreadable('many-columns', { limit: LIMITS.columns }).atRow(row.number);
     const { shown, exact }: { shown: string; exact?: string } = readCell(cell, text, lookups);
     rowLength += shown.length;
-    if (rowLength > LIMITS.rowBytes) refuse(`The row is longer than ${formatMegabytes(LIMITS.rowBytes)}.`);
+    if (rowLength > LIMITS.rowBytes)
+      throw new Unreadable('long-row', { size: formatMegabytes(LIMITS.rowBytes) }).atRow(row.number);
     while (row.cells.length < column) row.cells.push('');
     row.cells[column] = shown;
     if (exact !== undefined) row.exact[column] = exact;

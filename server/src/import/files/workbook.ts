@@ -2,11 +2,10 @@ import { posix } from 'node:path';
 import { Unreadable } from '../faults.js';
 import { LIMITS } from '../limits.js';
 import type { Row, Sheet } from '../sheet.js';
-import { DAMAGED_WORKBOOK, WorkbookArchive } from './workbook-archive.js';
+import { WorkbookArchive } from './workbook-archive.js';
 import { readNumberFormats } from './workbook-formats.js';
 import { readSheetRows, TextCollector } from './workbook-rows.js';
 
-const NOT_A_WORKBOOK = 'This is not an .xlsx workbook. If it is a spreadsheet, save it as .xlsx.';
 const WHOLE_ARCHIVE = '';
 
 const linksPartOf = (part: string) =>
@@ -17,7 +16,7 @@ async function readLinks(archive: WorkbookArchive, from: string) {
   await archive.parseWhole(linksPartOf(from), {
     open(_, { Id, Type, Target }) {
       if (!Id || !Type || !Target) return;
-      if (links.length >= LIMITS.workbookParts) throw new Unreadable(DAMAGED_WORKBOOK);
+      if (links.length >= LIMITS.workbookParts) throw new Unreadable('damaged-workbook');
       const part = posix.resolve('/', posix.dirname(from), Target).slice(1);
       links.push({ id: Id, type: posix.basename(Type), part });
     },
@@ -29,7 +28,7 @@ async function readLinks(archive: WorkbookArchive, from: string) {
 async function findMainPart(archive: WorkbookArchive): Promise<string> {
   const links = archive.has(linksPartOf(WHOLE_ARCHIVE)) ? await readLinks(archive, WHOLE_ARCHIVE) : [];
   const part = links.find(({ type }) => type === 'officeDocument')?.part;
-  if (!part?.endsWith('.xml')) throw new Unreadable(NOT_A_WORKBOOK);
+  if (!part?.endsWith('.xml')) throw new Unreadable('not-a-workbook');
   return part;
 }
 
@@ -44,7 +43,7 @@ async function readContents(archive: WorkbookArchive, part: string) {
       sheetNames.set(linkId, attributes.name ?? linkId);
     },
   });
-  if (sheetNames.size === 0) throw new Unreadable(NOT_A_WORKBOOK);
+  if (sheetNames.size === 0) throw new Unreadable('not-a-workbook');
   return { sheetNames, countsFrom1904 };
 }
 
@@ -60,9 +59,9 @@ async function readSharedStrings(archive: WorkbookArchive, part: string): Promis
 }
 
 /** The ZIP and XML libraries throw plain errors, which all mean the same to the office. */
-function asUnreadable(error: unknown): unknown {
+function asDamaged(error: unknown): unknown {
   const fromFileSystem = error instanceof Error && 'syscall' in error;
-  return error instanceof Unreadable || fromFileSystem ? error : new Unreadable(DAMAGED_WORKBOOK);
+  return error instanceof Unreadable || fromFileSystem ? error : new Unreadable('damaged-workbook');
 }
 
 async function* watch(batches: AsyncIterable<Row[]>, afterBatch: () => void): AsyncGenerator<Row[]> {
@@ -72,7 +71,7 @@ async function* watch(batches: AsyncIterable<Row[]>, afterBatch: () => void): As
       afterBatch();
     }
   } catch (error) {
-    throw asUnreadable(error);
+    throw asDamaged(error);
   }
 }
 
@@ -95,13 +94,13 @@ export async function* readWorkbook(path: string, onRead: (share: number) => voi
     const unread = new Set(links.map(({ part }) => part.toLowerCase()));
     for (const [linkId, name] of sheetNames) {
       const link = links.find(({ id }) => id === linkId);
-      if (!link || !unread.delete(link.part.toLowerCase())) throw new Unreadable(DAMAGED_WORKBOOK);
+      if (!link || !unread.delete(link.part.toLowerCase())) throw new Unreadable('damaged-workbook');
       if (link.type !== 'worksheet') continue;
       const rows = readSheetRows(archive, link.part, lookups);
       yield { name, batches: watch(rows, () => onRead(archive.shareParsed)) };
     }
   } catch (error) {
-    throw asUnreadable(error);
+    throw asDamaged(error);
   } finally {
     opened?.close();
   }

@@ -1,8 +1,25 @@
-import { countRows, keepAs, reportRows, type Load, type Plan } from './context.js';
-import { listKnownEmployees, noteUnequalCodes, reportUnknownEmployees } from './known-employees.js';
+import { message } from '@employee-records/core/import-messages';
+import { TABLES } from '../rows/tables.js';
+import {
+  CLERK_ID,
+  keepLinesOutOfScope,
+  leaveOutOwnRows,
+  protectClerks,
+  reportRowsOutOfScope,
+} from './clerk-limits.js';
+import { keepAs, mayOverwrite, reportRows, type Load, type Plan } from './context.js';
+import { noteConsequences } from './employee-changes.js';
+import {
+  employeesAfter,
+  listKnownEmployees,
+  noteUnequalCodes,
+  reportUnknownEmployees,
+} from './known-employees.js';
 import { mergeByKey } from './merge.js';
+import { planRenumberings } from './renumbering.js';
 
 const FIELDS = [
+  'employee_code',
   'name',
   'designation',
   'office',
@@ -13,80 +30,97 @@ const FIELDS = [
 ];
 const fieldsOf = (row: string) => FIELDS.map((field) => `${row}.${field}`).join(', ');
 
-/** Null is an absent column, which keeps the stored value. Empty text is an empty cell, which clears it. */
-const employeesAfterImport = `
+/**
+ * Null is an absent column, which keeps the stored value. Empty text is an empty cell, which clears it.
+ * A subject that was the code follows a renumbering, and takes the password with it.
+ */
+const rowsAsEmployees = `
   select m.place, k.id, k.is_new, k.employee_code, m.name, m.designation, m.office, m.department,
-    case when m.reporting_officer_code is null then e.reporting_officer_id else officer.id end as reporting_officer_id,
+    officer.key as officer_key,
+    case when m.reporting_officer_code = '' then null else coalesce(officer.id, e.reporting_officer_id) end as reporting_officer_id,
     coalesce(m.active::boolean, e.active, true) as active,
     case
       when upper(coalesce(nullif(m.auth_subject, ''), k.employee_code)) = upper(e.auth_subject) then e.auth_subject
-      when m.auth_subject = '' then k.employee_code
-      else coalesce(m.auth_subject, e.auth_subject, k.employee_code)
+      when m.auth_subject <> '' then m.auth_subject
+      when m.auth_subject is null and upper(e.auth_subject) <> upper(e.employee_code) then e.auth_subject
+      else k.employee_code
     end as auth_subject
   from merged_employees m
   join known_employees k on k.key = m.key_code
-  left join employees e on e.id = k.id
+  left join reachable_employees e on e.id = k.id
   left join known_employees officer on officer.key = upper(m.reporting_officer_code)`;
 
 function reportSharedSubjects(load: Load): Promise<void> {
-  return reportRows<{ other: string }>(
+  return reportRows<{ code: string }>(
     load,
     'auth_subject',
-    `with subjects as (
-       select place, employee_code, auth_subject from planned_employees
-       union all
-       select null, employee_code, auth_subject from employees e
-       where not exists (select from planned_employees p where p.id = e.id)
-     )
+    `with subjects as (select place, employee_code, auth_subject from ${employeesAfter} e)
      select * from (
        select place, auth_subject as value, row_number() over same as turn,
-         first_value(employee_code) over same as other
+         first_value(employee_code) over same as code
        from subjects
        where upper(auth_subject) in (select upper(auth_subject) from subjects group by 1 having count(*) > 1)
        window same as (partition by upper(auth_subject) order by place nulls first)
      ) sharing where turn > 1 and place is not null`,
-    ({ other }) => `This auth_subject is used twice: employee ${other} has it too.`,
+    ({ code }) => message('shared-subject', { code }),
   );
 }
+
+/** Also while the record stays inactive, or the newcomer could take it over in two steps. */
+function reportLeaversCodes(load: Load): Promise<void> {
+  return reportRows<{ name: string; newName: string }>(
+    load,
+    'employee_code',
+    `select p.place, e.employee_code as value, e.name, p.name as "newName"
+     from planned_employees p join reachable_employees e using (id) where not e.active and not same_name(e.name, p.name)`,
+    ({ name, newName }) => message('leavers-code', { name, newName }),
+  );
+}
+
+// Codes and subjects are unique row by row, so those that move are first set aside, and two people can swap.
+const applyEmployees = `
+  update employees e set
+    employee_code = case when p.employee_code = e.employee_code then e.employee_code else e.id::text end,
+    auth_subject = case when p.auth_subject = e.auth_subject then e.auth_subject else e.id::text end
+  from planned_employees p
+  where p.id = e.id and (p.employee_code, p.auth_subject) <> (e.employee_code, e.auth_subject);
+  update employees e set (${FIELDS.join(', ')}) = (${fieldsOf('p')}) from planned_employees p where p.id = e.id;
+  insert into employees (id, ${FIELDS.join(', ')})
+  select id, ${fieldsOf('p')} from planned_employees p where is_new order by id`;
 
 export async function planEmployees(load: Load): Promise<Plan> {
   await mergeByKey(load, {
     table: 'employees',
     key: { code: 'upper(employee_code)' },
-    values: [
-      'name',
-      'designation',
-      'office',
-      'department',
-      'reporting_officer_code',
-      'active',
-      'auth_subject',
-    ],
-    codes: ['reporting_officer_code', 'auth_subject'],
+    keyNames: ['employee_code'],
+    values: TABLES.employees.columns.slice(1).map(({ name }) => name),
+    codes: ['reporting_officer_code', 'auth_subject', 'previous_code'],
     extra: ['min(employee_code collate "C") collate "default" as employee_code'],
-    subject: 'employee',
   });
+  await planRenumberings(load);
   await listKnownEmployees(load);
-  await reportUnknownEmployees(load, 'staged_employees', 'reporting_officer_code', 'officer');
+  await keepLinesOutOfScope(load);
+  await reportUnknownEmployees(load, 'staged_employees', 'reporting_officer_code');
   await noteUnequalCodes(load);
-  await keepAs(
-    load,
-    'planned_employees',
-    `select p.* from (${employeesAfterImport}) p left join employees e on e.id = p.id
-     where p.is_new or (${fieldsOf('p')}) is distinct from (${fieldsOf('e')})`,
-  );
+  await keepAs(load, 'planned_employees', rowsAsEmployees);
+  await protectClerks(load);
+  await load.transaction.script(`
+    delete from planned_employees p using reachable_employees e
+    where e.id = p.id and (${fieldsOf('p')}) is not distinct from (${fieldsOf('e')});
+    analyze planned_employees (id, is_new)`);
+  await leaveOutOwnRows(load, 'employees', `planned_employees where id = ${CLERK_ID}`);
   await reportSharedSubjects(load);
+  await reportRowsOutOfScope(load);
+  if (!mayOverwrite(load)) await reportLeaversCodes(load);
+  await noteConsequences(load);
 
   return {
-    added: await countRows(load, 'planned_employees where is_new'),
-    changed: await countRows(load, 'planned_employees where not is_new'),
-    // Subjects are unique row by row, so those that move are first set aside, and two people can swap.
-    apply: () =>
-      load.transaction.script(`
-        update employees e set auth_subject = e.id from planned_employees p
-        where p.id = e.id and p.auth_subject <> e.auth_subject;
-        update employees e set (${FIELDS.join(', ')}) = (${fieldsOf('p')}) from planned_employees p where p.id = e.id;
-        insert into employees (id, employee_code, ${FIELDS.join(', ')})
-        select id, employee_code, ${fieldsOf('p')} from planned_employees p where is_new order by id`),
+    added: 'planned_employees where is_new',
+    changed: 'planned_employees where not is_new',
+    previewed: `(
+      select to_jsonb(p) - '{id, reporting_officer_id}'::text[], (${fieldsOf('e')})
+      from planned_employees p left join reachable_employees e using (id))`,
+    touched: '(select id as employee_id from planned_employees)',
+    apply: () => load.transaction.script(applyEmployees),
   };
 }

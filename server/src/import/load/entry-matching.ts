@@ -1,5 +1,8 @@
-import { ROWS_PER_PART } from '../rows/encode.js';
+import { APPLICATION_NUMBER, ROWS_PER_PART } from '../rows/encode.js';
 import { countRows, keepAs, type Load } from './context.js';
+
+/** A clerk cannot see a book, and so never removes anything from one. */
+export const replacesBooks = ({ options }: Load): boolean => Boolean(options.replace && !options.clerk);
 
 /** Joins and groups need plain equality, which null would fail. */
 const dateOf = (column: string) => `coalesce(${column}, 'infinity')`;
@@ -15,10 +18,21 @@ const BEYOND_JSONB = String.raw`\\u(0000|d[89a-f])|\de[+-]?\d{4}`;
 const meaningOf = (row: string) =>
   `case when ${row}.details ~* '${BEYOND_JSONB}' then to_jsonb(${row}.details) else ${row}.details::jsonb end`;
 
+/** Read as text, for the same reason. Null for an entry that no export made. */
+export const applicationNumberOf = (row: string): string =>
+  `substring(${row}.details from '"${APPLICATION_NUMBER}" ?: ?"([^"]*)"')`;
+
+/** Leave that was withdrawn and then recorded again from the same date is two entries. */
+const mayBeOneApplication = (one: string, other: string) =>
+  `(${applicationNumberOf(one)} <> ${applicationNumberOf(other)}) is not true`;
+
+const sameKey = `(${keyOf('s')}) = (${keyOf('b')})`;
+const sameTitle = `(upper(s.employee_code), s.section, s.title) = (upper(b.employee_code), b.section, b.title)`;
+
 /** SQL that is true for a staged row whose file has no such column. */
-export function lacksColumn(load: Load, row: string, column: string): string {
+function lacksColumn(load: Load, row: string, name: string): string {
   const parts = load.sheets
-    .filter(({ absentColumns }) => absentColumns.includes(column))
+    .filter(({ header }) => header.columns.some(({ column, index }) => column.name === name && index < 0))
     .map(({ part }) => part);
   return parts.length === 0 ? 'false' : `${row}.place / ${ROWS_PER_PART} in (${parts.join(', ')})`;
 }
@@ -28,6 +42,9 @@ export const freshRows = `(
   select * from staged_entries s
   where not exists (select from repeated_rows r where r.place = s.place)
     and not exists (select from matched_entries m where m.place = s.place))`;
+
+/** Fresh rows that correct nothing, as `s`. */
+export const newRows = `${freshRows} s where not exists (select from corrections c where c.place = s.place)`;
 
 /** Stored entries that the files do not repeat. */
 export const unmatchedEntries = `(
@@ -43,7 +60,7 @@ export function findRepeatedRows(load: Load): Promise<void> {
     'repeated_rows',
     `select place from (
        select place,
-         row_number() over (partition by ${keyOf('s')}, s.to_date, ${meaningOf('s')} order by place) as turn
+         row_number() over (partition by ${keyOf('s')}, s.to_date, s.from_precision, s.to_precision, ${meaningOf('s')} order by place) as turn
        from staged_entries s
        where ${digest('s')} in (select ${digest('t')} from staged_entries t group by 1 having count(*) > 1)
      ) numbered where turn > 1`,
@@ -59,10 +76,9 @@ export async function matchStoredEntries(load: Load): Promise<void> {
   );
   if ((await countRows(load, 'stored_entries')) === 0) return;
 
-  const sameEnd = `(${lacksColumn(load, 's', 'to_date')} or s.to_date is not distinct from b.to_date)`;
-  const sameKey = `(${keyOf('s')}) = (${keyOf('b')})`;
+  const sameDates = `(${lacksColumn(load, 's', 'from_date')} or s.from_precision = b.from_precision)
+    and (${lacksColumn(load, 's', 'to_date')} or (s.to_date, s.to_precision) is not distinct from (b.to_date, b.to_precision))`;
   const sameMeaning = `${meaningOf('s')} = ${meaningOf('b')}`;
-  const sameTitle = `(upper(s.employee_code), s.section, s.title) = (upper(b.employee_code), b.section, b.title)`;
   // The cheap comparison of text settles nearly every row, and leaves few for the other two.
   const passes = [
     `staged_entries s join stored_entries b on ${sameKey} and s.details = b.details`,
@@ -70,14 +86,26 @@ export async function matchStoredEntries(load: Load): Promise<void> {
     `${freshRows} s join stored_entries b on ${lacksColumn(load, 's', 'from_date')} and ${sameTitle} and ${sameMeaning}`,
   ];
   // Equal to the files means one copy of each row, so `replace` leaves any other copies unmatched.
-  const oneCopy = load.options.replace ? 'distinct on (s.place, b.from_date, b.to_date)' : '';
+  const oneCopy = replacesBooks(load) ? 'distinct on (s.place, b.from_date, b.to_date)' : '';
   const firstCopy = oneCopy && 'order by s.place, b.from_date, b.to_date, b.write_order';
   for (const pairs of passes) {
     await load.transaction.script(`
       insert into matched_entries
-      select ${oneCopy} s.place, b.employee_id, b.write_order from ${pairs} and ${sameEnd} ${firstCopy};
+      select ${oneCopy} s.place, b.employee_id, b.write_order from ${pairs} and ${sameDates} ${firstCopy};
       analyze matched_entries`);
   }
+}
+
+/** Makes `rows_with_stored_keys`: the staged rows that could repeat or correct an entry, whatever their details. */
+export function findRowsWithStoredKeys(load: Load): Promise<void> {
+  const rowsWhere = (condition: string) =>
+    `select place from staged_entries s
+     where exists (select from stored_entries b where ${condition} and ${mayBeOneApplication('s', 'b')})`;
+  return keepAs(
+    load,
+    'rows_with_stored_keys',
+    `${rowsWhere(sameKey)} union ${rowsWhere(sameTitle)} and ${lacksColumn(load, 's', 'from_date')}`,
+  );
 }
 
 /**
@@ -86,18 +114,21 @@ export async function matchStoredEntries(load: Load): Promise<void> {
  */
 export function findCorrections(load: Load): Promise<void> {
   const numbered = (rows: string, others: string, order: string) => `(
-    select *, row_number() over (partition by ${keyOf('x')} order by ${order}) as turn,
+    select *, row_number() over (partition by ${keyOf('x')} order by ${applicationNumberOf('x')}, ${order}) as turn,
       count(*) over (partition by ${keyOf('x')}) as sharing
-    from ${rows} x where (${keyOf('x')}) in (select ${keyOf('y')} from ${others} y))`;
+    from ${rows} x
+    where exists (select from ${others} y where (${keyOf('x')}) = (${keyOf('y')}) and ${mayBeOneApplication('x', 'y')}))`;
+  const lacksEnd = lacksColumn(load, 's', 'to_date');
   return keepAs(
     load,
     'corrections',
-    `select s.place, b.employee_id, b.write_order, s.title, s.details, b.sharing, b.sharing > s.sharing as unclear,
-       case when ${lacksColumn(load, 's', 'to_date')} then b.to_date else s.to_date end as to_date,
-       b.details as stored_details, b.to_date as stored_to_date
+    `select s.place, b.employee_id, b.employee_code, b.write_order, s.title, s.from_precision, s.details,
+       case when ${lacksEnd} then b.to_date else s.to_date end as to_date,
+       case when ${lacksEnd} then b.to_precision else s.to_precision end as to_precision,
+       b.details as stored_details, b.sharing > s.sharing as unclear, s.from_precision <> b.from_precision as from_differs,
+       not ${lacksEnd} and (s.to_date, s.to_precision) is distinct from (b.to_date, b.to_precision) as to_differs
      from ${numbered(freshRows, unmatchedEntries, 'place')} s
-     join ${numbered(unmatchedEntries, freshRows, 'write_order')} b
-       on (${keyOf('s')}, s.turn) = (${keyOf('b')}, b.turn)
+     join ${numbered(unmatchedEntries, freshRows, 'write_order')} b on ${sameKey} and s.turn = b.turn
      where exists (select from ${unmatchedEntries} any_left)`,
   );
 }

@@ -1,7 +1,9 @@
-import { countRows, describePlace, keepAs, reportRows, type Load } from './context.js';
+import { message, type ImportTable } from '@employee-records/core/import-messages';
+import { abridge, words } from '../faults.js';
+import { countRows, keepAs, locate, reportRows, type Load } from './context.js';
 
 interface Merge {
-  table: 'employees' | 'leave_types' | 'openings';
+  table: ImportTable;
   /** The key's columns in the merged table, each with its expression over the staged one. */
   key: Record<string, string>;
   /** What rows with one key must agree on. */
@@ -10,13 +12,13 @@ interface Merge {
   codes?: string[];
   /** Further columns of the merged table. */
   extra?: string[];
-  /** What the key stands for, as in "the same employee". */
-  subject: string;
+  /** The key's columns, as a file heads them. */
+  keyNames: string[];
 }
 
 /** Makes `merged_<table>`, with one row for each key, and reports the rows that disagree about one. */
 export async function mergeByKey(load: Load, merge: Merge): Promise<void> {
-  const { table, key, values, codes = [], extra = [], subject } = merge;
+  const { table, key, values, codes = [], extra = [], keyNames } = merge;
   const expressions = Object.values(key).join(', ');
   const comparable = (column: string) => (codes.includes(column) ? `upper(${column})` : column);
   const selected = [
@@ -46,8 +48,12 @@ export async function mergeByKey(load: Load, merge: Merge): Promise<void> {
            and (${expressions}) in (select ${keyColumns.join(', ')} from merged_${table} where repeated)
          window same as (partition by ${expressions} order by place)
        ) compared where differs`,
-      ({ place, firstPlace, firstValue }) =>
-        `It disagrees with ${describePlace(load, firstPlace, place)}, which has "${firstValue}" for the same ${subject}.`,
+      ({ place, firstPlace, firstValue }) => {
+        const { part, row } = locate(firstPlace);
+        const first = { row, other: abridge(firstValue), key: keyNames };
+        if (part === locate(place).part) return message('disagrees', first);
+        return message('disagrees-elsewhere', { ...first, file: words.origin(load.faults.origin(part)) });
+      },
     );
   }
 }

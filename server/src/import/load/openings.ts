@@ -1,90 +1,64 @@
+import { message } from '@employee-records/core/import-messages';
 import { LIMITS } from '../limits.js';
-import { countRows, keepAs, mayOverwrite, reportRows, type Load, type Plan } from './context.js';
+import { REMOVE } from '../rows/values.js';
+import { CLERK_ID, leaveOutOwnRows } from './clerk-limits.js';
+import { keepAs, reportRows, type Load, type Plan } from './context.js';
 import { reportUnknownEmployees } from './known-employees.js';
+import { reportTypesWithoutBalance, resolveLeaveTypes } from './leave-types.js';
 import { mergeByKey } from './merge.js';
 
-export interface ChangedOpening {
-  employeeCode: string;
-  leaveTypeCode: string;
-  year: number;
-  openingBefore: number;
-  openingAfter: number;
-  availableBefore: number;
-  availableAfter: number;
-}
+const sameYear = '(o.employee_id, o.leave_type_code, o.year) = (p.employee_id, p.leave_type_code, p.year)';
 
-const changedOpenings = `
-  select place, employee_code as "employeeCode", leave_type_code as "leaveTypeCode", year,
-    stored as "openingBefore", opening as "openingAfter",
-    stored - coalesce(used + pending, 0) as "availableBefore",
-    opening - coalesce(used + pending, 0) as "availableAfter"
-  from planned_openings left join leave_usage using (employee_id, leave_type_code, year)
-  where stored is not null`;
-
-async function reportUnknownTypes(load: Load): Promise<void> {
-  if (!load.readInFull) return;
-  const known = await load.transaction.query<{ code: string }>(
-    'select code from known_leave_types order by 1 limit 30',
-  );
-  const advice =
-    known.length > 0
-      ? `The known codes are ${known.map(({ code }) => code).join(', ')}.`
-      : 'Import the leave types first, or together with this file.';
-  await reportRows(
-    load,
-    'leave_type',
-    `select place, leave_type as value from staged_openings
-     where leave_type is not null and not exists (select from known_leave_types where key = upper(leave_type))`,
-    () => `Unknown leave type. ${advice}`,
-  );
-}
-
-function reportLowerOpenings(load: Load): Promise<void> {
-  return reportRows<ChangedOpening>(
-    load,
-    'opening',
-    `select *, trim_scale("openingAfter")::text as value from (${changedOpenings}) changed
-     where "openingAfter" < "openingBefore"`,
-    (change) =>
-      `It is lower than the stored opening of ${change.openingBefore} (${change.employeeCode}, ${change.leaveTypeCode} ${change.year}): ` +
-      `available would go from ${change.availableBefore} to ${change.availableAfter}. Add --overwrite to apply it.`,
-  );
-}
-
-export async function planOpenings(load: Load): Promise<Plan & { changes: ChangedOpening[] }> {
+/** Makes `planned_openings`, where a null `opening` removes the stored one. */
+export async function planOpenings(load: Load): Promise<Plan> {
+  await resolveLeaveTypes(load, 'staged_openings');
   await mergeByKey(load, {
     table: 'openings',
     key: { employee: 'upper(employee_code)', type: 'upper(leave_type)', year: 'year' },
+    keyNames: ['employee_code', 'leave_type', 'year'],
     values: ['opening'],
-    subject: 'employee, leave type and year',
   });
-  await reportUnknownEmployees(load, 'staged_openings', 'employee_code');
-  await reportUnknownTypes(load);
+  await reportUnknownEmployees(load, 'staged_openings');
   await keepAs(
     load,
     'planned_openings',
-    `select m.place, k.id as employee_id, k.employee_code, t.code as leave_type_code, m.key_year as year, m.opening,
-       o.opening as stored
-     from merged_openings m
-     join known_employees k on k.key = m.key_employee
-     join known_leave_types t on t.key = m.key_type
-     left join opening_balances o on (o.employee_id, o.leave_type_code, o.year) = (k.id, t.code, m.key_year)
-     where m.opening is not null and m.opening is distinct from o.opening`,
+    `select p.*, o.opening as stored from (
+       select m.place, k.id as employee_id, k.employee_code, k.is_new, t.code as leave_type_code, m.key_year as year,
+         nullif(m.opening, '${REMOVE}')::numeric as opening
+       from merged_openings m
+       join known_employees k on k.key = m.key_employee
+       join known_leave_types t on upper(t.code) = m.key_type
+       where m.opening is not null
+     ) p left join opening_balances o on ${sameYear}
+     where p.opening is distinct from o.opening`,
   );
-  if (!mayOverwrite(load)) await reportLowerOpenings(load);
-  const listed = await load.transaction.query<ChangedOpening & { place: number }>(
-    `${changedOpenings} order by opening >= coalesce(used + pending, 0), place limit ${LIMITS.listed}`,
+  await leaveOutOwnRows(load, 'openings', `planned_openings where employee_id = ${CLERK_ID}`);
+  // Checked only where a row changes something, so that an export of what was written by SQL reads back.
+  await reportRows(
+    load,
+    'opening',
+    'select place, trim_scale(opening)::text as value from planned_openings where opening < 0',
+    () => message('negative-days'),
   );
+  const stated = '(select * from planned_openings where opening is not null)';
+  await reportRows(
+    load,
+    'year',
+    `select distinct place, year::text as value from ${stated} p where year > ${load.options.thisYear + LIMITS.yearsAhead}`,
+    () => message('far-ahead', { limit: LIMITS.yearsAhead }),
+  );
+  await reportTypesWithoutBalance(load, stated);
 
   return {
-    added: await countRows(load, 'planned_openings where stored is null'),
-    changed: await countRows(load, 'planned_openings where stored is not null'),
-    changes: listed.map(({ place, ...change }) => change),
+    added: 'planned_openings where stored is null',
+    changed: 'planned_openings where opening <> stored',
+    removed: 'planned_openings where opening is null',
+    previewed: '(select employee_code, leave_type_code, year, opening, stored from planned_openings)',
+    touched: 'planned_openings',
     apply: () =>
       load.transaction.script(`
-        update opening_balances o set opening = p.opening from planned_openings p
-        where p.stored is not null
-          and (o.employee_id, o.leave_type_code, o.year) = (p.employee_id, p.leave_type_code, p.year);
+        delete from opening_balances o using planned_openings p where p.opening is null and ${sameYear};
+        update opening_balances o set opening = p.opening from planned_openings p where p.opening <> p.stored and ${sameYear};
         insert into opening_balances (employee_id, leave_type_code, year, opening)
         select employee_id, leave_type_code, year, opening from planned_openings
         where stored is null order by employee_id`),

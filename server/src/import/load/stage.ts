@@ -1,139 +1,157 @@
-import { describeOrigin, Unreadable } from '../faults.js';
-import { describeFileError } from '../files/find.js';
+import { IMPORT_TABLES, message } from '@employee-records/core/import-messages';
+import { Unreadable } from '../faults.js';
 import { LIMITS } from '../limits.js';
-import { isBlank, rowEncoder } from '../rows/encode.js';
-import { holdsHeadings, noHeaderIn, recogniseHeader, type Header } from '../rows/header.js';
-import { SwappedDateWatch } from '../rows/swapped-dates.js';
-import { stagedColumnNames, TABLES } from '../rows/tables.js';
-import type { Row, Sheet, Source } from '../sheet.js';
-import type { Load, StagedSheet } from './context.js';
+import { DETAIL, IGNORE, typeColumns, type Header } from '../rows/columns.js';
+import {
+  findHeader,
+  findHeaderByType,
+  listsApplications,
+  noHeaderIn,
+  type FoundHeader,
+} from '../rows/header.js';
+import { COLUMN_NAMES, holdsHeadings } from '../rows/headings.js';
+import { openingsByType, type NamedType } from '../rows/leave-names.js';
+import { isOneOf } from '../rows/matching.js';
+import { stagedColumns, year } from '../rows/tables.js';
+import { isBlank, type Row, type Sheet, type Source } from '../sheet.js';
+import { note, type Load } from './context.js';
+import { copyRows, giveUp, noteHeadings } from './copy-rows.js';
 
-const createStagingTables = TABLES.map(({ id, columns, hasDetails }) => {
-  const definitions = columns.map(({ name, type = 'text' }) => `${name} ${type}`);
-  if (hasDetails) definitions.push('details text');
-  return `create temp table staged_${id} (place bigint, ${definitions.join(', ')}) on commit drop;`;
-}).join('');
-
-function giveUp(load: Load, part: number, error: unknown): void {
-  const cause = error instanceof Unreadable ? error.message : describeFileError(error);
-  if (cause === undefined) throw error;
-  load.readInFull = false;
-  load.faults.add(part, { cause, row: error instanceof Unreadable ? error.row : null });
-}
+const createStagingTables = IMPORT_TABLES.map(
+  (id) =>
+    `create temp table staged_${id} (${stagedColumns(id).map((column) => column.join(' '))}) on commit drop;`,
+).join('');
 
 /** A few sentences down one column, such as a cover page or instructions, are no table. */
 const isRemarks = (rows: Row[]) =>
+  rows.length < LIMITS.rowsAboveHeader &&
   rows.every(({ cells }) => cells.filter((cell) => cell.trim()).length === 1 && !holdsHeadings(cells.join()));
 
-/** Reads past title rows. Gives the header and the rest of its batch, or nothing for a sheet with no table. */
-async function findHeader(
-  load: Load,
-  part: number,
-  batches: AsyncGenerator<Row[]>,
-): Promise<[Header, Row[]] | undefined> {
-  const above: Row[] = [];
-  for (let next = await batches.next(); !next.done; next = await batches.next()) {
-    for (const [index, row] of next.value.entries()) {
-      if (isBlank(row)) continue;
-      const header = recogniseHeader(row);
-      if (header) return [header, next.value.slice(index + 1)];
-      if (above.push(row) >= LIMITS.rowsAboveHeader) throw noHeaderIn(above);
-    }
-  }
-  if (above.length === 0) return undefined;
-  const origin = load.faults.origin(part);
-  if (origin.sheet === null || !isRemarks(above)) throw noHeaderIn(above);
-  load.notes.push(`${describeOrigin(origin)}: not read, as it holds a few lines of text and no table.`);
-  return undefined;
+interface OpenSheet {
+  /** Its first rows that are not blank: enough to hold a header, and to show what stands under it. */
+  top: Row[];
+  /** Stages the rest of the sheet under a header found in `top`. */
+  stage(part: number, found: FoundHeader): Promise<void>;
 }
 
-async function copyRows(
+async function withOpenSheet(
   load: Load,
-  part: number,
   sheet: Sheet,
-  header: Header,
-  batches: AsyncIterable<Row[]>,
-) {
-  const { table, columns, others } = header;
-  const absentColumns = columns.filter(({ index }) => index < 0).map(({ column }) => column.name);
-  const staged: StagedSheet = { ...load.faults.origin(part), part, table, rows: 0, absentColumns };
-  load.sheets.push(staged);
-  if (!table.hasDetails && others.length > 0) {
-    const labels = others.map(({ label }) => `"${label}"`).join(', ');
-    load.notes.push(`${describeOrigin(staged)}: not a column of ${table.label}, so ignored: ${labels}.`);
-  }
-  const encode = rowEncoder(header, {
-    part,
-    mayHaveLostLetters: sheet.mayHaveLostLetters ?? false,
-    report: (fault) => load.faults.add(part, fault),
-  });
-
-  const watches = columns
-    .filter(({ column, index }) => column.type === 'date' && index >= 0)
-    .map(({ column, index }) => new SwappedDateWatch(column.name, index));
-
-  // A fault in the file ends the lines and not the COPY, whose failure would abort the transaction.
-  async function* lines() {
-    try {
-      for await (const batch of batches) {
-        const encoded = batch.map(encode).filter(Boolean);
-        staged.rows += encoded.length;
-        for (const watch of watches) for (const row of batch) watch.see(row);
-        const text = encoded.join('');
-        load.room.bytes -= text.length;
-        if (load.room.bytes < 0) throw new Unreadable(load.room.refusal);
-        if (text) yield text;
-      }
-      for (const fault of watches.map((watch) => watch.fault())) if (fault) load.faults.add(part, fault);
-    } catch (error) {
-      giveUp(load, part, error);
-    }
-  }
-  await load.transaction.copyFrom(`staged_${table.id} (${stagedColumnNames(table).join(', ')})`, lines());
-}
-
-/** False for a sheet with no table in it. */
-async function stageSheet(load: Load, file: string, sheet: Sheet): Promise<boolean> {
-  const part = load.faults.register({ file, sheet: sheet.name });
+  work: (open: OpenSheet) => Promise<void>,
+): Promise<void> {
   const batches = (async function* () {
     yield* sheet.batches;
   })();
   try {
-    const found = await findHeader(load, part, batches).catch((error) => (giveUp(load, part, error), null));
-    if (!found) return found === null;
-    const [header, rest] = found;
-    const underHeader = async function* () {
-      yield rest;
+    let read: Row[] = [];
+    while (read.length < 2 * LIMITS.rowsAboveHeader) {
+      const next = await batches.next();
+      if (next.done) break;
+      read = read.concat(next.value.filter((row) => !isBlank(row)));
+    }
+    const top = read.slice(0, 2 * LIMITS.rowsAboveHeader);
+    const rowsUnder = async function* ({ rowsBelow }: FoundHeader) {
+      yield read.slice(top.length - rowsBelow.length);
       yield* batches;
     };
-    await copyRows(load, part, sheet, header, underHeader());
-    return true;
+    await work({ top, stage: (part, found) => copyRows(load, part, sheet, found.header, rowsUnder(found)) });
   } finally {
     await batches.return();
   }
 }
 
-/** Streams every source into temporary tables, checking each cell on the way. */
-export async function stageSources(load: Load, sources: Source[]): Promise<void> {
-  await load.transaction.script(createStagingTables);
-  const tooLarge = sources.reduce((sum, { bytes = 0 }) => sum + bytes, 0) > load.room.bytes;
-  if (tooLarge) {
-    const largest = sources.reduce((a, b) => ((b.bytes ?? 0) > (a.bytes ?? 0) ? b : a));
-    giveUp(
-      load,
-      load.faults.register({ file: largest.file, sheet: null }),
-      new Unreadable(load.room.refusal),
+const lacksYear = (load: Load, { columns }: Header) =>
+  load.options.year === undefined && columns.some(({ column, index }) => column === year && index < 0);
+
+/** A sheet that may have a column for each leave type, which cannot be told until all the types are known. */
+interface Undecided {
+  source: Source;
+  position: number;
+  part: number;
+  top: Row[];
+  isStaffList: boolean;
+}
+
+async function stageSource(load: Load, source: Source, undecided: Undecided[]): Promise<void> {
+  let [position, tables] = [0, 0];
+  for await (const sheet of source.sheets) {
+    const origin = { file: source.file, sheet: sheet.name };
+    const part = load.faults.register(origin);
+    tables += 1;
+    await withOpenSheet(load, sheet, async ({ top, stage }) => {
+      if (top.length === 0 || (sheet.name !== null && isRemarks(top))) {
+        tables -= 1;
+        if (top.length > 0) note(load, message('remarks-sheet'), origin);
+        return;
+      }
+      if (listsApplications(top)) return note(load, message('exported-applications'), origin);
+      const found = findHeader(top, load.options);
+      const isStaffList = found?.header.table.id === 'employees';
+      if (!found || isStaffList) undecided.push({ source, position, part, top, isStaffList });
+      if (!found) return;
+      if (lacksYear(load, found.header)) throw new Unreadable('needs-year').atRow(found.row);
+      await stage(part, found);
+    }).catch((error) => giveUp(load, part, error));
+    position += 1;
+  }
+  if (tables === 0) throw new Unreadable('empty-file');
+}
+
+async function stageByType(
+  load: Load,
+  { source, position, part, top, isStaffList }: Undecided,
+  types: NamedType[],
+) {
+  const found = findHeaderByType(top, openingsByType(types), load.options);
+  if (!found) {
+    if (isStaffList) return;
+    throw noHeaderIn(top, load.options);
+  }
+  if (lacksYear(load, found.header)) {
+    if (!isStaffList) throw new Unreadable('needs-year').atRow(found.row);
+    const headings = typeColumns(found.header).map(({ column }) => column.name);
+    return note(load, message('balances-need-year', { headings }), load.faults.origin(part));
+  }
+  let passed = 0;
+  for await (const sheet of source.sheets) {
+    if (passed++ === position) return await withOpenSheet(load, sheet, ({ stage }) => stage(part, found));
+  }
+}
+
+function reportUnknownMappings(load: Load, types: NamedType[]): void {
+  const columns = [...COLUMN_NAMES, DETAIL, IGNORE];
+  const isKnown = isOneOf([...columns, ...types.map(({ code }) => code)]);
+  for (const [, column] of load.options.columns ?? []) {
+    if (isKnown(column)) continue;
+    load.faults.add(
+      load.faults.register({ file: '--column', sheet: null }),
+      message('unknown-column', { column, columns }),
     );
-    return;
   }
-  for (const { file, sheets } of sources) {
-    let hasContents = false;
-    try {
-      for await (const sheet of sheets) hasContents = (await stageSheet(load, file, sheet)) || hasContents;
-      if (!hasContents) throw new Unreadable('The file is empty, or has no table in it.');
-    } catch (error) {
-      giveUp(load, load.faults.register({ file, sheet: null }), error);
-    }
+}
+
+/** Streams every source into temporary tables. */
+export async function stageSources(load: Load, sources: Source[]): Promise<void> {
+  const giveUpOn = ({ file }: Source, error: unknown) =>
+    giveUp(load, load.faults.register({ file, sheet: null }), error);
+  await load.transaction.script(createStagingTables);
+  if (sources.reduce((sum, { bytes = 0 }) => sum + bytes, 0) > load.room.bytes) {
+    const largest = sources.reduce((a, b) => ((b.bytes ?? 0) > (a.bytes ?? 0) ? b : a));
+    return giveUpOn(largest, load.room.refusal);
   }
-  await load.transaction.script(TABLES.map(({ id }) => `analyze staged_${id};`).join(''));
+  const undecided: Undecided[] = [];
+  for (const source of sources)
+    await stageSource(load, source, undecided).catch((error) => giveUpOn(source, error));
+
+  const types = await load.transaction.query<NamedType>(
+    `select distinct on (1) upper(code) as code, name, name_hi from (
+       select code, name, name_hi, place from staged_leave_types where (code, name) is not null
+       union all select code, name, name_hi, null from leave_types
+     ) types order by 1, place limit ${LIMITS.leaveTypes}`,
+  );
+  reportUnknownMappings(load, types);
+  for (const sheet of undecided)
+    await stageByType(load, sheet, types).catch((error) => giveUp(load, sheet.part, error));
+  for (const sheet of load.sheets) noteHeadings(load, sheet);
+  await load.transaction.script(IMPORT_TABLES.map((id) => `analyze staged_${id};`).join(''));
 }

@@ -1,102 +1,182 @@
 import { isStorable } from '@employee-records/core';
-import { Unreadable } from '../faults.js';
-import { formatCount } from '../../text.js';
+import { firstFew, quoted, Unreadable } from '../faults.js';
 import { LIMITS } from '../limits.js';
 import type { Row } from '../sheet.js';
-import { TABLES, type Column, type Table } from './tables.js';
-import { simplify } from './values.js';
+import { textDamage } from './cell-text.js';
+import {
+  missingColumns,
+  placeColumns,
+  suitsCells,
+  typeColumns,
+  type Header,
+  type HeaderOptions,
+} from './columns.js';
+import { headedBy, isKnownHeading, readsAs, stackedHeadings, toHeading, type Heading } from './headings.js';
+import { simplify } from './matching.js';
+import { employeeCode, STATED_OPENINGS, TABLES, type Table } from './tables.js';
+import { HOLIDAY_EXTRAS, SERIAL_HEADINGS } from './vocabulary.js';
 
-export interface Header {
-  table: Table;
-  /** The table's columns in their own order, each with its place in the sheet, or −1 when absent. */
-  columns: { column: Column; index: number }[];
-  /** Further columns that have a heading. */
-  others: { label: string; index: number }[];
-  /** Every heading as written. Empty where there is none. */
-  labels: string[];
+/** A row, or two, that may be a header. */
+export interface Candidate {
+  row: number;
+  headings: Heading[];
+  /** The rest of the rows that have been read so far. */
+  rowsBelow: Row[];
 }
 
-const knownNames = new Set(TABLES.flatMap(({ columns }) => columns.map(({ name }) => simplify(name))));
+export const isSerialHeading = headedBy(SERIAL_HEADINGS);
+const isHolidayExtra = headedBy([...SERIAL_HEADINGS, ...HOLIDAY_EXTRAS]);
 
-export const countKnownColumns = (cells: string[]): number =>
-  new Set(cells.map(simplify).filter((name) => knownNames.has(name))).size;
-
-/** True for a whole header in one cell, as when a text file was opened with the wrong delimiter. */
-export const holdsHeadings = (text: string): boolean => countKnownColumns(text.split(/[,;\t|]/)) >= 3;
-
-const required = (table: Table) => table.columns.filter(({ optional }) => !optional);
-
-function missingColumns(table: Table, row: Row): string[] {
-  const names = new Set(row.cells.map(simplify));
-  return required(table).flatMap(({ name }) => (names.has(simplify(name)) ? [] : [name]));
-}
-
-function headerFault({ table, columns, others, labels }: Header): string | undefined {
-  if (labels.findLastIndex(Boolean) >= LIMITS.columns)
-    return `The header has over ${LIMITS.columns} columns.`;
-  if (labels.some((label) => label.length > LIMITS.headingCharacters || !isStorable(label))) {
-    return `A heading must be plain text of at most ${LIMITS.headingCharacters} characters.`;
-  }
-  for (const { label, index } of others) {
-    const name = simplify(label);
-    const repeated =
-      columns.some(({ column }) => simplify(column.name) === name) ||
-      (table.hasDetails && labels.indexOf(label) < index);
-    if (repeated) return `Two columns are headed "${label}". Rename or remove one.`;
-    const meant = columns.find(({ column, index }) => index < 0 && column.nearMiss?.test(name));
-    if (meant) {
-      return `The column "${label}" may be meant as ${meant.column.name}. If so, head it ${meant.column.name}; if not, rename or remove it.`;
+/** Takes the first rows of a sheet that are not blank. */
+function* candidatesIn(rows: Row[]): Generator<Candidate> {
+  for (let at = 0; at < LIMITS.rowsAboveHeader; at++) {
+    const [upper, lower] = rows.slice(at, at + 2);
+    if (!upper) return;
+    if (upper.cells.findLastIndex((cell) => cell.trim()) >= LIMITS.columns) {
+      throw new Unreadable('many-columns', { limit: LIMITS.columns }).atRow(upper.number);
     }
+    const stacked = lower && stackedHeadings(upper, lower);
+    if (stacked) at += 1;
+    const headings = stacked ?? upper.cells.slice(0, LIMITS.columns).map(toHeading);
+    yield { row: upper.number, headings, rowsBelow: rows.slice(at + 1) };
+  }
+}
+
+function headerFault({ table, columns, others, headings }: Header): Unreadable | undefined {
+  const labels = headings.map(({ label }) => label);
+  if (labels.some((label) => label.length > LIMITS.headingCharacters || !isStorable(label))) {
+    return new Unreadable('bad-heading', { limit: LIMITS.headingCharacters });
+  }
+  const damage = textDamage(labels.join());
+  if (damage) return new Unreadable(damage);
+  for (const { column, index, rival } of columns) {
+    if (rival === undefined) continue;
+    const [first = '', second = ''] = [labels[index], labels[rival]];
+    return simplify(first) === simplify(second)
+      ? new Unreadable('heading-twice', { heading: second })
+      : new Unreadable('column-twice', { first, second, column: column.name });
+  }
+  for (const { label, index, mapped } of others) {
+    if (table.id === 'entries' && labels.indexOf(label) < index)
+      return new Unreadable('heading-twice', { heading: label });
+    const meant = columns.find(({ column, index }) => index < 0 && column.nearMiss?.test(simplify(label)));
+    if (meant && !mapped) return new Unreadable('near-miss', { heading: label, column: meant.column.name });
   }
   return undefined;
 }
 
-/** The table that a row is the header of, if it is one. Throws `Unreadable` for a header that is unclear. */
-export function recogniseHeader(row: Row): Header | undefined {
-  const matching = TABLES.filter((table) => missingColumns(table, row).length === 0);
-  // Any heading can label a detail, so a service book may happen to have another table's columns too.
-  const table = matching.find(({ hasDetails }) => hasDetails) ?? matching[0];
-  if (!table) return undefined;
-  if (matching.length > 1 && !table.hasDetails) {
-    const names = matching.map(({ label }) => label).join(' and ');
-    throw new Unreadable(
-      `The header has the columns of both ${names}. Give each its own file or sheet.`,
-      row.number,
-    );
-  }
+/** Any list of people may have a date and a name, so holidays must have nothing unexplained beside theirs. */
+const strangersIn = ({ table, others }: Header) =>
+  table.id === 'holidays' ? others.filter((other) => !isHolidayExtra(other)) : [];
 
-  const labels = row.cells.map((cell) => cell.trim().replace(/\s+/g, ' '));
-  const names = labels.map(simplify);
-  const columns = table.columns.map((column) => ({ column, index: names.indexOf(simplify(column.name)) }));
-  const others = labels
-    .map((label, index) => ({ label, index }))
-    .filter(({ label, index }) => label !== '' && !columns.some((known) => known.index === index));
-  const header = { table, columns, others, labels };
-  const fault = headerFault(header);
-  if (fault) throw new Unreadable(fault, row.number);
+function readingsOf({ headings, rowsBelow }: Candidate, options: HeaderOptions): Header[] {
+  const isExport = headings.some(({ readings }) => readings.includes('statedopening'));
+  const tables = Object.values({ ...TABLES, ...(isExport && { openings: STATED_OPENINGS }) });
+  return tables.map((table) => placeColumns(table, headings, rowsBelow, options));
+}
+
+function recognise(candidate: Candidate, options: HeaderOptions): Header | undefined {
+  const whole = readingsOf(candidate, options).filter(
+    (header) => missingColumns(header).length + strangersIn(header).length === 0,
+  );
+  const book = whole.find(({ table }) => table.id === 'entries');
+  const [header, other] = whole.filter((one) => one !== book);
+  // Any heading can label a detail, and a staff list can have a Section and a Title, so the cells decide.
+  const sections = book?.columns[1];
+  if (sections && (!header || suitsCells(sections, candidate.rowsBelow, options.thisYear))) return book;
+  if (header && other)
+    throw new Unreadable('two-tables', { table: header.table.id, otherTable: other.table.id }).atRow(
+      candidate.row,
+    );
   return header;
 }
 
-/** The refusal for a sheet with no header, which names the table that one of its rows came closest to. */
-export function noHeaderIn(rows: Row[]): Unreadable {
-  const [closest] = rows
-    .flatMap((row) => TABLES.map((table) => ({ row, table, missing: missingColumns(table, row) })))
-    .filter(({ table, missing }) => required(table).length - missing.length >= 2)
-    .sort((a, b) => a.missing.length - b.missing.length);
-  const opening = 'This is none of the four personnel tables.';
-  if (closest) {
-    return new Unreadable(
-      `${opening} Its header is nearest to ${closest.table.label}, but lacks ${closest.missing.join(', ')}.`,
-      closest.row.number,
-    );
+export interface FoundHeader extends Candidate {
+  header: Header;
+}
+
+function firstHeader(
+  rows: Row[],
+  read: (candidate: Candidate) => Header | undefined,
+): FoundHeader | undefined {
+  for (const candidate of candidatesIn(rows)) {
+    const header = read(candidate);
+    if (!header) continue;
+    const fault = headerFault(header);
+    if (fault) throw fault.atRow(candidate.row);
+    return { ...candidate, header };
   }
-  const headers = TABLES.map(
-    (table) =>
-      `${table.label} (${required(table)
-        .map(({ name }) => name)
-        .join(', ')})`,
-  );
-  return new Unreadable(
-    `${opening} One of its first ${formatCount(LIMITS.rowsAboveHeader)} rows must be the header of ${headers.join('; or ')}.`,
-  );
+  return undefined;
+}
+
+/** Looks past title rows for a header. Throws `Unreadable` for one that is unclear. */
+export const findHeader = (rows: Row[], options: HeaderOptions) =>
+  firstHeader(rows, (candidate) => recognise(candidate, options));
+
+/** With one of these, the figures under a leave type may be credits or leave taken. */
+const NOT_OF_OPENINGS = [...TABLES.credits.columns, ...TABLES.entries.columns].filter(({ name }) =>
+  ['leave_type', 'order_number', 'from_date', 'to_date'].includes(name),
+);
+
+/** The same for `table`, which has a column for each leave type. */
+export const findHeaderByType = (rows: Row[], table: Table, options: HeaderOptions) =>
+  firstHeader(rows, ({ headings, rowsBelow }) => {
+    const header = placeColumns(table, headings, rowsBelow, options);
+    const isOther = header.others.some((other) => NOT_OF_OPENINGS.some((column) => readsAs(other, column)));
+    return missingColumns(header).length === 0 && typeColumns(header).length > 0 && !isOther
+      ? header
+      : undefined;
+  });
+
+/** Headings that only the export's leave.csv and tours.csv, or its register.csv, have together. */
+const EXPORTED_APPLICATIONS = [
+  ['employee_code', 'approver_code', 'status'],
+  ['employee_code', 'kind', 'days', 'application_number'],
+];
+
+export const listsApplications = ([first]: Row[]): boolean =>
+  !first?.cells.includes('section') &&
+  EXPORTED_APPLICATIONS.some((names) => names.every((name) => first?.cells.includes(name)));
+
+const listed = (headings: Heading[]) => firstFew(headings.map(({ label }) => quoted(label)));
+
+/** The refusal for a sheet with no header, which names the table that one of its rows came closest to. */
+export function noHeaderIn(rows: Row[], options: HeaderOptions): Unreadable {
+  const candidates = [...candidatesIn(rows)];
+  const [closest] = candidates
+    .flatMap((candidate) =>
+      readingsOf(candidate, options).map((header) => ({
+        row: candidate.row,
+        header,
+        missing: missingColumns(header),
+        found: header.columns.filter(({ index }) => index >= 0).length,
+      })),
+    )
+    .filter(
+      ({ found, header }) => found >= 2 && !strangersIn(header).some((other) => readsAs(other, employeeCode)),
+    )
+    .sort((a, b) => b.found - a.found || a.missing.length - b.missing.length);
+
+  const widest = candidates
+    .map(({ headings }) => headings.filter(({ label }) => label))
+    .reduce((a, b) => (b.length > a.length ? b : a));
+  const damage = textDamage((closest?.header.headings ?? widest).map(({ label }) => label).join(), true);
+  if (damage) return new Unreadable(damage);
+  if (!closest) {
+    return new Unreadable('no-header', {
+      limit: LIMITS.rowsAboveHeader,
+      columns: TABLES.employees.columns.flatMap(({ name, optional }) => (optional ? [] : [name])),
+      headings: listed(widest.filter((heading) => !isKnownHeading(heading))),
+    });
+  }
+  const { row, header, missing } = closest;
+  if (missing.length === 0)
+    return new Unreadable('unclear-holidays', { headings: listed(strangersIn(header)) }).atRow(row);
+  const lack = { table: header.table.id, columns: missing };
+  const headings = listed(header.others.filter((other) => !isSerialHeading(other)));
+  return (
+    headings.length > 0
+      ? new Unreadable('unknown-headings', { ...lack, headings })
+      : new Unreadable('missing-columns', lack)
+  ).atRow(row);
 }

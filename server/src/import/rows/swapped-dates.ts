@@ -1,3 +1,4 @@
+import { message } from '@employee-records/core/import-messages';
 import type { FaultDetail } from '../faults.js';
 import type { Row } from '../sheet.js';
 
@@ -38,9 +39,7 @@ export class SwappedDateWatch {
     return {
       ...this.example,
       column: this.column,
-      cause:
-        'Every day up to the 12th is a date cell and every later one is text, so a spreadsheet has read this ' +
-        'column month-first and swapped days with months. Enter it again with the region set to India, or as 2020-01-05.',
+      ...message('swapped-dates'),
     };
   }
 }

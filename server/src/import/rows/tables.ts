@@ -1,94 +1,167 @@
-import { parseDate } from './dates.js';
-import {
-  parseCode,
-  parseFlag,
-  parseMaximum,
-  parseOpening,
-  parseSection,
-  parseText,
-  parseYear,
-  type Parser,
-} from './values.js';
+import type { ImportTable } from '@employee-records/core/import-messages';
+import { parseDate, parseDay, parseEndDate, parseHolidayDate } from './dates.js';
+import { simplify } from './matching.js';
+import * as values from './values.js';
+import { HEADINGS, type Spellings } from './vocabulary.js';
 
 export interface Column {
   name: string;
-  parse: Parser;
+  parse: values.Parser;
+  /** Its simplified headings. The lower the rank, the surer: its own name has 0. */
+  ranks: Map<string, number>;
   /** Its type while staged. Null there means that the file has no such column, or a fault in the cell. */
   type?: 'date' | 'integer' | 'numeric';
   optional?: boolean;
   /** What an empty cell is staged as. Without this, an empty cell is a fault. */
   whenEmpty?: string | null;
-  /** Simplified headers that were probably meant as this column, and must not be passed over. */
+  /** Simplified headings that were probably meant as this column, and must not be passed over. */
   nearMiss?: RegExp;
+  /** Cells whose reading the report shows. */
+  unusual?: RegExp;
 }
 
 export interface Table {
   /** Also the name of its staging table, after `staged_`. */
-  id: 'employees' | 'leave_types' | 'openings' | 'entries';
-  label: string;
-  columns: Column[];
-  /** Whether further columns are details, or are ignored. */
-  hasDetails?: boolean;
+  id: ImportTable;
+  /** The first is the one that says whose or which a row is. */
+  columns: [Column, ...Column[]];
+  /** After the employee and the year, each column is a leave type. */
+  byType?: boolean;
 }
 
-const employeeCode: Column = { name: 'employee_code', parse: parseCode };
-const text = (name: string): Column => ({ name, parse: parseText });
-const optional = (name: string, parse: Parser, whenEmpty: string | null, nearMiss: RegExp): Column => ({
-  name,
-  parse,
-  optional: true,
-  whenEmpty,
-  nearMiss,
-});
+export function column(
+  name: string,
+  parse: values.Parser,
+  spellings: Spellings = [],
+  more: Partial<Column> = {},
+): Column {
+  const ranked = [[name], ...spellings].flatMap((group, rank) =>
+    group.map((heading) => [simplify(heading), rank] as const),
+  );
+  return { name, parse, ranks: new Map(ranked.reverse()), ...more };
+}
 
-export const TABLES: Table[] = [
-  {
+const optional = (whenEmpty: string | null, nearMiss?: RegExp) => ({ optional: true, whenEmpty, nearMiss });
+
+const { orNothing, parseCode, parseFlag, parseText } = values;
+const DATE = { type: 'date', unusual: /^\d\d?\D+(\d\d?\D+)?\d\d$/ } as const;
+export const DAYS = { unusual: /[^\d.,+-]/ };
+
+export const employeeCode = column('employee_code', values.parseEmployeeCode, HEADINGS.employeeCode);
+export const personName = column('name', values.parseName, HEADINGS.personName);
+export const year = column('year', values.parseYear, HEADINGS.year, { type: 'integer', optional: true });
+const leaveType = column('leave_type', parseCode, HEADINGS.leaveType);
+
+export const TABLES: Record<ImportTable, Table> = {
+  employees: {
     id: 'employees',
-    label: 'Employees',
     columns: [
       employeeCode,
-      ...['name', 'designation', 'office', 'department'].map(text),
-      optional('reporting_officer_code', parseCode, '', /^rep.*(off|to$)|^officer(code)?$/),
-      optional('active', parseFlag, 'true', /^(is|in)?activ|^status$/),
-      optional('auth_subject', parseCode, '', /^auth.*sub/),
+      personName,
+      column('designation', parseText, HEADINGS.designation),
+      column('office', parseText, HEADINGS.office),
+      column('department', parseText, HEADINGS.department),
+      column(
+        'reporting_officer_code',
+        orNothing(parseCode),
+        HEADINGS.officerCode,
+        optional('', /^rep.*(off|to$)|^officer(code)?$/),
+      ),
+      column('active', values.parseActive, HEADINGS.active, optional('true', /^(is|in)?activ/)),
+      column('auth_subject', orNothing(parseCode), [], optional('', /^auth.*sub/)),
+      column('previous_code', orNothing(parseCode), HEADINGS.previousCode, optional(null, /^prev.*code/)),
     ],
   },
-  {
+  leave_types: {
     id: 'leave_types',
-    label: 'Leave types',
     columns: [
-      { name: 'code', parse: parseCode },
-      text('name'),
-      { name: 'allows_half_day', parse: parseFlag, whenEmpty: 'false' },
-      optional('max_days_per_application', parseMaximum, '', /^max.*(days?$|appl)/),
+      column('code', parseCode, HEADINGS.typeCode),
+      column('name', parseText, HEADINGS.typeName),
+      column('allows_half_day', parseFlag, HEADINGS.halfDay, { whenEmpty: 'false' }),
+      column(
+        'max_days_per_application',
+        values.parseMaximum,
+        HEADINGS.maximum,
+        optional('', /^max.*(days?$|appl)/),
+      ),
+      column(
+        'carries_forward',
+        parseFlag,
+        HEADINGS.carriesForward,
+        optional('false', /^carr.*(forward|over)$/),
+      ),
+      column(
+        'carry_limit',
+        values.parseCarryLimit,
+        HEADINGS.carryLimit,
+        optional('', /^carr.*(limit|max)|^max.*carr/),
+      ),
+      column('counts_holidays', parseFlag, [], optional('true', /^(count|includ|exclud).*holiday/)),
+      column('needs_balance', parseFlag, [], optional('true', /^need.*bal/)),
+      column('charged_to', orNothing(parseCode), [], optional('', /^charge.*to$/)),
+      column('charge_rate', values.parseRate, [], optional('1')),
+      column('offered', parseFlag, [], optional('true')),
+      column('name_hi', orNothing(parseText), HEADINGS.hindiName, optional('')),
     ],
   },
-  {
+  holidays: {
+    id: 'holidays',
+    columns: [
+      column('date', parseHolidayDate, HEADINGS.date),
+      column('name', parseText, [...HEADINGS.holidayName, ...HEADINGS.typeName]),
+      column('office', values.parseOfficeOrAll, HEADINGS.office.slice(0, 2), optional('')),
+    ],
+  },
+  openings: {
     id: 'openings',
-    label: 'Opening balances',
+    columns: [employeeCode, leaveType, year, column('opening', values.parseOpening, HEADINGS.opening, DAYS)],
+  },
+  credits: {
+    id: 'credits',
     columns: [
       employeeCode,
-      { name: 'leave_type', parse: parseCode },
-      { name: 'year', parse: parseYear, type: 'integer' },
-      { name: 'opening', parse: parseOpening, type: 'numeric' },
+      leaveType,
+      column('date', parseDay, HEADINGS.date, DATE),
+      column('days', values.parseCredit, HEADINGS.creditDays, { ...DAYS, type: 'numeric' }),
+      column('order_number', values.textOfAtMost(100), HEADINGS.orderNumber),
+      column('note', orNothing(values.textOfAtMost(500)), HEADINGS.note, optional(null)),
     ],
   },
-  {
+  entries: {
     id: 'entries',
-    label: 'Service book',
-    hasDetails: true,
     columns: [
       employeeCode,
-      { name: 'section', parse: parseSection },
-      text('title'),
-      { ...optional('from_date', parseDate, null, /^(datefrom|formdate|fromdt)$/), type: 'date' },
-      { ...optional('to_date', parseDate, null, /^(dateto|todt)$/), type: 'date' },
+      column('section', values.parseSection, HEADINGS.section),
+      column('title', parseText, HEADINGS.title),
+      column('from_date', parseDate, HEADINGS.fromDate, { ...optional(null), ...DATE }),
+      column('to_date', parseEndDate, HEADINGS.toDate, { ...optional(null), ...DATE }),
     ],
   },
+};
+
+/** In an export, `opening` includes credits and days brought forward, and only this column may be read back. */
+export const STATED_OPENINGS: Table = {
+  id: 'openings',
+  columns: [
+    employeeCode,
+    leaveType,
+    year,
+    column('stated_opening', values.parseOpening, [], { ...DAYS, whenEmpty: '' }),
+  ],
+};
+
+/** The columns of `staged_<table>`, with their types. */
+export const stagedColumns = (id: ImportTable): [name: string, type: string][] => [
+  ['place', 'bigint'],
+  ...TABLES[id].columns.map(({ name, type = 'text' }): [string, string] => [name, type]),
+  ...(id === 'entries' ? ['from_precision', 'to_precision', 'details'] : []).map((name): [string, string] => [
+    name,
+    'text',
+  ]),
 ];
 
-export const stagedColumnNames = (table: Table): string[] => [
-  'place',
-  ...table.columns.map(({ name }) => name),
-  ...(table.hasDetails ? ['details'] : []),
-];
+/** An empty table as CSV, with the mark that makes a spreadsheet keep Hindi. Few offices need `auth_subject`. */
+export function templateOf(id: ImportTable): string {
+  const names = TABLES[id].columns.map(({ name }) => name).filter((name) => name !== 'auth_subject');
+  return `\ufeff${names.join()}\r\n`;
+}

@@ -1,26 +1,35 @@
-import { countCharacters, LIMITS as FIELD_LIMITS, SECTIONS, type Section } from '@employee-records/core';
+import { countCharacters, LIMITS as FIELD_LIMITS, SECTIONS } from '@employee-records/core';
+import { message } from '@employee-records/core/import-messages';
+import type { Cause } from '../faults.js';
+import { anyOf, isOneOf, saysNothing, simplify, withLatinDigits } from './matching.js';
+import * as vocabulary from './vocabulary.js';
 
-/** Why a cell cannot be used. Returned rather than thrown, since one file can have millions. */
-export class Invalid {
-  constructor(readonly cause: string) {}
-}
-
-/** Takes a trimmed cell that is not empty, and a workbook's value behind it. Gives text for the database. */
-export type Parser = (shown: string, exact: string | undefined) => string | Invalid;
-
-/** For comparing names, whatever their case, spaces and punctuation. */
-export const simplify = (name: string): string => name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
-
-export const withLatinDigits = (text: string): string =>
-  text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - '०'.charCodeAt(0)));
+/**
+ * Takes a trimmed cell that is not empty, and a workbook's value behind it. Gives text for the database, which
+ * is empty if the cell means nothing. A fault is returned rather than thrown, since one file can have millions.
+ */
+export type Parser = (shown: string, exact: string | undefined, thisYear: number) => string | Cause;
 
 export const parseText: Parser = (shown) => shown;
+
+export const textOfAtMost =
+  (limit: number): Parser =>
+  (shown) =>
+    countCharacters(shown) <= limit ? shown : message('long-cell', { limit });
+
+export const orNothing =
+  (parse: Parser): Parser =>
+  (shown, exact, thisYear) =>
+    saysNothing(shown) ? '' : parse(shown, exact, thisYear);
+
+export const parseName: Parser = (shown) =>
+  saysNothing(shown) && !/^\p{Lu}\p{Ll}+$/u.test(shown) ? message('no-name') : shown;
 
 /** `="004512"` and `'004512` are the two ways of making a spreadsheet keep leading zeros. */
 const ZERO_GUARD = /^="(.*)"$|^'(.*)$/s;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const REWRITTEN_AS_NUMBER = /^\d([.,]\d+)?E\+\d+$|^\d+\.0+$|^\d{1,3}(,\d\d\d?)*,\d{3}$/i;
-const DATE_VALUE = /^\d{4}-\d\d-\d\d$/;
+const DATE_VALUE = /^\d{4}(-\d\d){1,2}$/;
 
 export const parseCode: Parser = (shown, exact) => {
   if (exact === undefined && /^[\w/-]{1,32}$/.test(shown)) return shown;
@@ -28,67 +37,108 @@ export const parseCode: Parser = (shown, exact) => {
   const padsWithZeros = /^\D*\d+$/.test(shown) && /^\d+$/.test(exact ?? '');
   const written = exact === undefined || padsWithZeros ? shown : exact;
   const code = written.replace(INVISIBLE, '').replace(ZERO_GUARD, '$1$2').trim();
-  if (REWRITTEN_AS_NUMBER.test(code) || DATE_VALUE.test(exact ?? '')) {
-    return new Invalid(
-      'A spreadsheet has turned this code into a number or a date. Format the column as Text and enter it again.',
-    );
-  }
-  if (code === '' || /\p{Cc}/u.test(code)) return new Invalid('A code must be visible text on one line.');
-  if (countCharacters(code) <= FIELD_LIMITS.code) return code;
-  return new Invalid(`A code has at most ${FIELD_LIMITS.code} characters.`);
+  if (REWRITTEN_AS_NUMBER.test(code) || DATE_VALUE.test(exact ?? '')) return message('rewritten-code');
+  if (code === '' || /\p{Cc}/u.test(code)) return message('invisible-code');
+  return countCharacters(code) <= FIELD_LIMITS.code
+    ? code
+    : message('long-code', { limit: FIELD_LIMITS.code });
 };
 
-export const parseFlag: Parser = (shown) => {
-  if (/^(yes|y|true|t|1|हाँ|हां)$/i.test(shown)) return 'true';
-  if (/^(no|n|false|f|0|नहीं)$/i.test(shown)) return 'false';
-  return new Invalid('Write yes or no.');
-};
+const isAwaited = isOneOf(vocabulary.NO_CODE_YET);
 
-const TAB_NAMES: Partial<Record<Section, string>> = {
-  personal: 'Personal details',
-  leave: 'Leave history',
-  tour: 'Tour history',
-  service: 'Service history',
-};
-const sectionsByName = new Map<string, Section>(
-  SECTIONS.flatMap((section) => [
-    [section, section],
-    [simplify(TAB_NAMES[section] ?? section), section],
-  ]),
+export const isNoCode = (text: string): boolean => !/\d/.test(text) && (saysNothing(text) || isAwaited(text));
+
+export const parseEmployeeCode: Parser = (shown, exact, thisYear) =>
+  isNoCode(shown) ? message('no-code') : parseCode(shown, exact, thisYear);
+
+function flag(yes: string[], no: string[]): Parser {
+  const [isYes, isNo] = [isOneOf(yes), isOneOf(no)];
+  return (shown) => (isYes(shown) ? 'true' : isNo(shown) ? 'false' : message('not-a-flag'));
+}
+
+export const parseFlag = flag(vocabulary.YES, vocabulary.NO);
+export const parseActive = flag(
+  [...vocabulary.YES, ...vocabulary.SERVING],
+  [...vocabulary.NO, ...vocabulary.LEFT],
+);
+
+const sectionsByName = new Map(
+  SECTIONS.flatMap((section) =>
+    [section, ...vocabulary.SECTION_NAMES[section]].map((name) => [simplify(name), section]),
+  ),
 );
 
 export const parseSection: Parser = (shown) =>
   sectionsByName.get(shown) ??
   sectionsByName.get(simplify(shown)) ??
-  new Invalid(`Unknown section. The sections are ${SECTIONS.join(', ')}.`);
+  message('unknown-section', { sections: [...SECTIONS] });
 
 const MOST_DAYS = 9999;
+const HIGHEST_RATE = 10;
+const UNIT = new RegExp(String.raw` ?${anyOf(vocabulary.DAY_UNITS)}\.?$`, 'i');
+const HALF = / ?½$|(^|[ +-])1\/2$/;
+const isZero = isOneOf(vocabulary.ZERO);
+const withoutUnit = (shown: string) => withLatinDigits(shown).replace(UNIT, '').trim();
 
-export const parseOpening: Parser = (shown, exact) => {
-  const text = exact ?? withLatinDigits(shown);
+/** Days to a tenth, of either sign. */
+export const parseDays: Parser = (shown, exact) => {
+  const text =
+    exact ??
+    withoutUnit(shown)
+      .replace(/^[−–]/, '-')
+      .replace(/^-(?=1\/2)/, '-0 ')
+      .replace(HALF, '.5');
   const [, sign, whole = '', mark, fraction = ''] = /^([+-]?)(\d*)(?:([.,])(\d*))?$/.exec(text) ?? [];
-  if (whole + fraction === '') return new Invalid('Write a number of days, such as 30 or 7.5.');
-  if (mark === ',' && fraction.length === 3 && Number(whole) > 0) {
-    return new Invalid('The comma could mark thousands or decimals. Write it like 1200 or 1.2.');
-  }
-  if (/[1-9]/.test(fraction.slice(1)))
-    return new Invalid(`An opening cannot be finer than a tenth of a day (${text}).`);
-  if (sign === '-' && /[1-9]/.test(text)) return new Invalid('An opening cannot be negative.');
-  if (Number(whole) > MOST_DAYS) return new Invalid(`An opening is at most ${MOST_DAYS}.9 days.`);
-  return `${Number(whole)}.${fraction[0] ?? 0}`;
+  if (whole + fraction === '') return isZero(shown) ? '0.0' : message('not-days');
+  if (mark === ',' && fraction.length === 3 && Number(whole) > 0) return message('ambiguous-comma');
+  if (/[1-9]/.test(fraction.slice(1))) return message('fine-days', { days: text });
+  if (Number(whole) > MOST_DAYS) return message('many-days', { limit: `${MOST_DAYS}.9` });
+  return `${sign === '-' && /[1-9]/.test(text) ? '-' : ''}${Number(whole)}.${fraction[0] ?? 0}`;
+};
+
+const daysUnless =
+  (refused: RegExp, cause: Cause): Parser =>
+  (shown, exact, thisYear) => {
+    const days = parseDays(shown, exact, thisYear);
+    return typeof days === 'string' && refused.test(days) ? cause : days;
+  };
+
+const parseDaysInHand = daysUnless(/^-/, message('negative-days'));
+export const parseCredit = daysUnless(/^0\.0$/, message('zero-credit'));
+
+export const REMOVE = 'remove';
+const isRemoval = isOneOf(vocabulary.REMOVE);
+
+export const parseOpening: Parser = (shown, exact, thisYear) => {
+  const days = parseDays(shown, exact, thisYear);
+  return typeof days !== 'string' && isRemoval(shown) ? REMOVE : days;
 };
 
 const wholeNumber =
-  (least: number, most: number, advice: string): Parser =>
+  (least: number, most: number, cause: Cause): Parser =>
   (shown, exact) => {
-    const [, digits] = /^(\d+)(?:[.,]00?)?$/.exec(exact ?? withLatinDigits(shown)) ?? [];
-    return Number(digits) >= least && Number(digits) <= most ? String(Number(digits)) : new Invalid(advice);
+    const [, digits] = /^(\d+)(?:[.,]00?)?$/.exec(exact ?? withoutUnit(shown)) ?? [];
+    return Number(digits) >= least && Number(digits) <= most ? String(Number(digits)) : cause;
   };
 
-export const parseYear = wholeNumber(1900, 2999, 'Write one calendar year in four digits, such as 2027.');
-
-export const parseMaximum = wholeNumber(
-  1,
-  MOST_DAYS,
-  `Write a whole number of days from 1 to ${MOST_DAYS}, or leave the cell empty for no limit.`,
+export const parseYear = wholeNumber(1900, 2999, message('not-a-year'));
+export const parseRate = orNothing(
+  wholeNumber(1, HIGHEST_RATE, message('not-a-rate', { limit: HIGHEST_RATE })),
 );
+
+const isUnlimited = isOneOf(vocabulary.NO_LIMIT);
+
+/** A limit of "Nil" could mean no limit or no days, so it is refused. */
+const limit =
+  (parse: Parser): Parser =>
+  (shown, exact, thisYear) => {
+    if (isZero(shown)) return message('not-days');
+    return isUnlimited(shown) || saysNothing(shown) ? '' : parse(shown, exact, thisYear);
+  };
+
+export const parseMaximum = limit(wholeNumber(1, MOST_DAYS, message('not-a-maximum', { limit: MOST_DAYS })));
+export const parseCarryLimit = limit(parseDaysInHand);
+
+const isEveryOffice = isOneOf(vocabulary.EVERY_OFFICE);
+
+export const parseOfficeOrAll = orNothing((shown) => (isEveryOffice(shown) ? '' : shown));

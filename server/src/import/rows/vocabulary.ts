@@ -1,0 +1,264 @@
+/**
+ * The words that offices use in their sheets, in English and Hindi. To teach the import another spelling, add
+ * it here. Case, spaces and punctuation never matter.
+ */
+import type { Section } from '@employee-records/core';
+
+const list = (words: string) => words.split(',').map((word) => word.trim());
+
+/** Every way to follow a word of the first list with one of the second. A list may hold an empty word. */
+const pairs = (first: string, second: string) =>
+  list(first).flatMap((start) => list(second).map((end) => `${start} ${end}`));
+
+/** A column's headings, the surest first. A later group counts only in a sheet that has none of an earlier one. */
+export type Spellings = string[][];
+
+const PERSON = `employee, employees, emp, staff, official, officer, officer/official, officer/employee,
+  employee/officer, personnel, incumbent, teacher, government servant, govt servant`;
+const PERSON_HI = 'कर्मचारी, कार्मिक, कर्मी, अधिकारी/कर्मचारी, शिक्षक, शासकीय सेवक, सरकारी सेवक';
+const CODE = 'code, cd, id, id no, no, num, number';
+const CODE_HI = 'कोड, आईडी, संख्या, सं, क्रमांक, नंबर, कोड संख्या';
+const OFFICER = `reporting officer, reporting officer's, reporting manager, reporting authority, reports to, reporting to,
+  controlling officer, supervisor, manager, leave approver`;
+const OFFICER_HI = 'रिपोर्टिंग अधिकारी, प्रतिवेदक अधिकारी, नियंत्रक अधिकारी, नियंत्रण अधिकारी';
+
+export const HEADINGS = {
+  employeeCode: [
+    [...pairs('employee, emp, staff, personnel', CODE), ...pairs(PERSON_HI, CODE_HI), 'ecode'],
+    [
+      ...pairs('ehrms, hrms, pmis, manav sampada', `${CODE}, employee code, emp code`),
+      ...pairs('मानव संपदा, मानव सम्पदा, ई-एचआरएमएस, एचआरएमएस', CODE_HI),
+    ],
+    list('code, code no, id, id no, unique id, कोड, कोड संख्या, आईडी'),
+    ['employee'],
+  ],
+  personName: [
+    [
+      ...pairs(PERSON, 'name, full name'),
+      ...pairs('name of, name of the', PERSON),
+      ...list('full name, name in english, name english'),
+    ],
+    [...pairs(`${PERSON_HI}, अधिकारी`, 'नाम, का नाम'), ...list('नाम, पूरा नाम')],
+  ],
+  designation: [
+    pairs(', present, current, employee', 'designation, designation name, desig, desgn, job title'),
+    pairs(', वर्तमान', 'पदनाम, पद, पद का नाम, धारित पद'),
+    list(
+      'post, post name, post held, present post, name of post, name of the post, position, job position, rank',
+    ),
+  ],
+  office: [
+    [
+      ...pairs(', present, current', 'office, office name, posting office, office of posting'),
+      ...pairs('name of, name of the', 'office'),
+    ],
+    pairs(', वर्तमान', 'कार्यालय, कार्यालय का नाम, तैनाती कार्यालय'),
+    [
+      ...pairs(', present, current', 'place of posting, posting place, posting, posted at, place of work'),
+      ...pairs('तैनाती, वर्तमान तैनाती, पदस्थापना, पदस्थापन, वर्तमान पदस्थापना', ', स्थल, स्थान, का स्थान'),
+    ],
+    list('branch, location, work location, workplace, station, current station, school, school name, शाखा'),
+  ],
+  department: [
+    [
+      ...pairs('department, dept, deptt, parent department', ', name'),
+      ...pairs('name of, name of the', 'department, deptt'),
+    ],
+    list('विभाग, विभाग का नाम, मूल विभाग'),
+  ],
+  officerCode: [
+    [
+      ...pairs(OFFICER, `${CODE}, employee code, employee id, ehrms code`),
+      ...pairs(OFFICER_HI, `${CODE_HI}, का कोड`),
+    ],
+    list(`${OFFICER}, ${OFFICER_HI}`),
+  ],
+  active: [
+    list('is active, active/inactive, in service, सक्रिय, कार्यरत'),
+    [...pairs(', employee, service, working', 'status'), ...list('स्थिति, सेवा स्थिति')],
+  ],
+  previousCode: [list('previous employee code, पिछला कोड, पिछला कर्मचारी कोड')],
+
+  typeCode: [list('leave code, leave type code, short name, abbreviation, कोड, अवकाश कोड')],
+  typeName: [list('leave name, leave type name, leave type, नाम, अवकाश का नाम, अवकाश का प्रकार')],
+  halfDay: [list('half day, allow half day, half day allowed, आधा दिन')],
+  maximum: [list('maximum days per application, max days at a time, एक बार में अधिकतम दिन')],
+  carriesForward: [list('carry forward, is carry forward, अग्रेनीत')],
+  carryLimit: [list('carry forward limit, maximum carry forwarded leaves, अग्रेनीत सीमा')],
+  hindiName: [list('hindi name, name in hindi, हिंदी नाम, हिन्दी नाम')],
+
+  leaveType: [
+    list(
+      'leave type code, leave code, type of leave, kind of leave, nature of leave, अवकाश का प्रकार, अवकाश प्रकार',
+    ),
+    list('leave, leave name, type, अवकाश, छुट्टी का प्रकार'),
+  ],
+  year: [list('leave year, calendar year, वर्ष, साल, कैलेंडर वर्ष')],
+  opening: [
+    list(`opening balance, opening bal, op bal, ob, entitlement, new leaves allocated, प्रारंभिक शेष, प्रारम्भिक शेष,
+      आरंभिक शेष, प्रारंभिक`),
+    list('balance, leave balance, bal, leave at credit, शेष, अवकाश शेष, शेष अवकाश, अवशेष'),
+  ],
+
+  date: [
+    list(
+      'दिनांक, तारीख, तिथि, holiday date, credit date, date of credit, effective date, w.e.f., जमा की तारीख',
+    ),
+  ],
+  creditDays: [list('no of days, number of days, days credited, credit, दिन, दिवस, दिनों की संख्या, जमा दिन')],
+  orderNumber: [
+    [...pairs('order, office order, sanction order, go', ', no, number'), ...pairs('आदेश', `, ${CODE_HI}`)],
+  ],
+  note: [list('notes, remarks, remark, टिप्पणी, अभ्युक्ति')],
+  holidayName: [
+    [
+      ...pairs(', name of, name of the', 'holiday, holidays, festival, occasion'),
+      ...list('holiday name, description'),
+      ...pairs('छुट्टी, अवकाश, त्योहार, त्यौहार, पर्व, अवसर', ', का नाम'),
+    ],
+  ],
+
+  section: [list('service book section, book section, खंड, खण्ड, भाग')],
+  title: [list('entry, entry title, शीर्षक, प्रविष्टि'), list('particulars, description, विवरण')],
+  fromDate: [
+    list(`date from, from dt, form date, start date, starting date, period from, दिनांक से, से दिनांक, आरंभ तिथि,
+      प्रारंभ तिथि, प्रारम्भ तिथि, आरंभ की तारीख`),
+    list('from, start, since, w.e.f., with effect from, effective from, effective date, from year, से, कब से'),
+    list('date, दिनांक, तारीख, तिथि'),
+  ],
+  toDate: [
+    list('date to, to dt, end date, ending date, period to, दिनांक तक, तक दिनांक, समाप्ति तिथि, अंतिम तिथि'),
+    list('to, end, till, until, up to, effective to, to year, तक, कब तक'),
+  ],
+} satisfies Record<string, Spellings>;
+
+/** Other systems split a name over these columns. */
+export const NAME_PARTS = [
+  list('first name, given name, प्रथम नाम'),
+  list('middle name, मध्य नाम'),
+  list('last name, surname, family name, उपनाम, अंतिम नाम'),
+];
+
+export const SERIAL_HEADINGS = [
+  ...pairs('s, sl, sr, ser, serial', 'no, n, number'),
+  ...list('no, sl, sr, serial, क्र, क्रम, क्रमांक, क्र सं, क्रम सं, क्रम संख्या, स क्र'),
+];
+
+/** What a list of holidays may also have, and still be nothing else. */
+export const HOLIDAY_EXTRAS =
+  list(`day, days, weekday, day of week, day of the week, month, year, saka date, remarks,
+  दिन, वार, माह, वर्ष, शक संवत, टिप्पणी`);
+
+/** Beside a leave type in a heading, as in "EL (days)". The headings of `opening` may stand there too. */
+export const BESIDE_A_TYPE = list(', opening, days, leave, leaves, दिन, अवकाश');
+
+/** How a remark in brackets begins when it does not change a heading's meaning, as in "From (dd/mm/yyyy)". */
+export const HEADING_HINTS =
+  list(`dd, yyyy, yes, y/n, days, in days, required, optional, mandatory, if any, as on, as per,
+  in capital, in block, in full, shri, s/shri, sh, smt, sarvashri, mr, श्री, सर्वश्री, हाँ, दिन`);
+
+export const NOTHING = list(
+  `NA, nil, null, none, not applicable, not available, लागू नहीं, उपलब्ध नहीं, कोई नहीं, निरंक`,
+);
+export const NO_CODE_YET = list(
+  'awaited, not allotted, not generated, applied for, pending, TBD, प्रतीक्षित, आवंटित नहीं',
+);
+export const NO_LIMIT = list('no limit, unlimited, कोई सीमा नहीं, असीमित');
+export const EVERY_OFFICE = list('all, all offices, everyone, सभी, सभी कार्यालय, समस्त');
+export const ZERO = list('nil, zero, शून्य, निरंक, निल');
+export const REMOVE = list('remove, हटाएँ, हटायें');
+export const DAY_UNITS = list('days, day, दिन, दिवस');
+
+export const YES = list('yes, y, true, t, 1, हाँ, हा, जी हाँ');
+export const NO = list('no, n, false, f, 0, नहीं, नही');
+export const SERVING = list('active, working, serving, in service, सक्रिय, कार्यरत, सेवारत');
+export const LEFT =
+  list(`inactive, not active, left, retired, superannuated, resigned, terminated, dismissed, deceased,
+  expired, निष्क्रिय, सेवानिवृत्त, त्यागपत्र, मृत, दिवंगत`);
+
+export const DITTO = list(
+  'do, ditto, same as above, as above, वही, तदैव, तथैव, उपरोक्त, उपर्युक्त, उपरोक्तानुसार, यथोपरि, यथोक्त',
+);
+export const DITTO_MARKS = ['"', '""', "''", ',,', '〃', '”', '“', '„', '’’'];
+
+/** These lists are looked for among a cell's words. */
+export const VACANT = list('vacant, vaccant, vacancy, unfilled, रिक्त, पद खाली, खाली पद');
+export const SIGNATURE = list(
+  'sd/-, signature, signed, countersigned, prepared by, checked by, हस्ताक्षर, हस्ता, ह/-, ह०/-, ह0/-',
+);
+export const TOTAL = list('total, totals, subtotal, योग, महायोग, कुल');
+export const CAPTION =
+  list(`group, class, cadre, category, staff, officers, officials, posts, office, section,
+  branch, division, wing, directorate, department, establishment, note, date, dated, place, page, copy to, contd,
+  समूह, श्रेणी, वर्ग, संवर्ग, कार्यालय, अनुभाग, शाखा, विभाग, स्थापना, नोट, टिप्पणी, दिनांक, स्थान, पृष्ठ, प्रतिलिपि`);
+
+/** Ways to number the columns under a header, besides 1, 2, 3. */
+export const COLUMN_NUMBERINGS = ['i, ii, iii', 'a, b, c', 'क, ख, ग'].map(list);
+
+export const NO_END =
+  list(`till date, to date, up to date, till now, till today, present, till present, at present, current,
+  continuing, continue, continued, contd, ongoing, onwards, अब तक, अभी तक, आज तक, वर्तमान, वर्तमान तक, अद्यतन, जारी, निरंतर`);
+
+/** What databases write for no date. */
+export const EMPTY_DATES = list(
+  '0000-00-00, 0001-01-01, 1899-12-30, 1900-01-00, 1900-01-01, 4712-12-31, 9999-01-01, 9999-12-31',
+);
+
+/** A month may be cut short, to three letters or more. */
+export const MONTHS = [
+  'january, जनवरी',
+  'february, फरवरी',
+  'march, मार्च',
+  'april, अप्रैल, अप्रेल',
+  'may, मई',
+  'june, जून',
+  'july, जुलाई',
+  'august, अगस्त',
+  'september, सितंबर, सितम्बर',
+  'october, अक्टूबर, अक्तूबर',
+  'november, नवंबर, नवम्बर',
+  'december, दिसंबर, दिसम्बर',
+].map(list);
+
+export const WEEKDAYS = [
+  'sunday, sundays, sun, रविवार, इतवार',
+  'monday, mondays, mon, सोमवार',
+  'tuesday, tuesdays, tue, मंगलवार',
+  'wednesday, wednesdays, wed, बुधवार',
+  'thursday, thursdays, thu, गुरुवार, बृहस्पतिवार',
+  'friday, fridays, fri, शुक्रवार',
+  'saturday, saturdays, sat, शनिवार',
+].map(list);
+
+/** Every week, and then the first to the fifth of a month. */
+export const WEEKS = [
+  '',
+  '1st, first, पहला, प्रथम',
+  '2nd, second, दूसरा, द्वितीय',
+  '3rd, third, तीसरा, तृतीय',
+  '4th, fourth, चौथा, चतुर्थ',
+  '5th, fifth, पाँचवाँ, पंचम',
+].map((week) => pairs(', every, all, हर, प्रत्येक', week));
+
+export const SECTION_NAMES: Record<Section, string[]> = {
+  personal: list('personal details, personal information, व्यक्तिगत, व्यक्तिगत विवरण'),
+  education: list('qualification, educational qualification, शिक्षा, शैक्षिक योग्यता, शैक्षणिक योग्यता'),
+  family: list('family details, परिवार, पारिवारिक विवरण'),
+  training: list('training details, प्रशिक्षण'),
+  joining: list('joining details, कार्यभार ग्रहण, नियुक्ति'),
+  leave: list('leave history, अवकाश, अवकाश विवरण, अवकाश इतिहास'),
+  tour: list('tour history, दौरा, दौरे, दौरा विवरण, दौरा इतिहास'),
+  salary: list('pay, salary details, वेतन, वेतन विवरण'),
+  service: list('service history, सेवा, सेवा विवरण, सेवा इतिहास'),
+};
+
+/** A leave type whose name is in one of these lists also answers to the rest of it. */
+export const LEAVE_NAMES = [
+  'casual leave, casual, CL, आकस्मिक अवकाश, आकस्मिक',
+  'earned leave, earned, EL, अर्जित अवकाश, उपार्जित अवकाश, अर्जित',
+  'half pay leave, half pay, HPL, अर्धवेतन अवकाश, अर्द्धवेतन अवकाश, अर्धवैतनिक अवकाश',
+  'medical leave, medical, चिकित्सा अवकाश, चिकित्सीय अवकाश',
+  'commuted leave, commuted, परिवर्तित अवकाश, लघुकृत अवकाश',
+  'maternity leave, maternity, प्रसूति अवकाश, मातृत्व अवकाश',
+  'child care leave, CCL, बाल्य देखभाल अवकाश, संतान पालन अवकाश',
+].map(list);
