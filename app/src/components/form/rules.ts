@@ -1,6 +1,6 @@
 import type { FieldFault, FieldFaults, Parsed } from '@employee-records/core';
 import type { FieldError, FieldErrors, FieldValues, Path, Resolver, UseFormSetError } from 'react-hook-form';
-import { type Failure, refusalIn } from '../../store/outside';
+import { type Failure, refusalIn } from '../../services/failure';
 import { faultText } from '../../strings/format';
 
 type FaultError = FieldError & { fault?: FieldFault };

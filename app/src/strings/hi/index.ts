@@ -1,3 +1,6 @@
+import type { en } from '../en';
+import type { Translation } from '../translation';
+import { account } from './account';
 import { applications } from './applications';
 import { approvals } from './approvals';
 import { balances } from './balances';
@@ -6,9 +9,11 @@ import { forms } from './forms';
 import { home } from './home';
 import { rules } from './rules';
 import { serviceBook } from './serviceBook';
+import { sync } from './sync';
 
-export const hi = {
+export const hi: Translation<typeof en> = {
   rules,
+  ...account,
   ...applications,
   ...approvals,
   ...balances,
@@ -16,4 +21,5 @@ export const hi = {
   ...forms,
   ...home,
   ...serviceBook,
+  ...sync,
 };
