@@ -1,10 +1,13 @@
 import { requiredText } from '@employee-records/core';
 import * as wire from '@employee-records/core/office';
+import { IMPORT_TABLES } from '@employee-records/core/import-messages';
 import { employee, pageOf } from '@employee-records/core/replies';
+import multipart from '@fastify/multipart';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context.js';
 import type { Api } from '../http/api.js';
+import { templateOf } from '../import/import.js';
 import { EXPORT_FILES, streamExport } from '../reports/export.js';
 import { readRegister } from '../reports/register.js';
 import { changeKind, correct, record } from './applications.js';
@@ -15,6 +18,7 @@ import { readOverview, readPersonFile, searchPeople } from './people.js';
 import { changeOfficer, handBack, handOver, sendToPresentOfficer } from './reporting-lines.js';
 import { enterFinished, reportScope } from './reports.js';
 import { readToDo, readToDoList } from './to-do.js';
+import { upload } from './uploads.js';
 import { readProgress, writeOnce } from './write.js';
 
 const headers = z.looseObject({ 'idempotency-key': requiredText(255).optional() });
@@ -83,6 +87,15 @@ function reads(api: Api, context: Context): void {
       const rows = streamExport(context, file, { ...query, scope: reportScope(clerk), forClerk: true });
       return asDownload(reply, file).send(rows);
     },
+  );
+  api.get(
+    '/office/templates/:table',
+    forClerks(
+      'The headings of a file to upload',
+      { params: z.object({ table: z.enum(IMPORT_TABLES) }) },
+      csv,
+    ),
+    ({ params: { table } }, reply) => asDownload(reply, `${table}.csv`).send(templateOf(table)),
   );
   api.get(
     '/office/log',
@@ -200,4 +213,16 @@ function writes(api: Api, context: Context): void {
 export async function officeRoutes(api: Api, context: Context): Promise<void> {
   reads(api, context);
   writes(api, context);
+  await api.register(async (uploads: Api) => {
+    await uploads.register(multipart);
+    uploads.post(
+      '/office/uploads',
+      forClerks(
+        'Preview or import files, sent as multipart/form-data',
+        { headers, querystring: wire.uploadQuery },
+        z.looseObject({}),
+      ),
+      (request) => upload(context, request),
+    );
+  });
 }

@@ -1,0 +1,63 @@
+import type { ImportReport } from '@employee-records/core/import-messages';
+import * as wire from '@employee-records/core/office';
+import { employee, pageOf } from '@employee-records/core/replies';
+import * as z from 'zod';
+import { type Call, json } from '../services/http';
+
+/** Work for a whole state can take minutes. */
+const timeoutMs = 15 * 60_000;
+
+const get = <Data>(path: string, reply: z.ZodType<Data>, params?: object): Call<Data> => ({
+  url: `/office/${path}`,
+  params,
+  read: json(reply),
+});
+
+const post =
+  <Data>(path: string, reply: z.ZodType<Data>) =>
+  (data: object): Call<Data> => ({ ...get(path, reply), method: 'POST', data, timeoutMs });
+
+type Paged = { cursor?: string; limit?: number };
+
+export const getOverview = () => get('overview', wire.overview);
+export const getToDo = () => get('to-do', wire.toDo);
+export const getToDoList = ({ list, ...page }: Paged & { list: wire.ToDoList }) =>
+  get(`to-do/${list}`, pageOf(wire.toDoItem), page);
+export const getPeople = (query: Paged & { q: string; office?: string }) =>
+  get('people', pageOf(employee), query);
+export const getPerson = (id: string) => get(`people/${encodeURIComponent(id)}`, wire.personFile);
+export const getRegister = (query: Paged & { month: string }) =>
+  get('register', pageOf(wire.registerRow), query);
+export const getLog = (query: Paged & { employeeId?: string; date?: string }) =>
+  get('log', pageOf(wire.logEntry), query);
+export const getProgress = (idempotencyKey: string) => ({
+  ...get('progress', wire.progressReply),
+  idempotencyKey,
+});
+
+/** A browser drops the byte-order mark as it reads, and Excel needs it to show Hindi. */
+export const getFile = (path: string, params?: object): Call<Blob> => ({
+  url: `/office/${path}`,
+  params,
+  timeoutMs,
+  read: ({ text }) => new Blob(['\uFEFF', text], { type: 'text/csv' }),
+});
+
+export const issueCodes = post('codes', wire.codesReply);
+export const credit = post('credits', wire.creditReply);
+export const recordLeave = (id: string) => post(`people/${id}/leave`, wire.deskApplication);
+export const correct = (id: string) => post(`applications/${id}/correct`, wire.deskApplication);
+export const changeKind = (id: string) => post(`applications/${id}/change-kind`, wire.deskApplication);
+export const changeOfficer = (id: string) => post(`people/${id}/officer`, wire.movedReply);
+export const reassign = (id: string) => post(`people/${id}/reassign`, wire.movedReply);
+export const handOver = post('handovers', wire.movedReply);
+export const handBack = (id: string) => post(`handovers/${id}/back`, wire.movedReply);
+export const enterInBooks = post('book-entries', wire.bookEntriesReply);
+
+const importReport = z.custom<ImportReport>((reply) => 'faultCount' in Object(reply));
+
+export function upload(files: File[], params: Partial<wire.UploadQuery>): Call<ImportReport> {
+  const form = new FormData();
+  for (const file of files) form.append('files', file);
+  return { ...post('uploads', importReport)(form), params };
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Field } from '../../components/form/Field';
+import { Searchbar } from '../../components/Searchbar';
+import { getPeople } from '../calls';
+import { Wrap } from '../parts/arrangement';
+import { FilterField, type Typed, useSettled } from '../parts/fields';
+import { PersonRow } from '../parts/PersonRow';
+import { Pages } from '../parts/Table';
+import { usePlace } from '../places';
+import { t } from '../strings';
+
+export function PeoplePage() {
+  const place = usePlace();
+  const [typed, setTyped] = useState(place.q);
+  const { control, watch } = useForm<Typed>({ defaultValues: { office: '' } });
+  const query = { q: useSettled(typed), office: watch('office') || undefined };
+
+  function search(text: string) {
+    setTyped(text);
+    place.keepSearch(text);
+  }
+  return (
+    <Card>
+      <Wrap width={280}>
+        <Field label={t('people.search')} error={undefined}>
+          <Searchbar
+            autoFocus
+            label={t('people.search')}
+            placeholder={t('people.example')}
+            value={typed}
+            onChangeText={search}
+          />
+        </Field>
+        <FilterField control={control} name="office" />
+      </Wrap>
+      <Pages call={(page) => getPeople({ ...query, ...page })} empty={t('people.none')}>
+        {(people) => (
+          <View>
+            {people.map((person) => (
+              <PersonRow
+                key={person.id}
+                person={person}
+                remark={person.active ? undefined : t('person.left')}
+              />
+            ))}
+          </View>
+        )}
+      </Pages>
+    </Card>
+  );
+}

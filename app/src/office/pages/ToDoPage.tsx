@@ -1,0 +1,80 @@
+import { TO_DO_LISTS, type ToDoItem, type ToDoList } from '@employee-records/core/office';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { NotYet, Placeholder } from '../../components/Placeholder';
+import { Text } from '../../components/Text';
+import { dayText, figureText, leaveTypeText, rangeText } from '../../strings/format';
+import { getToDo, getToDoList } from '../calls';
+import { Wrap } from '../parts/arrangement';
+import { PersonRow } from '../parts/PersonRow';
+import { Pages } from '../parts/Table';
+import { type PageName, usePlace } from '../places';
+import { useRead } from '../store';
+import { countText, t } from '../strings';
+import { View } from 'react-native';
+
+/** The pages that put a whole list right at once. Each row leads to the person, where the other fixes are. */
+const FIXES: Partial<Record<ToDoList, PageName[]>> = {
+  'no-balance': ['credit', 'upload'],
+  'never-signed-in': ['slips'],
+};
+
+function remarkOn({ application, officer, deficits }: ToDoItem): string | undefined {
+  if (!application)
+    return deficits
+      ?.map(
+        ({ leaveType, year, available }) => `${leaveTypeText(leaveType)} ${year}: ${figureText(available)}`,
+      )
+      .join(', ');
+  return t('toDo.application', {
+    dates: rangeText(application),
+    officer: officer?.name ?? t('outsideOfficer'),
+    date: dayText(application.createdAt),
+  });
+}
+
+function ListCard({ list, items, total }: { list: ToDoList; items: ToDoItem[]; total: number }) {
+  const { id, open } = usePlace();
+  return (
+    <Card title={`${t(`toDo.${list}.title`)} (${countText(total)})`}>
+      <Text variant="small">{t(`toDo.${list}.help`)}</Text>
+      <View>
+        {items.map((item, index) => (
+          <PersonRow key={index} person={item.person} remark={remarkOn(item)} />
+        ))}
+      </View>
+      <Wrap>
+        {FIXES[list]?.map((page) => (
+          <Button
+            key={page}
+            label={t('toDo.goTo', { page: t(`pages.${page}`) })}
+            onPress={() => open(page)}
+          />
+        ))}
+        {id !== list && total > items.length && (
+          <Button look="outline" label={t('toDo.showAll')} onPress={() => open('to-do', list)} />
+        )}
+      </Wrap>
+    </Card>
+  );
+}
+
+function EveryList() {
+  const source = useRead(getToDo());
+  const lists = source.data;
+  if (!lists) return <NotYet source={source} />;
+  const stuck = TO_DO_LISTS.filter((list) => lists[list].total > 0);
+  if (stuck.length === 0) return <Placeholder icon="check" title={t('toDo.none')} />;
+  return stuck.map((list) => <ListCard key={list} list={list} {...lists[list]} />);
+}
+
+export function ToDoPage() {
+  const { id } = usePlace();
+  const list = TO_DO_LISTS.find((name) => name === id);
+  if (!list) return <EveryList />;
+  return (
+    <Pages call={(page) => getToDoList({ list, ...page })} empty={t('toDo.none')}>
+      {(items, total) => <ListCard list={list} items={items} total={total} />}
+    </Pages>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Person } from '@employee-records/core';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '../../components/Button';
+import { failureText } from '../../components/failureText';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { refusalIn } from '../../services/failure';
+import { colour } from '../../theme';
+import { getFile } from '../calls';
+import { type Sender, useSender } from '../store';
+import { personText, t } from '../strings';
+import { mdiDownload } from '@mdi/js';
+
+/** How far a long request has come, or why it failed. */
+export function SendingStatus({
+  sender: { percent, error },
+}: {
+  sender: Pick<Sender<unknown>, 'percent' | 'error'>;
+}) {
+  if (error) {
+    const code = refusalIn(error)?.code;
+    if (code === 'key-reused') return <Notice tone="warning" text={t('sending.earlierTry')} />;
+    return <Notice text={failureText(error)} detail={code ? undefined : t('sending.safeToRepeat')} />;
+  }
+  if (percent === undefined) return null;
+  return (
+    <View>
+      <Text variant="small">{t('sending.working')}</Text>
+      <progress
+        aria-label={t('sending.working')}
+        max={100}
+        value={percent || undefined}
+        style={{ width: '100%', accentColor: colour.primary }}
+      />
+    </View>
+  );
+}
+
+export const LeftOut = ({ people }: { people: Person[] }) =>
+  people.length > 0 && (
+    <Notice
+      tone="warning"
+      text={t('sending.leftOut', { names: people.map(personText).join(', ') })}
+      detail={t('sending.leftOutWhy')}
+    />
+  );
+
+interface DownloadProps extends Pick<ButtonProps, 'label'> {
+  path: string;
+  params?: object;
+  saveAs: string;
+}
+
+export function DownloadButton({ label, path, params, saveAs }: DownloadProps) {
+  const sender = useSender<Blob>({ writes: false });
+  async function download() {
+    const { data } = await sender.send(getFile(path, params));
+    if (!data) return;
+    const href = URL.createObjectURL(data);
+    Object.assign(document.createElement('a'), { href, download: saveAs }).click();
+    URL.revokeObjectURL(href);
+  }
+  return (
+    <>
+      <Button
+        look="outline"
+        icon={{ path: mdiDownload }}
+        label={label}
+        busy={sender.sending}
+        onPress={download}
+      />
+      <SendingStatus sender={sender} />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { createHash } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { invalid } from '@employee-records/core';
+import type { ImportReport } from '@employee-records/core/import-messages';
+import { LARGEST_UPLOAD_BYTES, MOST_UPLOADED_FILES, type UploadQuery } from '@employee-records/core/office';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../context.js';
+import { importFiles, percentOf } from '../import/import.js';
+import { Refused } from '../refused.js';
+import { clerkOf } from './clerks.js';
+import { addToLog } from './log.js';
+import { scopeSql } from './scope.js';
+import { writeOnce, type Desk, type WriteRequest } from './write.js';
+
+type UploadRequest = FastifyRequest & WriteRequest & { query: UploadQuery };
+
+async function saveFiles(request: FastifyRequest, folder: string) {
+  const files: { path: string; name: string; digest: string }[] = [];
+  let bytes = 0;
+  const limits = { fileSize: LARGEST_UPLOAD_BYTES + 1, files: MOST_UPLOADED_FILES, fields: 0 };
+  for await (const { file, filename } of request.files({ limits })) {
+    const path = join(folder, `${files.length}${/\.\w{1,8}$/.exec(filename)?.[0] ?? ''}`);
+    const digest = createHash('sha256');
+    const counted = file.map((chunk: Buffer) => {
+      bytes += chunk.length;
+      if (bytes > LARGEST_UPLOAD_BYTES) throw new Refused({ code: 'too-large' });
+      digest.update(chunk);
+      return chunk;
+    });
+    await pipeline(counted, createWriteStream(path));
+    files.push({ path, name: filename, digest: digest.digest('hex') });
+  }
+  if (files.length === 0) throw new Refused(invalid('files', { code: 'required' }));
+  return files;
+}
+
+function load(
+  { database }: Context,
+  desk: Desk,
+  files: { path: string; name: string }[],
+  query: UploadQuery,
+) {
+  const { transaction, clerk, now } = desk;
+  const { id, underId } = clerk;
+  return importFiles({ ...database, transaction: (work) => work(transaction) }, files, {
+    now,
+    overwrite: query.overwrite,
+    dryRun: query.confirm === undefined,
+    expect: query.confirm,
+    clerk: {
+      id,
+      clerks: 'select employee_id from clerks',
+      scope: underId === null ? null : (employees) => scopeSql(underId, employees),
+    },
+    onProgress: (phase, share) => desk.reportProgress(percentOf(phase, share)),
+    async afterWrite(_, report) {
+      // An import can wait long for its turn, and the clerk may have been removed meanwhile.
+      if ((await clerkOf(transaction, id)).underId !== underId) throw new Refused({ code: 'not-allowed' });
+      const touched = await transaction.query<{ id: string }>(
+        'select distinct employee_id as id from touched_employees',
+      );
+      const tables = report.tables.filter((table) => table.added + table.changed + table.removed > 0);
+      const details = { tables: tables.map(({ tableId }) => tableId) };
+      if (tables.length > 0)
+        await addToLog(
+          desk,
+          { action: 'upload', details },
+          touched.map((row) => row.id),
+        );
+    },
+  });
+}
+
+/** The files come once for the preview and again to confirm, so no server keeps them in between. */
+export async function upload(context: Context, request: UploadRequest): Promise<ImportReport> {
+  const folder = await mkdtemp(join(tmpdir(), 'employee-records-upload-'));
+  try {
+    const files = await saveFiles(request, folder);
+    await request.checkAccess();
+    const { clerk, url, headers, query } = request;
+    return await writeOnce(
+      context,
+      { clerk, url, headers, body: files.map(({ name, digest }) => [name, digest]) },
+      (desk) => load(context, desk, files, query),
+      (report) => !report.dryRun && !report.stale && report.faultCount === 0,
+    );
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
