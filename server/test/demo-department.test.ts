@@ -1,5 +1,6 @@
 import { dateInIndia, SECTIONS, STATUSES, yearOf } from '@employee-records/core';
 import { expect, test } from 'vitest';
+import { balancesOf } from '../src/balances/balances.js';
 import { loadDemoDepartment } from '../src/demo/department.js';
 import { verifyRecords } from '../src/reports/verify.js';
 import { describeOnBoth } from './support/databases.js';
@@ -23,7 +24,7 @@ describeOnBoth('the demo department', (context) => {
     const year = yearOf(today);
     await loadDemoDepartment(context.database, now);
 
-    const { employees, openings, entries } = await stored();
+    const { employees, entries } = await stored();
     expect(Object.fromEntries(employees.map(({ code, officer }) => [code, officer]))).toMatchObject({
       100001: '100002',
       100002: '100005',
@@ -31,9 +32,21 @@ describeOnBoth('the demo department', (context) => {
       100004: '100005',
       100005: null,
     });
-    expect(openings.filter(({ code, type }) => code === '100001' && type === 'EL')).toMatchObject(
-      [year - 1, year, year + 1].map((each) => ({ year: each, opening: 30 })),
+    expect(await sql('select employee_code from clerks join employees on id = employee_id')).toEqual([
+      { employee_code: '100007' },
+    ]);
+
+    const ids = (
+      await sql(`select id from employees where employee_code in ('100001', '100002') order by employee_code`)
+    ).map(({ id }) => id);
+    const balances = await balancesOf(context.database, ids, year);
+    const [asha, rajinder] = ids.map((id) =>
+      balances.get(id)!.filter((one) => one.leaveTypeCode === 'EL' && one.year >= year),
     );
+    expect(asha).toMatchObject(
+      [year, year + 1].map((year) => ({ year, opening: 30, available: 30, usable: 30 })),
+    );
+    expect(rajinder[0]).toMatchObject({ stated: false, opening: today < `${year}-07-01` ? 210 : 225 });
 
     const sectionsOf = (owner: string) =>
       new Set(entries.filter(({ code }) => code === owner).map(({ section }) => section));
@@ -54,12 +67,12 @@ describeOnBoth('the demo department', (context) => {
       );
     expect(applications.filter(({ code }) => code === '100001')).toEqual([]);
     expect(statusesOf('100003')).toEqual(new Set(STATUSES));
-    expect(statusesOf('100004')).toEqual(new Set(['pending']));
+    expect(statusesOf('100004')).toEqual(new Set(['approved', 'pending']));
     expect(applications.map(({ kind }) => kind)).toContain('tour');
     expect(applications.filter(({ status_since }) => new Date(status_since) > now)).toEqual([]);
 
     const findings: unknown[] = [];
-    await verifyRecords(context.database, (finding) => findings.push(finding));
+    await verifyRecords(context.database, (finding) => findings.push(finding), now);
     expect(findings).toEqual([]);
   });
 });
