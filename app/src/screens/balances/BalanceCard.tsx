@@ -1,4 +1,4 @@
-import type { Balance } from '@employee-records/core';
+import type { Balance, LeaveType } from '@employee-records/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -9,6 +9,7 @@ import { Ring } from '../../components/Ring';
 import { Text } from '../../components/Text';
 import { figureText, leaveTypeText } from '../../strings/format';
 import { colour } from '../../theme';
+import { LeaveIcon } from '../applications/KindIcon';
 import { useStack } from '../routes';
 import { hasEnded, outcomeOf, warningOf } from './explain';
 import { Lines } from './Lines';
@@ -25,6 +26,17 @@ export function BalanceWarning({ balance }: { balance: Balance }) {
   );
 }
 
+/** For a type with no figures to show. */
+export const TypeCard = ({ type, notes }: { type: LeaveType; notes: string[] }) => (
+  <Card style={layout.row}>
+    <LeaveIcon type={type} />
+    <View style={layout.fill}>
+      <Text variant="strong" level={2}>{leaveTypeText(type)}</Text>
+      <Lines lines={notes} />
+    </View>
+  </Card>
+);
+
 export function BalanceCard({ balance, notes }: { balance: Balance; notes: string[] }) {
   const { t } = useTranslation();
   const navigation = useStack();
@@ -35,7 +47,7 @@ export function BalanceCard({ balance, notes }: { balance: Balance; notes: strin
       onPress={() => navigation.navigate('Ledger', { type: balance.leaveTypeCode, year: balance.year })}
     >
       <View style={layout.row}>
-        {!ended && <Ring balance={balance} size={64} />}
+        {ended ? <LeaveIcon type={balance.leaveType} /> : <Ring balance={balance} size={64} />}
         <View style={layout.fill}>
           <Text variant="strong">{leaveTypeText(balance.leaveType)}</Text>
           <Lines lines={outcomeOf(balance)} />

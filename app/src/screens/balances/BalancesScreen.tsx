@@ -1,7 +1,6 @@
 import { hasOwnBalance, yearOf } from '@employee-records/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
 import { Choices } from '../../components/Choices';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
@@ -10,11 +9,9 @@ import { useLeaveAccount } from '../../store/balances';
 import { useToday } from '../../store/hooks';
 import { useMe } from '../../store/session/profile';
 import { useSyncOnOpening } from '../../store/source';
-import { leaveTypeText } from '../../strings/format';
-import { BalanceCard } from './BalanceCard';
+import { BalanceCard, TypeCard } from './BalanceCard';
 import { notesOn, termsOfType } from './explain';
 import { holdingsIn } from './holdings';
-import { Lines } from './Lines';
 
 export function BalancesScreen() {
   const { t } = useTranslation();
@@ -54,15 +51,11 @@ export function BalancesScreen() {
           balance ? (
             <BalanceCard key={type.code} balance={balance} notes={notesOn(balance, leaveTypes, thisYear)} />
           ) : (
-            <Card key={type.code} title={leaveTypeText(type)}>
-              <Lines lines={[t('home.notRecorded', { year })]} />
-            </Card>
+            <TypeCard key={type.code} type={type} notes={[t('home.notRecorded', { year })]} />
           ),
         )}
         {others.map((type) => (
-          <Card key={type.code} title={leaveTypeText(type)}>
-            <Lines lines={termsOfType(type, balances)} />
-          </Card>
+          <TypeCard key={type.code} type={type} notes={termsOfType(type, balances)} />
         ))}
       </Page>
     </Screen>

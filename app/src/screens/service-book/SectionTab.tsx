@@ -10,7 +10,7 @@ import { List } from '../../components/scrolling';
 import { Text } from '../../components/Text';
 import { helpContact } from '../../strings/department';
 import { dayText } from '../../strings/format';
-import { space } from '../../theme';
+import { space, TARGET } from '../../theme';
 import { type BookTabs, useStack } from '../routes';
 import { EntryRow } from './EntryRow';
 import { yearIn } from './entryText';
@@ -33,6 +33,7 @@ export function SectionTab({ navigation, route: { name: section, params } }: Bot
   );
   const kind = KINDS.find((name) => name === section);
   const years = [...new Set(entries.flatMap((entry) => yearIn(entry) ?? []))];
+  const long = entries.length >= LONG_SECTION && years.length > 1;
   // A search result or a year opens the list at its entry. Rows differ in height, so scrolling there would mean drawing all above it.
   const newer = Math.max(
     entries.findIndex((entry) => (jump ? yearIn(entry) === jump.year : entry.id === params?.entry)),
@@ -47,10 +48,14 @@ export function SectionTab({ navigation, route: { name: section, params } }: Bot
 
   const header = (
     <View style={styles.header}>
+<View>
+      <Text variant="title" level={2}>
+        {t(`book.sections.${section}`)}
+      </Text>
       <View style={layout.spread}>
         {updatedAt !== '' && <Text variant="caption">{t('book.updated', { date: dayText(updatedAt) })}</Text>}
         <PrintBook section={section} />
-      </View>
+      </View></View>
       {kind && newer === 0 && (
         <>
           <Text variant="small">{t('book.recordedLater')}</Text>
@@ -75,20 +80,12 @@ export function SectionTab({ navigation, route: { name: section, params } }: Bot
 
   return (
     <>
-      <View style={[layout.spread, styles.top]}>
-        <Text variant="title" level={2} style={layout.shrink}>
-          {t(`book.sections.${section}`)}
-        </Text>
-        {entries.length >= LONG_SECTION && years.length > 1 && (
-          <YearJump years={years} chosen={jump?.year} onChoose={startAt} />
-        )}
-      </View>
       <List
         key={jump?.count ?? params?.entry}
         data={shown}
         initialNumToRender={3}
         maxToRenderPerBatch={4}
-        contentContainerStyle={[layout.page, styles.list]}
+        contentContainerStyle={[layout.page, styles.list, long && styles.underYearJump]}
         ListHeaderComponent={header}
         ListEmptyComponent={
           book.data ? (
@@ -111,13 +108,14 @@ export function SectionTab({ navigation, route: { name: section, params } }: Bot
           />
         )}
       />
+      {long && <YearJump years={years} chosen={jump?.year} onChoose={startAt} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { paddingHorizontal: space.page, paddingTop: space.tight, paddingBottom: 4 },
-  list: { gap: 0, paddingTop: 0 },
+  list: { gap: 0, paddingTop: space.tight },
+  underYearJump: { paddingBottom: 2 * TARGET },
   header: { gap: space.tight, paddingBottom: space.tight },
   footer: { paddingTop: space.gap },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { space } from '../../theme';
+import { cardShadow, space } from '../../theme';
 
 interface Props {
   years: readonly string[];
@@ -17,7 +17,7 @@ export function YearJump({ years, chosen, onChoose }: Props) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button look="outline" icon="calendar" label={t('book.goToYear')} onPress={() => setOpen(true)} />
+      <Button style={styles.floating} icon="calendar" label={t('book.goToYear')} onPress={() => setOpen(true)} />
       {open && (
         <Dialog
           title={t('book.goToYear')}
@@ -44,6 +44,7 @@ export function YearJump({ years, chosen, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
+  floating: { position: 'absolute', right: space.page, bottom: space.page, boxShadow: cardShadow },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
-  year: { minWidth: '22.5%', paddingHorizontal: space.tight },
+  year: { flexGrow: 1, minWidth: '22%', maxWidth: '49%', paddingHorizontal: space.tight },
 });

@@ -4,8 +4,8 @@ import { datesOf, factOf } from './entryText';
 import type { Sections } from './sections';
 
 // WebKit repeats no heading from page to page, so the book is cut into pages here, by a cautious count of lines.
-const LINES = { page: 44, cover: 6, sectionHeading: 2.5, betweenEntries: 0.5 };
-const CHARACTERS = { title: 26, halfLine: 34, line: 66 };
+const LINES = { page: 45, cover: 6, sectionHeading: 2.5, betweenEntries: 0.5 };
+const CHARACTERS = { title: 28, halfLine: 34, line: 68 };
 
 const linesOf = (text: string, width: number) =>
   text.split('\n').reduce((lines, line) => lines + Math.max(Math.ceil(line.length / width), 1), 0);

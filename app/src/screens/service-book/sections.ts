@@ -1,8 +1,7 @@
 import { type Section, SECTIONS } from '@employee-records/core';
 import { useMemo } from 'react';
 import type { IconName } from '../../components/Icon';
-import type { BookEntry } from '../../store/service-book';
-import { useBook } from '../../store/service-book';
+import { type BookEntry, useBook } from '../../store/service-book';
 import type { Source } from '../../store/source';
 
 export type Layout = 'record' | 'cards' | 'timeline' | 'years';

@@ -39,7 +39,7 @@ export const serviceBook: Translation<typeof english> = {
     showNewer_one: 'बाद का {{count}} अभिलेख दिखाएँ',
     showNewer_other: 'बाद के {{count}} अभिलेख दिखाएँ',
     goToYear: 'वर्ष चुनें',
-    print: 'प्रिंट करें या पीडीएफ़ बनाएँ',
+    print: 'प्रिंट या पीडीएफ़',
     printHelp: 'प्रति अपने पास रखने के लिए, आगे खुलने वाली विंडो में पीडीएफ़ चुनें।',
     printWhole: 'पूरी पुस्तिका',
     printSection: 'केवल {{section}}',
