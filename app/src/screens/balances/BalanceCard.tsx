@@ -31,7 +31,9 @@ export const TypeCard = ({ type, notes }: { type: LeaveType; notes: string[] }) 
   <Card style={layout.row}>
     <LeaveIcon type={type} />
     <View style={layout.fill}>
-      <Text variant="strong" level={2}>{leaveTypeText(type)}</Text>
+      <Text variant="strong" level={2}>
+        {leaveTypeText(type)}
+      </Text>
       <Lines lines={notes} />
     </View>
   </Card>

@@ -48,14 +48,17 @@ export function SectionTab({ navigation, route: { name: section, params } }: Bot
 
   const header = (
     <View style={styles.header}>
-<View>
-      <Text variant="title" level={2}>
-        {t(`book.sections.${section}`)}
-      </Text>
-      <View style={layout.spread}>
-        {updatedAt !== '' && <Text variant="caption">{t('book.updated', { date: dayText(updatedAt) })}</Text>}
-        <PrintBook section={section} />
-      </View></View>
+      <View>
+        <Text variant="title" level={2}>
+          {t(`book.sections.${section}`)}
+        </Text>
+        <View style={layout.spread}>
+          {updatedAt !== '' && (
+            <Text variant="caption">{t('book.updated', { date: dayText(updatedAt) })}</Text>
+          )}
+          <PrintBook section={section} />
+        </View>
+      </View>
       {kind && newer === 0 && (
         <>
           <Text variant="small">{t('book.recordedLater')}</Text>

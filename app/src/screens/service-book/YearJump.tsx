@@ -17,7 +17,12 @@ export function YearJump({ years, chosen, onChoose }: Props) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button style={styles.floating} icon="calendar" label={t('book.goToYear')} onPress={() => setOpen(true)} />
+      <Button
+        style={styles.floating}
+        icon="calendar"
+        label={t('book.goToYear')}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Dialog
           title={t('book.goToYear')}
