@@ -49,7 +49,8 @@ export const creditRequest = z.strictObject({
   dryRun: flag,
 });
 
-export const recordRequest = leaveSubmission
+export const recordRequest = z
+  .object(leaveSubmission.shape)
   .pick({ leaveTypeCode: true, fromDate: true, toDate: true, halfDay: true })
   .extend({ orderNumber });
 
