@@ -1,0 +1,73 @@
+// Each list runs from the top down. A layer imports from itself and from the layers below it.
+const serverLayers = [
+  'cli',
+  'server.ts|housekeeping.ts',
+  'demo|office',
+  'import|reports',
+  'applications|balances|service-book|changes|accounts',
+];
+const appLayers = ['Root.tsx', 'navigation', 'screens|office', 'components', 'store', 'services|printing'];
+
+const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
+
+/** Whatever is not listed is plumbing, which lies below every layer. */
+function noUpwardImports(root, layers) {
+  const within = (names) => `^${root}/(${names.join('|')})(/|$)`;
+  return layers.map((layer, depth) =>
+    forbid(
+      'no-upward-import',
+      { path: `^${root}/`, pathNot: within(layers.slice(0, depth + 1)) },
+      { path: within([layer]) },
+    ),
+  );
+}
+
+const packages = (names) => `node_modules/(${names.join('|')})/`;
+
+export default {
+  forbidden: [
+    // The store's slices and its state's type name each other, which is gone once compiled.
+    forbid('no-cycle', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    ...noUpwardImports('server/src', serverLayers),
+    ...noUpwardImports('app/src', appLayers),
+    forbid(
+      'core-is-pure',
+      { path: '^core/' },
+      { pathNot: ['^core/', packages(['zod', 'date-fns', '@date-fns'])] },
+    ),
+    forbid('server-shares-only-core', { path: '^server/' }, { path: '^(app|stand-in)/' }),
+    forbid('app-shares-only-core', { path: '^app/' }, { path: '^(server|stand-in)/' }),
+    forbid(
+      'desk-loads-only-through-its-entry',
+      { path: '^app/', pathNot: '/office[/.]' },
+      {
+        path: '^app/src/(|store/|services/)office[/.]',
+        pathNot: '/office/entry\\.',
+        dependencyTypesNot: ['type-only'],
+      },
+    ),
+    forbid(
+      'screens-call-through-the-store',
+      { path: '^app/src/(navigation|screens|office|components)/' },
+      { path: '^app/src/services/(?!device/|failure)', dependencyTypesNot: ['type-only'] },
+    ),
+    forbid(
+      'device-and-network-stay-in-services',
+      { path: '^app/src/(?!services/)' },
+      {
+        path: packages([
+          'axios',
+          '@react-native-async-storage',
+          'expo-secure-store',
+          'expo-notifications',
+          '@react-native-community/netinfo',
+        ]),
+      },
+    ),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
+  },
+};
