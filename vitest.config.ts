@@ -1,6 +1,9 @@
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({
+/** These start whole programs, or PostgreSQL servers of their own. */
+const slow = ['**/exactness/**', '**/{command-line,commands,serve,failover,restore}.test.ts', 'stand-in/**'];
+
+export default defineConfig(({ mode }) => ({
   test: {
     projects: [
       { test: { name: 'core', include: ['core/test/**/*.test.ts'] } },
@@ -8,6 +11,8 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{server,stand-in}/test/**/*.test.ts'],
+          exclude: mode === 'quick' ? slow : [],
+          provide: { oneEngine: mode === 'quick' },
           globalSetup: 'server/test/support/global-setup.ts',
           // A zone far from India's shows any date that a driver or the server would move.
           env: { TZ: 'America/Toronto' },
@@ -17,4 +22,4 @@ export default defineConfig({
       },
     ],
   },
-});
+}));

@@ -89,9 +89,13 @@ async function checkLeaveCycle(origin) {
 }
 
 const source = process.argv[2] ?? pack();
-npm('install the program', ['install', source, '--prefix', office, '--no-audit', '--no-fund'], {
-  cwd: office,
-});
+npm(
+  'install the program',
+  ['install', source, '--prefix', office, '--engine-strict', '--no-audit', '--no-fund'],
+  {
+    cwd: office,
+  },
+);
 checkCommands();
 
 const demo = spawn(program, ['demo', '--port', '0'], { cwd: office, stdio: ['ignore', 'pipe', 'inherit'] });

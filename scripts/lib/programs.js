@@ -23,8 +23,14 @@ export function node(args, { env, ...options } = {}) {
   });
 }
 
+/** Shows what the program said only if it fails. */
 export function mustRun(what, args, options) {
-  if (node(args, options).status !== 0) fail(`Could not ${what}.`);
+  const { status, output } = node(args, {
+    stdio: ['ignore', 'pipe', 'pipe'],
+    maxBuffer: Infinity,
+    ...options,
+  });
+  if (status !== 0) fail(`${output?.join('') ?? ''}Could not ${what}.`);
 }
 
 export function npm(what, args, options) {
@@ -32,11 +38,13 @@ export function npm(what, args, options) {
   mustRun(what, [process.env.npm_execpath, ...args, '--loglevel=warn'], options);
 }
 
-/** Expo's command line, kept away from Expo's own servers. */
+/** Keeps Expo's command line away from Expo's own servers. */
+export const offlineExpo = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 export function expo(what, args, { env, ...options } = {}) {
   mustRun(what, [installed('expo/bin/cli'), ...args], {
     cwd: app,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...offlineExpo, ...env },
     ...options,
   });
 }

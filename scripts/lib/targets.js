@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { join } from 'node:path';
 import { filesIn, scratchFolder } from './files.js';
+import { precompress } from './precompress.js';
 import { expo, mustRun, root } from './programs.js';
 
 const dist = join(root, 'dist');
@@ -16,7 +17,7 @@ function fingerprint(sources) {
 }
 
 /** Makes `dist/<name>` aside and then moves it into place, so that a running server never sees half of it. */
-function build(name, sources, make) {
+export function build(name, sources, make) {
   const target = join(dist, name);
   const stamp = join(dist, `${name}.sources`);
   const current = fingerprint([...shared, ...sources]);
@@ -39,13 +40,15 @@ export function buildServer() {
   );
 }
 
+const appSettings = ['package.json', 'app.config.js', 'babel.config.js', 'metro.config.js'];
+export const appSources = [...appSettings, 'index.ts', 'src', 'build', 'assets', 'public'].map(
+  (path) => `app/${path}`,
+);
+
 export function buildWeb() {
-  const settings = ['package.json', 'app.config.js', 'babel.config.js', 'metro.config.js'];
-  const sources = [...settings, 'index.ts', 'src', 'build', 'assets', 'public'].map((path) => `app/${path}`);
-  build('web', sources, (folder) => {
+  build('web', appSources, (folder) => {
     console.error('Building the web app. This takes a minute or two the first time.');
-    expo('build the web app', ['export', '--platform', 'web', '--output-dir', folder], {
-      env: { APP_TARGET: 'web' },
-    });
+    expo('build the web app', ['export', '--platform', 'web', '--output-dir', folder]);
+    precompress(folder);
   });
 }

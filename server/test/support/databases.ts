@@ -8,6 +8,7 @@ import { openPostgres } from '../../src/database/postgres.js';
 declare module 'vitest' {
   interface ProvidedContext {
     clusterUrl?: string;
+    oneEngine: boolean;
   }
 }
 
@@ -56,7 +57,7 @@ export const describeOnPostgres = (title: string, suite: Suite) => describeOn('P
 
 /** Runs the suite twice, on a migrated database of each engine: a fresh one, or one restored from a dump. */
 export function describeOnBoth(title: string, suite: Suite, dump?: string) {
-  describeOn('PGlite', title, suite, dump);
+  if (!(hasPostgres && inject('oneEngine'))) describeOn('PGlite', title, suite, dump);
   describeOn('PostgreSQL', title, suite, dump);
 }
 
