@@ -37,7 +37,7 @@ async function listening(app: FastifyInstance): Promise<Server> {
   };
 }
 
-const starters = {
+export const starters = {
   /** Has a clock and fault switches, and takes any password. */
   async 'stand-in'(): Promise<Server> {
     const app = await buildStandIn({ now: new Date(START) });
@@ -54,6 +54,8 @@ const starters = {
     const app = await buildServer(
       { ...records, accounts: storedAccounts(records) },
       readSettings(demoSettings),
+      (api) =>
+        api.addHook('onRequest', async (_, reply) => void reply.header('date', records.now().toUTCString())),
     );
     app.addHook('onClose', () => database.close());
     async function load(path: string) {

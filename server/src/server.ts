@@ -6,7 +6,7 @@ import { applicationRoutes } from './applications/routes.js';
 import { balanceRoutes } from './balances/routes.js';
 import { changeRoutes } from './changes/routes.js';
 import { prepared } from './database/database.js';
-import { SECOND } from './durations.js';
+import { MINUTE } from './durations.js';
 import { serviceBookRoutes } from './service-book/routes.js';
 import type { Accounts } from './accounts/accounts.js';
 import type { Context } from './context.js';
@@ -14,6 +14,7 @@ import type { Api } from './http/api.js';
 import { guardRoutes } from './http/access.js';
 import { authenticate } from './accounts/caller.js';
 import { requireClerk } from './office/clerks.js';
+import { officeRoutes } from './office/routes.js';
 import { describeRoutes } from './http/openapi.js';
 import { readBodiesAsJson, useWireSchemas } from './http/parsing.js';
 import { handleClientError, handleError, sendProblem } from './http/problems.js';
@@ -62,6 +63,7 @@ async function apiRoutes(api: Api, services: Services): Promise<void> {
   for (const routes of [serviceBookRoutes, balanceRoutes, applicationRoutes, changeRoutes]) {
     routes(api, services);
   }
+  await officeRoutes(api, services);
 }
 
 /** The whole server, not yet listening. Hooks that `extendApi` adds run on API requests, before any other. */
@@ -72,7 +74,8 @@ export async function buildServer(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: LARGEST_BODY,
-    requestTimeout: 60 * SECOND,
+    // Long enough for a clerk's upload. Headers still have Node's one minute.
+    requestTimeout: 10 * MINUTE,
     trustProxy: settings.trustProxy,
     return503OnClosing: false,
     frameworkErrors: handleError,

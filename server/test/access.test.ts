@@ -1,6 +1,11 @@
+import { once } from 'node:events';
+import Fastify from 'fastify';
 import { beforeEach, expect, it } from 'vitest';
+import { guardRoutes } from '../src/http/access.js';
+import { finish, open } from './exactness/rig/client.js';
 import { describeOnBoth } from './support/databases.js';
 import { leave, PASSWORD, tour, useOffice } from './support/office.js';
+import { sessionFor } from './support/sessions.js';
 
 const callers = ['owner', 'approver', 'another officer', 'a stranger', 'inactive', 'signed out'] as const;
 const anyone = (status: number) => [status, status, status, status, 401, 401];
@@ -80,14 +85,16 @@ describeOnBoth('access', (context) => {
     }
   });
 
-  it('has a row above for every route that needs a session, and only three need none', async () => {
+  it('has a row above for every route outside the desk that needs a session, and only three need none', async () => {
     const { paths, openapi } = await signedOut.read('/openapi.json');
-    const operations = Object.entries<any>(paths).flatMap(([path, methods]) =>
-      Object.entries<any>(methods).map(([method, { security }]) => ({
-        route: `${method.toUpperCase()} ${path}`,
-        open: security.length === 0,
-      })),
-    );
+    const operations = Object.entries<any>(paths)
+      .filter(([path]) => !path.startsWith('/office/'))
+      .flatMap(([path, methods]) =>
+        Object.entries<any>(methods).map(([method, { security }]) => ({
+          route: `${method.toUpperCase()} ${path}`,
+          open: security.length === 0,
+        })),
+      );
     const named = (open: boolean) =>
       new Set(operations.filter((one) => one.open === open).map(({ route }) => route));
     const tested = routes.map(([route]) =>
@@ -99,6 +106,24 @@ describeOnBoth('access', (context) => {
     expect(openapi).toBe('3.1.0');
     expect(named(false)).toEqual(new Set(tested));
     expect(named(true)).toEqual(new Set(['GET /health', 'POST /auth/login', 'POST /auth/refresh']));
+  });
+
+  it('refuses a decision whose body arrives after the officer was deactivated', async () => {
+    const { employee } = await anil.read('/me');
+    const { accessToken: token } = await sessionFor(context.database, employee.id, office.records().now());
+    const origin = await office.app.listen({ host: '127.0.0.1', port: 0 });
+    const call = { method: 'POST', path: `/approvals/${ids[':pending-leave']}/decision`, token };
+    const held = open(origin, call, { expect: '100-continue' });
+    await once(held, 'continue');
+    await anil.read('/me');
+    await office.setActive('anil', false);
+    expect((await finish(held, { version: 1, decision: 'approve' })).status).toBe(401);
+  });
+
+  it('serves no route that does not say who may call it', () => {
+    const api = Fastify();
+    guardRoutes(api, { employee: async () => undefined, clerk: async () => undefined });
+    expect(() => api.get('/salaries', () => [])).toThrow('GET /salaries must say who may call it');
   });
 
   it('asks for a session before it looks at a bad request', async () => {

@@ -138,7 +138,7 @@ describeOnBoth('bad input', (context) => {
   });
 
   it("logs a failure without the request's or the database's words", async () => {
-    const log = vi.spyOn(console, 'error').mockImplementation(() => undefined);
+    const log = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
     await office.sql('alter table applications add constraint broken check (reason::int > 0)');
     const { body } = await meera.apply(leave('2027-04-01', undefined, { reason: 'Private matter' }));
     await office.sql('alter table applications drop constraint broken');
@@ -147,7 +147,7 @@ describeOnBoth('bad input', (context) => {
       code: 'server-error',
       detail: 'The server had a problem. Try again.',
     });
-    expect(JSON.parse(log.mock.calls[0][0])).toMatchObject({
+    expect(JSON.parse(String(log.mock.calls[0][0]))).toMatchObject({
       where: 'POST /leave-applications',
       code: '22P02',
     });

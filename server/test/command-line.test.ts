@@ -6,7 +6,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { version } from '../src/package.js';
 import { freePort } from './support/cluster.js';
 import { leave } from './support/office.js';
-import { bundleProgram, request } from './support/program.js';
+import { bundleProgram, request, startScript } from './support/program.js';
 
 const program = bundleProgram();
 const folder = mkdtempSync(join(tmpdir(), 'employee-records-demo-'));
@@ -36,6 +36,13 @@ describe('the command line', () => {
     'demo --from files --host 0.0.0.0',
   ])('ends with status 2 for "%s"', async (line) => {
     expect(await run(line.split(' ').filter(Boolean))).toMatchObject({ status: 2, stdout: '' });
+  });
+
+  it('stops a server when the npm that started it is told to stop', async () => {
+    const npm = startScript([process.env.npm_execpath!, 'run', 'stand-in', '--', '--port', '0']);
+    const origin = await npm.origin;
+    await npm.stop();
+    await expect(request(`${origin}/health`)).rejects.toThrow('fetch failed');
   });
 
   it('says in one line that the proxy setting is no address', async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { DatabaseUnavailable, prepared } from '../src/database/database.js';
+import { DatabaseUnavailable, prepared, withNamedValues } from '../src/database/database.js';
 import { migrate } from '../src/database/migrate.js';
 import { openPostgres } from '../src/database/postgres.js';
 import { freePort } from './support/cluster.js';
@@ -53,6 +53,15 @@ describeOnBoth('the database', (context) => {
     'refuses to %s',
     (statement) => expect(context.database.query(statement)).rejects.toThrow('append-only'),
   );
+});
+
+it('takes each named value from the last object that has it, and never a missing one for NULL', () => {
+  const call = withNamedValues('select $days, $remarks, $days');
+  expect(call({ days: 1, remarks: 'No' }, { remarks: null })).toMatchObject([
+    { text: 'select $1, $2, $1' },
+    [1, null],
+  ]);
+  expect(() => call({ days: 1 })).toThrow('$remarks');
 });
 
 describe.skipIf(!hasPostgres)('PostgreSQL', () => {

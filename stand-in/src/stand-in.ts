@@ -40,7 +40,8 @@ export async function buildStandIn(options: StandInOptions = {}): Promise<Fastif
   const services = { database, now, accounts: openAccounts(database) };
   const app: Api = await buildServer(services, readSettings(demoSettings), (api) => {
     faults.attach(api);
-    api.addHook('onRequest', async (request) => {
+    api.addHook('onRequest', async (request, reply) => {
+      reply.header('date', now().toUTCString());
       if (request.routeOptions.config.access !== 'anyone')
         await admitFixedToken(database, bearerToken(request));
     });

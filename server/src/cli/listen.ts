@@ -3,13 +3,16 @@ import { networkInterfaces } from 'node:os';
 import type { FastifyInstance } from 'fastify';
 import { SECOND } from '../durations.js';
 import { CommandError } from '../command-error.js';
+import { log } from '../log.js';
 
 export interface Address {
   host: string;
   port: number;
 }
 
-const DRAIN_DEADLINE = 20 * SECOND;
+/** Both fall inside the 20 seconds that a service manager is told to allow. */
+const DRAIN_DEADLINE = 17 * SECOND;
+const EXIT_DEADLINE = 19 * SECOND;
 
 /** Returns the port, which is the system's choice when 0 was asked for. */
 export async function listen(app: FastifyInstance, { host, port }: Address): Promise<number> {
@@ -36,10 +39,18 @@ export function origins({ host, port }: Address): string[] {
   return hosts.map((name) => `http://${name.includes(':') ? `[${name}]` : name}:${port}`);
 }
 
-export function stopSignal(): Promise<void> {
-  return new Promise((resolve) => {
-    for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => resolve());
-  });
+export const STOP_SIGNALS = ['SIGTERM', 'SIGINT'];
+
+/**
+ * Resolves at the first signal, and ends the process by the deadline whatever it is then waiting for. A second
+ * signal hurries nothing, since npm passes on the Ctrl-C that the terminal has already sent.
+ */
+export async function stopSignal(): Promise<void> {
+  await new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+  setTimeout(() => {
+    log.error('stopped-at-deadline');
+    process.exit(1);
+  }, EXIT_DEADLINE).unref();
 }
 
 /** Takes no new connections, and finishes the requests in flight. */

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { SECOND } from '../durations.js';
 import { log } from '../log.js';
 import { CommandError } from '../command-error.js';
-import { stopSignal } from './listen.js';
+import { STOP_SIGNALS } from './listen.js';
 import { plainWords } from './run.js';
 
 interface RunningServer {
@@ -14,7 +14,7 @@ interface RunningServer {
 /** A worker stops at the primary's word alone, and leaves a failure to start for the primary to tell, once. */
 export async function runAsWorker(start: () => Promise<RunningServer>): Promise<void> {
   // Ctrl-C and service managers signal every process of the group. Heard here, a signal ends nothing.
-  void stopSignal();
+  for (const signal of STOP_SIGNALS) process.on(signal, () => undefined);
   const stopping = once(process, 'message');
   try {
     const server = await start();
@@ -30,6 +30,10 @@ export async function startWorkers(count: number): Promise<RunningServer> {
   let stopped = false;
   const serving = new WeakSet<Worker>();
   cluster.on('listening', (worker) => serving.add(worker));
+  // A worker that has been told to stop would otherwise outlive a primary that gives up waiting.
+  process.once('exit', () =>
+    Object.values(cluster.workers ?? {}).forEach((worker) => worker?.kill('SIGKILL')),
+  );
 
   /**
    * `disconnect` takes the worker out of turn before it closes. Were it to close first, a connection already
@@ -64,8 +68,9 @@ export async function startWorkers(count: number): Promise<RunningServer> {
     const [port = 0] = await Promise.all(Array.from({ length: count }, startOne));
     cluster.on('exit', (_, code, signal) => {
       if (stopped) return;
-      log('worker-ended', { code, signal });
-      const replace = () => stopped || startOne().catch(({ message }) => log('worker-failed', { message }));
+      log.error({ code, signal }, 'worker-ended');
+      const replace = () =>
+        stopped || startOne().catch(({ message }) => log.error({ message }, 'worker-failed'));
       setTimeout(replace, SECOND).unref();
     });
     return { port, stop };

@@ -19,7 +19,11 @@ export function withNamedValues(text: string): (...sources: Record<string, unkno
   const statement = prepared(text.replace(placeholder, (name) => String(names.indexOf(name) + 1)));
   return (...sources) => [
     statement,
-    names.map((name) => sources.findLast((source) => name in source)?.[name] ?? null),
+    names.map((name) => {
+      const source = sources.findLast((values) => name in values);
+      if (!source) throw new Error(`No value was given for $${name}.`);
+      return source[name];
+    }),
   ];
 }
 

@@ -69,7 +69,9 @@ async function withClient<Result>(pool: pg.Pool, work: (client: pg.PoolClient) =
   try {
     return await work(client);
   } catch (error) {
-    await client.query('rollback').catch(() => (broken = true));
+    // After a failover, only a new connection leads away from a host that is silent or read-only.
+    broken = error instanceof DatabaseUnavailable && !(error instanceof LockUnavailable);
+    if (!broken) await client.query('rollback').catch(() => (broken = true));
     throw error;
   } finally {
     client.release(broken);

@@ -29,7 +29,7 @@ export function bearerToken(request: FastifyRequest): string {
 
 const badRequests = ['malformed', 'too-large', 'invalid'];
 
-/** Holds every route added after this to its `config.access`. */
+/** Holds every route added after this to its `config.access`. One without any is never served. */
 export function guardRoutes(api: FastifyInstance, checks: AccessChecks): void {
   const checked = new WeakSet<FastifyRequest>();
 
@@ -42,6 +42,7 @@ export function guardRoutes(api: FastifyInstance, checks: AccessChecks): void {
 
   api.addHook('onRoute', (route) => {
     const access = route.config?.access;
+    if (!access) throw new Error(`${route.method} ${route.url} must say who may call it, in config.access.`);
     if (access === 'anyone' || access === 'employee-in-query') return;
     // After the body, which a client can hold back until long after its session has ended.
     route.preValidation = [

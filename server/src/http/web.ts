@@ -17,7 +17,7 @@ const directives = {
   frameAncestors: ["'none'"],
 };
 
-const namedByContent = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const namedByContent = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br)?$/;
 const namesAFile = /\.\w+$/;
 
 /** The app's web build under `/app/`. Any address there that is no file is one of its screens. */
@@ -36,6 +36,7 @@ export async function webRoutes(web: FastifyInstance, settings: Settings): Promi
   await web.register(serveFiles, {
     root: webRoot,
     serve: false,
+    preCompressed: true,
     suppressWarning: true,
     setHeaders: (reply, path) =>
       reply.header('cache-control', namedByContent.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),

@@ -33,8 +33,11 @@ function unprivilegedUser() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** Starts a throwaway PostgreSQL on loopback. Commits are durable unless `settings` say otherwise. */
-export async function startCluster(settings: Record<string, string | number> = {}) {
+/** Starts a throwaway PostgreSQL on loopback, or a standby of one. Commits are durable unless `settings` differ. */
+export async function startCluster(
+  settings: Record<string, string | number> = {},
+  primary?: { url: string },
+) {
   const programs = postgresPrograms();
   if (!programs) throw new Error('PostgreSQL is not installed.');
   const user = unprivilegedUser();
@@ -54,13 +57,16 @@ export async function startCluster(settings: Record<string, string | number> = {
   const start = () => run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', options.join(' '));
   const stop = (mode: 'fast' | 'immediate' = 'fast') => run('pg_ctl', 'stop', '-w', '-m', mode);
 
-  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+  if (primary)
+    await run('pg_basebackup', '-d', primary.url, '--write-recovery-conf', '--checkpoint=fast', '--no-sync');
+  else await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     dataDir,
     start,
     stop,
+    promote: () => run('pg_ctl', 'promote', '-w'),
     async remove() {
       if (existsSync(join(dataDir, 'postmaster.pid'))) await stop('immediate').catch(() => undefined);
       rmSync(folder, { recursive: true, force: true });

@@ -34,6 +34,14 @@ describeOnBoth(
       expect(await differencesIn(context.database)).toEqual([]);
     });
 
+    if (context.engine === 'PGlite') {
+      it('runs on the major version that wrote its demo folders, since no other can open them', async () => {
+        expect(await context.database.query('show server_version')).toEqual([
+          { server_version: expect.stringMatching(/^18\./) },
+        ]);
+      });
+    }
+
     it('takes its passwords, one-time codes and refresh tokens', async () => {
       for (const code of ['0101', '0102', 'hp-103']) {
         expect((await login(code)).body.employee.employeeCode).toBe(code);

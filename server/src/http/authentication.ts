@@ -1,3 +1,0 @@
-export { bearerToken } from './access.js';
-
-export const checkedInQuery = { access: 'employee-in-query' } as const;
