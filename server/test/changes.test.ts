@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, it } from 'vitest';
-import { clearSpentRows } from '../src/database/housekeeping.js';
+import { clearSpentRows } from '../src/housekeeping.js';
 import { DAY } from '../src/durations.js';
 import { describeOnBoth } from './support/databases.js';
 import { leave, tour, useOffice } from './support/office.js';

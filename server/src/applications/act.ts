@@ -9,11 +9,10 @@ import {
   type Step,
 } from '@employee-records/core';
 import * as z from 'zod';
-import { personWithId } from '../accounts/employee.js';
 import { accountOf, toBalances, yearAt, type Account } from '../balances/balances.js';
 import type { Context } from '../context.js';
 import { Refused } from '../refused.js';
-import { applicationColumns, toApplication, type ApplicationRow } from './rows.js';
+import { peopleIn, peopleWithIds, personIn, storedColumns, toApplication, type StoredRow } from './rows.js';
 import { lockApplicantOf, readForWrite, write, type Actor, type Write } from './write.js';
 
 /** An application of either kind, unless one is named. */
@@ -32,14 +31,14 @@ export function idOf(text: string): string {
 
 const readWith = (account: string) =>
   readForWrite(
-    `${applicationColumns}, ${personWithId('$1')} as actor, ${account} as account`,
+    `${storedColumns}, ${peopleWithIds(`${peopleIn('a')} || $1::uuid`)} as people, ${account} as account`,
     'left join applications a on a.id = $4',
   );
 
 const readForApproval = readWith('null');
 const readForGivingBack = readWith(accountOf('a.employee_id', 'a.charged_to'));
 
-type HeldRow = ApplicationRow & { actor: Person; account: Account };
+type HeldRow = StoredRow & { people: Person[]; account: Account | null };
 
 /** The write that changes an application. Only an approval leaves the available days as they are. */
 export function laterStep(
@@ -54,11 +53,14 @@ export function laterStep(
   return {
     lock: [lockApplicantOf, [id]],
     read: [approving ? readForApproval : readForGivingBack, [id]],
-    decide(row, policy, now) {
+    decide(row, policy, now, actorId) {
       if (row.id === null) return { code: 'not-found' };
-      const { actor, officerId, account } = row;
-      const step = decide(toApplication(row), { actor, now, deleted: row.status === 'deleted' }, officerId);
-      return 'code' in step ? step : { step, officerId, balances: toBalances(account, policy, yearAt(now)) };
+      const { people, officerId, account } = row;
+      const actor = personIn(row, actorId) as Person;
+      const application = toApplication(row, { people, types: policy.types });
+      const step = decide(application, { actor, now, deleted: row.status === 'deleted' }, officerId);
+      if ('code' in step) return step;
+      return { step, officerId, balances: account ? toBalances(account, policy, yearAt(now)) : [] };
     },
   };
 }

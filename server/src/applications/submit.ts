@@ -20,7 +20,9 @@ import { reportingOfficerOf } from '../accounts/employee.js';
 import { accountOf, toBalances, yearAt, type Account } from '../balances/balances.js';
 import { holidaysAt, typeOf } from '../balances/policy.js';
 import type { Context } from '../context.js';
-import { briefJson, numberOf } from './rows.js';
+import { jsonObject } from '../database/json.js';
+import { briefColumns, briefJoins } from './briefs.js';
+import { numberOf } from './rows.js';
 import { lockApplicant, readForWrite, write, type Actor, type Write } from './write.js';
 
 export type SubmissionRequest = ({ kind: 'leave' } & LeaveSubmission) | ({ kind: 'tour' } & TourSubmission);
@@ -28,17 +30,17 @@ export type SubmissionRequest = ({ kind: 'leave' } & LeaveSubmission) | ({ kind:
 const readFacts = readForWrite(
   `applicant.office, ${reportingOfficerOf('applicant')} as officer,
    fresh.write_order as "writeOrder", ${numberOf('fresh')} as number,
-   ${accountOf('$4', 'coalesce(t.charged_to, t.code)')} as account,
+   ${accountOf('$4', 'coalesce(asked.charged_to, asked.code)')} as account,
    (select count(*) from applications
      where employee_id = $4 and kind in ('leave', 'tour') and created_at >= $9) as "sentThisYear",
    array_to_json(array(
-     select json_build_object('brief', ${briefJson('a', 'applicant')},
+     select json_build_object('brief', ${jsonObject(briefColumns)},
        'blocks', json_build_object('fromDate', a.from_date, 'toDate', a.blocked_until))
-     from applications a
+     from applications a ${briefJoins}
      where a.employee_id = $4 and a.blocked_until is not null
        and daterange(a.from_date, a.blocked_until, '[]') && daterange($7::date, greatest($7, $8::date), '[]'))) as bookings`,
   `cross join (select $5::text as kind, nextval('applications_write_order_seq') as write_order) fresh
-   left join employees applicant on applicant.id = $4 left join leave_types t on t.code = $6`,
+   left join employees applicant on applicant.id = $4 left join leave_types asked on asked.code = $6`,
 );
 
 interface FactsRow {

@@ -47,7 +47,7 @@ interface CommonRow {
 export interface Write<Row> {
   lock: Call;
   read: Call;
-  decide(row: Row, policy: LeavePolicy, now: Date): Storable | Refusal;
+  decide(row: Row, policy: LeavePolicy, now: Date, actorId: string): Storable | Refusal;
 }
 
 const readFirstUse = prepared(`
@@ -87,7 +87,7 @@ export async function write<Row>(
           result: row.firstRequest === requestHash ? (JSON.parse(row.firstReply) as Application) : null,
         };
       const at = now();
-      const storable = allowed(decide(row, held.current(row.policy), at), callerId);
+      const storable = allowed(decide(row, held.current(row.policy), at, callerId), callerId);
       const reply = seenBy(callerId, storable.step.application);
       return {
         write: storeStep(storable, at, key ? { callerId, key, requestHash, reply } : undefined),
@@ -114,7 +114,7 @@ export async function writeWithin<Row>(
   const [row] = (await transaction.query(statement, [actorId, null, held.version, ...values])) as [
     Row & CommonRow,
   ];
-  const storable = allowed(decide(row, held.current(row.policy), now), actorId);
+  const storable = allowed(decide(row, held.current(row.policy), now, actorId), actorId);
   await transaction.query(...storeStep(storable, now));
   return seenBy(actorId, storable.step.application);
 }

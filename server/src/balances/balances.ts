@@ -1,6 +1,8 @@
 import {
   balancesFrom,
   dateInIndia,
+  toDays,
+  toTenths,
   typesOffered,
   yearOf,
   type AccountYear,
@@ -10,31 +12,43 @@ import {
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
 import type { Context } from '../context.js';
 import type { Queryable } from '../database/database.js';
+import { asTable, toRows, type Table } from '../database/json.js';
 import { heldPolicy, holidaysAt, policyUnless, type LeavePolicy } from './policy.js';
 
-/** One person's rows of `leave_years`, or null when there are none. */
-export type Account = (AccountYear & { code: string })[] | null;
+/** One person's rows of `leave_figures`. */
+export type Account = Table<{
+  code: string;
+  year: number;
+  figure: 'stated' | 'credited' | 'late' | 'used';
+  days: number;
+  pending: number;
+}>;
 
 /** SQL for a person's `Account`: all of it, or that of one type. */
-export const accountOf = (employeeId: string, typeCode?: string): string => `(
-  select json_agg(y) from (
-    select leave_type_code as code, year, stated, credited, late, used, pending from leave_years
-    where employee_id = ${employeeId} ${typeCode ? `and leave_type_code = ${typeCode}` : ''}
-  ) y)`;
+export const accountOf = (employeeId: string, typeCode?: string): string =>
+  asTable(
+    { code: 'leave_type_code', year: 'year', figure: 'figure', days: 'days', pending: 'pending' },
+    `from leave_figures where employee_id = ${employeeId} ${typeCode ? `and leave_type_code = ${typeCode}` : ''}`,
+  );
 
 export const yearAt = (now: Date): number => yearOf(dateInIndia(now));
 
 /** By year, and then by type. */
 export function toBalances(account: Account, policy: LeavePolicy, thisYear: number): Balance[] {
-  if (!account) return [];
+  const byType = new Map<string, AccountYear[]>();
+  for (const { code, year, figure, days, pending } of toRows(account)) {
+    const years = byType.get(code) ?? [];
+    let totals = years.find((candidate) => candidate.year === year);
+    if (!totals) {
+      totals = { year, stated: null, credited: null, late: 0, used: 0, pending: 0 };
+      years.push(totals);
+      byType.set(code, years);
+    }
+    totals[figure] = toDays(toTenths(totals[figure] ?? 0) + toTenths(days));
+    totals.pending += pending;
+  }
   return policy.types
-    .flatMap((type) =>
-      balancesFrom(
-        type,
-        account.filter(({ code }) => code === type.code),
-        thisYear,
-      ),
-    )
+    .flatMap((type) => balancesFrom(type, byType.get(type.code) ?? [], thisYear))
     .sort((a, b) => a.year - b.year);
 }
 

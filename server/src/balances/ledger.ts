@@ -10,6 +10,7 @@ import { callerQuery, readAsCaller } from '../accounts/caller.js';
 import { personWithId } from '../accounts/employee.js';
 import { numberOf } from '../applications/rows.js';
 import type { Context } from '../context.js';
+import { isoInstant, selectList } from '../database/json.js';
 import { Refused } from '../refused.js';
 import { accountOf, toBalances, yearAt, type Account } from './balances.js';
 import { heldPolicy, policyUnless, type LeavePolicy } from './policy.js';
@@ -46,14 +47,14 @@ const storedParts = `array(
     'by', ${personWithId('by_id')})
   from (${statedParts} union all ${creditParts} union all ${lateParts}) parts order by place, turn)`;
 
-const itemColumns = Object.entries({
+const itemColumns = selectList({
   id: 'l.id',
   employeeId: 'l.employee_id',
   leaveTypeCode: 'l.leave_type_code',
   applicationId: 'l.application_id',
   change: 'l.change',
   kind: 'l.kind',
-  at: `to_char(l.at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
+  at: isoInstant('l.at'),
   year: 'l.year',
   fromDate: 'l.from_date',
   toDate: 'l.to_date',
@@ -65,14 +66,14 @@ const itemColumns = Object.entries({
   takenAs: `case when l.taken_as is not null then (
     select json_build_object('name', name, 'nameHi', name_hi, 'chargeRate', a.charge_rate)
     from leave_types where code = l.taken_as) end`,
-} satisfies Record<keyof LedgerItem, string>).map(([field, column]) => `${column} as "${field}"`);
+} satisfies Record<keyof LedgerItem, string>);
 
 const ledgerStatement = callerQuery(`
   select ${accountOf('caller.id', '$3')} as account, ${policyUnless('$5')} as policy,
     array_to_json(${storedParts}) as parts,
     array_to_json(array(
       select item from balance_ledger l join applications a on a.id = l.application_id
-      cross join lateral (select ${itemColumns.join(', ')}) item
+      cross join lateral (select ${itemColumns}) item
       where ${ofThisBalance('l')} order by l.write_order desc)) as items
   from caller`);
 

@@ -1,5 +1,6 @@
 import type { Holiday, LeaveType } from '@employee-records/core';
 import type { Queryable } from '../database/database.js';
+import { selectList } from '../database/json.js';
 
 /** The department's kinds of leave, by code, and its holidays. */
 export interface LeavePolicy {
@@ -8,7 +9,7 @@ export interface LeavePolicy {
   holidays: (Holiday & { office: string | null })[];
 }
 
-const typeColumns = Object.entries({
+const typeColumns = selectList({
   code: 'code',
   name: 'name',
   nameHi: 'name_hi',
@@ -21,13 +22,13 @@ const typeColumns = Object.entries({
   chargedTo: 'charged_to',
   chargeRate: 'charge_rate',
   offered: 'offered',
-} satisfies Record<keyof LeaveType, string>).map(([field, column]) => `${column} as "${field}"`);
+} satisfies Record<keyof LeaveType, string>);
 
 /** SQL for the `LeavePolicy`, which is null while it is still at the given version. */
 export const policyUnless = (version: string): string => `
   case when (select version from leave_policy) = ${version}::uuid then null else json_build_object(
     'version', (select version from leave_policy),
-    'types', array(select t from (select ${typeColumns.join(', ')} from leave_types) t order by code),
+    'types', array(select t from (select ${typeColumns} from leave_types) t order by code),
     'holidays', array(select h from holidays h order by date, weekday, week, office)
   ) end`;
 

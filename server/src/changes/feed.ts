@@ -1,7 +1,8 @@
 import { dateInIndia, type Brief, type Change, type Changes } from '@employee-records/core';
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
-import { briefJson } from '../applications/rows.js';
+import { briefColumns, briefJoins } from '../applications/briefs.js';
 import { prepared } from '../database/database.js';
+import { jsonObject } from '../database/json.js';
 import type { Context } from '../context.js';
 
 const PAGE = 200;
@@ -19,8 +20,8 @@ const readHead = callerQuery(`
 
 const readEvents = prepared(`
   select c.position, c.mark, c.previous_mark, c.event, c.cause, c.at, a.employee_id = $1 as mine,
-    case a.employee_id when $1 then a.request_key end as "requestKey", ${briefJson('a', 'e')} as brief
-  from changes c join applications a on a.id = c.application_id join employees e on e.id = a.employee_id
+    case a.employee_id when $1 then a.request_key end as "requestKey", ${jsonObject(briefColumns)} as brief
+  from changes c join applications a on a.id = c.application_id ${briefJoins}
   where c.recipient_id = $1 and c.position > $2 and c.position <= $2 + ${PAGE}
   order by c.position`);
 

@@ -167,26 +167,29 @@ create trigger check_credit before insert on leave_credits for each row execute 
 `;
 
 const years = `
+-- Everything stored that a balance depends on. Only a row of used days has pending ones beside it.
+create view leave_figures as
+select employee_id, leave_type_code, year, 'stated'::text as figure, opening::numeric as days, 0::numeric as pending
+from opening_balances
+union all
+select employee_id, leave_type_code, date_part('year', date)::int, 'credited', days::numeric, 0::numeric
+from leave_credits
+union all
+select employee_id, leave_type_code, year, 'late', days::numeric, 0::numeric from late_changes l
+where (
+  select o.stated_at is not distinct from l.stated_at from opening_balances o
+  where (o.employee_id, o.year, o.leave_type_code) = (l.employee_id, l.year, l.leave_type_code))
+union all
+select employee_id, leave_type_code, year, 'used', used::numeric, pending::numeric from leave_usage;
+
 create view leave_years as
-select employee_id, leave_type_code, year, max(stated) as stated, max(stated_at) as stated_at,
-  sum(credited) as credited, coalesce(sum(late), 0) as late,
-  coalesce(max(used), 0) as used, coalesce(max(pending), 0) as pending
-from (
-  select employee_id, leave_type_code, year, opening::numeric as stated, stated_at, null::numeric as credited,
-    null::numeric as late, null::numeric as used, null::numeric as pending
-  from opening_balances
-  union all
-  select employee_id, leave_type_code, date_part('year', date)::int, null, null, days, null, null, null
-  from leave_credits
-  union all
-  select employee_id, leave_type_code, year, null, null, null, days, null, null
-  from late_changes l join opening_balances o using (employee_id, year, leave_type_code)
-  where l.stated_at is not distinct from o.stated_at
-  union all
-  select employee_id, leave_type_code, year, null, null, null, null, used::numeric, pending::numeric
-  from leave_usage
-) parts
-group by employee_id, leave_type_code, year;
+select employee_id, leave_type_code, year,
+  sum(days) filter (where figure = 'stated') as stated,
+  sum(days) filter (where figure = 'credited') as credited,
+  coalesce(sum(days) filter (where figure = 'late'), 0) as late,
+  coalesce(sum(days) filter (where figure = 'used'), 0) as used,
+  sum(pending) as pending
+from leave_figures group by employee_id, leave_type_code, year;
 `;
 
 /** These run with their owner's rights, so the personnel system needs none on what they read and write. */
@@ -203,6 +206,6 @@ end $$;
 
 /**
  * Kinds of leave, holidays, and the parts of an opening. What a year brings forward is stored nowhere:
- * it follows from `leave_years` whenever a balance is read.
+ * it follows from `leave_figures` whenever a balance is read.
  */
 export const leaveAccount = leaveTypes + statedOpenings + credits + years + ownersRights;

@@ -26,7 +26,7 @@ alter table applications
 alter table balance_ledger add taken_as text, add recorded_by uuid;
 alter table changes add cause change_cause;
 
-drop index applications_team_dates;
+drop index applications_of_employee, applications_team_dates;
 update applications set
   charged_to = leave_type_code,
   decided_by = case when decided_at is not null then approver_id end,
@@ -35,6 +35,8 @@ update applications set
     then greatest(from_date, (cancelled_at at time zone interval '+05:30')::date) end;
 update applications a set request_key = r.key from idempotency_records r
 where a.id = (r.reply::jsonb ->> 'id')::uuid and r.reply::jsonb ->> 'version' = '1';
+create index applications_of_employee on applications (employee_id, kind, created_at, write_order)
+  include (approver_id, status);
 create index applications_team_dates on applications (approver_id, blocked_until, from_date)
   where blocked_until is not null;
 

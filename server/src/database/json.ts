@@ -1,0 +1,32 @@
+/** Rows as one list for each column. Without rows, the lists are null. */
+export type Table<Row> = { [Field in keyof Row]: Row[Field][] | null };
+
+/**
+ * SQL for the rows of `select columns from…` as one value, a `Table`. PostgreSQL writes lists as JSON
+ * several times faster than it writes objects.
+ */
+export function asTable(columns: Record<string, string>, from: string): string {
+  const lists = Object.fromEntries(Object.keys(columns).map((field) => [field, `array_agg("${field}")`]));
+  return `(select ${jsonObject(lists)} from (select ${selectList(columns)} ${from}) rows)`;
+}
+
+export const selectList = (columns: Record<string, string>): string =>
+  Object.entries(columns)
+    .map(([field, value]) => `${value} as "${field}"`)
+    .join(', ');
+
+export function toRows<Row>(table: Table<Row>): Row[] {
+  const rows: Row[] = [];
+  for (const field in table) {
+    table[field]?.forEach((value, index) => ((rows[index] ??= {} as Row)[field] = value));
+  }
+  return rows;
+}
+
+export const jsonObject = (columns: Record<string, string>): string =>
+  `json_build_object(${Object.entries(columns)
+    .map(([field, value]) => `'${field}', ${value}`)
+    .join(', ')})`;
+
+/** SQL for a timestamp as the API writes it. The session's time zone is UTC. */
+export const isoInstant = (value: string): string => `to_char(${value}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
