@@ -120,6 +120,21 @@ describe('an order number', () =>
     ],
   ));
 
+describe('what only looks like a date, or like pay', () =>
+  finds(
+    [
+      entry('leave', 'Half Pay Leave', '2011-07-01..2011-07-05'),
+      entry('salary', 'Band 2', '2006-01-01..2015-12-31'),
+      entry('training', 'Course', '2005-01-05', { Order: '1-7/2011', Batch: '2011/12' }),
+    ],
+    [
+      ['1-7/2011', ['Course']],
+      ['2011/12', ['Course', 'Half Pay Leave', 'Band 2']],
+      ['pay 2011', ['Band 2', 'Half Pay Leave']],
+      ['half pay leave | half-pay', ['Half Pay Leave']],
+    ],
+  ));
+
 test('a result shows the details that fit best', () => {
   const slip = entry('salary', 'May', '', { 'Basic pay': '1', Tax: '2', 'Net pay': '3' });
   expect(matchingDetails(slip, termsIn('net pay')).map(([label]) => label)).toEqual(['Net pay', 'Basic pay']);

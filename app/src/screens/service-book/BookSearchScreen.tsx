@@ -18,6 +18,7 @@ import { type Term, termsIn } from './search/terms';
 import { SECTION_LOOK } from './sections';
 
 const DETAILS_SHOWN = 2;
+const LONGEST_QUERY = 200;
 const NO_ENTRIES: BookEntry[] = [];
 
 const Found = memo(function Found({ entry, terms }: { entry: BookEntry; terms: readonly Term[] }) {
@@ -77,7 +78,12 @@ export function BookSearchScreen() {
   return (
     <Screen title={t('book.searchTitle')} sources={[book]}>
       <View style={styles.top}>
-        <Searchbar autoFocus label={t('book.search')} value={typed} onChangeText={setTyped} />
+        <Searchbar
+          autoFocus
+          label={t('book.search')}
+          value={typed}
+          onChangeText={(text) => setTyped(text.slice(0, LONGEST_QUERY))}
+        />
         <Text role="status" aria-live="polite" variant="small">
           {found.length > 0 ? t('book.found', { count: found.length }) : ' '}
         </Text>

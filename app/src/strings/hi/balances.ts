@@ -24,7 +24,7 @@ export const balances: Translation<typeof english> = {
     neededLater_other:
       '{{year}} में इनमें से {{usable}} दिन के लिए आवेदन हो सकता है। {{count}} दिन आगे के वर्ष में लग चुके हैं।',
     carries: 'बचे हुए दिन {{next}} में जुड़ जाएँगे।',
-    carriesUpTo: 'बचे हुए दिन {{next}} में जुड़ जाएँगे, अधिकतम {{limit}}।',
+    carriesUpTo: 'बचे हुए दिन {{next}} में जुड़ जाएँगे, अधिकतम {{limit}} दिन।',
     followsLastYear: 'इसमें {{last}} से अग्रेनीत दिन शामिल हैं, इसलिए {{last}} में अवकाश लेने पर यह घट सकता है।',
     alsoCharged_one: '{{type}} के हर दिन पर इस शेष से {{count}} दिन कटता है।',
     alsoCharged_other: '{{type}} के हर दिन पर इस शेष से {{count}} दिन कटते हैं।',

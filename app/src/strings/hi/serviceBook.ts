@@ -74,6 +74,6 @@ export const serviceBook: Translation<typeof english> = {
     datesTaken: 'ली गई तारीखें',
     cancelledBy: 'किसने रद्द किया',
     cancelledAt: 'रद्द करने की तारीख',
-    checked: 'विभाग के अभिलेखों से अंतिम मिलान: {{moment}}। इसके बाद का कोई बदलाव इसमें नहीं दिखता।',
+    checked: 'विभाग के अभिलेखों से अंतिम मिलान {{moment}} पर हुआ। इसके बाद का कोई बदलाव इसमें नहीं दिखता।',
   },
 };

@@ -34,6 +34,9 @@ function dateWords(date: IsoDate | null, precision: DatePrecision): string | nul
     .join(' ');
 }
 
+/** Closed up, so that a search for pay puts these kinds of leave last. */
+const NOT_ABOUT_PAY = /(half|without|अर्ध|अर्द्ध)[ -](?=pay|वेतन)/i;
+
 export function indexBook(entries: readonly BookEntry[]): IndexedEntry[] {
   const sectionWords = new Map(
     SECTIONS.map((section) => [section, LANGUAGES.map((lng) => t(`book.sections.${section}`, { lng }))]),
@@ -41,7 +44,7 @@ export function indexBook(entries: readonly BookEntry[]): IndexedEntry[] {
   sectionWords.get('salary')?.push('pay slip');
   return entries.map((entry) => ({
     entry,
-    title: searchable([entry.title]),
+    title: searchable([entry.title.replace(NOT_ABOUT_PAY, '$1')]),
     rest: searchable([
       ...(sectionWords.get(entry.section) ?? []),
       dateWords(entry.fromDate, entry.fromPrecision),

@@ -12,7 +12,7 @@ MONTH_NAMES[9]?.push('अक्तूबर');
 
 /** A day, month, year or run of years that was typed. */
 export interface Period extends DateRange {
-  unit: 'day' | 'month' | 'year';
+  unit: 'day' | 'month' | 'year' | 'years';
   /** Finds it in a record's text, however the office spelt it. */
   mention?: RegExp;
 }
@@ -54,12 +54,14 @@ function dayOrMonth(year: string, typedMonth: string, typedDay?: string): Period
 }
 
 const years = (first: string, last = first): Period | undefined =>
-  first <= last ? { unit: 'year', fromDate: `${first}-01-01`, toDate: `${last}-12-31` } : undefined;
+  first <= last
+    ? { unit: first === last ? 'year' : 'years', fromDate: `${first}-01-01`, toDate: `${last}-12-31` }
+    : undefined;
 
 function financialYear(first: string, ending: string): Period | undefined {
   const last = String(Number(first) + 1);
   return last.endsWith(ending)
-    ? { unit: 'year', fromDate: `${first}-04-01`, toDate: `${last}-03-31` }
+    ? { unit: 'years', fromDate: `${first}-04-01`, toDate: `${last}-03-31` }
     : undefined;
 }
 

@@ -3,9 +3,11 @@ import { oneNasal, plain, spaced } from './text';
 
 /** One word, number or date of a search. */
 export interface Term {
-  /** As a word of its own, as a part of one between punctuation, and anywhere. A year is never the last. */
+  /** As a word of its own. */
   exact: RegExp;
+  /** Between any punctuation. */
   whole: RegExp;
+  /** Anywhere. A year has none, so it is never found in the middle of an amount. */
   partial?: RegExp;
   period?: Period;
 }
@@ -18,8 +20,8 @@ const FILLERS = new RegExp(
   'g',
 );
 
-/** An amount that only looks like a year. */
-const RUPEES = /(?:₹|\brs|रु)\.? *\d{4}|\d,\d{3}/g;
+/** Amounts and order numbers that only look like a year or a day: ₹2000, 2,000 and 1-7/2011. */
+const NOT_A_DATE = /(?:₹|\brs|रु)\.? *\d{4}|\d,\d{3}|\d+[-–]\d+\/\d+/g;
 
 const LONGEST_DATE = 3;
 
@@ -48,7 +50,7 @@ function termOf(text: string, period?: Period): Term {
 }
 
 export function termsIn(query: string): Term[] {
-  const amounts = (plain(query).match(RUPEES) ?? []).map((amount) => amount.replace(/\D/g, ''));
+  const notDates = (plain(query).match(NOT_A_DATE) ?? []).map((text) => spaced(text).replace(/^\D+| $/g, ''));
   const typed = oneNasal(spaced(query));
   const words = (/\d/.test(typed) ? typed.replace(FILLERS, ' ') : typed).split(' ').filter(Boolean);
 
@@ -57,7 +59,7 @@ export function termsIn(query: string): Term[] {
     let length = LONGEST_DATE;
     while (length > 1 && !periodIn(words.slice(0, length).join(' '))) length--;
     const text = words.splice(0, length).join(' ');
-    terms.push(termOf(text, amounts.includes(text) ? undefined : periodIn(text)));
+    terms.push(termOf(text, notDates.includes(text) ? undefined : periodIn(text)));
   }
   return terms;
 }

@@ -15,7 +15,7 @@ export const oneNasal = (text: string): string => text.replace(/[ङञणम]\u
 /** Words between spaces, with `/` for any punctuation inside one: `B.Sc., ₹5,200–20,200` gives ` b/sc 5200/20200 `. */
 export const spaced = (text: string): string =>
   ` ${plain(text)} `
-    .replace(/(\d),(?=(\d\d,)*\d{3}(?!\d))/g, '$1')
+    .replace(/(\d),(?=(\d\d,){0,6}\d{3}(?!\d))/g, '$1')
     .replace(/(\d) *[-/\u2010-\u2015] *(?=\d)/g, '$1/')
     .replace(PUNCTUATION, '/')
     .replace(/\/\s[\s/]*|\s[\s/]+|[^\S ]/g, ' ');
