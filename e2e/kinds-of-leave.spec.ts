@@ -1,4 +1,3 @@
-import { teamWithHolidays } from './support/kinds-of-leave.js';
 import { expect, test } from './support/test.js';
 
 test('holidays are named on the calendar, offline too, and not charged to a type that skips them', async ({
@@ -6,7 +5,13 @@ test('holidays are named on the calendar, offline too, and not charged to a type
   phone,
   context,
 }) => {
-  await phone.signIn((await teamWithHolidays(office, { 'CL 2027': 8, 'SCL 2027': 8 })).employee);
+  await office.load([
+    { code: 'SCL', name: 'Special Casual Leave', allows_half_day: 'no', counts_holidays: 'no' },
+  ]);
+  const { employee } = await office.team({ 'CL 2027': 8, 'SCL 2027': 8 });
+  await office.amend(employee, { office: 'Block Office, Bilaspur' });
+  await office.load([{ date: '2027-03-17', name: 'Nalwari Fair', office: 'Block Office, Bilaspur' }]);
+  await phone.signIn(employee);
   await context.setOffline(true);
   await phone.fillLeave('Special Casual', ['2027-03-12', '2027-03-15']);
   await phone.reads('2 days 6 left after this 4 days, 2 of them holidays: 2 charged.');
@@ -53,6 +58,7 @@ test('maternity leave needs no balance, and Review says how much she has had', a
   await office.approve(office.leave(employee, '2027-02-15', '2027-03-31', { leaveTypeCode: 'MAT' }));
   await phone.signIn(employee);
   await phone.tap('Apply for leave');
+  await phone.sees('The office has not recorded your leave for 2027 yet.');
   await phone.select('Leave type').selectOption({ label: 'Maternity Leave · needs no balance' });
   await phone.pickDates('2027-04-01', '2027-04-30');
   await phone.field('Reason').fill('On medical advice');
@@ -112,4 +118,16 @@ test('three types of leave leave no hole on Home, and one with nothing this year
   await phone.signIn((await office.team({ 'CL 2027': 8, 'EL 2027': 30, 'ML 2028': 15 })).employee);
   const third = await phone.button('Medical Leave Not recorded for 2027').boundingBox();
   expect(third!.width).toBe((await phone.button('Apply for leave').boundingBox())!.width);
+});
+
+test('with no type of leave to choose, the form says why and offers no Submit', async ({ office, phone }) => {
+  // The demo offers maternity leave to everyone, and retiring it would disturb the other tests.
+  await phone.page.route('**/leave-balances', (route) =>
+    route.fulfill({ json: { items: [], leaveTypes: [], holidays: [] } }),
+  );
+  await phone.signIn((await office.team({})).employee);
+  await phone.tap('Apply for leave');
+  await phone.isOn('Apply Leave');
+  await phone.sees('The office has not recorded your leave for 2027 yet.');
+  await expect(phone.button('Submit')).toHaveCount(0);
 });

@@ -22,6 +22,7 @@ import { useDraftForm } from '../../components/form/useDraftForm';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
+import { Text } from '../../components/Text';
 import { useLeaveAccount } from '../../store/balances';
 import { useToday } from '../../store/hooks';
 import { useSyncOnOpening } from '../../store/source';
@@ -99,11 +100,12 @@ function LeaveForm({
     if (halfDay && !halfDayAllowed) setValue('halfDay', false);
   }, [halfDay, halfDayAllowed, setValue]);
 
+  const year = yearOf(fromDate || today);
   const options = leaveTypes.map((option) => ({
     value: option.code,
     label: t('common.pair', {
       first: leaveTypeText(option),
-      second: supplyOf(option, balances, yearOf(fromDate || today)),
+      second: supplyOf(option, balances, year),
     }),
   }));
   const optional = (label: string) => t('common.optional', { label });
@@ -122,6 +124,7 @@ function LeaveForm({
             prompt={t('leave.chooseType')}
             options={options}
           />
+          {balances.length === 0 && <Text variant="small">{t('balances.noneForYear', { year })}</Text>}
         </Card>
       }
       withDates={
