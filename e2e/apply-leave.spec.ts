@@ -148,6 +148,6 @@ test.describe('on a phone set to Toronto time', () => {
     await phone.signOut();
     await phone.signIn(officer);
     await phone.tap(/^Pending approvals/, /Sent 10 Mar 2027 18 Mar 2027/);
-    await phone.reads('Dates 18 Mar 2027');
+    await phone.reads('Earned Leave Pending 18 Mar 2027');
   });
 });

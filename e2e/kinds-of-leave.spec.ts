@@ -81,7 +81,7 @@ test("days spent from next year's brought-forward balance cannot be used again, 
   const { employee } = await office.team({ 'EL 2027': 30 });
   await office.leave(employee, '2028-01-03', '2028-01-22');
   await phone.signIn(employee);
-  await phone.reads('30 of 30 left Only 10 usable: the rest is spent in a later year');
+  await phone.reads('30 of 30 left Only 10 usable: a later year needs the rest');
   await phone.fillLeave('Earned', ['2027-12-21', '2027-12-31']);
   await phone.sees(
     'Only 10 of the 30 available in 2027 can be used',

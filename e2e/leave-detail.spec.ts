@@ -90,7 +90,7 @@ test('Home leads to the leave under way, and Extend fills in the form for the da
     office.leave(employee, '2027-03-08', '2027-03-11', { contact: '90000 00001' }),
   );
   await phone.signIn(employee);
-  await phone.tap('On leave: 8–11 Mar 2027 Earned Leave · 4 days');
+  await phone.tap('On leave today 8–11 Mar 2027 · Earned Leave');
   await phone.reads(`Application number ${number} Applicant Meera Thakur · ${employee}`);
   await phone.tap('Extend');
   await expect(phone.field('Reason')).toHaveValue('Family function');
@@ -101,7 +101,7 @@ test('Home leads to the leave under way, and Extend fills in the form for the da
   await office.setClock('2027-03-12T09:00:00+05:30');
   await phone.goHome();
   await phone.tap('Refresh');
-  await phone.sees('Next leave: 5 Apr 2027');
+  await phone.reads('Next leave 5 Apr 2027');
 });
 
 test('a rejected half day is applied for again as it was', async ({ office, phone }) => {

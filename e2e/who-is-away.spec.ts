@@ -25,7 +25,7 @@ test("Review leads with the applicant's own office, and folds the other offices"
   await phone.page.setViewportSize({ width: 320, height: 568 });
   await phone.signIn(officer);
   await phone.tap(/^Pending approvals/, new RegExp(`^Sunita Devi ${teachers[0]} · ${SCHOOL}`));
-  await phone.seesUncovered('1 other from this office is away on these dates.');
+  await phone.seesUncovered('1 other person in this office is away on these dates.');
   await phone.seesUncovered('1 more has applied.');
   for (const control of [phone.radio('Approve'), phone.radio('Reject'), phone.button('Confirm')])
     await expect(control).toBeInViewport({ ratio: 0.99 });
@@ -56,7 +56,7 @@ test('leave cut short counts as away only on the dates taken', async ({ office, 
   await office.leave(await office.hire('Anil Kumar', { officer }), '2027-03-09', '2027-03-11');
   await phone.signIn(officer);
   await phone.tap(/^Pending approvals/, /^Anil/);
-  await phone.sees('1 other from this office is away', 'Earned Leave · Taken 7–9 Mar 2027');
+  await phone.sees('1 other person in this office is away', 'Earned Leave · Taken 7–9 Mar 2027');
   await phone.tap('Back', 'Who is away');
   await phone.sees('All your staff: 0 away, 1 pending');
   await phone.tap('The day before');

@@ -5,6 +5,7 @@ import {
   holidayOn,
   type IsoDate,
   rangesOverlap,
+  weekdayOf,
 } from '@employee-records/core';
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,8 @@ export function CalendarDay({ date }: { date?: DateData }) {
   const chosen = range !== undefined && within(range);
   const end = text === range?.fromDate || text === range?.toDate;
   const disabled = !within(allowed);
-  const ink = disabled ? colour.rail : holiday ? colour.danger : colour.primary;
+  const sunday = weekdayOf(text) === 0;
+  const ink = disabled ? colour.rail : holiday || sunday ? colour.danger : colour.primary;
   const named = holiday
     ? t('calendar.holidayDay', { date: dateText(text), name: holiday.name })
     : dateText(text);

@@ -16,7 +16,7 @@ export function explain(refusal: Refusal | undefined, { today, leave, navigation
       const { year } = refusal;
       const balance = leave && balancesCharged(leave).find((held) => held.year === year);
       if (!balance) return { detail: t('balances.noneForYear', { year }) };
-      if (balance.usable < balance.available) return { detail: t('leave.restSpentLater', { year }) };
+      if (balance.usable < balance.available) return { detail: t('leave.neededLater', { year }) };
       return year === yearOf(today) ? {} : { detail: t('leave.shortYear', { year }) };
     }
     case 'no-reporting-officer':

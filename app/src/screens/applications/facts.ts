@@ -23,43 +23,46 @@ export function reasonOf(application: Application): string {
   return number === null ? reason : t('application.order', { number });
 }
 
-function dateFacts(application: Application): Fact[] {
+function datesNotCharged(application: Application): Fact[] {
   const leave = application.kind === 'leave' ? application : undefined;
   const taken = takenBeforeCancelling(application);
   const restored = taken && restoredDates(application);
+  const free = leave?.freeDates.map((date) => formatDayAndMonth(date, dateLocale()));
   return [
-    [t('application.dates'), rangeText(application)],
-    [t('application.days'), lengthText(application)],
-    [
-      t('application.freeDates'),
-      leave?.freeDates.map((date) => formatDayAndMonth(date, dateLocale())).join(', ') || null,
-    ],
+    [t('application.freeDates'), free?.join(', ') || null],
     [t('application.datesTaken'), taken && rangeText(taken)],
     [t(`${application.kind}.datesRestored`), restored && rangeText(restored)],
     [t('application.daysRestored'), leave?.daysRestored?.toString() ?? null],
   ];
 }
 
-/** Every field of an application but its type or title, as label and value rows. */
-export function factsOf(application: Application): Fact[] {
-  const number: Fact = [t('application.number'), application.number];
+function factsOfKind(application: Application): Fact[] {
   if (application.kind === 'tour') {
-    const { destination, purpose, mode, estimatedCost } = application;
+    const { purpose, mode, estimatedCost } = application;
     return [
-      [t('tour.destination'), destination],
-      ...dateFacts(application),
       [t('tour.purpose'), purpose],
       [t('tour.mode'), t(`tour.modes.${mode}`)],
       [t('tour.cost'), estimatedCost === null ? null : rupeesText(estimatedCost)],
-      number,
     ];
   }
   const { orderNumber, reason, leaveAddress, contact } = application;
   return [
-    ...dateFacts(application),
     orderNumber === null ? [t('leave.reason'), reason] : [t('application.orderNumber'), orderNumber],
     [t('leave.address'), leaveAddress],
     [t('leave.contact'), contact],
-    number,
   ];
 }
+
+/** What an application's title and its line of dates leave unsaid, as label and value rows. */
+export const particularsOf = (application: Application): Fact[] => [
+  ...datesNotCharged(application),
+  ...factsOfKind(application),
+  [t('application.number'), application.number],
+];
+
+export const factsOf = (application: Application): Fact[] => [
+  [t('tour.destination'), application.kind === 'tour' ? application.destination : null],
+  [t('application.dates'), rangeText(application)],
+  [t('application.days'), lengthText(application)],
+  ...particularsOf(application),
+];

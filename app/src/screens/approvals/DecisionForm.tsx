@@ -67,6 +67,7 @@ export function DecisionForm({ application: { id, kind, version }, writer, child
           onChange={choose}
         />
         {formState.errors.decision && <Notice text={t('approvals.choose')} />}
+        {formState.errors.remarks && <Notice text={t('approvals.checkRemarks')} />}
         <WriteStatus writer={writer} />
       </Footer>
     </>

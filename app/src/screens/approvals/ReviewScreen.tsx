@@ -12,7 +12,8 @@ import { refusalIn } from '../../services/failure';
 import { useNextPending, useReview } from '../../store/approvals';
 import { useWrite } from '../../store/outbox/hooks';
 import { ChangedNotice, withoutChanged } from '../applications/ChangedNotice';
-import { factsOf } from '../applications/facts';
+import { DatesLine } from '../applications/DatesLine';
+import { particularsOf } from '../applications/facts';
 import { StatusHistory } from '../applications/StatusHistory';
 import { TitleLine } from '../applications/TitleLine';
 import type { ScreenProps } from '../routes';
@@ -21,7 +22,7 @@ import { DecisionForm } from './DecisionForm';
 import { Marks } from './Marks';
 import { Overlaps, OwnOfficeNotice } from './Overlaps';
 
-function Particulars({ approval }: { approval: Approval }) {
+function Summary({ approval }: { approval: Approval }) {
   const { t } = useTranslation();
   const { application, applicant } = approval;
   const { name, employeeCode, designation, office } = applicant;
@@ -37,8 +38,9 @@ function Particulars({ approval }: { approval: Approval }) {
       </Card>
       <Card>
         <TitleLine heading application={application} />
-        <Facts facts={factsOf(application)} />
+        <DatesLine application={application} />
         <ApplicantBalance approval={approval} />
+        <Facts facts={particularsOf(application)} />
       </Card>
       <Overlaps approval={approval} />
     </>
@@ -67,7 +69,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>) {
       {shown === null && (
         <Placeholder icon="delete" title={t(withdrawn ? 'application.withdrawn' : 'application.notYours')} />
       )}
-      {shown && <Particulars approval={shown} />}
+      {shown && <Summary approval={shown} />}
     </>
   );
 

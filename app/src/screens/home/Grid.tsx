@@ -13,7 +13,7 @@ export function Grid({ children }: { children: ReactNode }) {
     <View style={styles.grid}>
       {Children.map(
         children,
-        (child) => child && <View style={[styles.cell, { width: cellWidth }]}>{child}</View>,
+        (child) => child && <View style={[styles.cell, { flexBasis: cellWidth }]}>{child}</View>,
       )}
     </View>
   );
@@ -21,5 +21,6 @@ export function Grid({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.gap / 2 },
-  cell: { flexGrow: 1, padding: space.gap / 2 },
+  // A browser reports no font scale. There, a card whose longest word will not fit takes a row.
+  cell: { flexGrow: 1, minWidth: 'auto', maxWidth: '100%', padding: space.gap / 2 },
 });

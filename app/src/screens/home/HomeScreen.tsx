@@ -68,25 +68,25 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     <Screen bare title={t('home.title')} sources={[me, balances, leave]}>
       <Page contentContainerStyle={styles.page}>
         <LinearGradient colors={[colour.primary, colour.heroEnd]} style={styles.hero}>
-          <View style={layout.fill}>
-            <Text variant="title" level={1} colour={colour.onPrimary}>
+          <View style={styles.nameLine}>
+            <Text variant="title" level={1} colour={colour.onPrimary} style={layout.fill}>
               {employee?.name ?? t('appName')}
             </Text>
-            <Text variant="small" colour={colour.onPrimary}>
-              {employee?.designation}
-            </Text>
-            <Text variant="small" colour={colour.onPrimary}>
-              {employee?.office}
-            </Text>
+            <RefreshButton />
+            <IconButton
+              onDark
+              icon="profile"
+              size={36}
+              label={t('profile.title')}
+              onPress={() => navigation.navigate('Account')}
+            />
           </View>
-          <RefreshButton />
-          <IconButton
-            onDark
-            icon="profile"
-            size={36}
-            label={t('profile.title')}
-            onPress={() => navigation.navigate('Account')}
-          />
+          <Text variant="small" colour={colour.onPrimary}>
+            {employee?.designation}
+          </Text>
+          <Text variant="small" colour={colour.onPrimary}>
+            {employee?.office}
+          </Text>
         </LinearGradient>
         <View style={[layout.page, styles.cards]}>
           <Holdings />
@@ -140,14 +140,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   hero: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
     padding: space.page,
     paddingRight: space.tight,
-    paddingTop: 20,
+    paddingTop: space.tight,
     paddingBottom: OVERLAP + space.page,
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,
   },
+  nameLine: { flexDirection: 'row', alignItems: 'center' },
   cards: { marginTop: -OVERLAP, paddingTop: 0 },
 });

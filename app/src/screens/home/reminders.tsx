@@ -7,7 +7,7 @@ import { useDraft } from '../../store/drafts';
 import { useToday } from '../../store/hooks';
 import { useAttempt } from '../../store/outbox/hooks';
 import { isUnsettled } from '../../store/outbox/slice';
-import { applicationTitle, lengthText, rangeText } from '../../strings/format';
+import { applicationTitle, rangeText } from '../../strings/format';
 import { KindIcon } from '../applications/KindIcon';
 import { FORM_ROUTE, useStack } from '../routes';
 import { WideTile } from './tiles';
@@ -25,8 +25,8 @@ export function NextLeaveTile() {
   return (
     <WideTile
       mark={<KindIcon application={next} />}
-      title={t(next.fromDate <= today ? 'home.onLeave' : 'home.nextLeave', { dates: rangeText(next) })}
-      caption={t('common.pair', { first: applicationTitle(next), second: lengthText(next) })}
+      title={t(next.fromDate <= today ? 'home.onLeave' : 'home.nextLeave')}
+      caption={t('common.pair', { first: rangeText(next), second: applicationTitle(next) })}
       onPress={() => navigation.navigate('Application', { kind: 'leave', id: next.id })}
     />
   );

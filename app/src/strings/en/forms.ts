@@ -33,8 +33,8 @@ export const forms = {
     atMost_one: 'At most {{count}} day at a time.',
     atMost_other: 'At most {{count}} days at a time.',
     usable:
-      'Only {{usable}} of the {{available}} available in {{year}} can be used: the rest is already spent in a later year.',
-    restSpentLater: 'The rest of the balance for {{year}} is already spent in a later year.',
+      'Only {{usable}} of the {{available}} available in {{year}} can be used: more would leave a later year short.',
+    neededLater: 'Taking more from {{year}} would leave a later year short.',
     shortYear: 'This is the balance for {{year}}.',
   },
   tour: {

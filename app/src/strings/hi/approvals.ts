@@ -40,6 +40,7 @@ export const approvals: Translation<typeof english> = {
     reject: 'अस्वीकृत करें',
     choose: '“स्वीकृत करें” या “अस्वीकृत करें” चुनें।',
     remarks: 'टिप्पणी',
+    checkRemarks: 'ऊपर टिप्पणी जाँचें।',
     confirm: 'पुष्टि करें',
   },
   away: {
