@@ -33,7 +33,7 @@ test('cancelling leave under way gives back only the days from today', async ({ 
   await office.approve(office.leave(employee, '2027-03-08', '2027-03-12'));
   await phone.signIn(employee);
   await phone.tap(/^My Leave/, /^Earned Leave/, 'Cancel leave');
-  await phone.reads('3 days return to your balance (10–12 Mar 2027). 2 days already taken stay used.');
+  await phone.sees('3 days return to your balance (10–12 Mar 2027).', '2 days already taken stay used.');
   await phone.tap('Cancel leave');
   await phone.sees('This is required.');
   await phone.field('Reason for cancelling').fill('Work finished early');

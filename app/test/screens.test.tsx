@@ -8,7 +8,7 @@ withStandIn();
 test('an employee applies, the officer approves, and the employee cancels', async () => {
   launch();
   await signIn('100001');
-  await tap(/Earned Leave/);
+  await tap(/^Earned Leave/);
   await tap('Dates: Choose dates');
   await tap('18 Mar 2027', 'checkbox');
   await tap('22 Mar 2027', 'checkbox');
@@ -28,7 +28,7 @@ test('an employee applies, the officer approves, and the employee cancels', asyn
   await see('Available in 2027, after this application');
   await tap('Approve', 'radio');
   await tap('Confirm');
-  await see('Approved: Earned Leave, 18–22 Mar 2027.');
+  await see('Approved: Earned Leave, 18–22 Mar 2027. Asha Verma will be told.');
   await tap('Back');
   await signOut();
 
@@ -46,7 +46,7 @@ test('balances, the ledger, tours and the service book render', async () => {
   launch();
   await signIn('100003');
   await tap(/Leave Balance/);
-  await tap(/Earned Leave/);
+  await tap(/^Earned Leave/);
   await see('Opening balance');
   await tap('Back');
   await tap('Back');

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Facts } from '../../components/Facts';
 import { ConnectNotice, WriteStatus } from '../../components/form/WriteStatus';
+import { Notice } from '../../components/Notice';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Page } from '../../components/scrolling';
@@ -34,6 +35,7 @@ function Action({ application, writer }: { application: Application; writer: Wri
   const [asking, setAsking] = useState(false);
   const action = today && applicantAction(application, today);
   const status = <WriteStatus writer={withoutChanged(writer)} />;
+  if (!action && asking) return <Notice text={t('rules.already-ended')} />;
   if (!action) return writer.failure && !writer.unconfirmed ? status : null;
 
   const dialog = { application, writer, onClose: () => setAsking(false) };
