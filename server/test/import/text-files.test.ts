@@ -42,6 +42,9 @@ const FORMS: Record<string, (grid: Grid) => string | Buffer> = {
     stringify(grid.flatMap((row) => [['', ...row, '', ''], [], ['', ' ', '']])),
   'a repeated header': (grid) => stringify([grid[0], grid[1], grid[0], ...grid.slice(2)]),
   'spaces around cells': respell((cell) => `\u00a0 ${cell} `),
+  'no-break spaces in names and offices': respell((cell, heading) =>
+    /^(name|office)$/.test(heading) ? cell.replaceAll(' ', '\u00a0') : cell,
+  ),
   'spaces around quoted cells': (grid) => stringify(grid, { quoted: true, delimiter: ' , ' }),
   'codes and sections in another case': respell((cell, heading) =>
     heading === 'section'

@@ -50,6 +50,8 @@ export const faults = {
   'near-miss':
     'The column "{{heading}}" may be meant as {{column}}. If so, head it {{column}}; if not, rename or remove it. [[ignore]]',
   'unknown-column': '"{{column}}" is neither a column nor a leave type. The columns are {{columns}}.',
+  'unclear-opening':
+    'It is unclear which figure is the opening, since the sheet also has {{headings}}. An opening is all that a person may take through this app in the year. [[chooseOpening]]',
   'needs-year': 'These are opening balances, but the sheet does not say of which year. [[year]]',
   'no-heading':
     'The column has no heading. Give it one, or put quotation marks around a cell that holds a comma.',

@@ -42,6 +42,7 @@ export const english = {
     overwrite: 'Tick "Overwrite what is stored" to apply it.',
     year: 'Add a column headed Year.',
     column: 'Head the columns as the template does.',
+    chooseOpening: 'Keep the columns with that figure, and remove the others.',
     records: 'among your people',
     reassign: "Hand over that officer's staff.",
     redate: 'Ask whoever runs the server to import this file.',
@@ -53,6 +54,8 @@ export const commandLineRemedies = {
   overwrite: 'Add --overwrite to apply it.',
   year: 'Add --year YYYY, or a column headed year.',
   column: 'Rename them, or map each with --column "THEIRS=ours".',
+  chooseOpening:
+    'Name that column, as in --column "Balance=opening" or --column "EL Balance=EL", or remove the others.',
   records: 'in the database',
   reassign: 'Give them another officer, then run reassign.',
   redate: 'Import the whole section with --replace to give it its dates.',

@@ -2,16 +2,11 @@ import { IMPORT_TABLES, message } from '@employee-records/core/import-messages';
 import { Unreadable } from '../faults.js';
 import { LIMITS } from '../limits.js';
 import { DETAIL, IGNORE, typeColumns, type Header } from '../rows/columns.js';
-import {
-  findHeader,
-  findHeaderByType,
-  listsApplications,
-  noHeaderIn,
-  type FoundHeader,
-} from '../rows/header.js';
+import { findHeader, findHeaderByType, listsApplications, type FoundHeader } from '../rows/header.js';
 import { COLUMN_NAMES, holdsHeadings } from '../rows/headings.js';
 import { openingsByType, type NamedType } from '../rows/leave-names.js';
 import { isOneOf } from '../rows/matching.js';
+import { noHeaderIn } from '../rows/no-header.js';
 import { stagedColumns, year } from '../rows/tables.js';
 import { isBlank, type Row, type Sheet, type Source } from '../sheet.js';
 import { note, type Load } from './context.js';
@@ -105,7 +100,7 @@ async function stageByType(
   const found = findHeaderByType(top, openingsByType(types), load.options);
   if (!found) {
     if (isStaffList) return;
-    throw noHeaderIn(top, load.options);
+    throw noHeaderIn(top, load.options, types.length > 0);
   }
   if (lacksYear(load, found.header)) {
     if (!isStaffList) throw new Unreadable('needs-year').atRow(found.row);

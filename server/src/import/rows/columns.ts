@@ -1,5 +1,5 @@
 import { cellOf, type Row } from '../sheet.js';
-import { headedBy, rankOf, type Heading } from './headings.js';
+import { headedBy, rankOf, readsAs, toHeading, type Heading } from './headings.js';
 import { saysNothing, simplify } from './matching.js';
 import { personName, type Column, type Table } from './tables.js';
 import { NAME_PARTS } from './vocabulary.js';
@@ -18,6 +18,8 @@ export interface PlacedColumn {
   column: Column;
   /** Its place in the sheet, or −1 when absent. */
   index: number;
+  /** How sure its heading is: 0 for its own name, and below that by the office's own word. */
+  rank?: number;
   /** The places of a name that is split over several columns. */
   parts?: number[];
   /** The place of another heading with an equal claim to it. */
@@ -34,13 +36,17 @@ export interface Header {
   others: (Heading & { index: number; mapped: boolean })[];
 }
 
+const COLUMN_NUMBER = /^\W?\d\d?\W?$/;
+const MEANT_AS_DATE = /^\d{1,4}[-/.]\w{1,9}[-/.]\d/;
+
 /** False if the column has cells in these rows, and none of them can be read as it. */
 export function suitsCells({ column, index }: PlacedColumn, rows: Row[], thisYear: number): boolean {
-  const filled = rows.filter((row) => !saysNothing(cellOf(row, index)));
-  const suits = (row: Row) => {
-    const value = column.parse(cellOf(row, index), row.exact?.[index], thisYear);
-    return typeof value === 'string' || (column.type === 'date' && /^\d/.test(cellOf(row, index)));
-  };
+  const isValue = (cell: string) =>
+    !saysNothing(cell) && !COLUMN_NUMBER.test(cell) && !readsAs(toHeading(cell), column);
+  const filled = rows.filter((row) => isValue(cellOf(row, index)));
+  const suits = (row: Row) =>
+    typeof column.parse(cellOf(row, index), row.exact?.[index], thisYear) === 'string' ||
+    (column.type === 'date' && MEANT_AS_DATE.test(cellOf(row, index)));
   return filled.length === 0 || filled.some(suits);
 }
 
@@ -82,7 +88,7 @@ export function placeColumns(
     const [index = -1, rival] = ranks.flatMap((rank, place) =>
       rank === best && rank < Infinity ? [place] : [],
     );
-    if (index >= 0 || column !== personName) return { column, index, rival };
+    if (index >= 0 || column !== personName) return { column, index, rank: best, rival };
     const parts = namePartTests.map((isPart) => headings.findIndex(isPart));
     return parts[0] === -1
       ? { column, index }

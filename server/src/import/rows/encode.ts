@@ -111,6 +111,8 @@ export function rowEncoder(header: Header, sheet: SheetContext): (row: Row) => s
     if (isBlank(written)) return [];
     const skippedAs = whySkipped(written);
     if (skippedAs) {
+      // The next row's ditto marks repeat this post.
+      if (skippedAs === 'vacant-rows') withoutDittos(written);
       sheet.notes.add(
         skippedAs,
         written.number,

@@ -11,10 +11,10 @@ import {
   type Header,
   type HeaderOptions,
 } from './columns.js';
-import { headedBy, isKnownHeading, readsAs, stackedHeadings, toHeading, type Heading } from './headings.js';
-import { simplify } from './matching.js';
-import { employeeCode, STATED_OPENINGS, TABLES, type Table } from './tables.js';
-import { HOLIDAY_EXTRAS, SERIAL_HEADINGS } from './vocabulary.js';
+import { headedBy, readsAs, stackedHeadings, toHeading, type Heading } from './headings.js';
+import { hasOneOf, simplify } from './matching.js';
+import { STATED_OPENINGS, TABLES, type Table } from './tables.js';
+import { HOLIDAY_EXTRAS, REGISTER_FIGURES, SERIAL_HEADINGS } from './vocabulary.js';
 
 /** A row, or two, that may be a header. */
 export interface Candidate {
@@ -27,8 +27,10 @@ export interface Candidate {
 export const isSerialHeading = headedBy(SERIAL_HEADINGS);
 const isHolidayExtra = headedBy([...SERIAL_HEADINGS, ...HOLIDAY_EXTRAS]);
 
+export const listed = (headings: Heading[]) => firstFew(headings.map(({ label }) => quoted(label)));
+
 /** Takes the first rows of a sheet that are not blank. */
-function* candidatesIn(rows: Row[]): Generator<Candidate> {
+export function* candidatesIn(rows: Row[]): Generator<Candidate> {
   for (let at = 0; at < LIMITS.rowsAboveHeader; at++) {
     const [upper, lower] = rows.slice(at, at + 2);
     if (!upper) return;
@@ -42,7 +44,21 @@ function* candidatesIn(rows: Row[]): Generator<Candidate> {
   }
 }
 
-function headerFault({ table, columns, others, headings }: Header): Unreadable | undefined {
+const isRegisterFigure = hasOneOf(REGISTER_FIGURES);
+
+/** A register's "Opening Balance" leaves out what was credited and taken since, so the office must choose. */
+function registerFault(header: Header): Unreadable | undefined {
+  const { table, columns, others } = header;
+  const figures = others.filter(({ label }) => isRegisterFigure(label));
+  const isChosen = table.byType
+    ? typeColumns(header).every(({ rank = 0 }) => rank < 0)
+    : (columns.at(-1)?.rank ?? 0) <= 0;
+  if (table.id !== 'openings' || figures.length === 0 || isChosen) return undefined;
+  return new Unreadable('unclear-opening', { headings: listed(figures) });
+}
+
+function headerFault(header: Header): Unreadable | undefined {
+  const { table, columns, others, headings } = header;
   const labels = headings.map(({ label }) => label);
   if (labels.some((label) => label.length > LIMITS.headingCharacters || !isStorable(label))) {
     return new Unreadable('bad-heading', { limit: LIMITS.headingCharacters });
@@ -62,14 +78,14 @@ function headerFault({ table, columns, others, headings }: Header): Unreadable |
     const meant = columns.find(({ column, index }) => index < 0 && column.nearMiss?.test(simplify(label)));
     if (meant && !mapped) return new Unreadable('near-miss', { heading: label, column: meant.column.name });
   }
-  return undefined;
+  return registerFault(header);
 }
 
 /** Any list of people may have a date and a name, so holidays must have nothing unexplained beside theirs. */
-const strangersIn = ({ table, others }: Header) =>
+export const strangersIn = ({ table, others }: Header) =>
   table.id === 'holidays' ? others.filter((other) => !isHolidayExtra(other)) : [];
 
-function readingsOf({ headings, rowsBelow }: Candidate, options: HeaderOptions): Header[] {
+export function readingsOf({ headings, rowsBelow }: Candidate, options: HeaderOptions): Header[] {
   const isExport = headings.some(({ readings }) => readings.includes('statedopening'));
   const tables = Object.values({ ...TABLES, ...(isExport && { openings: STATED_OPENINGS }) });
   return tables.map((table) => placeColumns(table, headings, rowsBelow, options));
@@ -137,46 +153,3 @@ const EXPORTED_APPLICATIONS = [
 export const listsApplications = ([first]: Row[]): boolean =>
   !first?.cells.includes('section') &&
   EXPORTED_APPLICATIONS.some((names) => names.every((name) => first?.cells.includes(name)));
-
-const listed = (headings: Heading[]) => firstFew(headings.map(({ label }) => quoted(label)));
-
-/** The refusal for a sheet with no header, which names the table that one of its rows came closest to. */
-export function noHeaderIn(rows: Row[], options: HeaderOptions): Unreadable {
-  const candidates = [...candidatesIn(rows)];
-  const [closest] = candidates
-    .flatMap((candidate) =>
-      readingsOf(candidate, options).map((header) => ({
-        row: candidate.row,
-        header,
-        missing: missingColumns(header),
-        found: header.columns.filter(({ index }) => index >= 0).length,
-      })),
-    )
-    .filter(
-      ({ found, header }) => found >= 2 && !strangersIn(header).some((other) => readsAs(other, employeeCode)),
-    )
-    .sort((a, b) => b.found - a.found || a.missing.length - b.missing.length);
-
-  const widest = candidates
-    .map(({ headings }) => headings.filter(({ label }) => label))
-    .reduce((a, b) => (b.length > a.length ? b : a));
-  const damage = textDamage((closest?.header.headings ?? widest).map(({ label }) => label).join(), true);
-  if (damage) return new Unreadable(damage);
-  if (!closest) {
-    return new Unreadable('no-header', {
-      limit: LIMITS.rowsAboveHeader,
-      columns: TABLES.employees.columns.flatMap(({ name, optional }) => (optional ? [] : [name])),
-      headings: listed(widest.filter((heading) => !isKnownHeading(heading))),
-    });
-  }
-  const { row, header, missing } = closest;
-  if (missing.length === 0)
-    return new Unreadable('unclear-holidays', { headings: listed(strangersIn(header)) }).atRow(row);
-  const lack = { table: header.table.id, columns: missing };
-  const headings = listed(header.others.filter((other) => !isSerialHeading(other)));
-  return (
-    headings.length > 0
-      ? new Unreadable('unknown-headings', { ...lack, headings })
-      : new Unreadable('missing-columns', lack)
-  ).atRow(row);
-}

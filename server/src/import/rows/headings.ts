@@ -53,11 +53,9 @@ export const countKnownHeadings = (cells: string[]): number =>
 /** True for a whole header in one cell, as when a text file was opened with the wrong delimiter. */
 export const holdsHeadings = (text: string): boolean => countKnownHeadings(text.split(/[,;\t|]/)) >= 3;
 
-const isKeyHeading = headedBy(Object.values(TABLES).flatMap(({ columns: [key] }) => [...key.ranks.keys()]));
-
 /**
- * The headings of two rows that are one header, as where "Period" stands over "From" and "To". The heading of
- * the code then fills both rows, which tells them from a title above a header, and a header above its first row.
+ * The headings of two rows that are one header, as where "Period" stands over "From" and "To". Some other
+ * heading then fills both rows, unlike a title above a header, and the lower row has nothing but headings.
  */
 export function stackedHeadings(upper: Row, lower: Row): Heading[] | undefined {
   const width = Math.min(Math.max(upper.cells.length, lower.cells.length), LIMITS.columns + 1);
@@ -65,7 +63,7 @@ export function stackedHeadings(upper: Row, lower: Row): Heading[] | undefined {
     const [top, bottom] = [cellOf(upper, index), cellOf(lower, index)];
     return { top: toHeading(top), bottom: toHeading(bottom === top ? '' : bottom) };
   });
-  const fillsBoth = lines.some(({ top, bottom }) => isKeyHeading(top) && !bottom.label);
+  const fillsBoth = lines.some(({ top, bottom }) => isKnownHeading(top) && !bottom.label);
   const spans = (index: number) => Boolean(lines[index]?.bottom.label && !lines[index]?.top.label);
   const subdivides = lines.every(
     ({ bottom }, index) => !bottom.label || spans(index) || spans(index + 1) || isKnownHeading(bottom),

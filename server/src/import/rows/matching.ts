@@ -21,11 +21,15 @@ export function isOneOf(words: string[]): (text: string) => boolean {
 export const anyOf = (words: string[]): string =>
   `(?:${words.map((word) => word.replace(/[.*+?^$|()[\]{}\\/]/g, '\\$&')).join('|')})`;
 
-/** A test for text that has one of these words among its own. */
-export function hasOneOf(words: string[]): (text: string) => boolean {
-  const pattern = new RegExp(String.raw`(?<![\p{L}\p{M}])${anyOf(words)}(?![\p{L}\p{M}])`, 'iu');
+function wordAfter(start: string, words: string[]): (text: string) => boolean {
+  const pattern = new RegExp(String.raw`${start}${anyOf(words)}(?![\p{L}\p{M}])`, 'iu');
   return (text) => pattern.test(text);
 }
+
+/** A test for text that has one of these words among its own. */
+export const hasOneOf = (words: string[]) => wordAfter(String.raw`(?<![\p{L}\p{M}])`, words);
+
+export const beginsWithOneOf = (words: string[]) => wordAfter(String.raw`^\P{L}*`, words);
 
 const isWordForNothing = isOneOf(NOTHING);
 

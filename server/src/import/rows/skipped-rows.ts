@@ -2,16 +2,19 @@ import { cellOf, type Row } from '../sheet.js';
 import type { Header, PlacedColumn } from './columns.js';
 import { isSerialHeading } from './header.js';
 import { readsAs, toHeading } from './headings.js';
-import { hasOneOf, saysNothing, simplify, withLatinDigits } from './matching.js';
+import { beginsWithOneOf, hasOneOf, saysNothing, simplify, withLatinDigits } from './matching.js';
 import type { SkippedAs } from './row-notes.js';
 import { employeeCode, personName } from './tables.js';
 import { isNoCode } from './values.js';
 import { CAPTION, COLUMN_NUMBERINGS, SIGNATURE, TOTAL, VACANT } from './vocabulary.js';
 
-const saysVacant = hasOneOf(VACANT);
+const saysVacant = beginsWithOneOf(VACANT);
 const saysTotal = hasOneOf(TOTAL);
 const isSignature = hasOneOf(SIGNATURE);
-const isCaption = hasOneOf([...CAPTION, ...TOTAL, ...SIGNATURE]);
+const hasCaptionWord = hasOneOf([...CAPTION, ...TOTAL, ...SIGNATURE]);
+
+/** What follows a comma or a bracket is left out, for the sake of "Meena Joshi (Staff Nurse)". */
+const isCaption = (cell: string) => hasCaptionWord(cell.replace(/(?<=.)[,(].*/s, ''));
 
 const LONGEST_COLUMN_NUMBER = 6;
 
@@ -66,11 +69,11 @@ export function rowSkipper({
     return (repeats(key) || (isOfPeople && repeats(second))) && placed.filter(repeats).length >= 2;
   }
 
-  /** A code has no spaces or has a long number, and has a digit where the sheet's other codes have. */
+  /** Unless it has a long number, a code has no spaces, and has a digit where the sheet's other codes do. */
   const mayBeKey = (cell: string) =>
     /\s/.test(cell)
       ? /\d{3}/.test(cell) && !isCaption(cell)
-      : /\d/.test(cell) || !(/\d/.test(lastKey) || isCaption(cell));
+      : /\d\d/.test(cell) || (!isCaption(cell) && (/\d/.test(cell) || !/\d/.test(lastKey)));
 
   function classify(row: Row): SkippedAs | undefined {
     const filled = row.cells
@@ -102,7 +105,7 @@ export function rowSkipper({
     const [alone] = unexplained;
     const mayBeRecord =
       alone && (alone.index === key.index ? filled.length > 1 || !isOfPeople : telling.has(alone.index));
-    if (unexplained.length > 1 || mayBeRecord || words.length > 3) return undefined;
+    if (unexplained.length > 1 || mayBeRecord || (words.length > 2 && signed.length === 0)) return undefined;
     signedUnder = [...new Set(signed)];
     return 'caption-rows';
   }

@@ -132,7 +132,7 @@ export const TABLES: Record<ImportTable, Table> = {
     columns: [
       employeeCode,
       column('section', values.parseSection, HEADINGS.section),
-      column('title', parseText, HEADINGS.title),
+      column('title', values.parseAsWritten, HEADINGS.title),
       column('from_date', parseDate, HEADINGS.fromDate, { ...optional(null), ...DATE }),
       column('to_date', parseEndDate, HEADINGS.toDate, { ...optional(null), ...DATE }),
     ],

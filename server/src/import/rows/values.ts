@@ -10,20 +10,24 @@ import * as vocabulary from './vocabulary.js';
  */
 export type Parser = (shown: string, exact: string | undefined, thisYear: number) => string | Cause;
 
-export const parseText: Parser = (shown) => shown;
+export const parseAsWritten: Parser = (shown) => shown;
+
+/** Text pasted from a web page has no-break spaces, with which one office or order would be two. */
+export const parseText = (shown: string): string => shown.replaceAll('\u00a0', ' ');
 
 export const textOfAtMost =
   (limit: number): Parser =>
   (shown) =>
-    countCharacters(shown) <= limit ? shown : message('long-cell', { limit });
+    countCharacters(shown) <= limit ? parseText(shown) : message('long-cell', { limit });
 
 export const orNothing =
   (parse: Parser): Parser =>
   (shown, exact, thisYear) =>
     saysNothing(shown) ? '' : parse(shown, exact, thisYear);
 
+/** Nil is also a name. */
 export const parseName: Parser = (shown) =>
-  saysNothing(shown) && !/^\p{Lu}\p{Ll}+$/u.test(shown) ? message('no-name') : shown;
+  saysNothing(shown) && !/^\p{Lu}\p{Ll}+$/u.test(shown) ? message('no-name') : parseText(shown);
 
 /** `="004512"` and `'004512` are the two ways of making a spreadsheet keep leading zeros. */
 const ZERO_GUARD = /^="(.*)"$|^'(.*)$/s;
@@ -141,4 +145,4 @@ export const parseCarryLimit = limit(parseDaysInHand);
 
 const isEveryOffice = isOneOf(vocabulary.EVERY_OFFICE);
 
-export const parseOfficeOrAll = orNothing((shown) => (isEveryOffice(shown) ? '' : shown));
+export const parseOfficeOrAll = orNothing((shown) => (isEveryOffice(shown) ? '' : parseText(shown)));

@@ -26,10 +26,10 @@ export const HEADINGS = {
   employeeCode: [
     [...pairs('employee, emp, staff, personnel', CODE), ...pairs(PERSON_HI, CODE_HI), 'ecode'],
     [
-      ...pairs('ehrms, hrms, pmis, manav sampada', `${CODE}, employee code, emp code`),
+      ...pairs('ehrms, hrms, pmis, pis, manav sampada', `${CODE}, employee code, emp code`),
       ...pairs('मानव संपदा, मानव सम्पदा, ई-एचआरएमएस, एचआरएमएस', CODE_HI),
     ],
-    list('code, code no, id, id no, unique id, कोड, कोड संख्या, आईडी'),
+    list('code, code no, id, id no, unique id, badge id, कोड, कोड संख्या, आईडी'),
     ['employee'],
   ],
   personName: [
@@ -93,7 +93,7 @@ export const HEADINGS = {
     ),
     list('leave, leave name, type, अवकाश, छुट्टी का प्रकार'),
   ],
-  year: [list('leave year, calendar year, वर्ष, साल, कैलेंडर वर्ष')],
+  year: [list('leave year, balance year, calendar year, वर्ष, साल, कैलेंडर वर्ष')],
   opening: [
     list(`opening balance, opening bal, op bal, ob, entitlement, new leaves allocated, प्रारंभिक शेष, प्रारम्भिक शेष,
       आरंभिक शेष, प्रारंभिक`),
@@ -134,9 +134,9 @@ export const HEADINGS = {
 
 /** Other systems split a name over these columns. */
 export const NAME_PARTS = [
-  list('first name, given name, प्रथम नाम'),
-  list('middle name, मध्य नाम'),
-  list('last name, surname, family name, उपनाम, अंतिम नाम'),
+  list('first name, employee first name, given name, प्रथम नाम'),
+  list('middle name, employee middle name, मध्य नाम'),
+  list('last name, employee last name, surname, family name, उपनाम, अंतिम नाम'),
 ];
 
 export const SERIAL_HEADINGS = [
@@ -148,6 +148,11 @@ export const SERIAL_HEADINGS = [
 export const HOLIDAY_EXTRAS =
   list(`day, days, weekday, day of week, day of the week, month, year, saka date, remarks,
   दिन, वार, माह, वर्ष, शक संवत, टिप्पणी`);
+
+/** Among the words of a heading, these mark a leave register, whose opening is only one of its figures. */
+export const REGISTER_FIGURES = list(
+  'accrued, credit, credited, availed, used, taken, debited, closing, balance, available, remaining, जमा, उपभोग, लिया गया, अंतिम शेष, अवशेष',
+);
 
 /** Beside a leave type in a heading, as in "EL (days)". The headings of `opening` may stand there too. */
 export const BESIDE_A_TYPE = list(', opening, days, leave, leaves, दिन, अवकाश');
@@ -181,8 +186,13 @@ export const DITTO = list(
 );
 export const DITTO_MARKS = ['"', '""', "''", ',,', '〃', '”', '“', '„', '’’'];
 
-/** These lists are looked for among a cell's words. */
-export const VACANT = list('vacant, vaccant, vacancy, unfilled, रिक्त, पद खाली, खाली पद');
+/** How a cell begins when nobody holds the post. */
+export const VACANT = [
+  ...pairs(', post, lying, post lying, post is', 'vacant, vaccant, vacancy, unfilled'),
+  ...pairs(', पद', 'रिक्त, खाली'),
+].map((words) => words.trim());
+
+/** These three lists are looked for among a cell's words. */
 export const SIGNATURE = list(
   'sd/-, signature, signed, countersigned, prepared by, checked by, हस्ताक्षर, हस्ता, ह/-, ह०/-, ह0/-',
 );
@@ -245,7 +255,7 @@ export const SECTION_NAMES: Record<Section, string[]> = {
   education: list('qualification, educational qualification, शिक्षा, शैक्षिक योग्यता, शैक्षणिक योग्यता'),
   family: list('family details, परिवार, पारिवारिक विवरण'),
   training: list('training details, प्रशिक्षण'),
-  joining: list('joining details, कार्यभार ग्रहण, नियुक्ति'),
+  joining: list('joining details, कार्यग्रहण, कार्यभार ग्रहण, नियुक्ति'),
   leave: list('leave history, अवकाश, अवकाश विवरण, अवकाश इतिहास'),
   tour: list('tour history, दौरा, दौरे, दौरा विवरण, दौरा इतिहास'),
   salary: list('pay, salary details, वेतन, वेतन विवरण'),
