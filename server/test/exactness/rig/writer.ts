@@ -32,14 +32,14 @@ export function createWriter(
     const apply = cycles % 3 === 2 ? applyForTour : applyForLeave;
     const fate = FATES[cycles++ % FATES.length || (kept < MOST_KEPT ? 0 : 1)];
     let application = await write(apply(applicant, fromDate, turn(fromDate, 1)));
-    const { id } = application;
+    const { id, requestKey } = application;
     events.push(`submitted ${id}`);
     for (const action of fate) {
       const decides = action === 'approve' || action === 'reject';
       application = await write(actions[action](decides ? officer : applicant, application));
       events.push(`${EVENTS[action]} ${id}`);
     }
-    if (application) applications.set(id, application);
+    if (application) applications.set(id, { ...application, requestKey });
     if (application?.status === 'approved') kept++;
   }
 
