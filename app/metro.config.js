@@ -19,6 +19,13 @@ const UNUSED = [
   'zod/v4/classic/from-json-schema.js',
   'jsonc-parser/lib/esm/impl/edit.js',
   'jsonc-parser/lib/esm/impl/format.js',
+  'react-i18next/dist/es/Trans.js',
+  'react-i18next/dist/es/TransWithoutContext.js',
+  'react-i18next/dist/es/IcuTrans.js',
+  'react-i18next/dist/es/IcuTransWithoutContext.js',
+  'react-native-progress/Bar.js',
+  'react-native-progress/Pie.js',
+  'react-native-progress/CircleSnail.js',
 ].map((path) => sep + join('node_modules', path));
 
 const FONTS = ['400Regular', '600SemiBold'].map((weight) =>
@@ -26,6 +33,9 @@ const FONTS = ['400Regular', '600SemiBold'].map((weight) =>
 );
 const subsets = join(__dirname, 'generated');
 execFileSync(process.execPath, [require.resolve('./build/subset-fonts'), subsets, ...FONTS]);
+
+// Devanagari takes three bytes a letter as it is, and six as an escape.
+config.transformer.minifierConfig.output.ascii_only = false;
 
 config.resolver.assetExts.push('woff2');
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -1,23 +1,66 @@
-// Exports the phone bundles, which catches imports that only the web accepts, and holds Android's to its size.
-import { statSync } from 'node:fs';
+// Holds what a phone or a browser must download to its size, and keeps the office desk out of it.
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync, statSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { filesIn, scratchFolder } from './lib/files.js';
-import { expo, fail } from './lib/programs.js';
+import { exportForPhones } from './lib/phone-export.js';
+import { fail, installed, root } from './lib/programs.js';
+import { buildWeb } from './lib/targets.js';
 
-const MOST_BYTES = 4_800_000;
+const MOST_FOR_ANDROID = 4_400_000;
+const MOST_FOR_A_BROWSER = 650_000;
 
-/** Hermes's compiler has no build for Linux on Arm, so there the bundle stays JavaScript. */
-const bytecode = !(process.platform === 'linux' && process.arch === 'arm64');
-const megabytes = (bytes) => `${(bytes / 1e6).toFixed(2)} MB`;
+/** Found only in the desk's calls, in its words, and in the import's words. */
+const MARKS_OF_THE_DESK = ['handovers', 'Sign-in slips', 'overwriteLabel'];
 
-function exportedBytes(platform) {
-  const folder = scratchFolder();
-  const options = ['--source-maps', '--output-dir', folder, ...(bytecode ? [] : ['--no-bytecode'])];
-  expo(`export for ${platform}`, ['export', '--platform', platform, ...options]);
-  const shipped = filesIn(folder).filter((file) => !file.endsWith('.map'));
-  const bytes = shipped.reduce((sum, file) => sum + statSync(file).size, 0);
-  console.log(`${platform}: ${megabytes(bytes)} (${bytes} bytes${bytecode ? '' : ', without bytecode'})`);
-  return bytes;
+/** Hermes's compiler has no build for Linux on Arm. */
+const HERMESC = {
+  darwin: 'osx-bin/hermesc',
+  linux: process.arch === 'x64' && 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+}[process.platform];
+
+const marksIn = (files) =>
+  MARKS_OF_THE_DESK.filter((mark) => files.some((file) => readFileSync(file).includes(mark)));
+
+function checkNoDesk(name, files) {
+  const [mark] = marksIn(files);
+  if (mark) fail(`${name} holds part of the office desk: "${mark}".`);
 }
 
-if (exportedBytes('android') > MOST_BYTES) fail(`The Android export is over ${megabytes(MOST_BYTES)}.`);
-exportedBytes('ios');
+function checkSize(name, files, most) {
+  const bytes = files.reduce((sum, file) => sum + statSync(file).size, 0);
+  console.log(`${name}: ${bytes.toLocaleString('en')} bytes, of at most ${most.toLocaleString('en')}`);
+  if (bytes > most) fail(`${name} is too large.`);
+}
+
+function checkBrowser() {
+  buildWeb();
+  const page = join(root, 'dist/web/index.html');
+  const files = filesIn(join(root, 'dist/web'));
+  if (marksIn(files).length < MARKS_OF_THE_DESK.length) fail('The desk has changed: update its marks here.');
+  const named = files.filter((file) => readFileSync(page).includes(basename(file)));
+  const fonts = files.filter((file) => file.endsWith('.woff2'));
+  const asSent = (file) => (existsSync(`${file}.br`) ? `${file}.br` : file);
+  checkNoDesk('The first load in a browser', named);
+  checkSize('The first load in a browser', [page, ...named, ...fonts].map(asSent), MOST_FOR_A_BROWSER);
+}
+
+/** With the options of a release build, which keeps debugging information in a separate map. */
+function bytecodeOf(bundle) {
+  const bytecode = join(scratchFolder(), 'index.hbc');
+  const compiler = join(installed('hermes-compiler/package.json'), '../hermesc', HERMESC);
+  execFileSync(compiler, ['-w', '-O', '-emit-binary', '-output-source-map', '-out', bytecode, bundle]);
+  return bytecode;
+}
+
+function checkPhones() {
+  const { android, ios } = exportForPhones();
+  checkNoDesk('A phone bundle', [android.bundle, ios.bundle]);
+  if (HERMESC)
+    checkSize('The Android export', [bytecodeOf(android.bundle), ...android.assets], MOST_FOR_ANDROID);
+  else console.log('The Android export was not measured: there is no Hermes compiler for this computer.');
+}
+
+checkPhones();
+checkBrowser();

@@ -11,9 +11,17 @@ cpSync(app, copy, { recursive: true, filter: (path) => !local.test(relative(app,
 symlinkSync(join(root, 'node_modules'), join(copy, '../node_modules'), 'junction');
 
 const read = (path) => readFileSync(join(copy, path), 'utf8');
-const unset = { API_URL: '', DEPARTMENT_NAME: '', HELP_CONTACT: '', APP_LANGUAGE: '' };
-const expoSays = (args, env) =>
-  node([installed('expo/bin/cli'), ...args], {
+const SETTINGS = {
+  API_URL: 'https://records.example.org',
+  DEPARTMENT_NAME: 'Forest Department',
+  DEPARTMENT_NAME_HI: 'वन विभाग',
+  HELP_CONTACT: 'room 12',
+  HELP_CONTACT_HI: 'कमरा 12',
+  APP_LANGUAGE: 'hi',
+};
+const unset = Object.fromEntries(Object.keys(SETTINGS).map((name) => [name, '']));
+const expoSays = (args, env, nodeOptions = []) =>
+  node([...nodeOptions, installed('expo/bin/cli'), ...args], {
     cwd: copy,
     stdio: 'pipe',
     encoding: 'utf8',
@@ -50,6 +58,7 @@ function checkAndroid() {
   ]);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+  assert.match(manifest, /android:configChanges="[^"]*locale/, 'A change of language restarts nothing');
   assert.match(manifest, /@drawable\/notification_icon/);
   assert.match(read('android/app/build.gradle'), /applicationId 'org\.example\.forests'/);
   assert.match(read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'), /<monochrome/);
@@ -68,25 +77,25 @@ function checkIos() {
 
 function checkSettings() {
   const extra = (env) => JSON.parse(expoSays(['config', '--type', 'public', '--json'], env).stdout).extra;
-  const API_URL = 'https://records.example.org';
   assert.deepEqual(extra({}), {});
-  assert.deepEqual(
-    extra({
-      NODE_ENV: 'production',
-      API_URL,
-      DEPARTMENT_NAME: 'वन विभाग',
-      HELP_CONTACT: 'Room 12',
-      APP_LANGUAGE: 'en',
-    }),
-    { apiUrl: API_URL, departmentName: 'वन विभाग', helpContact: 'Room 12', language: 'en' },
-  );
+  assert.deepEqual(extra({ ...SETTINGS, CONFIGURATION: 'Release' }), {
+    apiUrl: SETTINGS.API_URL,
+    departmentName: SETTINGS.DEPARTMENT_NAME,
+    departmentNameHi: SETTINGS.DEPARTMENT_NAME_HI,
+    helpContact: SETTINGS.HELP_CONTACT,
+    helpContactHi: SETTINGS.HELP_CONTACT_HI,
+    language: SETTINGS.APP_LANGUAGE,
+  });
 }
 
 /** `export:embed` is the step that Gradle and Xcode run to put the JavaScript into a release. */
 function checkReleaseNeedsHttps() {
   const embed = ['export:embed', '--platform', 'android', '--dev', 'false', '--entry-file', 'index.ts'];
-  for (const API_URL of ['', 'http://records.example.org']) {
-    const { status, stderr } = expoSays([...embed, '--bundle-output', join(copy, 'bundle')], { API_URL });
+  embed.push('--bundle-output', join(copy, 'bundle'));
+  const [, envFile] = /"--env-file=" \+ rootProject\.file\("(.*)"\)/.exec(read('android/app/build.gradle'));
+  const asGradle = expoSays(embed, {}, [`--env-file=${join(copy, 'android', envFile)}`]);
+  const asXcode = expoSays(embed, { CONFIGURATION: 'Release', API_URL: 'http://records.example.org' });
+  for (const { status, stderr } of [asGradle, asXcode]) {
     assert.equal(status, 1);
     assert.match(stderr, /A release build needs an https:\/\/ address/);
   }

@@ -5,28 +5,33 @@ const subsetFont = require('subset-font');
 
 /** Every glyph that shaping can reach from these stays too: conjuncts, half forms and marks. */
 const KEPT = {
-  latin: [0x20, 0x17f],
+  latin: [0x20, 0xff],
   devanagari: [0x900, 0x97f],
-  transliteration: [0x1e00, 0x1eff],
   punctuationAndJoiners: [0x2000, 0x206f],
   rupee: [0x20b9, 0x20b9],
   minus: [0x2212, 0x2212],
   dottedCircle: [0x25cc, 0x25cc],
 };
 
-const characters = Object.values(KEPT)
-  .flatMap(([first, last]) => Array.from({ length: last - first + 1 }, (_, step) => first + step))
-  .map((codePoint) => String.fromCodePoint(codePoint))
-  .join('');
+const RARE = { accentedLatin: [0x100, 0x17f], transliteration: [0x1e00, 0x1eff] };
+
+const charactersIn = (ranges) =>
+  Object.values(ranges)
+    .flatMap(([first, last]) => Array.from({ length: last - first + 1 }, (_, step) => first + step))
+    .map((codePoint) => String.fromCodePoint(codePoint))
+    .join('');
 
 /** What shaping uses by itself. Small capitals, old-style figures and other options go. */
 const FEATURES = {
-  anyScript: ['kern', 'liga', 'locl'],
+  anyScript: ['kern', 'liga'],
   devanagari: 'nukt akhn rphf rkrf blwf half vatu cjct pres abvs blws psts haln abvm blwm'.split(' '),
 };
 
-/** A phone reads the first and a browser the second. */
-const FORMATS = { '.ttf': 'sfnt', '.woff2': 'woff2' };
+/** A phone holds the first. A browser downloads the second, and draws the rare letters in its own fonts. */
+const COPIES = [
+  { extension: '.ttf', targetFormat: 'sfnt', characters: charactersIn({ ...KEPT, ...RARE }) },
+  { extension: '.woff2', targetFormat: 'woff2', characters: charactersIn(KEPT) },
+];
 
 /** The licence and its address, which the Open Font License asks every copy to carry. */
 const LICENCE_NAMES = [13, 14];
@@ -42,7 +47,7 @@ const changedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?
 async function write(folder, fonts) {
   mkdirSync(folder, { recursive: true });
   for (const font of fonts) {
-    for (const [extension, targetFormat] of Object.entries(FORMATS)) {
+    for (const { extension, targetFormat, characters } of COPIES) {
       const target = join(folder, basename(font, '.ttf') + extension);
       if (changedAt(target) > Math.max(changedAt(font), changedAt(__filename))) continue;
       const subset = await subsetFont(readFileSync(font), characters, { ...options, targetFormat });

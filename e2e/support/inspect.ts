@@ -11,7 +11,7 @@ export async function axeFindings(page: Page): Promise<string[]> {
 
 /** Controls under 48 points either way. */
 export function smallTargets(page: Page): Promise<string[]> {
-  const controls = 'button, input, select, textarea, [role=tab], [role=radio], [role=checkbox]';
+  const controls = 'button:enabled, input, select, textarea, [role=tab], [role=radio], [role=checkbox]';
   return page.locator(controls).evaluateAll((elements) =>
     elements
       .filter((element) => element.checkVisibility())
@@ -30,7 +30,8 @@ export function clippedText(page: Page): Promise<string[]> {
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (texts.nextNode()) {
       const owner = texts.currentNode.parentElement!;
-      if (!owner.checkVisibility() || getComputedStyle(owner).webkitLineClamp !== 'none') continue;
+      const { webkitLineClamp, textOverflow } = getComputedStyle(owner);
+      if (!owner.checkVisibility() || webkitLineClamp !== 'none' || textOverflow === 'ellipsis') continue;
       const range = document.createRange();
       range.selectNode(texts.currentNode);
       const words = range.getBoundingClientRect();

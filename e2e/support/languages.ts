@@ -36,3 +36,40 @@ export async function viewedAs<Result>(page: Page, view: View, look: () => Promi
 
 export const screenshot = (page: Page, path: string, view: View = {}) =>
   viewedAs(page, view, () => page.screenshot({ path }));
+
+/** Fields of a reply that the app must put into words of its own. */
+const CODED = ['status', 'kind', 'event', 'cause', 'mode', 'section', 'half', 'code', 'detail'];
+
+/** Gives a function that finds English on the page. Records stay as written, so those are let pass. */
+export function watchForEnglish(page: Page): () => Promise<string[]> {
+  const records = new Set<string>();
+  function note(this: object, field: string, value: unknown) {
+    if (typeof value === 'string' && !CODED.includes(field) && !this[`${field}Hi`]) records.add(value);
+    if (field === 'details') for (const label of Object.keys(value ?? {})) records.add(label);
+    return value;
+  }
+  page.on('response', (response) => {
+    if (response.request().resourceType() !== 'xhr') return;
+    response
+      .text()
+      .then((text) => JSON.parse(text, note))
+      .catch(() => undefined);
+  });
+
+  return async () => {
+    const texts = await page.evaluate(() => [
+      document.title,
+      ...[...document.querySelectorAll('body *:not([aria-hidden=true] *)')]
+        .filter((element) => (element.closest('select') ?? element).checkVisibility())
+        .flatMap((element) => [
+          element.ariaLabel,
+          element.getAttribute('placeholder'),
+          ...(element.matches('textarea') ? [] : [...element.childNodes].map((node) => node.nodeValue)),
+        ]),
+    ]);
+    const longestFirst = [...records].sort((a, b) => b.length - a.length);
+    const ownWords = (text: string) =>
+      longestFirst.reduce((rest, record) => rest.replaceAll(record, ' '), text);
+    return texts.filter((text) => text && /[a-z]/i.test(text) && /[a-z]/i.test(ownWords(text))) as string[];
+  };
+}

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: 6 },
   wideTarget: { flexGrow: 1, borderRadius: radius.control },
   tabTarget: { marginTop: space.tight },
-  chipTarget: { justifyContent: 'center', borderRadius: TARGET / 2 },
+  chipTarget: { justifyContent: 'center', borderRadius: radius.chip },
   face: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -6,14 +6,11 @@ import { faultText } from '../../strings/format';
 type FaultError = FieldError & { fault?: FieldFault };
 
 const errorsOf = (faults: FieldFaults): [string, FaultError][] =>
-  Object.entries(faults).map(([field, fault]) => [
-    field,
-    { type: fault.code, fault, message: faultText(fault) },
-  ]);
+  Object.entries(faults).map(([field, fault]) => [field, { type: fault.code, fault }]);
 
 /** Put into words as it is drawn, so that an error on show follows a change of language. */
 export const errorText = (error: FaultError | undefined): string | undefined =>
-  error?.fault ? faultText(error.fault) : error?.message;
+  error?.fault && faultText(error.fault);
 
 /** Checks a form with the schema that the server uses. */
 export function checkedBy<Values extends FieldValues, Output>(
