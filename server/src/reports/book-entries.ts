@@ -24,6 +24,7 @@ const numberInEntry = String.raw`substring(details::text from '"Application numb
 export const finishedEntries = (now: Date, scope?: Scope): string => `
   select a.employee_id, a.kind::text as section, a.from_date, a.blocked_until as to_date,
     coalesce(b.title, t.name, concat_ws(' to ', 'Tour', ${importable('a.destination')})) as title,
+    coalesce(t.name, 'Tour') as plain_title,
     taken.days::text as "Days", ${numberOf('a')} as "Application number", ${importable('a.order_number')} as "Order number",
     case when taken.days = 0 then 'Cancelled. No day of it was taken.' end as "Note",
     b.write_order as entered_as, a.status = 'cancelled' and b.to_date is distinct from a.blocked_until as corrected

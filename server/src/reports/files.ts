@@ -81,8 +81,12 @@ export const TABLES = {
     ),
     rows: (snapshot) => scanBalances(snapshot, now, scope),
   }),
-  'service-book.csv': (now, { scope }) => ({
-    columns: [...words('employee_code section title from_date to_date'), ...ENTRY_DETAILS].map(asHeaded),
+  'service-book.csv': (now, { scope, forClerk }) => ({
+    columns: [
+      ...['employee_code', 'section'].map(asHeaded),
+      { header: 'title', key: forClerk ? 'plain_title' : 'title' },
+      ...['from_date', 'to_date', ...ENTRY_DETAILS].map(asHeaded),
+    ],
     rows: ({ scan }) =>
       scan(
         `select e.employee_code, entry.* from (${finishedEntries(now, scope)}) entry

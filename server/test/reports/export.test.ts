@@ -160,7 +160,7 @@ describeOnBoth('the export', (context) => {
       const options = { scope: scopeOf('meera'), forClerk: true, month: '2027-03' };
       const csv = await text(streamExport(office.records(), file, options));
       expect(new Set(cellsOf(parseCsv(csv), 'employee_code')), file).toEqual(new Set(['meera']));
-      expect(csv).not.toMatch(/Secret|90000 0|Plans changed|ravi|anil/i);
+      expect(csv).not.toMatch(/Secret|Rohru|90000 0|Plans changed|ravi|anil/i);
     }
   });
 
