@@ -91,7 +91,7 @@ export function BookSearchScreen() {
       <List
         key={query}
         data={found}
-        initialNumToRender={5}
+        initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={5}
         contentContainerStyle={[layout.page, styles.list]}

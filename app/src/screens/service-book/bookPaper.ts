@@ -12,6 +12,7 @@ const css = `
   .cover { padding-top: 14pt; }
   h2 { padding-top: 14pt; border-bottom: 0.5pt solid #999; }
   .entries { table-layout: fixed; }
+  .entries tr { break-inside: auto; }
   .entries td:first-child { width: 30%; }
   .details { display: flex; flex-wrap: wrap; }
   .details p { box-sizing: border-box; width: 100%; }
