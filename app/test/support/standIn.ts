@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import axios from 'axios';
 import { config } from '../../src/config';
@@ -45,3 +47,20 @@ export const applyFor = (code, fromDate, toDate = fromDate) =>
 
 export const approve = ({ id, version }) =>
   api('100002', 'POST', `/approvals/${id}/decision`, { version, decision: 'approve', remarks: 'Enjoy it' });
+
+/** Meera Thakur, with a year of earned leave, and her officer Kavita Negi. */
+export async function hireTeam(employee, officer) {
+  const path = await mkdtemp(join(tmpdir(), 'personnel-'));
+  await writeFile(
+    join(path, 'employees.csv'),
+    `employee_code,name,designation,office,department,reporting_officer_code
+${officer},Kavita Negi,Officer,Theog,Revenue,
+${employee},Meera Thakur,Clerk,Theog,Revenue,${officer}`,
+  );
+  await writeFile(
+    join(path, 'balances.csv'),
+    `employee_code,leave_type,year,opening\n${employee},EL,2027,300`,
+  );
+  await api('', 'POST', '/stand-in/import', { path });
+  await rm(path, { recursive: true });
+}
