@@ -1,21 +1,48 @@
 import { issueCodes, recipientsByCode } from '../server/src/accounts/codes.js';
+import type { Office } from './support/office.js';
+import type { Phone } from './support/phone.js';
 import { PASSWORD } from './support/servers.js';
 import { expect, test } from './support/test.js';
+import { loseNextReply } from './support/writes.js';
 
 test.use({ backend: 'open database' });
 
 const NEW_PASSWORD = 'apple orchard in Theog';
 
-test('a first sign-in by one-time code asks for a password, also after a reload', async ({
-  office,
-  phone,
-}) => {
+async function newcomer(office: Office) {
   const code = await office.hire('Meera Thakur');
   const records = office.server.records!;
   let oneTimeCode = '';
   await issueCodes(records, await recipientsByCode(records, [code]), async (issued) => {
     for await (const row of issued) oneTimeCode = row.one_time_code;
   });
+  return { code, oneTimeCode };
+}
+
+async function fillCode(phone: Phone, { code, oneTimeCode }: { code: string; oneTimeCode: string }) {
+  await phone.open();
+  await phone.tap('Use a one-time code');
+  await phone.field('Employee code').fill(code);
+  await phone.field('One-time code').fill(oneTimeCode);
+}
+
+async function fillPassword(phone: Phone, password: string) {
+  await phone.field('New password').fill(password);
+  await phone.field('New password again').fill(password);
+}
+
+async function tapAndLoseReply(phone: Phone, button: string) {
+  const line = await loseNextReply(phone);
+  await phone.tap(button);
+  await phone.sees('The server had a problem.');
+  await line.mend();
+}
+
+test('a first sign-in by one-time code asks for a password, also after a reload', async ({
+  office,
+  phone,
+}) => {
+  const { code, oneTimeCode } = await newcomer(office);
   async function useCode() {
     await phone.tap('Use a one-time code');
     await phone.field('Employee code').fill(` ${code.toLowerCase()} `);
@@ -32,8 +59,7 @@ test('a first sign-in by one-time code asks for a password, also after a reload'
   await phone.field('New password again').fill('other');
   await phone.tap('Save password');
   await phone.sees('Use at least 8 characters.', 'The two passwords are not the same.');
-  await phone.field('New password').fill(NEW_PASSWORD);
-  await phone.field('New password again').fill(NEW_PASSWORD);
+  await fillPassword(phone, NEW_PASSWORD);
   await phone.tap('Save password');
   await phone.sees('30 of 30 left');
 
@@ -54,8 +80,7 @@ test('changing the password signs the other phone out', async ({ office, phone, 
 
   await phone.tap('Change password');
   await phone.field('Current password').fill('not my password');
-  await phone.field('New password').fill(NEW_PASSWORD);
-  await phone.field('New password again').fill(NEW_PASSWORD);
+  await fillPassword(phone, NEW_PASSWORD);
   await phone.tap('Save password');
   await phone.sees('This is not your current password.');
   await phone.field('Current password').fill(PASSWORD);
@@ -92,4 +117,53 @@ test('an access token that has run out is renewed once, unnoticed', async ({ off
   await phone.sees('45 of 45 left');
   await phone.settled();
   expect(phone.callsTo('/auth/refresh')).toBe(1);
+});
+
+test('lost replies spend neither a one-time code nor the choice of a first password', async ({
+  office,
+  phone,
+}) => {
+  const slip = await newcomer(office);
+  await fillCode(phone, slip);
+  await tapAndLoseReply(phone, 'Sign in');
+  await fillCode(phone, slip);
+  await phone.tap('Sign in');
+  await fillPassword(phone, NEW_PASSWORD);
+  await tapAndLoseReply(phone, 'Save password');
+  await phone.sees('We could not confirm that your new password was saved.');
+  await phone.tap('Save password');
+  await phone.sees('30 of 30 left', 'Password saved.');
+  await phone.seesNo('other devices');
+});
+
+test('someone who then chooses a different first password is told which one holds', async ({
+  office,
+  phone,
+}) => {
+  await fillCode(phone, await newcomer(office));
+  await phone.tap('Sign in');
+  await fillPassword(phone, NEW_PASSWORD);
+  await tapAndLoseReply(phone, 'Save password');
+  await fillPassword(phone, 'a second thought');
+  await phone.tap('Save password');
+  await phone.sees('30 of 30 left', 'The password that you chose at your earlier try had been saved.');
+});
+
+test('a changed password must be new, and is confirmed after a lost reply', async ({ office, phone }) => {
+  await phone.signIn((await office.team()).employee);
+  await phone.tap('Profile', 'Change password');
+  await phone.field('Current password').fill(PASSWORD);
+  await fillPassword(phone, PASSWORD);
+  await phone.tap('Save password');
+  await expect(phone.field('New password')).toHaveAttribute('aria-invalid', 'true');
+  await fillPassword(phone, NEW_PASSWORD);
+  await tapAndLoseReply(phone, 'Save password');
+  await phone.tap('Save password');
+  await phone.isOn('Profile');
+  await phone.sees('Password saved. Your other devices have been signed out.');
+});
+
+test('an employee code in Devanagari digits signs in', async ({ phone }) => {
+  await phone.signIn('१००००३');
+  await phone.sees('Sunita Sharma');
 });

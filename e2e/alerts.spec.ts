@@ -35,7 +35,9 @@ test('an officer hears of an application and a cancellation, but not of their ow
   await wait(phone, 60);
   await phone.sees('Pending approvals (1)');
   await phone.tap(/^Meera Thakur applied for leave/, phone.radio('Approve'), 'Confirm');
-  await phone.tap(/^Approved: Earned Leave/);
+  await phone.sees('Approved: Earned Leave');
+  await phone.isOn('Approvals');
+  await phone.tap('Close');
   await wait(phone, 60);
   await expect(phone.page.getByRole('alert')).toHaveCount(0);
 
@@ -56,8 +58,54 @@ test('a first sign-in raises nothing, and a backlog raises one summary', async (
   await office.withdraw(await office.leave(employee, '2027-03-19'));
   await phone.open();
   await expect(phone.page.getByRole('alert')).toHaveCount(1);
-  await phone.tap(/^3 applications have news/);
+  await phone.tap(/^3 new/);
   await expect(phone.button(/Meera Thakur/)).toHaveCount(4);
+});
+
+test('mixed news is counted by its kind, and a tap reaches each application', async ({ office, phone }) => {
+  const { employee, officer } = await office.team();
+  const approved = [];
+  for (const day of [15, 16]) approved.push(await office.approve(office.leave(employee, `2027-03-${day}`)));
+  await phone.signIn(officer);
+  for (const leave of approved) await office.cancel(leave);
+  for (const day of [22, 23]) await office.leave(employee, `2027-03-${day}`);
+  await office.tour(employee, '2027-03-24');
+  await wait(phone, 60);
+  await phone.tap(/^3 new, 2 cancelled/);
+  await expect(phone.button(/^Meera Thakur/)).toHaveCount(5);
+  await phone.tap(/cancelled leave .* 15 Mar/);
+  await phone.sees('Reason: Plans changed');
+  await phone.tap('Back', /applied for tour/);
+  await phone.sees('Budget meeting');
+});
+
+test('news from while the session was expired is told once, after signing in again', async ({
+  office,
+  phone,
+}) => {
+  const { employee } = await office.team();
+  const leave = await office.leave(employee, '2027-03-15');
+  await phone.signIn(employee);
+  await office.fault('401', '/', 1000);
+  await wait(phone, 60);
+  await phone.sees('Your session has ended.');
+  await office.fault(null);
+  await office.approve(leave);
+  await phone.signIn(employee);
+  await phone.sees('Your leave was approved');
+  await phone.page.reload();
+  await phone.settled();
+  await phone.seesNo('Your leave was');
+});
+
+test('an alert speaks the chosen language', async ({ office, phone }) => {
+  const { employee } = await office.team();
+  const leave = await office.leave(employee, '2027-03-15');
+  await phone.signIn(employee);
+  await phone.tap('Profile', phone.radio('हिन्दी'));
+  await office.approve(leave);
+  await wait(phone, 60);
+  await phone.reads('आपका अवकाश स्वीकृत हुआ 15 मार्च 2027');
 });
 
 test('the feed is polled each minute and on coming back, and never while hidden', async ({

@@ -74,6 +74,38 @@ test('a draft outlasts leaving and a reload, until it is discarded', async ({ of
   await phone.seesNo('This is the draft');
 });
 
+test('a card of another type asks before it touches a draft', async ({ office, phone }) => {
+  await phone.signIn((await office.team()).employee);
+  await phone.fillLeave('Casual', ['2027-03-15'], TYPED);
+  await phone.tap(phone.checkbox('Half day'), 'Back', /^Earned Leave/, 'Go on with draft');
+  await expect(phone.select('Leave type')).toHaveValue('CL');
+  await expect(phone.checkbox('Half day')).toBeChecked();
+  await expect(phone.field('Reason')).toHaveValue(TYPED);
+
+  await phone.tap('Back', /^Earned Leave/, 'Start anew');
+  await expect(phone.select('Leave type')).toHaveValue('EL');
+  await expect(phone.field('Reason')).toHaveValue('');
+});
+
+test('the language changes offline, keeps a draft, and is remembered after signing out', async ({
+  office,
+  phone,
+  context,
+}) => {
+  const write = await prepare('submit', office, phone);
+  await context.setOffline(true);
+  await phone.tap('Back', 'Profile', phone.radio('हिन्दी'));
+  await phone.sees('रिपोर्टिंग अधिकारी', 'ऑफ़लाइन।');
+  await phone.tap(phone.radio('English'), 'Back', 'Apply for leave');
+  await write.isUndone();
+
+  await context.setOffline(false);
+  await phone.tap('Back', 'Profile', phone.radio('हिन्दी'), 'साइन आउट करें', 'साइन आउट करें');
+  await expect(phone.field('कर्मचारी कोड')).toBeVisible();
+  await phone.page.reload();
+  await expect(phone.field('कर्मचारी कोड')).toBeVisible();
+});
+
 test('signing out offline leaves nothing on the device, and Back shows nothing', async ({
   office,
   phone,

@@ -111,3 +111,47 @@ test('a 35-year book and 500 pending items fit within what Android stores', asyn
   const sizes = (await everything()).map(([, value]) => value.length);
   expect(Math.max(...sizes)).toBeLessThan(1_000_000);
 });
+
+test('after a reinstall, the session that the keychain kept signs nobody in', async () => {
+  launch();
+  await signIn('100001');
+  screen.unmount();
+  await AsyncStorage.clear();
+  launch();
+  await screen.findByLabelText('Employee code');
+  expect(keychain.has('session')).toBe(false);
+});
+
+test('Home does not wait for the book to be unsealed', async () => {
+  launch();
+  await signIn('100003');
+  screen.unmount();
+  const getItem = jest.mocked(AsyncStorage.getItem);
+  const read = getItem.getMockImplementation();
+  getItem.mockImplementation((name) => (name.includes('query/book') ? new Promise(() => {}) : read(name)));
+  try {
+    launch();
+    await see('Sunita Sharma');
+  } finally {
+    getItem.mockImplementation(read);
+  }
+});
+
+test('a cached entry of the wrong shape gives a plain screen that recovers, with the draft kept', async () => {
+  launch();
+  await startDraft('100001');
+  screen.unmount();
+  const vault = await openVault(JSON.parse(keychain.get('session')).employeeId);
+  await vault.write('cache/2/query/balances(undefined)', {
+    endpointName: 'balances',
+    value: { value: { items: 7 } },
+  });
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  launch();
+  await see('This screen could not be shown');
+  logged.mockRestore();
+  await tap('Start again');
+  await see('30 of 30 left');
+  await tap('Apply for leave');
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Grandmother is unwell');
+});

@@ -71,7 +71,7 @@ const preparations = {
       actor,
       path: `/approvals/${id}/decision`,
       button: 'Confirm',
-      outcome: 'Rejected: Earned Leave, 15–19 Mar 2027.',
+      outcome: 'Rejected: Earned Leave, 15–19 Mar 2027. Meera Thakur will be told.',
       field: 'Remarks',
       before: ['pending 1'],
       after: ['rejected 2'],
@@ -102,4 +102,32 @@ export async function prepare(name: keyof typeof preparations, office: Office, p
       expect(await stored()).toEqual(write.after);
     },
   };
+}
+
+/** The next write is carried out and answered with a proxy's 502, as is every call after it, until `mend`. */
+export async function loseNextReply({ page }: Phone) {
+  let lost = false;
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    async (route) => {
+      if (!lost && route.request().method() === 'GET') return route.continue();
+      if (!lost) await route.fetch();
+      lost = true;
+      await route.fulfill({ status: 502 });
+    },
+  );
+  return { mend: () => page.unrouteAll() };
+}
+
+/** The next write waits until the returned function lets it through, or answers it with a 502. */
+export async function holdNextWrite({ page }: Phone) {
+  let release!: (fate: 'arrives' | 'fails') => void;
+  const fate = new Promise((resolve) => (release = resolve));
+  let held = false;
+  await page.route('**', async (route) => {
+    if (held || route.request().method() === 'GET') return route.continue();
+    held = true;
+    await ((await fate) === 'arrives' ? route.continue() : route.fulfill({ status: 502 }));
+  });
+  return release;
 }

@@ -29,8 +29,8 @@ export function withStandIn() {
   afterAll(() => void child.kill());
 }
 
-export async function api(code, method, url, data?) {
-  const headers = { Authorization: `Bearer stand-in:${code}` };
+export async function api(code, method, url, data?, more = {}) {
+  const headers = { Authorization: `Bearer stand-in:${code}`, ...more };
   return (await axios({ baseURL: config.apiUrl, method, url, data, headers })).data;
 }
 
