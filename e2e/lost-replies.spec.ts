@@ -1,6 +1,7 @@
+import type { Office } from './support/office.js';
 import type { Phone } from './support/phone.js';
 import { expect, test } from './support/test.js';
-import { holdNextWrite, loseNextReply, prepare, TYPED } from './support/writes.js';
+import { holdNextWrite, loseNextReply, prepare, type Team, TYPED } from './support/writes.js';
 
 const DOUBT = 'We could not confirm';
 const EDITED = 'On second thoughts';
@@ -11,6 +12,18 @@ async function tapAndLoseReply(phone: Phone, button: string) {
   await phone.sees(DOUBT);
   await phone.settled();
   return line;
+}
+
+/** Something is done elsewhere to the one application that the phone has filed. */
+async function meanwhile(office: Office, { employee, officer }: Team, action: string) {
+  const [{ id, version }] = await office.leaveOf(employee);
+  if (action === 'delete')
+    return office.call(employee, 'DELETE', `/leave-applications/${id}?version=${version}`);
+  return office.call(officer, 'POST', `/approvals/${id}/decision`, {
+    version,
+    decision: action,
+    remarks: 'Noted',
+  });
 }
 
 /** Files 15–19 March unknowingly, then retries with 24 March on the form. */
@@ -103,22 +116,20 @@ test('the question about an earlier try waits on Home until it is answered', asy
   await expect(phone.field('Reason')).toHaveValue('');
 });
 
-for (const [fate, told] of [
-  ['approved', 'Status now: Approved.'],
-  ['rejected', 'Status now: Rejected.'],
-  ['deleted', 'It has since been deleted.'],
+for (const [action, told] of [
+  ['approve', 'Status now: Approved.'],
+  ['reject', 'Status now: Rejected.'],
+  ['delete', 'It has since been deleted.'],
 ]) {
-  test(`a doubt ends by itself when the application is ${fate}, and the next one is filed`, async ({
+  test(`a doubt ends by itself after ${action} elsewhere, and the next application is filed`, async ({
     office,
     phone,
   }) => {
-    const { employee } = await prepare('submit', office, phone);
+    const team = await prepare('submit', office, phone);
     const line = await tapAndLoseReply(phone, 'Submit');
     await phone.tap('Back');
     await phone.sees('We could not confirm that your leave application was sent.');
-    const [leave] = await office.leaveOf(employee);
-    if (fate === 'deleted') await office.withdraw(leave);
-    else await office.decide(leave, fate === 'approved' ? 'approve' : 'reject', 'Noted');
+    await meanwhile(office, team, action);
     await line.mend();
     await phone.tap('Refresh');
     await phone.sees('Your leave application had gone through.', told);
@@ -134,9 +145,9 @@ test('Retry reports the application as it now stands, not as it was first answer
   office,
   phone,
 }) => {
-  const { employee } = await prepare('submit', office, phone);
+  const team = await prepare('submit', office, phone);
   const line = await tapAndLoseReply(phone, 'Submit');
-  await office.decide((await office.leaveOf(employee))[0], 'reject', 'Audit week');
+  await meanwhile(office, team, 'reject');
   await line.mend();
   await phone.tap('Retry');
   await phone.reads('Earned Leave Rejected');
@@ -167,6 +178,17 @@ test('a decision that fails after Back is told, and marked on its row and on Hom
   await expect(phone.button(/^Meera Thakur/)).toContainText(DOUBT);
   await phone.tap('Back', 'View', 'Retry');
   await write.isDone();
+});
+
+test('word of a doubt is withdrawn when the doubt is given up', async ({ office, phone }) => {
+  await prepare('decide', office, phone);
+  const release = await holdNextWrite(phone);
+  await phone.tap('Confirm', 'Back');
+  await phone.sees('Sending your decision…');
+  release('fails');
+  await expect(phone.page.getByRole('alert')).toContainText(DOUBT);
+  await phone.tap(/^Meera Thakur/, 'Do not try again');
+  await phone.seesNo(DOUBT);
 });
 
 test('a failed cancellation can be tried again or given up from its record', async ({ office, phone }) => {

@@ -6,7 +6,7 @@ let answer, seen, openAccount, noContent;
 const server = createServer((request, response) => {
   seen.push(request.url);
   const [status, body] = answer(request);
-  response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
+  if (status) response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
 });
 beforeAll(async () => {
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -50,6 +50,14 @@ test.each([
   const { call, onExpired } = accountWhereRefreshGives(reply);
   expect((await call()).error.kind).toBe(kind);
   expect(onExpired).toHaveBeenCalledTimes(endings);
+});
+
+test('a call that is never answered times out, and does not count as being offline', async () => {
+  const { account } = accountWhereRefreshGives(expired);
+  answer = () => [];
+  expect(await account.call({ url: '/thing', read: noContent, timeoutMs: 1 })).toEqual({
+    error: { kind: 'timeout' },
+  });
 });
 
 test('a login page is not mistaken for a deletion', async () => {

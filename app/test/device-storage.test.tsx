@@ -119,7 +119,7 @@ test('after a reinstall, the session that the keychain kept signs nobody in', as
   await AsyncStorage.clear();
   launch();
   await screen.findByLabelText('Employee code');
-  expect(keychain.has('session')).toBe(false);
+  expect(keychain.size).toBe(0);
 });
 
 test('Home does not wait for the book to be unsealed', async () => {

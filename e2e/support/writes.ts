@@ -3,8 +3,7 @@ import type { Office } from './office.js';
 import type { Phone } from './phone.js';
 
 /** One of the four writes, with its screen filled in and waiting for the last tap. */
-export interface ReadyWrite {
-  employee: string;
+export interface ReadyWrite extends Team {
   /** Who is signed in. */
   actor: string;
   /** Matches this write's request, and for a submission the list's too. */
@@ -22,8 +21,8 @@ export interface ReadyWrite {
 export const TYPED = 'Typed with one thumb';
 const DATES = ['2027-03-15', '2027-03-19'] as const;
 
-type Team = { employee: string; officer: string };
-type Prepare = (office: Office, phone: Phone, team: Team) => Promise<Omit<ReadyWrite, 'employee'>>;
+export type Team = { employee: string; officer: string };
+type Prepare = (office: Office, phone: Phone, team: Team) => Promise<Omit<ReadyWrite, keyof Team>>;
 
 const preparations = {
   async submit(_, phone, { employee: actor }) {

@@ -1,10 +1,11 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { carryToastToNextScreen, hideToast, useToast } from '../services/device/toast';
 import { colour, space } from '../theme';
 import { IconButton } from './Button';
+import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnounce } from './useAnnounce';
@@ -19,22 +20,34 @@ export function Toaster() {
   useAnnounce(focused ? text : undefined);
   if (!toast || !focused) return null;
 
-  function onPress() {
+  const { detail, onPress } = toast;
+  const words = (
+    <View style={styles.words}>
+      <Text variant="smallStrong" colour={colour.onPrimary}>
+        {text}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="small" colour={colour.onPrimary}>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+  function follow() {
     hideToast();
-    toast?.onPress?.();
+    onPress?.();
   }
   return (
     <Surface role="alert" elevation={0} style={styles.toast}>
-      <Touchable onDark onPress={onPress} style={styles.words}>
-        <Text variant="smallStrong" colour={colour.onPrimary}>
-          {text}
-        </Text>
-        {toast.detail !== undefined && (
-          <Text variant="small" colour={colour.onPrimary}>
-            {toast.detail}
-          </Text>
+      <View style={layout.fill}>
+        {onPress ? (
+          <Touchable onDark onPress={follow}>
+            {words}
+          </Touchable>
+        ) : (
+          words
         )}
-      </Touchable>
+      </View>
       <IconButton onDark icon="close" size={20} label={t('common.close')} onPress={hideToast} />
     </Surface>
   );
@@ -47,5 +60,5 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     backgroundColor: colour.primaryLight,
   },
-  words: { flex: 1, justifyContent: 'center', paddingLeft: space.page, paddingVertical: space.tight },
+  words: { paddingLeft: space.page, paddingVertical: space.tight },
 });

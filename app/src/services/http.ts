@@ -43,6 +43,12 @@ export const unlessUnchanged = <Data>(call: Call<Data>, held?: Tagged<Data>): Ca
 
 const client = axios.create({ baseURL: config.apiUrl, responseType: 'text', validateStatus: null });
 
+let clockOffset = 0;
+
+/** A moment by the server's clock. A phone's own may be set to anything, and these times go on paper. */
+export const serverTime = (deviceTime = Date.now()): string =>
+  new Date(deviceTime + clockOffset).toISOString();
+
 function interpret<Data>(
   { status, data: text, headers }: AxiosResponse<string>,
   read: Call<Data>['read'],
@@ -83,7 +89,10 @@ export async function send<Data>(
     clearTimeout(timer);
   }
   reportReachable(true);
-  return interpret(response, read);
+  const result = interpret(response, read);
+  const answeredAt = Date.parse(response.headers.date);
+  if (answeredAt && !result.error) clockOffset = answeredAt - Date.now();
+  return result;
 }
 
 /** Any answer at all marks the server as reachable. */

@@ -1,17 +1,23 @@
 import type { Page } from '@employee-records/core';
-import { type BaseQueryApi, createApi } from '@reduxjs/toolkit/query/react';
+import { type BaseQueryApi, type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { Account } from '../services/account';
-import { type Result, sessionExpired } from '../services/failure';
-import { type Call, type Tagged, unlessUnchanged } from '../services/http';
+import { type Failure, type Result, sessionExpired } from '../services/failure';
+import { type Call, serverTime, type Tagged, unlessUnchanged } from '../services/http';
 import type { State, Thunk } from '.';
 
+/** When a reply came, by the server's clock. */
+export type Meta = { at: string };
 type Caller = Pick<BaseQueryApi, 'extra'>;
 
-const signedIn = async <Data>(call: Call<Data>, { extra }: Caller): Promise<Result<Data>> =>
-  (extra as { activeSession?: { account: Account } }).activeSession?.account.call(call) ?? sessionExpired;
+async function signedIn<Data>(call: Call<Data>, { extra }: Caller): Promise<Result<Data> & { meta?: Meta }> {
+  const { activeSession } = extra as { activeSession?: { account: Account } };
+  const result = (await activeSession?.account.call(call)) ?? sessionExpired;
+  return { ...result, meta: { at: serverTime() } };
+}
 
+const baseQuery: BaseQueryFn<Call<unknown>, unknown, Failure, object, Meta> = signedIn;
 const tagTypes = ['Approval'];
-const shared = { baseQuery: signedIn<unknown>, endpoints: () => ({}) };
+const shared = { baseQuery, endpoints: () => ({}) };
 
 /**
  * Reads that are kept on the device. An entry stays for the whole session and is only ever replaced by

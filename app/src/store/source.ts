@@ -2,6 +2,7 @@ import type { Change } from '@employee-records/core';
 import type { SerializedError } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import type { Failure } from '../services/failure';
+import { serverTime } from '../services/http';
 import type { State, Thunk } from '.';
 import { useAppDispatch, useAppSelector } from './hooks';
 import type { Depth } from './sync/rounds';
@@ -85,7 +86,7 @@ export function sourceOf<Query extends QueryState>(
     data,
     failure: fetching ? undefined : failureOf(query),
     fetching,
-    checkedAt: time && data !== undefined ? new Date(time).toISOString() : undefined,
+    checkedAt: time && data !== undefined ? serverTime(time) : undefined,
     refresh: async () => query.refetch(),
   };
 }

@@ -60,7 +60,7 @@ export function EarlierTryDialog({ kind, writer, onPostpone }: Props) {
   }
   function goOn() {
     writer.dismiss();
-    showToast(() => translate('earlier.nowSubmit'));
+    showToast(() => translate('earlier.nowSubmit'), { about: kind });
   }
 
   return (

@@ -18,7 +18,8 @@ import { signIn } from '../../store/session/signIn';
 import { helpContact } from '../../strings/department';
 import { space } from '../../theme';
 
-export function SignInForm() {
+/** When `cramped`, the language switch moves to the end, so that the fields and their button stay in view. */
+export function SignInForm({ cramped }: { cramped: boolean }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const expiredCode = useAppSelector(({ session }) =>
@@ -50,9 +51,10 @@ export function SignInForm() {
     returnKeyType: 'go',
     onSubmitEditing: () => formState.isSubmitting || submit(),
   } as const;
+  const languageSwitch = <LanguageSwitch onChange={(language) => dispatch(chooseLanguage(language))} />;
   return (
     <Card style={styles.card}>
-      <LanguageSwitch onChange={(language) => dispatch(chooseLanguage(language))} />
+      {!cramped && languageSwitch}
       <Text variant="title" level={2} centred>
         {t('signIn.title')}
       </Text>
@@ -102,6 +104,7 @@ export function SignInForm() {
       <Text variant="small" centred>
         {t('signIn.help', { contact: helpContact() })}
       </Text>
+      {cramped && languageSwitch}
     </Card>
   );
 }

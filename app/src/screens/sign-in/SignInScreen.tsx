@@ -42,7 +42,7 @@ export function SignInScreen() {
               </Text>
             )}
           </View>
-          <SignInForm />
+          <SignInForm cramped={cramped} />
         </LinearGradient>
       </Page>
     </Screen>

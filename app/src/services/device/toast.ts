@@ -7,6 +7,8 @@ interface Toast {
   /** For news that must not be missed: it stays until it is tapped or closed. */
   stays?: boolean;
   onPress?: () => void;
+  /** Names what the message is about, so that it can be withdrawn once that has moved on. */
+  about?: string;
 }
 
 let shown: Toast | undefined;
@@ -23,6 +25,10 @@ export const showToast = (text: Toast['text'], options?: Omit<Toast, 'text'>): v
   show({ text, ...options });
 
 export const hideToast = (): void => show(undefined);
+
+export function withdrawToast(hasMovedOn: (about: string) => boolean): void {
+  if (shown?.about && hasMovedOn(shown.about)) hideToast();
+}
 
 /**
  * A message follows the person to one more screen, since a write often closes its own. It never goes

@@ -1,6 +1,6 @@
 import type { Application } from '@employee-records/core';
 import { createListenerMiddleware } from '@reduxjs/toolkit';
-import { showToast } from '../../services/device/toast';
+import { showToast, withdrawToast } from '../../services/device/toast';
 import { refusalIn } from '../../services/failure';
 import type { AppDispatch, State, Thunk } from '..';
 import { applicationsTopic, updateCachedApplication } from '../applications';
@@ -18,7 +18,10 @@ const tell =
     // Edits that were left behind are asked about on Home and beside their record.
     if (outcome.kind === 'earlier' || (watched && outcome.kind !== 'done')) return;
     const subject = selectSubject(getState(), write);
-    showToast(() => outcomeText(write, outcome, subject), { stays: outcome.kind === 'refused' });
+    showToast(() => outcomeText(write, outcome, subject), {
+      about: slotOf(write),
+      stays: outcome.kind === 'refused',
+    });
   };
 
 function applicationIn(outcome: Outcome): Application | null | undefined {
@@ -53,5 +56,10 @@ export function writeListeners() {
       effect: ({ payload }, { dispatch }) => dispatch(respond(payload)),
     });
   }
+  startListening({
+    predicate: (_, now, before) => now.drafts.attempts !== before.drafts.attempts,
+    effect: (_, { getState, getOriginalState }) =>
+      withdrawToast((slot) => getState().drafts.attempts[slot] !== getOriginalState().drafts.attempts[slot]),
+  });
   return middleware;
 }

@@ -8,7 +8,7 @@ import {
 } from '../../services/account';
 import { clearAlerts } from '../../services/device/alerts';
 import { hideToast } from '../../services/device/toast';
-import { hasVault } from '../../services/device/vault';
+import { hasVault, openVault } from '../../services/device/vault';
 import { type Failure, type Result, sessionExpired } from '../../services/failure';
 import type { Thunk } from '..';
 import { forgetReplies } from '../api';
@@ -52,13 +52,18 @@ const begin =
     dispatch(resumeInterrupted);
   };
 
+/** An iPhone keeps its keychain when the app is removed. Whoever installs it again must sign in. */
+async function endSessionOfRemovedApp(credentials: Credentials): Promise<void> {
+  await openAccount(credentials, () => undefined).close({ tellServer: true });
+  await (await openVault(credentials.employeeId)).destroy();
+}
+
 /** Opens the stored session, if there is one, without asking the server. */
 export const start: Thunk<Promise<void>> = async (dispatch) => {
   try {
     const credentials = await storedCredentials();
     if (credentials && (await hasVault(credentials.employeeId))) return await dispatch(begin(credentials));
-    // An iPhone keeps its keychain when the app is removed. Whoever installs it again must sign in.
-    if (credentials) await openAccount(credentials, () => undefined).close({ tellServer: true });
+    if (credentials) await endSessionOfRemovedApp(credentials);
   } catch {
     // A keystore that can no longer be read holds no session. Signing in again replaces it.
   }

@@ -1,6 +1,7 @@
 import type { Change, IsoDate } from '@employee-records/core';
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { Failure } from '../../services/failure';
+import type { Meta } from '../api';
 import { balances } from '../balances';
 import { book } from '../service-book';
 import { me } from '../session/profile';
@@ -62,7 +63,7 @@ export const sync = createSlice({
       .addMatcher(
         isAnyOf(me.matchFulfilled, balances.matchFulfilled, book.matchFulfilled),
         (state, { meta }) => {
-          state.checkedAt[meta.arg.endpointName] = new Date(meta.fulfilledTimeStamp).toISOString();
+          state.checkedAt[meta.arg.endpointName] = (meta.baseQueryMeta as Meta).at;
         },
       ),
 });

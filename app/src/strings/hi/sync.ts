@@ -88,7 +88,7 @@ export const sync: Translation<typeof english> = {
     all_other: 'आपके शेष में {{count}} दिन वापस जुड़ेंगे।',
     dated_one: 'आपके शेष में {{count}} दिन वापस जुड़ेगा ({{dates}})।',
     dated_other: 'आपके शेष में {{count}} दिन वापस जुड़ेंगे ({{dates}})।',
-    toYear: '{{year}} के {{name}} में {{days}}।',
+    toYear: '{{year}} के {{name}} में {{days}} की वापसी होगी।',
     none: 'इन तारीखों के लिए कोई दिन नहीं कटा था, इसलिए कोई दिन वापस नहीं जुड़ेगा।',
     staysUsed_one: 'लिया जा चुका {{count}} दिन वापस नहीं जुड़ेगा।',
     staysUsed_other: 'लिए जा चुके {{count}} दिन वापस नहीं जुड़ेंगे।',

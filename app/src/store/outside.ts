@@ -1,1 +1,0 @@
-export { type Failure, refusalIn } from '../services/failure';
