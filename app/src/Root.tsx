@@ -1,8 +1,6 @@
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { Platform } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -16,18 +14,16 @@ import { useReachability } from './store/sync/hooks';
 import { startStrings } from './strings';
 import { useChosenLanguage } from './strings/language';
 import { paperTheme } from './theme';
-import { fontFiles } from './theme/fonts';
+import { useAppFonts } from './theme/useAppFonts';
 
 startStrings();
 
 function App() {
   const dispatch = useAppDispatch();
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const canDraw = useAppFonts();
   useEffect(() => void dispatch(restorePreferences).then(() => dispatch(start)), [dispatch]);
   useReachability();
   useChosenLanguage(useAppSelector((state) => state.preferences.language));
-  // A browser swaps the font in when it arrives, so a slow line need not wait for it.
-  const canDraw = fontsLoaded || fontError !== null || Platform.OS === 'web';
   return <ErrorBoundary FallbackComponent={CrashScreen}>{canDraw && <Navigator />}</ErrorBoundary>;
 }
 
