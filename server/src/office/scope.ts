@@ -38,22 +38,29 @@ export const scopesHolding = (id: string): string => `array(
     where onward)
   select distinct id from above where id is not null)`;
 
+/** Arrays of ids, as PostgreSQL writes them. */
+type ScopeLists = Record<'heads' | 'officers' | 'lent', string>;
+
+/** A short list is looked up by index. Planning that for a long one takes longer than reading every row. */
+const among = (id: string, list: string) =>
+  list.length < 100_000 ? `${id} = any('${list}')` : `${id} in (select unnest('${list}'::uuid[]))`;
+
 /**
  * SQL that holds for an employee `e` in the clerk's scope, for statements that ask it of many. It names only the
  * scope's officers, who are far fewer than its people.
  */
 export async function scopeFilter(database: Queryable, { underId }: Clerk): Promise<string> {
   if (underId === null) return 'true';
-  const officers = `(select id, reporting_officer_id from employees officer
-    where exists (select from employees where reporting_officer_id = officer.id))`;
-  const [lists] = await database.query<Record<'heads' | 'officers' | 'lent', string>>(
-    `select array(${scopeSql(underId, officers)})::text as officers,
-       array(select $1 union select employee_id from handover_lines where $1::uuid = any(scopes))::text as heads,
+  const rows = await database.query<ScopeLists>(
+    `with officers as materialized (
+       select id, reporting_officer_id from employees where id in (select reporting_officer_id from employees))
+     select array(${scopeSql(underId, 'officers')})::text as officers,
+       array(select $1::uuid union select employee_id from handover_lines where $1 = any(scopes))::text as heads,
        array(select employee_id from handover_lines)::text as lent`,
     [underId],
   );
-  return `(e.id = any('${lists?.heads}')
-    or e.reporting_officer_id = any('${lists?.officers}') and e.id <> all('${lists?.lent}'))`;
+  const { heads, officers, lent } = rows[0] as ScopeLists;
+  return `(${among('e.id', heads)} or ${among('e.reporting_officer_id', officers)} and not ${among('e.id', lent)})`;
 }
 
 /** SQL that holds for an id in the clerk's scope, for a statement that asks it of a few. */

@@ -48,6 +48,9 @@ async function findDeficits({ database }: Context, inScope: string, thisYear: nu
 }
 
 const LEFT = '(select id from employees where not active)';
+const CARRIES = 'leave_type_code = any(array(select code from leave_types where carries_forward))';
+const noRowIn = (table: string, condition: string) =>
+  `not exists (select from ${table} where employee_id = e.id and ${condition})`;
 
 function listings(clerk: Clerk, inScope: string, now: Date, inDeficit: string[]): Record<ToDoList, Listing> {
   const today = dateInIndia(now);
@@ -65,14 +68,13 @@ function listings(clerk: Clerk, inScope: string, now: Date, inDeficit: string[])
       from applications a join employees e on e.id = a.employee_id where a.id = found.id`,
     values,
   });
-  const carrying = 'leave_type_code in (select code from leave_types where carries_forward)';
 
   return {
     waiting: applications(`a.status = 'pending' and a.created_at < $1`, after(now, -7 * DAY)),
     'officer-away': applications(
       `a.status = 'pending' and a.approver_id in (
-         ${LEFT} union select employee_id from applications
-         where daterange(from_date, blocked_until, '[]') @> $1::date and blocked_until is not null and status <> 'pending')`,
+         ${LEFT} union
+         select employee_id from applications where status <> 'pending' and blocked_until >= $1 and from_date <= $1)`,
       today,
     ),
     'no-officer': people(
@@ -84,9 +86,12 @@ function listings(clerk: Clerk, inScope: string, now: Date, inDeficit: string[])
     ),
     negative: people('e.id = any($1::uuid[])', inDeficit),
     'no-balance': people(
-      `not exists (select from opening_balances where employee_id = e.id and (year = $1 or year < $1 and ${carrying}))
-       and not exists (select from leave_credits where employee_id = e.id
-         and date < make_date($1 + 1, 1, 1) and (date >= make_date($1, 1, 1) or ${carrying}))`,
+      [
+        noRowIn('opening_balances', 'year = $1'),
+        noRowIn('leave_credits', 'date between make_date($1, 1, 1) and make_date($1, 12, 31)'),
+        noRowIn('opening_balances', `year < $1 and ${CARRIES}`),
+        noRowIn('leave_credits', `date < make_date($1, 1, 1) and ${CARRIES}`),
+      ].join(' and '),
       yearAt(now),
     ),
     'never-signed-in': people(neverSignedIn('e')),

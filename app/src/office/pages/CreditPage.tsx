@@ -1,12 +1,20 @@
-import { hasOwnBalance, type IsoDate, plusDays, yearOf } from '@employee-records/core';
-import { type CreditReply, creditRequest, type CreditRequest } from '@employee-records/core/office';
+import { hasOwnBalance, type IsoDate, plusDays } from '@employee-records/core';
+import {
+  type CreditReply,
+  creditRequest,
+  type CreditRequest,
+  halfYearStart,
+  refusedFor,
+} from '@employee-records/core/office';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Dialog } from '../../components/Dialog';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { NotYet } from '../../components/Placeholder';
 import { Text } from '../../components/Text';
+import { refusalIn } from '../../services/failure';
 import { dateText, daysText } from '../../strings/format';
 import { credit, getPerson } from '../calls';
 import { useDeskForm } from '../parts/ActionDialog';
@@ -23,14 +31,10 @@ import { PersonRow } from '../parts/PersonRow';
 import { LeftOut, SendingStatus } from '../parts/sending';
 import { usePlace } from '../places';
 import { useRead, useSender, useToday } from '../store';
-import { counted, t } from '../strings';
-import { Dialog } from '../../components/Dialog';
+import { counted, personText, t } from '../strings';
 
-/** The first day of this half-year, or in its last month, of the next. */
-function halfYearStart(today: IsoDate): IsoDate {
-  const soon = plusDays(today, 31);
-  return `${yearOf(soon)}-${soon.slice(5) < '07' ? '01' : '07'}-01`;
-}
+/** In a half-year's last month, the credit in hand is the next one's. */
+const usualDate = (today: IsoDate) => halfYearStart(plusDays(today, 31));
 
 function Confirmation({
   request,
@@ -101,7 +105,7 @@ export function CreditPage() {
     {
       blank: {
         leaveTypeCode: '',
-        date: typedDate(id ? today : halfYearStart(today)),
+        date: typedDate(id ? today : usualDate(today)),
         days: '',
         orderNumber: '',
         note: '',
@@ -123,6 +127,8 @@ export function CreditPage() {
     return credit({ ...request, dryRun: true });
   }
 
+  const blocked = refusedFor.safeParse(refusalIn(preview.error)).data;
+
   if (id && !person.data) return <NotYet source={person} />;
   return (
     <Card>
@@ -137,6 +143,12 @@ export function CreditPage() {
         {!id && <FilterField control={control} name="designation" />}
       </Wrap>
       {status}
+      {blocked && (
+        <Notice
+          text={t('credit.blocked', counted(blocked.peopleTotal))}
+          detail={blocked.people.map(personText).join(', ')}
+        />
+      )}
       <Wrap>
         <Button label={t('preview')} busy={preview.sending} onPress={() => submit(tryOut)} />
       </Wrap>

@@ -1,4 +1,5 @@
 import { TO_DO_LISTS, type ToDoItem, type ToDoList } from '@employee-records/core/office';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { NotYet, Placeholder } from '../../components/Placeholder';
@@ -11,7 +12,6 @@ import { Pages } from '../parts/Table';
 import { type PageName, usePlace } from '../places';
 import { useRead } from '../store';
 import { countText, t } from '../strings';
-import { View } from 'react-native';
 
 /** The pages that put a whole list right at once. Each row leads to the person, where the other fixes are. */
 const FIXES: Partial<Record<ToDoList, PageName[]>> = {

@@ -1,4 +1,5 @@
 import type { Person } from '@employee-records/core';
+import { mdiDownload } from '@mdi/js';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
 import { failureText } from '../../components/failureText';
@@ -9,7 +10,6 @@ import { colour } from '../../theme';
 import { getFile } from '../calls';
 import { type Sender, useSender } from '../store';
 import { personText, t } from '../strings';
-import { mdiDownload } from '@mdi/js';
 
 /** How far a long request has come, or why it failed. */
 export function SendingStatus({

@@ -203,6 +203,7 @@ export const en = {
       promise: '{{people}} will lose {{days}} of {{type}}, dated {{date}}, under order {{order}}.',
       done: '{{people}} lost {{days}} of {{type}}.',
     },
+    blocked: 'People for whom this is so: {{n}}. Up to ten are named here.',
     nothing: 'There is nothing to add.',
     unchanged: 'Already entered under this order, and not entered again: {{n}}.',
     similar:

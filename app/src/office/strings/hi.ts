@@ -196,6 +196,7 @@ export const hi: Translation<typeof en> = {
       promise: 'आदेश {{order}} से, तारीख {{date}} पर, {{people}} के खाते से {{days}} का {{type}} काटा जाएगा।',
       done: '{{people}} के खाते से {{days}} का {{type}} काटा गया।',
     },
+    blocked: 'ऐसे कर्मचारियों की संख्या: {{n}}। यहाँ अधिकतम दस नाम दिए गए हैं।',
     nothing: 'जोड़ने के लिए कुछ नहीं है।',
     unchanged: 'इस आदेश से पहले ही दर्ज, इसलिए दोबारा दर्ज नहीं: {{n}}।',
     similar:

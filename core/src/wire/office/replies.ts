@@ -101,6 +101,9 @@ export const creditReply = z.object({
     .describe('Other credits of this type that the same people have in the same half-year'),
 });
 
+/** Added to the refusal of a credit: the first few of the people for whom it cannot be given. */
+export const refusedFor = z.object({ people: z.array(person), peopleTotal: count });
+
 export const movedReply = z.object({ people: count, applications: count, leftOut });
 export const handoverReply = movedReply.extend({ id });
 export const bookEntriesReply = z.object({
@@ -172,6 +175,7 @@ export type ToDo = z.infer<typeof toDo>;
 export type Slip = z.infer<typeof slip>;
 export type CodesReply = z.infer<typeof codesReply>;
 export type CreditReply = z.infer<typeof creditReply>;
+export type RefusedFor = z.infer<typeof refusedFor>;
 export type MovedReply = z.infer<typeof movedReply>;
 export type BookEntriesReply = z.infer<typeof bookEntriesReply>;
 export type RegisterRow = z.infer<typeof registerRow>;

@@ -35,6 +35,8 @@ export const codesRequest = z
     faulting({ code: 'not-valid' }, 'employeeIds'),
   );
 
+export const halfYearStart = (date: string) => `${date.slice(0, 4)}-${date.slice(5) < '07' ? '01' : '07'}-01`;
+
 const isCredit = (days: number) => days !== 0 && Math.abs(days) < 1000 && Number(days.toFixed(1)) === days;
 
 /** Strict, because a misspelt filter would otherwise credit everyone. */

@@ -78,8 +78,13 @@ create table office_progress (
   percent integer not null
 );
 
+-- To do reads these, and so takes no longer as the years add up.
 create index applications_pending on applications (created_at) include (employee_id, approver_id, id)
   where status = 'pending';
+create index applications_taken on applications (blocked_until) include (from_date, employee_id)
+  where status <> 'pending' and blocked_until is not null;
+create index openings_of_year on opening_balances (year, employee_id);
+create index credits_of_date on leave_credits (date, employee_id);
 create index employees_left on employees (id) where not active;
 
 -- No application takes a balance below zero, so To do looks for deficits only among those whose balance
