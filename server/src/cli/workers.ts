@@ -30,10 +30,10 @@ export async function startWorkers(count: number): Promise<RunningServer> {
   let stopped = false;
   const serving = new WeakSet<Worker>();
   cluster.on('listening', (worker) => serving.add(worker));
-  // A worker that has been told to stop would otherwise outlive a primary that gives up waiting.
-  process.once('exit', () =>
-    Object.values(cluster.workers ?? {}).forEach((worker) => worker?.kill('SIGKILL')),
-  );
+  // `cluster.workers` forgets one that has been told to stop, which could then outlive the primary.
+  const alive = new Set<Worker>();
+  cluster.on('fork', (worker) => alive.add(worker)).on('exit', (worker) => alive.delete(worker));
+  process.once('exit', () => alive.forEach((worker) => worker.kill('SIGKILL')));
 
   /**
    * `disconnect` takes the worker out of turn before it closes. Were it to close first, a connection already
@@ -49,9 +49,7 @@ export async function startWorkers(count: number): Promise<RunningServer> {
 
   async function stop() {
     stopped = true;
-    await Promise.all(
-      Object.values(cluster.workers ?? {}).map((worker) => worker?.isDead() === false && stopOne(worker)),
-    );
+    await Promise.all([...alive].map(stopOne));
   }
 
   const startOne = () =>
