@@ -20,6 +20,7 @@ export default defineConfig(({ mode }) => ({
           hookTimeout: 120_000,
         },
       },
+      ...(mode === 'quick' ? [] : ['app/test/native/vitest.config.mts']),
     ],
   },
 }));
