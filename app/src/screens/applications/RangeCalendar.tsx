@@ -5,6 +5,7 @@ import {
   holidayOn,
   type IsoDate,
   isIsoDate,
+  laterOf,
   plusDays,
 } from '@employee-records/core';
 import { useState } from 'react';
@@ -60,7 +61,7 @@ export interface CalendarProps extends Omit<CalendarFacts, 'allowed'> {
 export function RangeCalendar(props: CalendarProps) {
   const { t } = useTranslation();
   const { today, range, allowed = allowedDates(today) } = props;
-  const [month, setMonth] = useState(midMonth(range?.fromDate ?? today));
+  const [month, setMonth] = useState(midMonth(laterOf(range?.fromDate ?? today, allowed.fromDate)));
   const turn = (months: number) => setMonth(midMonth(plusDays(month, 30 * months)));
   return (
     <CalendarContext value={{ ...props, allowed }}>

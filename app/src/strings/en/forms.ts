@@ -35,7 +35,7 @@ export const forms = {
     usable:
       'Only {{usable}} of the {{available}} available in {{year}} can be used: more would leave a later year short.',
     neededLater: 'Taking more from {{year}} would leave a later year short.',
-    shortYear: 'This is the balance for {{year}}.',
+    shortYear: 'It is the balance for {{year}} that falls short.',
   },
   tour: {
     name: 'Tour',

@@ -38,7 +38,7 @@ export const forms: Translation<typeof english> = {
     usable:
       '{{year}} के उपलब्ध {{available}} में से केवल {{usable}} दिन लिए जा सकते हैं: इससे अधिक लेने पर आगे के वर्ष में दिन कम पड़ेंगे।',
     neededLater: '{{year}} से और दिन लेने पर आगे के वर्ष में दिन कम पड़ेंगे।',
-    shortYear: 'यह {{year}} का शेष है।',
+    shortYear: '{{year}} का शेष कम पड़ रहा है।',
   },
   tour: {
     name: 'दौरा',
