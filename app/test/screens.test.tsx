@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform, StyleSheet } from 'react-native';
 import { launch, see, signIn, signOut, tap, type } from './support/phone';
 import { withStandIn } from './support/standIn';
 
@@ -69,6 +69,17 @@ test('balances, the ledger, tours and the service book render', async () => {
 });
 
 if (Platform.OS === 'android') {
+  test('a calendar day has a background before it is chosen, or Android would draw it square', async () => {
+    launch();
+    await signIn('100004');
+    await tap('Apply for leave');
+    await tap('Dates: Choose dates');
+    const day = await screen.findByRole('checkbox', { name: /^18 Mar 2027/ });
+    const face = day.find(({ props }) => StyleSheet.flatten(props.style)?.borderRadius > 0);
+    for (const view of [day, face])
+      expect(StyleSheet.flatten(view.props.style).backgroundColor).toBe('#ffffff');
+  });
+
   test('the back button closes a dialog, then the screen, and leaves the book in one press', async () => {
     const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
     launch();

@@ -69,7 +69,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       <Page contentContainerStyle={styles.page}>
         <LinearGradient colors={[colour.primary, colour.heroEnd]} style={styles.hero}>
           <View style={styles.nameLine}>
-            <Text variant="title" level={1} colour={colour.onPrimary} style={layout.fill}>
+            <Text variant="title" level={1} colour={colour.onPrimary} style={[layout.fill, layout.shrink]}>
               {employee?.name ?? t('appName')}
             </Text>
             <RefreshButton />

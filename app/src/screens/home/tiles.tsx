@@ -112,7 +112,7 @@ export function LinkTile({ icon, title, caption, onPress }: TileProps & { icon: 
 
 const styles = StyleSheet.create({
   holding: { flexGrow: 1, padding: space.gap, paddingTop: 10, gap: 4 },
-  captions: { flex: 1, minWidth: 52 },
+  captions: { flex: 1, minWidth: 'auto' },
   ringRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.tight },
   mark: {
     minWidth: MARK,

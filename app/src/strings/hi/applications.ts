@@ -22,7 +22,7 @@ export const applications: Translation<typeof english> = {
     number: 'आवेदन संख्या',
     applicant: 'आवेदक',
     orderNumber: 'आदेश संख्या',
-    order: 'आदेश {{number}}',
+    order: 'आदेश संख्या {{number}}',
     held_one: '{{year}} के {{type}} से {{count}} दिन आरक्षित',
     held_other: '{{year}} के {{type}} से {{count}} दिन आरक्षित',
     used_one: '{{year}} के {{type}} से {{count}} दिन कटा',

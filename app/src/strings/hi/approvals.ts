@@ -55,6 +55,6 @@ export const approvals: Translation<typeof english> = {
     tallyWithPending: '{{away}} बाहर, {{pending}} लंबित',
     inAll: 'आपके सभी कर्मचारी: {{tally}}',
     nobody: 'कोई बाहर नहीं है',
-    nobodyHelp: 'आपके पास इस तारीख का कोई अवकाश या दौरा नहीं है।',
+    nobodyHelp: 'इस तारीख के अवकाश या दौरे का कोई आवेदन आपके पास नहीं है।',
   },
 };

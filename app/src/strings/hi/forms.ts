@@ -86,9 +86,9 @@ export const forms: Translation<typeof english> = {
   },
   calendar: {
     pickFirst: 'पहला दिन चुनें।',
-    thenLast: 'फिर आखिरी दिन चुनें।',
-    pickLast: 'आखिरी दिन चुनें, या “ठीक है” दबाएँ।',
-    pickAgain: 'बदलने के लिए पहला दिन चुनें, फिर आखिरी।',
+    thenLast: 'फिर अंतिम दिन चुनें।',
+    pickLast: 'अंतिम दिन चुनें। एक ही दिन हो तो “ठीक है” दबाएँ।',
+    pickAgain: 'बदलने के लिए पहला दिन चुनें, फिर अंतिम।',
     previous: 'पिछला माह',
     next: 'अगला माह',
     booked: 'आवेदन हो चुका है',

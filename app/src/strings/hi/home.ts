@@ -6,7 +6,7 @@ export const home: Translation<typeof english> = {
     title: 'मुख्य पृष्ठ',
     left: '{{opening}} में से {{available}} शेष',
     pending: '{{days}} लंबित',
-    usable: 'केवल {{usable}} लिए जा सकते हैं: बाकी आगे के वर्ष के लिए चाहिए',
+    usable: 'केवल {{usable}} दिन लिए जा सकते हैं: बाकी आगे के वर्ष के लिए चाहिए',
     notRecorded: '{{year}} के लिए दर्ज नहीं',
     applyHint: 'इस अवकाश का आवेदन खुलेगा',
     approvals: 'लंबित स्वीकृतियाँ ({{count}})',
