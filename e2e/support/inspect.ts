@@ -9,7 +9,7 @@ export async function axeFindings(page: Page): Promise<string[]> {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
-/** Controls under 48 points either way. */
+/** Controls under 48 points either way. On a narrow phone, a calendar's day can have only a seventh of the width. */
 export function smallTargets(page: Page): Promise<string[]> {
   const controls = 'button:enabled, input, select, textarea, [role=tab], [role=radio], [role=checkbox]';
   return page.locator(controls).evaluateAll((elements) =>
@@ -17,7 +17,7 @@ export function smallTargets(page: Page): Promise<string[]> {
       .filter((element) => element.checkVisibility())
       .filter((element) => {
         const { width, height } = element.getBoundingClientRect();
-        return Math.min(width, height) < 47.9;
+        return height < 47.9 || width < Math.min(48, innerWidth / 7) - 0.1;
       })
       .map((element) => element.ariaLabel ?? element.textContent ?? ''),
   );

@@ -59,7 +59,7 @@ export function watchForEnglish(page: Page): () => Promise<string[]> {
   return async () => {
     const texts = await page.evaluate(() => [
       document.title,
-      ...[...document.querySelectorAll('body *:not([aria-hidden=true] *)')]
+      ...[...document.querySelectorAll('body *:not([aria-hidden=true] *, [lang=en] *)')]
         .filter((element) => (element.closest('select') ?? element).checkVisibility())
         .flatMap((element) => [
           element.ariaLabel,

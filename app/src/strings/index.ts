@@ -18,7 +18,7 @@ declare module 'i18next' {
   }
 }
 
-export function startStrings(language: string = defaultLanguage()): void {
+export function startStrings(language: Language = defaultLanguage()): void {
   void i18next.use(initReactI18next).init({
     resources: { en: { translation: en }, hi: { translation: hi } },
     lng: language,

@@ -44,7 +44,7 @@ export function Field({ label, prominent, aside, error, children }: Props) {
 }
 
 /** For Paper's tick or dot inside a larger target, which is the control as far as fingers and readers go. */
-export const onlyAMark = { 'aria-hidden': true, role: 'none', pointerEvents: 'none' } as const;
+export const onlyAMark = { 'aria-hidden': true, role: 'none', tabIndex: -1, pointerEvents: 'none' } as const;
 
 /** The outlined box that every control wears. */
 export const control = StyleSheet.create({
