@@ -170,3 +170,13 @@ test('a book of 1,000 entries comes in one compressed reply, and few rows are dr
   await expect(drawn.first()).toHaveText('Salary record 1');
   expect(statuses.filter((status) => status !== 304)).toEqual([200]);
 });
+
+test('a book past the size limit says so, and is not shown as empty', async ({ office, phone }) => {
+  const code = await office.hire('Meera Thakur');
+  const details = JSON.stringify({ Image: 'x'.repeat(11_000_000) });
+  await writeEntries(office, code, [{ section: 'personal', title: 'Scan', details }]);
+  await phone.signIn(code);
+  await phone.tap(/^Service Book/);
+  await phone.sees('Your service book is too large to show.');
+  await phone.seesNo('No records in this section.');
+});
