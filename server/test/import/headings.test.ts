@@ -164,7 +164,7 @@ describeOnPostgres('a column for each leave type', (context) => {
 
   test.each([
     'Code,Name,Year,CL,EL,HPL',
-    'Code,Name,Year,C.L. (days),Earned Leave Balance,Opening H.P.L.',
+    'Code,Name,Year,C.L. (days),Earned Leave Balance as on 01.01.2027,Opening H.P.L.',
     'कोड,नाम,वर्ष,आकस्मिक अवकाश,उपार्जित अवकाश,अर्द्ध वेतन अवकाश',
     'Code,Name,Year,Leave balance,,\n,,,CL,EL,HPL',
   ])('%j gives an opening for each figure', async (header) => {

@@ -107,7 +107,9 @@ describeOnPostgres('importing the leave account', (context) => {
       cause(/brings forward 30.*from 30 to 15.*use Credits/),
       cause('brings forward 30'),
     ]);
-    await load([OPENINGS, 'ravi,EL,2028,30']);
+    expect((await load([OPENINGS, 'ravi,EL,2028,30'])).notes).toEqual([
+      expect.stringContaining('stated for EL 2028'),
+    ]);
     await load([OPENINGS, 'meera,EL,2028,15'], OVERWRITE);
     expect(await opening(2028)).toBe(15);
   });

@@ -49,6 +49,8 @@ describeOnPostgres('rows as offices write them', (context) => {
       ',503,,,,',
       ',503 Meena Thakur,,,,',
       ',,,Staff Nurse,Block Office,Revenue',
+      '6,?,Meena Thakur,Peon,Theog,Revenue',
+      '7,not yet given,Meena Thakur,Peon,Theog,Revenue',
       '8,504,-,Peon,Theog,Revenue',
     ];
     const faults = await refuse(numbered(...rows));

@@ -30,6 +30,8 @@ export const notes = {
     'These people have left, but their applications are still live (pending, or approved and not yet over): {{people}}.',
   'waiting-with-leaver':
     'The applications of these people are still live with an officer who has left: {{people}}. [[reassign]]',
+  'future-openings':
+    'Nothing will be brought forward on top of the openings stated for {{balances}}. To add days to what is carried, use Credits.',
   'credits-on-top': 'Credits of the same year count on top of these stated openings: {{balances}}.',
   'like-credits':
     'These people already have a credit of the same type, date and days under another order number, and get both: {{people}}.',

@@ -2,12 +2,21 @@ import { message } from '@employee-records/core/import-messages';
 import { LIMITS } from '../limits.js';
 import { REMOVE } from '../rows/values.js';
 import { CLERK_ID, leaveOutOwnRows } from './clerk-limits.js';
-import { keepAs, reportRows, type Load, type Plan } from './context.js';
+import { firstFewOf, keepAs, note, reportRows, type Load, type Plan } from './context.js';
 import { reportUnknownEmployees } from './known-employees.js';
 import { reportTypesWithoutBalance, resolveLeaveTypes } from './leave-types.js';
 import { mergeByKey } from './merge.js';
 
 const sameYear = '(o.employee_id, o.leave_type_code, o.year) = (p.employee_id, p.leave_type_code, p.year)';
+
+async function noteFutureOpenings(load: Load): Promise<void> {
+  const balances = await firstFewOf(
+    load,
+    `select t.code || ' ' || year from planned_openings p join known_leave_types t on t.code = p.leave_type_code
+     where t.carries_forward and stored is null and year > ${load.options.thisYear}`,
+  );
+  if (balances.length > 0) note(load, message('future-openings', { balances }));
+}
 
 /** Makes `planned_openings`, where a null `opening` removes the stored one. */
 export async function planOpenings(load: Load): Promise<Plan> {
@@ -48,6 +57,7 @@ export async function planOpenings(load: Load): Promise<Plan> {
     () => message('far-ahead', { limit: LIMITS.yearsAhead }),
   );
   await reportTypesWithoutBalance(load, stated);
+  await noteFutureOpenings(load);
 
   return {
     added: 'planned_openings where stored is null',

@@ -2,7 +2,13 @@ import { IMPORT_TABLES, message } from '@employee-records/core/import-messages';
 import { Unreadable } from '../faults.js';
 import { LIMITS } from '../limits.js';
 import { DETAIL, IGNORE, typeColumns, type Header } from '../rows/columns.js';
-import { findHeader, findHeaderByType, listsApplications, type FoundHeader } from '../rows/header.js';
+import {
+  findHeader,
+  findHeaderByType,
+  headerFault,
+  listsApplications,
+  type FoundHeader,
+} from '../rows/header.js';
 import { COLUMN_NAMES, holdsHeadings } from '../rows/headings.js';
 import { openingsByType, type NamedType } from '../rows/leave-names.js';
 import { isOneOf } from '../rows/matching.js';
@@ -58,6 +64,11 @@ async function withOpenSheet(
 const lacksYear = (load: Load, { columns }: Header) =>
   load.options.year === undefined && columns.some(({ column, index }) => column === year && index < 0);
 
+function checkHeader(load: Load, { header, row }: FoundHeader): void {
+  const fault = headerFault(header) ?? (lacksYear(load, header) && new Unreadable('needs-year'));
+  if (fault) throw fault.atRow(row);
+}
+
 /** A sheet that may have a column for each leave type, which cannot be told until all the types are known. */
 interface Undecided {
   source: Source;
@@ -84,7 +95,7 @@ async function stageSource(load: Load, source: Source, undecided: Undecided[]): 
       const isStaffList = found?.header.table.id === 'employees';
       if (!found || isStaffList) undecided.push({ source, position, part, top, isStaffList });
       if (!found) return;
-      if (lacksYear(load, found.header)) throw new Unreadable('needs-year').atRow(found.row);
+      checkHeader(load, found);
       await stage(part, found);
     }).catch((error) => giveUp(load, part, error));
     position += 1;
@@ -102,11 +113,11 @@ async function stageByType(
     if (isStaffList) return;
     throw noHeaderIn(top, load.options, types.length > 0);
   }
-  if (lacksYear(load, found.header)) {
-    if (!isStaffList) throw new Unreadable('needs-year').atRow(found.row);
+  if (isStaffList && lacksYear(load, found.header)) {
     const headings = typeColumns(found.header).map(({ column }) => column.name);
     return note(load, message('balances-need-year', { headings }), load.faults.origin(part));
   }
+  checkHeader(load, found);
   let passed = 0;
   for await (const sheet of source.sheets) {
     if (passed++ === position) return await withOpenSheet(load, sheet, ({ stage }) => stage(part, found));

@@ -29,9 +29,12 @@ const isHolidayExtra = headedBy([...SERIAL_HEADINGS, ...HOLIDAY_EXTRAS]);
 
 export const listed = (headings: Heading[]) => firstFew(headings.map(({ label }) => quoted(label)));
 
+/** Bounds the search in a sheet that is hundreds of columns wide and has no header. */
+const MOST_HEADINGS = 4 * LIMITS.columns;
+
 /** Takes the first rows of a sheet that are not blank. */
 export function* candidatesIn(rows: Row[]): Generator<Candidate> {
-  for (let at = 0; at < LIMITS.rowsAboveHeader; at++) {
+  for (let at = 0, seen = 0; at < LIMITS.rowsAboveHeader && seen < MOST_HEADINGS; at++) {
     const [upper, lower] = rows.slice(at, at + 2);
     if (!upper) return;
     if (upper.cells.findLastIndex((cell) => cell.trim()) >= LIMITS.columns) {
@@ -40,6 +43,7 @@ export function* candidatesIn(rows: Row[]): Generator<Candidate> {
     const stacked = lower && stackedHeadings(upper, lower);
     if (stacked) at += 1;
     const headings = stacked ?? upper.cells.slice(0, LIMITS.columns).map(toHeading);
+    seen += headings.filter(({ label }) => label).length;
     yield { row: upper.number, headings, rowsBelow: rows.slice(at + 1) };
   }
 }
@@ -57,7 +61,8 @@ function registerFault(header: Header): Unreadable | undefined {
   return new Unreadable('unclear-opening', { headings: listed(figures) });
 }
 
-function headerFault(header: Header): Unreadable | undefined {
+/** Why a header that has all its table's columns is still unclear, if it is. */
+export function headerFault(header: Header): Unreadable | undefined {
   const { table, columns, others, headings } = header;
   const labels = headings.map(({ label }) => label);
   if (labels.some((label) => label.length > LIMITS.headingCharacters || !isStorable(label))) {
@@ -117,15 +122,12 @@ function firstHeader(
 ): FoundHeader | undefined {
   for (const candidate of candidatesIn(rows)) {
     const header = read(candidate);
-    if (!header) continue;
-    const fault = headerFault(header);
-    if (fault) throw fault.atRow(candidate.row);
-    return { ...candidate, header };
+    if (header) return { ...candidate, header };
   }
   return undefined;
 }
 
-/** Looks past title rows for a header. Throws `Unreadable` for one that is unclear. */
+/** Looks past title rows for a header. */
 export const findHeader = (rows: Row[], options: HeaderOptions) =>
   firstHeader(rows, (candidate) => recognise(candidate, options));
 

@@ -2,7 +2,7 @@ import { LIMITS } from '../limits.js';
 import { cellOf, type Row } from '../sheet.js';
 import { anyOf, simplify } from './matching.js';
 import { TABLES, type Column } from './tables.js';
-import { HEADING_HINTS } from './vocabulary.js';
+import { AS_ON, HEADING_HINTS } from './vocabulary.js';
 
 export interface Heading {
   /** As written. Empty where a column has none. */
@@ -13,11 +13,14 @@ export interface Heading {
   ownReadings?: string[];
 }
 
-const HINT = new RegExp(String.raw`\(\s*${anyOf(HEADING_HINTS)}[^()]*\)`, 'gi');
+const HINT = new RegExp(String.raw`\(\s*${anyOf(HEADING_HINTS)}[^()]*\)|\b${anyOf(AS_ON)} .*`, 'gi');
 const HINDI = /[\u0900-\u097f]+0?/g;
 
 export function toHeading(cell: string): Heading {
-  const label = cell.trim().replace(/\s+/g, ' ');
+  const label = cell
+    .trim()
+    .slice(0, 2 * LIMITS.headingCharacters)
+    .replace(/\s+/g, ' ');
   if (label === '' || label.length > LIMITS.headingCharacters) return { label, readings: [] };
   const plain = label.replace(HINT, '');
   const ways = [label, plain, plain.replace(HINDI, ''), plain.match(HINDI)?.join(' ') ?? ''];

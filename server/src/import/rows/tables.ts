@@ -1,3 +1,4 @@
+import { LIMITS } from '@employee-records/core';
 import type { ImportTable } from '@employee-records/core/import-messages';
 import { parseDate, parseDay, parseEndDate, parseHolidayDate } from './dates.js';
 import { simplify } from './matching.js';
@@ -123,8 +124,8 @@ export const TABLES: Record<ImportTable, Table> = {
       leaveType,
       column('date', parseDay, HEADINGS.date, DATE),
       column('days', values.parseCredit, HEADINGS.creditDays, { ...DAYS, type: 'numeric' }),
-      column('order_number', values.textOfAtMost(100), HEADINGS.orderNumber),
-      column('note', orNothing(values.textOfAtMost(500)), HEADINGS.note, optional(null)),
+      column('order_number', values.textOfAtMost(200), HEADINGS.orderNumber),
+      column('note', orNothing(values.textOfAtMost(LIMITS.longText)), HEADINGS.note, optional(null)),
     ],
   },
   entries: {

@@ -50,10 +50,13 @@ export const parseCode: Parser = (shown, exact) => {
 
 const isAwaited = isOneOf(vocabulary.NO_CODE_YET);
 
+/** A stray mark, or words such as a heading's in a language that is not known here. */
+const UNLIKE_A_CODE = /^[^\p{L}\p{N}]*$|^[\p{L}\p{M}.]+( [\p{L}\p{M}.]+)+$/u;
+
 export const isNoCode = (text: string): boolean => !/\d/.test(text) && (saysNothing(text) || isAwaited(text));
 
 export const parseEmployeeCode: Parser = (shown, exact, thisYear) =>
-  isNoCode(shown) ? message('no-code') : parseCode(shown, exact, thisYear);
+  isNoCode(shown) || UNLIKE_A_CODE.test(shown) ? message('no-code') : parseCode(shown, exact, thisYear);
 
 function flag(yes: string[], no: string[]): Parser {
   const [isYes, isNo] = [isOneOf(yes), isOneOf(no)];

@@ -162,11 +162,14 @@ export const HEADING_HINTS =
   list(`dd, yyyy, yes, y/n, days, in days, required, optional, mandatory, if any, as on, as per,
   in capital, in block, in full, shri, s/shri, sh, smt, sarvashri, mr, श्री, सर्वश्री, हाँ, दिन`);
 
+/** How such a remark begins without brackets. */
+export const AS_ON = list('as on, as of, as at');
+
 export const NOTHING = list(
   `NA, nil, null, none, not applicable, not available, लागू नहीं, उपलब्ध नहीं, कोई नहीं, निरंक`,
 );
 export const NO_CODE_YET = list(
-  'awaited, not allotted, not generated, applied for, pending, TBD, प्रतीक्षित, आवंटित नहीं',
+  'awaited, not allotted, not generated, applied for, pending, TBD, new, contract, outsourced, नया, संविदा, प्रतीक्षित, आवंटित नहीं',
 );
 export const NO_LIMIT = list('no limit, unlimited, कोई सीमा नहीं, असीमित');
 export const EVERY_OFFICE = list('all, all offices, everyone, सभी, सभी कार्यालय, समस्त');
