@@ -55,7 +55,8 @@ const round =
     const { activeSession } = extra;
     if (!activeSession) return;
     const before = getState().sync;
-    const profile = thorough && dispatch(load(me, undefined));
+    // The profile need not wait for the news, and Home may have just asked for it.
+    const profile = thorough && dispatch(load(me, undefined, !me.select(undefined)(getState()).isLoading));
     const { data: feed, error } = await readFeed(activeSession.account, before.cursor);
     if (feed) await dispatch(takeNews(feed));
     else if (!thorough) return;
