@@ -50,12 +50,15 @@ test('a dry run needs no database, and a real import does', async () => {
   });
 });
 
-test.each([['import'], ['import', SAMPLES, '--encoding', 'hindi'], ['export'], ['reassign']])(
-  'wrong usage %# of %s exits with 2',
-  async (...args) => {
-    expect(await run('', ...args)).toMatchObject({ status: 2, stdout: '' });
-  },
-);
+test.each([
+  ['import'],
+  ['import', SAMPLES, '--encoding', 'hindi'],
+  ['import', SAMPLES, '--column', 'Name'],
+  ['export'],
+  ['reassign'],
+])('wrong usage %# of %s exits with 2', async (...args) => {
+  expect(await run('', ...args)).toMatchObject({ status: 2, stdout: '' });
+});
 
 test.skipIf(!hasPostgres)(
   'from an empty PostgreSQL and files to an approved leave',
@@ -139,6 +142,15 @@ describeOnPostgres('the commands', (context) => {
       'openings.csv': lines(OPENINGS, 'meera,EL,2027,45'),
       'book.csv': lines(BOOK, 'meera,training,Accounts,,'),
     });
+
+  test('--year and --column make a sheet readable', async () => {
+    const folder = folderOf({ 'a.csv': lines('GPF No.,Privilege', 'meera,45') });
+    const flags = ['--year', '2027', '--column', 'GPF No.=employee_code', '--column', 'Privilege = EL'];
+    expect(await run(context.url, 'import', folder, ...flags)).toMatchObject({
+      status: 0,
+      stdout: expect.stringMatching(/opening 30 to 45.*"Privilege" → EL/s),
+    });
+  });
 
   test('a refusal or a difference exits with 1', async () => {
     const refused = await run(

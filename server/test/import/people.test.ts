@@ -10,7 +10,7 @@ const row = (code: string, name: string, ...more: string[]) =>
 
 describeOnPostgres('changing who is who', (context) => {
   const office = useOffice(context);
-  const { login, session, refresh } = accountCalls(office);
+  const { login, session, refresh, issueCode } = accountCalls(office);
   const folderOf = useFolders();
   const run = (files: Record<string, string>, options = {}) =>
     importFiles(context.database, [folderOf(files)], { now: office.records().now(), ...options });
@@ -120,13 +120,18 @@ describeOnPostgres('changing who is who', (context) => {
     });
   });
 
-  test('a leaver whose import is still writing refreshes without waiting for it, and is signed out once it ends', async () => {
+  test('while an import writes books, its leavers refresh and those it renumbers sign in, without waiting for it', async () => {
     let tokens = await session();
+    const code = await issueCode('ravi');
     let importing;
     await context.database.transaction(async ({ script }) => {
       await script('lock table service_book_entries in share mode');
       importing = run({
-        'a.csv': lines(`${EMPLOYEES},active`, row('meera', 'Meera', 'no')),
+        'a.csv': lines(
+          `${EMPLOYEES},active,previous_code`,
+          row('meera', 'Meera', 'no,'),
+          row('R9', 'Ravi', 'yes,ravi'),
+        ),
         'b.csv': lines(BOOK, 'meera,service,Retired,,'),
       });
       const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
@@ -134,6 +139,7 @@ describeOnPostgres('changing who is who', (context) => {
       const reply = await refresh(tokens);
       expect(reply.status).toBe(200);
       tokens = reply.body;
+      expect((await login(code, 'ravi')).status).toBe(200);
     });
     await importing;
     expect((await refresh(tokens)).status).toBe(401);

@@ -90,7 +90,10 @@ export async function protectClerks(load: Load): Promise<void> {
     update planned_employees p set active = e.active, auth_subject = e.auth_subject from employees e where ${changesAccess}`);
 }
 
-/** One fault for taking an outsider's code and for landing outside, so that it tells nothing of who is there. */
+/**
+ * One fault for taking an outsider's code and for landing outside, so that it tells nothing of who is there.
+ * A row with an unknown officer has its fault already.
+ */
 export async function reportRowsOutOfScope(load: Load): Promise<void> {
   const scope = load.options.clerk?.scope;
   if (!scope || !load.readInFull) return;
@@ -98,11 +101,14 @@ export async function reportRowsOutOfScope(load: Load): Promise<void> {
   await reportRows(
     load,
     'employee_code',
-    `with outsiders as (select * from employees e where not exists (select from reachable_employees r where r.id = e.id))
-     select place, employee_code as value from planned_employees p
+    `with outsiders as (select * from employees e where not exists (select from reachable_employees r where r.id = e.id)),
+     placed as (
+       select p.* from planned_employees p join merged_employees m using (place)
+       where p.officer_key is not null or coalesce(m.reporting_officer_code, '') = '')
+     select place, employee_code as value from placed p
      where not exists (select from (${scope('lines_after')}) inside (id) where inside.id = p.id)
      union
-     select p.place, p.employee_code from planned_employees p left join employees e using (id)
+     select p.place, p.employee_code from placed p left join employees e using (id)
      where p.employee_code is distinct from e.employee_code and ${withoutZeros('upper(p.employee_code)')} in (
        select ${withoutZeros('upper(unnest(array[employee_code, auth_subject]))')} from outsiders)`,
     () => message('outside-scope'),

@@ -78,6 +78,8 @@ export interface Plan {
   /** Has the `employee_id` of everyone whose records change. */
   touched?: string;
   apply(): Promise<unknown>;
+  /** Writes that lock people's accounts, and so come after every table's long ones. */
+  finish?(): Promise<unknown>;
 }
 
 export const mayOverwrite = ({ options }: Load): boolean => Boolean(options.overwrite || options.replace);

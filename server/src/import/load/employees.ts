@@ -18,17 +18,10 @@ import {
 import { mergeByKey } from './merge.js';
 import { planRenumberings } from './renumbering.js';
 
-const FIELDS = [
-  'employee_code',
-  'name',
-  'designation',
-  'office',
-  'department',
-  'reporting_officer_id',
-  'active',
-  'auth_subject',
-];
-const fieldsOf = (row: string) => FIELDS.map((field) => `${row}.${field}`).join(', ');
+const UNIQUE_FIELDS = ['employee_code', 'auth_subject'];
+const PLAIN_FIELDS = ['name', 'designation', 'office', 'department', 'reporting_officer_id', 'active'];
+const FIELDS = [...UNIQUE_FIELDS, ...PLAIN_FIELDS];
+const fieldsOf = (row: string, fields = FIELDS) => fields.map((field) => `${row}.${field}`).join(', ');
 
 /**
  * Null is an absent column, which keeps the stored value. Empty text is an empty cell, which clears it.
@@ -77,16 +70,24 @@ function reportLeaversCodes(load: Load): Promise<void> {
   );
 }
 
-// Codes and subjects are unique row by row, so those that move are first set aside, and two people can swap.
-const applyEmployees = `
-  update employees e set
-    employee_code = case when p.employee_code = e.employee_code then e.employee_code else e.id::text end,
-    auth_subject = case when p.auth_subject = e.auth_subject then e.auth_subject else e.id::text end
+/** Someone whose code or subject is still another's has their id in its place, until that is given up. */
+const addEmployees = `
+  insert into employees (id, employee_code, auth_subject, ${PLAIN_FIELDS})
+  select p.id, ${UNIQUE_FIELDS.map((field) => `case when ${field}_holder.id is null then p.${field} else p.id::text end`)},
+    ${fieldsOf('p', PLAIN_FIELDS)}
   from planned_employees p
-  where p.id = e.id and (p.employee_code, p.auth_subject) <> (e.employee_code, e.auth_subject);
-  update employees e set (${FIELDS.join(', ')}) = (${fieldsOf('p')}) from planned_employees p where p.id = e.id;
-  insert into employees (id, ${FIELDS.join(', ')})
-  select id, ${fieldsOf('p')} from planned_employees p where is_new order by id`;
+  ${UNIQUE_FIELDS.map((field) => `left join employees ${field}_holder on upper(${field}_holder.${field}) = upper(p.${field})`).join(' ')}
+  where p.is_new order by p.id`;
+
+const moves = `(${fieldsOf('p', UNIQUE_FIELDS)}) <> (${fieldsOf('e', UNIQUE_FIELDS)})`;
+
+/** Codes and subjects are unique row by row, so those that move are first set aside, and two people can swap. */
+const changeEmployees = `
+  update employees e
+  set ${UNIQUE_FIELDS.map((field) => `${field} = case when p.${field} = e.${field} then e.${field} else e.id::text end`)}
+  from planned_employees p where p.id = e.id and ${moves};
+  update employees e set (${FIELDS}) = (${fieldsOf('p')})
+  from planned_employees p where p.id = e.id and (not p.is_new or ${moves})`;
 
 export async function planEmployees(load: Load): Promise<Plan> {
   await mergeByKey(load, {
@@ -121,6 +122,7 @@ export async function planEmployees(load: Load): Promise<Plan> {
       select to_jsonb(p) - '{id, reporting_officer_id}'::text[], (${fieldsOf('e')})
       from planned_employees p left join reachable_employees e using (id))`,
     touched: '(select id as employee_id from planned_employees)',
-    apply: () => load.transaction.script(applyEmployees),
+    apply: () => load.transaction.script(addEmployees),
+    finish: () => load.transaction.script(changeEmployees),
   };
 }

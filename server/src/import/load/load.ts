@@ -122,6 +122,7 @@ async function write(load: Load, plans: Plans, report: ImportReport): Promise<vo
     onProgress?.('writing', IMPORT_TABLES.indexOf(tableId) / 10);
     if (added + changed + removed > 0) await plans[tableId].apply();
   }
+  for (const { tableId, changed } of report.tables) if (changed > 0) await plans[tableId].finish?.();
   if (!afterWrite) return;
   const touched = IMPORT_TABLES.filter((id) => plans[id].touched).map(
     (id) => `select distinct employee_id, '${id}' as import_table from ${plans[id].touched} touched`,
