@@ -27,7 +27,7 @@ function alertsFor(polls, { mine, held = [] }) {
     const changes = poll.map((words) => change(words.split(' ')[0], words.split(' ')[1] ?? null, mine));
     const news = newsIn(changes, store.getState());
     store.dispatch(sync.actions.feedRead({ touched: [], news }));
-    return alertFor(news)?.title;
+    return alertFor(news)?.title();
   });
 }
 

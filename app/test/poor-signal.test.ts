@@ -49,7 +49,7 @@ async function live(role, seed) {
   const asEmployee = (...call) => api(codes.employee, ...call);
   await hireTeam(codes.employee, codes.officer);
 
-  let store;
+  let store, lastForm;
   let server = [];
   let count = 0;
   /** By slot: what the person sees in the form, and which of their intentions it is for. */
@@ -114,14 +114,15 @@ async function live(role, seed) {
   }
 
   /** Opens a form, perhaps edits it, and perhaps taps its button, as the screens allow. */
-  async function fillIn(slot, fieldsWith, writeOf) {
+  async function fillIn(slot, fieldsWith, writeOf, { edits = chance(0.6), taps = chance(0.9) } = {}) {
+    lastForm = { slot, again: (how) => fillIn(slot, fieldsWith, writeOf, how) };
     if (attemptIn(slot)?.answer === 'earlier') {
       if (chance(0.5)) return discard(slot);
       store.dispatch(app.outbox.actions.settled(slot));
       screen.delete(slot);
     }
-    if (!screen.has(slot) || chance(0.6)) edit(slot, fieldsWith);
-    if (chance(0.2)) return;
+    if (!screen.has(slot) || edits) edit(slot, fieldsWith);
+    if (!taps) return;
     sent.set(wordsIn(screen.get(slot).values), screen.get(slot));
     await send(writeOf(screen.get(slot).values));
   }
@@ -144,7 +145,7 @@ async function live(role, seed) {
 
   const elsewhere = (status, act) => () => {
     const those = server.filter((application) => application.status === status);
-    return those.length > 0 && act(pick([those[0], those.at(-1)]));
+    return those.length > 0 && act(chance(0.7) ? those[0] : those.at(-1));
   };
   const withdraw = elsewhere('pending', ({ kind, id, version }) =>
     asEmployee('DELETE', `/${kind}-applications/${id}?version=${version}`),
@@ -197,6 +198,18 @@ async function live(role, seed) {
       ],
     }[role],
   ];
+
+  // Most of what can go wrong does so while a doubt is open, so the walk lingers there.
+  const stepsInDoubt = [
+    ...times(2, () => lastForm.again({ edits: false })),
+    () => lastForm.again({ edits: true }),
+    () => lastForm.again({ edits: true, taps: false }),
+    ...times(2, { employee: decide, officer: cancel }[role]),
+    withdraw,
+    comeIntoSignal,
+  ];
+  const inDoubt = (attempt = attemptIn(lastForm?.slot)) => attempt && !attempt.answer;
+  const nextStep = () => pick(inDoubt() && chance(0.75) ? stepsInDoubt : steps);
 
   async function readServer() {
     const lists = await Promise.all(
@@ -256,7 +269,7 @@ async function live(role, seed) {
   await comeIntoSignal();
   for (let left = STEPS[role]; left >= 0; left--) {
     line.readsFail = chance(0.5);
-    await (left > 0 ? pick(steps) : comeIntoSignal)();
+    await (left > 0 ? nextStep() : comeIntoSignal)();
     await line.quiet();
     line.nextWrite = 'answered';
     await readServer();

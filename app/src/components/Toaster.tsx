@@ -26,9 +26,9 @@ export function Toaster() {
       <Text variant="smallStrong" colour={colour.onPrimary}>
         {text}
       </Text>
-      {detail !== undefined && (
+      {detail && (
         <Text variant="small" colour={colour.onPrimary}>
-          {detail}
+          {detail()}
         </Text>
       )}
     </View>

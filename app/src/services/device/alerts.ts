@@ -6,9 +6,10 @@ import { deviceStorage } from './storage';
 /** Where tapping an alert leads. Without an id, to the list; without a kind, to Home. */
 export type AlertTarget = { mine: boolean; kind?: Kind; id?: string };
 
+/** Put into words as it is shown, so that one inside a page follows a change of language. */
 export interface Alert {
-  title: string;
-  body: string;
+  title(): string;
+  body(): string;
   target: AlertTarget;
 }
 
@@ -40,7 +41,7 @@ export async function prepareAlerts(): Promise<void> {
 export async function raiseAlert({ title, body, target }: Alert): Promise<void> {
   if (!(await Notifications.getPermissionsAsync()).granted) return;
   await Notifications.scheduleNotificationAsync({
-    content: { title, body, data: target },
+    content: { title: title(), body: body(), data: target },
     trigger: { channelId: CHANNEL },
   });
 }

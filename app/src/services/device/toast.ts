@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 interface Toast {
   /** A function is put into words as it is drawn, and so follows a change of language. */
   text: string | (() => string);
-  detail?: string;
+  detail?: () => string;
   /** For news that must not be missed: it stays until it is tapped or closed. */
   stays?: boolean;
   onPress?: () => void;

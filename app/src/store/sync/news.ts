@@ -54,16 +54,17 @@ export function alertFor(news: readonly Change[]): Alert | undefined {
   const { mine, application } = first;
   const { kind, id } = application;
   if (news.length === 1)
-    return { title: headlineOf(first), body: rangeText(application), target: { mine, kind, id } };
+    return { title: () => headlineOf(first), body: () => rangeText(application), target: { mine, kind, id } };
 
-  const counts = STATUSES.flatMap((status) => {
-    const count = news.filter((item) => item.application.status === status).length;
-    return count > 0 ? [t(`alerts.counted.${status}`, { count })] : [];
-  });
+  const counts = () =>
+    STATUSES.flatMap((status) => {
+      const count = news.filter((item) => item.application.status === status).length;
+      return count > 0 ? [t(`alerts.counted.${status}`, { count })] : [];
+    });
   const allInOneQueue = news.every((item) => item.event === 'submitted' && item.application.kind === kind);
   return {
-    title: counts.join(', '),
-    body: t('alerts.summaryBody'),
+    title: () => counts().join(', '),
+    body: () => t('alerts.summaryBody'),
     target: { mine, kind: allInOneQueue ? kind : undefined },
   };
 }
