@@ -48,7 +48,8 @@ const children = [
   ),
   start([installed('expo/bin/cli'), 'start', '--localhost', '--port', metroPort], {
     cwd: app,
-    env: { ...process.env, ...offlineExpo },
+    // Headless, or Expo would download a debugger for phones.
+    env: { ...process.env, ...offlineExpo, EXPO_UNSTABLE_HEADLESS: '1' },
   }),
 ];
 console.log(

@@ -3,7 +3,7 @@ import * as fs from 'node:fs';
 import { join } from 'node:path';
 import { filesIn, scratchFolder } from './files.js';
 import { precompress } from './precompress.js';
-import { expo, mustRun, root } from './programs.js';
+import { expo, installed, mustRun, root } from './programs.js';
 
 const dist = join(root, 'dist');
 const shared = ['core/src', 'package-lock.json', 'scripts/lib/targets.js'];
@@ -48,6 +48,11 @@ export const appSources = [...appSettings, 'index.ts', 'src', 'build', 'assets',
 export function buildWeb() {
   build('web', appSources, (folder) => {
     console.error('Building the web app. This takes a minute or two the first time.');
+    mustRun('match the Hindi to the English', [
+      installed('typescript/bin/tsc'),
+      '-p',
+      'app/tsconfig.translations.json',
+    ]);
     expo('build the web app', ['export', '--platform', 'web', '--output-dir', folder]);
     precompress(folder);
   });

@@ -48,8 +48,7 @@ function createPool(url: string, settings: string, config: pg.PoolConfig): pg.Po
 }
 
 async function run<Row>(on: pg.Pool | pg.PoolClient, statement: string | Prepared, values?: unknown[]) {
-  const config = typeof statement === 'string' ? { text: statement, values } : { ...statement, values };
-  return (await on.query(config).catch(rethrow)).rows as Row[];
+  return (await on.query(statement, values).catch(rethrow)).rows as Row[];
 }
 
 /** Sends the statements that `start` begins in one packet. The connection is in pipeline mode. */

@@ -15,6 +15,7 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Has run before the handler. One that reads a streamed body itself runs it again afterwards. */
     checkAccess(): Promise<void>;
+    accessChecked: boolean;
   }
 }
 
@@ -31,10 +32,9 @@ const badRequests = ['malformed', 'too-large', 'invalid'];
 
 /** Holds every route added after this to its `config.access`. One without any is never served. */
 export function guardRoutes(api: FastifyInstance, checks: AccessChecks): void {
-  const checked = new WeakSet<FastifyRequest>();
-
+  api.decorateRequest('accessChecked', false);
   api.decorateRequest('checkAccess', async function () {
-    checked.add(this);
+    this.accessChecked = true;
     const { access } = this.routeOptions.config;
     if (access !== 'anyone') await checks.employee(this);
     if (access === 'clerk') await checks.clerk(this);
@@ -53,7 +53,7 @@ export function guardRoutes(api: FastifyInstance, checks: AccessChecks): void {
 
   // A bad request may be refused before its session was looked at. Without one, it is still a 401.
   api.setErrorHandler(async (error, request) => {
-    if (!checked.has(request) && badRequests.includes(refusalFor(error)?.code ?? ''))
+    if (!request.accessChecked && badRequests.includes(refusalFor(error)?.code ?? ''))
       await request.checkAccess();
     throw error;
   });
