@@ -2,7 +2,8 @@ import { TO_DO_LISTS, type ToDoItem, type ToDoList } from '@employee-records/cor
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { NotYet, Placeholder } from '../../components/Placeholder';
+import { Facts } from '../../components/Facts';
+import { NotYet } from '../../components/Placeholder';
 import { Text } from '../../components/Text';
 import { dayText, figureText, leaveTypeText, rangeText } from '../../strings/format';
 import { getToDo, getToDoList } from '../calls';
@@ -64,8 +65,19 @@ function EveryList() {
   const lists = source.data;
   if (!lists) return <NotYet source={source} />;
   const stuck = TO_DO_LISTS.filter((list) => lists[list].total > 0);
-  if (stuck.length === 0) return <Placeholder icon="check" title={t('toDo.none')} />;
-  return stuck.map((list) => <ListCard key={list} list={list} {...lists[list]} />);
+  const clear = TO_DO_LISTS.filter((list) => lists[list].total === 0);
+  return (
+    <>
+      {stuck.map((list) => (
+        <ListCard key={list} list={list} {...lists[list]} />
+      ))}
+      {clear.length > 0 && (
+        <Card title={t('toDo.clear')}>
+          <Facts facts={clear.map((list) => [t(`toDo.${list}.title`), t('toDo.nobody')])} />
+        </Card>
+      )}
+    </>
+  );
 }
 
 export function ToDoPage() {

@@ -141,7 +141,7 @@ export function PersonField<Output>({
   return (
     <Field label={label} error={errorText(fieldState.error) ?? (failure && failureText(failure))}>
       <View style={{ gap: space.tight }}>
-        <Searchbar label={label} placeholder={t('people.search')} value={typed} onChangeText={setTyped} />
+        <Searchbar label={label} placeholder={t('people.example')} value={typed} onChangeText={setTyped} />
         {options.length > 0 && (
           <RadioGroup label={label} options={options} value={field.value} onChange={choose} />
         )}

@@ -20,6 +20,7 @@ export function SendingStatus({
   if (error) {
     const code = refusalIn(error)?.code;
     if (code === 'key-reused') return <Notice tone="warning" text={t('sending.earlierTry')} />;
+    if (code === 'not-allowed') return <Notice text={t('sending.notAllowed')} />;
     return <Notice text={failureText(error)} detail={code ? undefined : t('sending.safeToRepeat')} />;
   }
   if (percent === undefined) return null;

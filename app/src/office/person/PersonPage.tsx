@@ -1,9 +1,10 @@
 import { type Balance, yearOf } from '@employee-records/core';
 import type { DeskApplication, PersonFile } from '@employee-records/core/office';
 import { type ComponentType, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ChoiceRow } from '../../components/Choices';
 import { Facts } from '../../components/Facts';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -110,8 +111,13 @@ function Reporting({
 
 function Balances({ file, mayChange }: SectionProps) {
   const { open } = usePlace();
-  const lastYear = yearOf(useToday()) - 1;
-  const balances = file.balances.filter(({ year }) => year >= lastYear);
+  const thisYear = yearOf(useToday());
+  const [year, setYear] = useState(thisYear);
+  const years = [...new Set([thisYear, ...file.balances.map((balance) => balance.year)])].sort();
+  const options = years
+    .filter((value) => value >= thisYear - 1)
+    .map((value) => ({ value, label: String(value) }));
+  const balances = file.balances.filter((balance) => balance.year === year);
   const available = ({ available, carriedForward, lapsed }: Balance) =>
     carriedForward === null ? (
       <Text variant="strong" colour={available < 0 ? colour.danger : undefined}>
@@ -122,7 +128,7 @@ function Balances({ file, mayChange }: SectionProps) {
     );
   const columns: Column<Balance>[] = [
     [t('fields.leaveType'), 2, ({ leaveType }) => leaveTypeText(leaveType)],
-    ...(['year', 'opening', 'used', 'pending'] as const).map((figure): Column<Balance> => [
+    ...(['opening', 'used', 'pending'] as const).map((figure): Column<Balance> => [
       t(`person.${figure}`),
       1,
       (balance) => figureText(balance[figure]),
@@ -131,6 +137,9 @@ function Balances({ file, mayChange }: SectionProps) {
   ];
   return (
     <Card title={t('person.balances')}>
+      <ScrollView horizontal>
+        <ChoiceRow look="chips" label={t('person.year')} options={options} value={year} onChange={setYear} />
+      </ScrollView>
       {balances.length > 0 ? (
         <Table label={t('person.balances')} columns={columns} rows={balances} />
       ) : (

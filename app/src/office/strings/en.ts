@@ -40,12 +40,15 @@ export const en = {
     safeToRepeat: 'It is safe to try again. Nothing is done twice.',
     earlierTry:
       'Your earlier try had gone through, without your latest edits. Check the Log before you do it again.',
+    notAllowed: 'You may not do this. Ask another clerk, or whoever runs the server.',
     leftOut: 'Left out: {{names}}',
     leftOutWhy:
       'A clerk may not change their own record, or issue a code to any clerk. Ask another clerk, or whoever runs the server.',
   },
   toDo: {
     none: 'Nothing is stuck.',
+    clear: 'Nothing to do here',
+    nobody: 'None',
     showAll: 'Show all',
     goTo: 'Go to {{page}}',
     application: '{{dates}} · applied {{date}} · {{officer}}',
@@ -55,7 +58,7 @@ export const en = {
     },
     'officer-away': {
       title: 'With an officer who is away or has left',
-      help: 'Open the person, then their officer, and hand over that officer’s staff.',
+      help: 'Open the person, then their officer, and hand over that officer’s staff. If the person already has a new officer, move the applications there.',
     },
     'no-officer': {
       title: 'No reporting officer',
@@ -80,7 +83,7 @@ export const en = {
   },
   people: {
     search: 'Name, code or office',
-    example: 'Asha, आशा, 1042',
+    example: 'Asha, 1042',
     none: 'Nobody in your charge matches.',
   },
   person: {
