@@ -1,41 +1,22 @@
 import { describe, expect, it } from 'vitest';
 import type { Database } from '../../src/database/database.js';
-import { loadSources } from '../../src/import/load/load.js';
 import { reassignFrom } from '../../src/applications/reassign-from.js';
 import { hasPostgres } from '../support/databases.js';
 import { actions, applyForLeave, send, succeed } from './rig/client.js';
-import type { Employee } from './rig/personnel.js';
+import { personnelSystem, type Employee } from './rig/personnel.js';
 import { march, outcomeOf, usePair } from './rig/racing.js';
 import { behindLock } from './rig/waiting.js';
 import { createWriter } from './rig/writer.js';
 
-const sheet = (header: string, rows: string[][]) => ({
-  name: header,
-  batches: [[header.split(' '), ...rows].map((cells, index) => ({ number: index + 1, cells }))],
-});
-
 /** Rewrites each person's row and opening, and the leave type. */
 async function importOver(database: Database, reportsTo: [Employee, Employee][], opening: number) {
-  const sheets = [
-    sheet(
-      'employee_code name designation office department reporting_officer_code',
-      reportsTo.map(([{ code }, officer]) => [
-        code,
-        code,
-        `Grade ${opening}`,
-        'Kullu',
-        'Forest',
-        officer.code,
-      ]),
-    ),
-    sheet('code name allows_half_day', [['EL', `Earned Leave ${opening}`, 'no']]),
-    sheet(
-      'employee_code leave_type year opening',
-      reportsTo.map(([{ code }]) => [code, 'EL', '2027', String(opening)]),
-    ),
-  ];
-  const report = await loadSources(database, [{ file: 'office.xlsx', sheets }], { overwrite: true });
-  expect(report).toMatchObject({ faults: [], changed: 2 * reportsTo.length + 1 });
+  const { load, rowOf } = personnelSystem(database);
+  const records = reportsTo.flatMap(([{ code }, officer]) => [
+    { ...rowOf({ code, name: code, office: `Range ${opening}` }), reporting_officer_code: officer.code },
+    { employee_code: code, leave_type: 'EL', year: 2027, opening },
+  ]);
+  const type = { code: 'EL', name: `Earned Leave ${opening}`, allows_half_day: 'no' };
+  expect(await load([...records, type], new Date(march(10)))).toMatchObject({ changed: records.length + 1 });
 }
 
 describe.skipIf(!hasPostgres)("writes during the office's commands", () => {
@@ -96,25 +77,24 @@ describe.skipIf(!hasPostgres)("writes during the office's commands", () => {
     }
   });
 
-  it('leave an application either decided by the old officer or moved by reassign', async () => {
+  it('leave an application with the new officer, whether or not the old one decided it before reassign', async () => {
     for (let round = 0; round < 10; round++) {
       const { applicant, officer } = await hireTwo();
       const successor = await hire();
       const pending = await done(applyForLeave(applicant, march(15), march(19)));
       await importOver(pair.database, [[applicant, successor]], 21 + round);
       const records = { database: pair.database, now: () => new Date(pending.createdAt) };
-      const [reply, { moved }] = await behindLock(
-        pair.database,
-        'lock table applications in exclusive mode',
-        () =>
-          Promise.all([
-            send(pair.servers[0], actions.approve(officer, pending)),
-            reassignFrom(records, officer.code),
-          ]),
+      const [reply] = await behindLock(pair.database, 'lock table applications in exclusive mode', () =>
+        Promise.all([
+          send(pair.servers[0], actions.approve(officer, pending)),
+          reassignFrom(records, officer.code),
+        ]),
       );
       const [{ status, approverId, version }] = await applicationsOf(applicant);
       expect([outcomeOf(reply), status, approverId, version]).toEqual(
-        moved.length > 0 ? ['404 not-found', 'pending', successor.id, 2] : [200, 'approved', officer.id, 2],
+        reply.status === 404
+          ? ['404 not-found', 'pending', successor.id, 2]
+          : [200, 'approved', successor.id, 3],
       );
     }
   });

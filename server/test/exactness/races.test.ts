@@ -12,11 +12,7 @@ const eightWeeks = (who: Employee) =>
   );
 
 describe.skipIf(!hasPostgres)('races across two server processes', () => {
-  const { pair, done, hire, hireTwo, race, balanceOf, applicationsOf } = usePair();
-
-  /** Races two calls, each of them first in every other round. Gives the replies in the order of the calls. */
-  const duel = async (round: number, calls: Call[]) =>
-    round % 2 ? (await race(calls.toReversed())).reverse() : race(calls);
+  const { pair, done, hire, hireTwo, race, duel, balanceOf, applicationsOf } = usePair();
 
   it('stores one of 20 identical submissions', async () => {
     const { applicant } = await hireTwo();
@@ -118,7 +114,7 @@ describe.skipIf(!hasPostgres)('races across two server processes', () => {
       const calls = pending.map((application) => ({ ...actions.approve(officer, application), key: 'one' }));
       const replies = await duel(round, calls);
       expect(tally(replies)).toEqual({ 200: 1, '422 key-reused': 1 });
-      const balances = await Promise.all(applicants.map(balanceOf));
+      const balances = await Promise.all(applicants.map((who) => balanceOf(who)));
       expect(balances).toMatchObject(
         replies.map(({ status }) => (status === 200 ? { used: 5 } : { pending: 5 })),
       );

@@ -40,3 +40,12 @@ export const fiveYearsAfter = (date: string) =>
 const kolkata = new Intl.DateTimeFormat('sv', { timeZone: 'Asia/Kolkata' });
 export const dateAt = (time: number) => kolkata.format(time);
 export const startOf = (date: string) => Date.parse(`${date}T00:00:00+05:30`);
+
+const weekdays = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
+
+/** The ways in which a holiday list can name a date: `2027-03-13`, `Saturday`, `2nd Saturday`. */
+export function namesOf(date: string) {
+  const weekday = weekdays.format(Date.parse(date));
+  const week = ['1st', '2nd', '3rd', '4th', '5th'][Math.floor((Number(date.slice(8)) - 1) / 7)];
+  return [date, weekday, `${week} ${weekday}`];
+}

@@ -1,7 +1,8 @@
 // What happens next, drawn so that steps often land on the edge of a rule.
 import { hash } from 'node:crypto';
+import type { LeaveType } from './account.js';
 import { fiveYearsAfter, startOf, turn, yearIn } from './calendar.js';
-import { TYPES, yearsOf, type Form, type Member, type Register } from './register.js';
+import { PLAIN_TYPE, yearsOf, type Form, type Holiday, type Member, type Register } from './register.js';
 import type { Request } from './rules.js';
 
 export function seededDice(seed: string) {
@@ -19,7 +20,47 @@ export type Dice = ReturnType<typeof seededDice>;
 export const anyoneActive = (dice: Dice, { members }: Register) =>
   dice.pick(members.filter(({ active }) => active));
 
-export const anyOpening = (dice: Dice) => dice.pick([0, 0.5, 2, 4.5, 7.3, 8, 12, 20, 30, 45, 200, 300]);
+export const anyOpening = (dice: Dice) => dice.pick([0, 0.5, 2, 4.5, 7.3, 8, 12, 20, 30, 33, 45, 200, 300]);
+
+export const anyYear = (dice: Dice, { today }: Register) => yearIn(today) + dice.pick([-1, 0, 0, 1, 1, 2]);
+
+/** The types that always have a balance of their own, so that others can be charged to them. */
+export const WITH_BALANCE = ['CL', 'EL', 'HPL'];
+export const OFFICES = ['Kullu', 'Mandi'];
+
+/** A setting or two of one type, which do not contradict its others. */
+export function chooseTypeChange(dice: Dice, type: LeaveType): Partial<LeaveType> {
+  const { carries, limit, needsBalance, chargedTo, rate } = PLAIN_TYPE;
+  const lapsing = { carries, limit, needsBalance, chargedTo, rate };
+  const carrying = { ...lapsing, carries: true, limit: dice.pick([null, 5, 12.5, 30, 300]) };
+  const withoutBalance = [
+    { ...lapsing, needsBalance: false },
+    { ...lapsing, chargedTo: dice.pick(WITH_BALANCE), rate: dice.pick([1, 2, 3]) },
+  ];
+  if (!type.offered) return { offered: true };
+  return dice.pick([
+    { offered: false },
+    { halfDays: !type.halfDays },
+    { countsHolidays: !type.countsHolidays },
+    { maximum: dice.pick([null, 5, 180]) },
+    lapsing,
+    carrying,
+    ...(WITH_BALANCE.includes(type.code) ? [carrying, carrying] : withoutBalance),
+  ]);
+}
+
+const anyOffices = (dice: Dice) => dice.pick([null, null, ...OFFICES]);
+
+export function chooseWeeklyHoliday(dice: Dice): Holiday {
+  const week = dice.pick(['', '1st ', '2nd ', '2nd ', '3rd ', '4th ', '5th ']);
+  return { when: week + dice.pick(['Monday', 'Wednesday', 'Saturday']), office: anyOffices(dice) };
+}
+
+export function chooseHoliday(dice: Dice, { today }: Register): Holiday {
+  if (dice.percent(30)) return chooseWeeklyHoliday(dice);
+  const dates = [turn(today, dice.below(12) - 4), `${yearIn(today)}-12-31`, `${yearIn(today) + 1}-01-01`];
+  return { when: dice.pick(dates), office: anyOffices(dice) };
+}
 
 function chooseDates(dice: Dice, register: Register, applicant: Member) {
   const { today } = register;
@@ -47,14 +88,18 @@ function chooseDates(dice: Dice, register: Register, applicant: Member) {
   return { fromDate, toDate: turn(fromDate, length) };
 }
 
+export function chooseLeave(dice: Dice, register: Register, applicant: Member): Form {
+  const dates = chooseDates(dice, register, applicant);
+  const type = register.type(dice.pick(['CL', 'CL', 'CL', 'EL', 'EL', 'EL', 'HPL', 'ML', 'COM', 'MAT']));
+  const halfDay = dice.percent(type.halfDays && dates.fromDate === dates.toDate ? 70 : 2);
+  return { kind: 'leave', type: type.code, halfDay, ...dates };
+}
+
 export function chooseSubmission(dice: Dice, register: Register): Request {
   const caller = anyoneActive(dice, register);
-  const dates = chooseDates(dice, register, caller);
-  const type = dice.pick(Object.keys(TYPES));
-  const halfDay = dice.percent(type === 'CL' && dates.fromDate === dates.toDate ? 70 : 3);
-  const form: Form = dice.percent(22)
-    ? { kind: 'tour', ...dates }
-    : { kind: 'leave', type, halfDay, ...dates };
+  const form: Form = dice.percent(15)
+    ? { kind: 'tour', ...chooseDates(dice, register, caller) }
+    : chooseLeave(dice, register, caller);
   return { action: 'submit', caller, form };
 }
 
@@ -82,16 +127,16 @@ export function chooseAction(dice: Dice, register: Register): Request {
   if (!entry) return chooseSubmission(dice, register);
 
   const entitled = action === 'approve' || action === 'reject' ? entry.approver : entry.applicant;
-  const caller = dice.percent(88) ? entitled : anyoneActive(dice, register);
+  const caller = entitled && dice.percent(88) ? entitled : anyoneActive(dice, register);
   return { action, caller, entry, version: entry.version + (dice.percent(92) ? 0 : dice.pick([-1, 1])) };
 }
 
 /** Always forward: to either side of a midnight in India, or of the one in Greenwich, 5½ hours later. */
 export function chooseTime(dice: Dice, { time, today }: Register) {
   const year = yearIn(today);
-  const landmarks = [turn(`${year}-03-01`, -1), `${year}-03-01`, `${year}-12-31`, `${year + 1}-01-01`];
+  const landmarks = [turn(`${year}-03-01`, -1), `${year}-12-20`, `${year}-12-31`, `${year + 1}-01-01`];
   const landmark = landmarks.find((date) => date > today)!;
-  const wanted = dice.percent(8) ? landmark : turn(today, dice.pick([0, 1, 1, 1, 1, 2, 3, 35]));
+  const wanted = dice.percent(30) ? landmark : turn(today, dice.pick([0, 1, 1, 1, 1, 2, 3, 35]));
   const date = wanted < landmark ? wanted : landmark;
   const sinceMidnight = dice.pick([0, 0, 19_799_999, 19_800_000, 86_399_999, dice.below(86_400_000)]);
   return Math.max(time + 1, startOf(date) + sinceMidnight);

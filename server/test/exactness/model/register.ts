@@ -1,25 +1,19 @@
-// The model's records. It stores no balance: each is counted afresh from the marks against single dates.
-import { dateAt, yearIn } from './calendar.js';
+// The model's records.
+import { Account, type LeaveType, type Mark } from './account.js';
+import { dateAt, namesOf } from './calendar.js';
+import type { Person } from './credentials.js';
 
-export const TYPES: Record<string, { halfDays: boolean; maximum: number }> = {
-  CL: { halfDays: true, maximum: 5 },
-  EL: { halfDays: false, maximum: 180 },
-  HPL: { halfDays: false, maximum: Infinity },
-};
-
-export interface Member {
-  id: string;
-  code: string;
+export interface Member extends Person {
   token: string;
-  active: boolean;
+  office: string;
   officer: Member | null;
-  /** By `type year`. */
-  openings: Map<string, number>;
-  ledger: { balance: string; applicationId: string; kind: string; change: number }[];
+  /** The open handovers that led to the present officer, earliest first, each with the officer before it. */
+  lent: { handover: string; from: Member }[];
+  accounts: Map<string, Account>;
   /** Events not yet compared with the feed. */
   news: object[];
   /** The first success under each idempotency key. */
-  keys: Map<string, { content: string; reply: Expected }>;
+  keys: Map<string, { content: string; reply: Expected; entry: Entry }>;
 }
 
 export interface Form {
@@ -33,12 +27,22 @@ export interface Form {
 export interface Entry extends Form {
   id: string;
   applicant: Member;
-  approver: Member;
+  /** Nobody, for leave that the office recorded for someone with no officer. */
+  approver: Member | null;
   status: 'pending' | 'approved' | 'rejected' | 'cancelled' | 'deleted';
   version: number;
-  marks: { date: string; worth: number; state: 'reserved' | 'taken' | 'free' }[];
-  daysRestored: number | null;
+  /** What it was charged to. */
+  account: Account | null;
+  marks: Mark[];
+  decidedBy: Person | null;
+  cancelledBy: Person | null;
   times: Record<'createdAt' | 'decidedAt' | 'cancelledAt', string | null>;
+}
+
+export interface Holiday {
+  /** A date, or a weekly rule. */
+  when: string;
+  office: string | null;
 }
 
 export interface Expected {
@@ -46,42 +50,82 @@ export interface Expected {
   body: any;
 }
 
-export const total = (marks: { worth: number }[]) => marks.reduce((sum, { worth }) => sum + worth, 0);
-export const yearsOf = (marks: { date: string }[]) => [...new Set(marks.map(({ date }) => yearIn(date)))];
-export const inYear = <Mark extends { date: string }>(marks: Mark[], year: number) =>
-  marks.filter(({ date }) => yearIn(date) === year);
+export const total = (marks: Mark[], figure: 'worth' | 'cost' = 'worth') =>
+  marks.reduce((sum, mark) => sum + mark[figure], 0);
+export const yearsOf = (marks: Mark[]) => [...new Set(marks.map(({ year }) => year))];
+export const blocking = ({ marks }: Entry) => marks.filter(({ state }) => state !== 'returned');
+
+/** What the marks take from each year, leaving out a year that has only free dates. */
+export const chargesOf = (marks: Mark[]) =>
+  yearsOf(marks)
+    .map((year) => ({
+      year,
+      cost: total(
+        marks.filter((mark) => mark.year === year),
+        'cost',
+      ),
+    }))
+    .filter(({ cost }) => cost > 0);
+
+export const PLAIN_TYPE = {
+  halfDays: false,
+  maximum: null,
+  carries: false,
+  limit: null,
+  countsHolidays: true,
+  needsBalance: true,
+  chargedTo: null,
+  rate: 1,
+  offered: true,
+};
+
+export const hasOwnBalance = ({ needsBalance, chargedTo }: LeaveType) => needsBalance && !chargedTo;
 
 export class Register {
   members: Member[] = [];
   /** In the order submitted. */
   entries: Entry[] = [];
+  holidays: Holiday[] = [];
+  types: LeaveType[] = [
+    { ...PLAIN_TYPE, code: 'CL', halfDays: true, maximum: 5, countsHolidays: false },
+    { ...PLAIN_TYPE, code: 'EL', maximum: 180, carries: true, limit: 30 },
+    { ...PLAIN_TYPE, code: 'HPL', carries: true },
+    { ...PLAIN_TYPE, code: 'ML' },
+    { ...PLAIN_TYPE, code: 'COM', chargedTo: 'HPL', rate: 2 },
+    { ...PLAIN_TYPE, code: 'MAT', needsBalance: false, maximum: 180 },
+  ];
+  time = 0;
+  today = '';
+  now = '';
 
-  constructor(public time: number) {}
-
-  get today() {
-    return dateAt(this.time);
+  setClock(time: number) {
+    Object.assign(this, { time, today: dateAt(time), now: new Date(time).toISOString() });
   }
 
-  get now() {
-    return new Date(this.time).toISOString();
+  type(code: string) {
+    return this.types.find((type) => type.code === code)!;
+  }
+
+  account({ accounts }: Member, code: string) {
+    return accounts.get(code) ?? accounts.set(code, new Account(this.type(code))).get(code)!;
+  }
+
+  isHoliday({ office }: Member, date: string) {
+    const names = namesOf(date);
+    const listed = this.holidays.filter((holiday) => (holiday.office ?? office) === office);
+    return names.includes('Sunday') || listed.some(({ when }) => names.includes(when));
   }
 
   entriesOf(member: Member) {
     return this.entries.filter(({ applicant, status }) => applicant === member && status !== 'deleted');
   }
 
-  waitingFor(officer: Member) {
-    return this.entries.filter(({ approver, status }) => approver === officer && status === 'pending');
+  heldBy(officer: Member) {
+    return this.entries.filter(({ approver }) => approver === officer);
   }
 
-  balance(member: Member, leaveTypeCode: string, year: number) {
-    const ofType = this.entriesOf(member).filter(({ type }) => type === leaveTypeCode);
-    const marks = ofType.flatMap((entry) => inYear(entry.marks, year));
-    const opening = member.openings.get(`${leaveTypeCode} ${year}`) ?? 0;
-    const used = total(marks.filter(({ state }) => state === 'taken'));
-    const pending = total(marks.filter(({ state }) => state === 'reserved'));
-    const available = Number((opening - used - pending).toFixed(1));
-    return { leaveTypeCode, year, opening, used, pending, available };
+  waitingFor(officer: Member) {
+    return this.heldBy(officer).filter(({ status }) => status === 'pending');
   }
 }
 
@@ -91,10 +135,16 @@ export function officerOf(member: Member) {
 
 /** An application as the API should show it. */
 export function shown(entry: Entry) {
-  const { id, kind, fromDate, toDate, status, version, type, halfDay, daysRestored } = entry;
+  const { id, kind, fromDate, toDate, status, version, type, halfDay, marks, decidedBy, cancelledBy } = entry;
   return {
-    ...{ id, kind, fromDate, toDate, status, version, days: total(entry.marks), ...entry.times },
-    ...{ employeeId: entry.applicant.id, approverId: entry.approver.id },
-    ...(kind === 'leave' && { leaveTypeCode: type, halfDay, daysRestored }),
+    ...{ id, kind, fromDate, toDate, status, version, days: total(marks), ...entry.times },
+    ...{ employeeId: entry.applicant.id, approverId: (entry.approver ?? decidedBy)!.id },
+    ...{ decidedBy: decidedBy && { id: decidedBy.id }, cancelledBy: cancelledBy && { id: cancelledBy.id } },
+    ...(kind === 'leave' && {
+      leaveTypeCode: type,
+      halfDay,
+      freeDates: marks.filter(({ worth }) => worth === 0).map(({ date }) => date),
+      daysRestored: status === 'cancelled' ? total(marks) - total(blocking(entry)) : null,
+    }),
   };
 }

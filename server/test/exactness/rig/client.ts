@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { Agent, request, type ClientRequest } from 'node:http';
 import { text } from 'node:stream/consumers';
+import type { Credit } from './personnel.js';
 
 export interface Call {
   method: string;
@@ -53,7 +54,12 @@ export async function succeed(server: { origin: string }, call: Call) {
 
 export const get = ({ token }: Signed, path: string): Call => ({ method: 'GET', path, token });
 
-const post = ({ token }: Signed, path: string, body: object): Call => ({ method: 'POST', path, token, body });
+export const post = ({ token }: Signed, path: string, body: object): Call => ({
+  method: 'POST',
+  path,
+  token,
+  body,
+});
 
 export const applyForLeave = (who: Signed, fromDate: string, toDate: string, more = {}) =>
   post(who, '/leave-applications', { leaveTypeCode: 'EL', fromDate, toDate, reason: 'Harvest', ...more });
@@ -78,6 +84,26 @@ export const actions = {
 };
 
 export type ActionName = keyof typeof actions;
+
+type Known = { id: string };
+
+export const desk = {
+  record: (clerk: Signed, { id }: Known, fromDate: string, toDate: string, more = {}) =>
+    post(clerk, `/office/people/${id}/leave`, {
+      leaveTypeCode: 'EL',
+      fromDate,
+      toDate,
+      orderNumber: '41/2027',
+      ...more,
+    }),
+  correct: (clerk: Signed, { id, version }: Seen, restoreFrom: string) =>
+    post(clerk, `/office/applications/${id}/correct`, { version, restoreFrom, reason: 'Rejoined early' }),
+  credit: (clerk: Signed, { employee, type, ...entry }: Credit) =>
+    post(clerk, '/office/credits', { ...entry, leaveTypeCode: type, employeeIds: [employee.id] }),
+  handOver: (clerk: Signed, from: Known, to: Known) =>
+    post(clerk, '/office/handovers', { fromId: from.id, toId: to.id }),
+  handBack: (clerk: Signed, { id }: Known) => post(clerk, `/office/handovers/${id}/back`, {}),
+};
 
 /** Follows one person's change feed from its present end. Each call gives what is new. */
 export async function followFeed(server: { origin: string }, who: Signed) {

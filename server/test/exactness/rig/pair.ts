@@ -22,6 +22,12 @@ export async function startPair(DATABASE_URL: string, fault?: Fault) {
       Promise.all(
         servers.map((server) => succeed(server, { method: 'POST', path: '/clock', body: { time } })),
       ),
+    empty: () =>
+      database.query(`do $$ begin
+        set local session_replication_role = replica;
+        execute (select 'truncate ' || string_agg(tablename, ', ') from pg_tables
+          where schemaname = 'public' and tablename <> 'schema_migrations');
+      end $$`),
     stop: () => Promise.all([database.close(), ...servers.map((server) => server.stop('SIGKILL'))]),
   };
 }

@@ -1,4 +1,5 @@
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { appointClerk } from '../../../src/office/clerks.js';
 import { createPostgresDatabase } from '../../support/databases.js';
 import type { Fault } from './bundle.js';
 import { get, send, succeed, type Call, type Reply } from './client.js';
@@ -31,6 +32,12 @@ export function usePair(fault?: Fault) {
   const hire = (officer?: Employee) => personnelSystem(pair.database).hire(officer, { 2027: 20 });
   const atOnce = (calls: Call[]) =>
     Promise.all(calls.map((call, turn) => send(pair.servers[turn % 2], call)));
+  /**
+   * Sends the calls to the two processes in turn. None can write until two are inside their transactions,
+   * so they do collide, however the machine schedules them.
+   */
+  const race = (calls: Call[]) =>
+    behindLock(pair.database, 'lock table applications in exclusive mode', () => atOnce(calls));
 
   return {
     pair,
@@ -41,13 +48,17 @@ export function usePair(fault?: Fault) {
       const officer = await hire();
       return { officer, applicant: await hire(officer) };
     },
-    /**
-     * Sends the calls to the two processes in turn. None can write until two are inside their transactions,
-     * so they do collide, however the machine schedules them.
-     */
-    race: (calls: Call[]) =>
-      behindLock(pair.database, 'lock table applications in exclusive mode', () => atOnce(calls)),
-    balanceOf: async (who: Employee) => (await done(get(who, '/leave-balances'))).items[0],
+    async hireClerk() {
+      const clerk = await hire();
+      await appointClerk(pair.database, clerk.code, null);
+      return clerk;
+    },
+    race,
+    /** Races two calls, each of them first in every other round. Gives the replies in the order of the calls. */
+    duel: async (round: number, calls: Call[]) =>
+      round % 2 ? (await race(calls.toReversed())).reverse() : race(calls),
+    balanceOf: async (who: Employee, wanted = 2027) =>
+      (await done(get(who, '/leave-balances'))).items.find(({ year }: any) => year === wanted),
     async applicationsOf(who: Employee) {
       const pages = ['leave', 'tour'].map((kind) => done(get(who, `/${kind}-applications?limit=200`)));
       return (await Promise.all(pages)).flatMap(({ items }) => items);
