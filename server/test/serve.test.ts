@@ -4,7 +4,7 @@ import { dateInIndia } from '@employee-records/core';
 import { parse } from 'csv-parse/sync';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { lockApplicant } from '../src/applications/write.js';
+import { lockFor } from '../src/database/locks.js';
 import { migrate } from '../src/database/migrate.js';
 import { openPostgres } from '../src/database/postgres.js';
 import { postgresPrograms, startCluster, type Cluster } from './support/cluster.js';
@@ -47,7 +47,7 @@ describe.skipIf(!hasPostgres)('serve', () => {
       const holder = new pg.Client(url);
       await holder.connect();
       await holder.query('begin');
-      await holder.query(lockApplicant.text, [employee.id]);
+      await holder.query(`select ${lockFor('applicant', '$1::uuid')}`, [employee.id]);
       return () => holder.end();
     }
     const waiting = async () => (await database.query('select from pg_locks where not granted')).length;

@@ -32,13 +32,18 @@ export function callerQuery(select: string): Prepared {
     ${select}`);
 }
 
+export const callerValues = (accessToken: string, now: Date): unknown[] => [
+  hashToken(accessToken),
+  now.toISOString(),
+];
+
 export async function readAsCaller<Row>(
   { database, now }: Context,
   accessToken: string,
   statement: Prepared,
   values: unknown[] = [],
 ): Promise<[Row, ...Row[]]> {
-  const rows = await database.query<Row>(statement, [hashToken(accessToken), now().toISOString(), ...values]);
+  const rows = await database.query<Row>(statement, [...callerValues(accessToken, now()), ...values]);
   if (rows.length === 0) throw new Refused({ code: 'session-expired' });
   return rows as [Row, ...Row[]];
 }

@@ -11,9 +11,8 @@ import {
 import * as z from 'zod';
 import { accountOf, toBalances, yearAt, type Account } from '../balances/balances.js';
 import type { Context } from '../context.js';
-import { Refused } from '../refused.js';
 import { peopleIn, peopleWithIds, personIn, storedColumns, toApplication, type StoredRow } from './rows.js';
-import { lockApplicantOf, readForWrite, write, type Actor, type Write } from './write.js';
+import { lockForWrite, readForWrite, write, type Actor, type Write } from './write.js';
 
 /** An application of either kind, unless one is named. */
 export interface Target {
@@ -23,16 +22,12 @@ export interface Target {
 
 const applicationId = z.guid().toLowerCase();
 
-export function idOf(text: string): string {
-  const id = applicationId.safeParse(text).data;
-  if (!id) throw new Refused({ code: 'not-found' });
-  return id;
-}
+const lockApplicant = lockForWrite('(select employee_id from applications where id = $4)');
 
 const readWith = (account: string) =>
   readForWrite(
-    `${storedColumns}, ${peopleWithIds(`${peopleIn('a')} || $1::uuid`)} as people, ${account} as account`,
-    'left join applications a on a.id = $4',
+    `${storedColumns}, ${peopleWithIds(`${peopleIn('a')} || actor.id`)} as people, ${account} as account`,
+    'left join applications a on a.id = $6',
   );
 
 const readForApproval = readWith('null');
@@ -42,7 +37,7 @@ type HeldRow = StoredRow & { people: Person[]; account: Account | null };
 
 /** The write that changes an application. Only an approval leaves the available days as they are. */
 export function laterStep(
-  id: string,
+  id: string | null,
   { approving }: { approving: boolean },
   decide: (
     application: Application,
@@ -51,7 +46,7 @@ export function laterStep(
   ) => Step | Refusal,
 ): Write<HeldRow> {
   return {
-    lock: [lockApplicantOf, [id]],
+    lock: [lockApplicant, [id]],
     read: [approving ? readForApproval : readForGivingBack, [id]],
     decide(row, policy, now, actorId) {
       if (row.id === null) return { code: 'not-found' };
@@ -72,12 +67,12 @@ export async function actOnApplication(
   target: Target,
   action: Action,
 ): Promise<Application> {
-  const id = idOf(target.id);
+  const id = applicationId.safeParse(target.id).data ?? null;
   const step = laterStep(
     id,
     { approving: action.type === 'approve' },
     (application, circumstances, officerId) => {
-      const concernsActor = [application.employeeId, officerId].includes(actor.employeeId);
+      const concernsActor = [application.employeeId, officerId].includes(circumstances.actor.id);
       const found = concernsActor && application.kind === (target.kind ?? application.kind);
       return found ? act(application, action, circumstances) : { code: 'not-found' };
     },

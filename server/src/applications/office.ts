@@ -13,35 +13,18 @@ import {
 import { readPerson } from '../accounts/employee.js';
 import { yearAt } from '../balances/balances.js';
 import { lockFeeds } from '../changes/record.js';
-import type { Queryable } from '../database/database.js';
+import { lockFor } from '../database/locks.js';
 import { Refused } from '../refused.js';
-import { idOf, laterStep } from './act.js';
+import { laterStep } from './act.js';
 import { applicationColumns, type ApplicationRow } from './rows.js';
 import { firstStep } from './submit.js';
-import { lockApplicantOf, writeWithin, type Write } from './write.js';
-
-/** A clerk at work in an open transaction. Whose records they may touch is for the caller to check. */
-export interface ClerkAtWork {
-  transaction: Queryable;
-  clerkId: string;
-  now: Date;
-}
+import { writeAsClerk, type ClerkAtWork } from './write.js';
 
 export interface PaperLeave extends Pick<
   LeaveOfType,
   'leaveTypeCode' | 'fromDate' | 'toDate' | 'halfDay' | 'half'
 > {
   orderNumber: string;
-}
-
-function writeAsClerk<Row>({ transaction, clerkId, now }: ClerkAtWork, step: Write<Row>) {
-  return writeWithin<Row>(transaction, clerkId, now, {
-    ...step,
-    decide(...given) {
-      const decided = step.decide(...given);
-      return 'code' in decided ? decided : { ...decided, clerkId };
-    },
-  });
 }
 
 /** Records leave that was sanctioned on paper. Its order number stands as its reason. */
@@ -89,7 +72,7 @@ export async function correctApplication(
 ): Promise<Application> {
   return writeAsClerk(
     at,
-    laterStep(idOf(id), { approving: false }, (application, circumstances) =>
+    laterStep(id, { approving: false }, (application, circumstances) =>
       correct(application, correction, circumstances),
     ),
   );
@@ -105,7 +88,10 @@ export async function changeLeaveKind(
     ...correction
   }: Correction & Pick<PaperLeave, 'leaveTypeCode' | 'orderNumber'>,
 ): Promise<Application> {
-  await at.transaction.query(lockApplicantOf, [idOf(id)]);
+  await at.transaction.query(
+    `select ${lockFor('applicant', 'employee_id')} from applications where id = $1`,
+    [id],
+  );
   const [before] = await at.transaction.query<ApplicationRow & { presentOfficerId: string | null }>(
     `select ${applicationColumns}, e.reporting_officer_id as "presentOfficerId"
      from applications a join employees e on e.id = a.employee_id where a.id = $1`,

@@ -10,8 +10,8 @@ import {
   type Kind,
 } from '@employee-records/core';
 import { application, approval, pageOf } from '@employee-records/core/replies';
+import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import type { Caller } from '../accounts/caller.js';
 import { idempotencyHeaders as headers, noContent, type Api } from '../http/api.js';
 import { bearerToken } from '../http/access.js';
 import type { Context } from '../context.js';
@@ -24,8 +24,8 @@ import type { Actor } from './write.js';
 const requestSchemas = { leave: leaveSubmission, tour: tourSubmission };
 const aboutOne = { headers, params: z.object({ id: z.string() }) };
 
-const actorOf = (request: { caller: Caller; headers: z.infer<typeof headers> }): Actor => ({
-  employeeId: request.caller.employeeId,
+const actorOf = (request: FastifyRequest & { headers: z.infer<typeof headers> }): Actor => ({
+  accessToken: bearerToken(request),
   idempotencyKey: request.headers['idempotency-key'],
 });
 
@@ -48,7 +48,7 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   api.post(
     path,
     {
-      config: { access: 'employee' },
+      config: { access: 'employee-in-query' },
       schema: {
         summary: `Apply for ${kind}`,
         headers,
@@ -66,7 +66,7 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   api.delete(
     `${path}/:id`,
     {
-      config: { access: 'employee' },
+      config: { access: 'employee-in-query' },
       schema: {
         summary: `Delete a pending ${kind}`,
         ...aboutOne,
@@ -84,7 +84,7 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   api.post(
     `${path}/:id/cancel`,
     {
-      config: { access: 'employee' },
+      config: { access: 'employee-in-query' },
       schema: {
         summary: `Cancel an approved ${kind}`,
         ...aboutOne,
@@ -119,7 +119,7 @@ function officerRoutes(api: Api, context: Context): void {
   api.post(
     '/approvals/:id/decision',
     {
-      config: { access: 'employee' },
+      config: { access: 'employee-in-query' },
       schema: {
         summary: 'Approve or reject',
         ...aboutOne,

@@ -23,27 +23,31 @@ import type { Context } from '../context.js';
 import { jsonObject } from '../database/json.js';
 import { briefColumns, briefJoins } from './briefs.js';
 import { numberOf } from './rows.js';
-import { lockApplicant, readForWrite, write, type Actor, type Write } from './write.js';
+import { lockForWrite, readForWrite, write, type Actor, type Write } from './write.js';
 
 export type SubmissionRequest = ({ kind: 'leave' } & LeaveSubmission) | ({ kind: 'tour' } & TourSubmission);
 
+const lockApplicant = lockForWrite('$4');
+
 const readFacts = readForWrite(
-  `applicant.office, ${reportingOfficerOf('applicant')} as officer,
+  `applicant.id as "employeeId", applicant.office, ${reportingOfficerOf('applicant')} as officer,
    fresh.write_order as "writeOrder", ${numberOf('fresh')} as number,
-   ${accountOf('$4', 'coalesce(asked.charged_to, asked.code)')} as account,
+   ${accountOf('applicant.id', 'coalesce(asked.charged_to, asked.code)')} as account,
    (select count(*) from applications
-     where employee_id = $4 and kind in ('leave', 'tour') and created_at >= $9) as "sentThisYear",
+     where employee_id = applicant.id and kind in ('leave', 'tour') and created_at >= $11) as "sentThisYear",
    array_to_json(array(
      select json_build_object('brief', ${jsonObject(briefColumns)},
        'blocks', json_build_object('fromDate', a.from_date, 'toDate', a.blocked_until))
      from applications a ${briefJoins}
-     where a.employee_id = $4 and a.blocked_until is not null
-       and daterange(a.from_date, a.blocked_until, '[]') && daterange($7::date, greatest($7, $8::date), '[]'))) as bookings`,
-  `cross join (select $5::text as kind, nextval('applications_write_order_seq') as write_order) fresh
-   left join employees applicant on applicant.id = $4 left join leave_types asked on asked.code = $6`,
+     where a.employee_id = applicant.id and a.blocked_until is not null
+       and daterange(a.from_date, a.blocked_until, '[]') && daterange($9::date, greatest($9, $10::date), '[]'))) as bookings`,
+  `cross join lateral (select $7::text as kind, nextval('applications_write_order_seq') as write_order
+     where actor.id is not null) fresh
+   left join employees applicant on applicant.id = coalesce($6, actor.id) left join leave_types asked on asked.code = $8`,
 );
 
 interface FactsRow {
+  employeeId: string;
   office: string;
   officer: Person | null;
   writeOrder: number;
@@ -60,9 +64,9 @@ interface Opening extends Pick<FactsRow, 'officer' | 'sentThisYear'> {
   filing: Pick<Filing, 'id' | 'number' | 'employeeId' | 'now'>;
 }
 
-/** The write that makes an application, whether its applicant or the office asks. */
+/** The write that makes an application: the actor's own, unless the office names an applicant. */
 export function firstStep(
-  employeeId: string,
+  applicantId: string | null,
   request: SubmissionRequest,
   thisYear: number,
   decide: (opening: Opening) => Step | Refusal,
@@ -70,9 +74,13 @@ export function firstStep(
   const typeCode = request.kind === 'leave' ? request.leaveTypeCode : null;
   const newYear = `${thisYear}-01-01T00:00:00+05:30`;
   return {
-    lock: [lockApplicant, [employeeId]],
-    read: [readFacts, [employeeId, request.kind, typeCode, request.fromDate, request.toDate, newYear]],
-    decide({ office, officer, writeOrder, number, account, sentThisYear, bookings }, policy, now) {
+    lock: [lockApplicant, [applicantId]],
+    read: [readFacts, [applicantId, request.kind, typeCode, request.fromDate, request.toDate, newYear]],
+    decide(
+      { employeeId, office, officer, writeOrder, number, account, sentThisYear, bookings },
+      policy,
+      now,
+    ) {
       const balances = toBalances(account, policy, thisYear);
       const type = typeOf(policy, typeCode) ?? null;
       const holidays = type?.countsHolidays === false ? holidaysAt(policy, office) : [];
@@ -105,5 +113,5 @@ export function submitApplication(
           approver: officer as Person,
           requestKey: actor.idempotencyKey ?? null,
         }));
-  return write(context, actor, request, firstStep(actor.employeeId, request, yearAt(context.now()), decide));
+  return write(context, actor, request, firstStep(null, request, yearAt(context.now()), decide));
 }

@@ -3,7 +3,7 @@ import { Refused } from '../refused.js';
 import { refusalFor } from './problems.js';
 
 /**
- * Who may call a route. `employee-in-query` admits the same people as `employee`, and saves a hot read one
+ * Who may call a route. `employee-in-query` admits the same people as `employee`, and saves a hot call one
  * round trip: its own statement, a `callerQuery`, checks the session.
  */
 export type Access = 'anyone' | 'employee' | 'employee-in-query' | 'clerk';
