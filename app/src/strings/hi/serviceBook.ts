@@ -30,7 +30,7 @@ export const serviceBook: Translation<typeof english> = {
     open: '{{screen}} खोलें',
     search: 'सेवा पुस्तिका में खोजें',
     searchTitle: 'खोजें',
-    searchHelp: 'नाम, स्थान, वर्ष, तारीख या आदेश संख्या लिखें, हिंदी या अंग्रेज़ी में।',
+    searchHelp: 'नाम, स्थान, वर्ष, तारीख या आदेश संख्या लिखें, हिन्दी या अंग्रेज़ी में।',
     found_one: '{{count}} अभिलेख मिला',
     found_other: '{{count}} अभिलेख मिले',
     notFound: '“{{text}}” के लिए कुछ नहीं मिला',
