@@ -142,3 +142,20 @@ test('another tab of a shared computer is not signed in', async ({ phone, contex
   await other.goto(phone.page.url());
   await expect(other).toHaveTitle(/^Sign in/);
 });
+
+test('a screen that cannot be drawn gives way to a plain one, and the draft outlasts it', async ({
+  office,
+  phone,
+}) => {
+  const { employee } = await prepare('submit', office, phone);
+  const tour = await office.tour(employee, '2027-03-22');
+  const json = { items: [{ ...tour, createdAt: 'some day' }], total: 1, nextCursor: null };
+  await phone.page.route('**/tour-applications?*', (route) => route.fulfill({ json }));
+  await phone.tap('Back', /^My Tours/);
+  await phone.sees('This screen could not be shown');
+  await phone.page.unrouteAll();
+  await phone.tap('Start again', /^My Tours/);
+  await phone.sees('Tour to Shimla');
+  await phone.tap('Back', 'Apply for leave');
+  await expect(phone.field('Reason')).toHaveValue(TYPED);
+});
