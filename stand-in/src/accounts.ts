@@ -2,6 +2,7 @@ import type { Employee } from '@employee-records/core';
 import type { Accounts } from '../../server/src/accounts/accounts.js';
 import { checkNewPassword } from '../../server/src/accounts/change-password.js';
 import { employeeJson } from '../../server/src/accounts/employee.js';
+import { stillSignedIn } from '../../server/src/accounts/links.js';
 import { hashToken } from '../../server/src/accounts/secrets.js';
 import type { Database } from '../../server/src/database/database.js';
 import { Refused } from '../../server/src/refused.js';
@@ -24,15 +25,23 @@ function fixedTokens({ employeeCode }: Employee) {
 
 /** Gives a fixed token a session that never expires, so that the real routes accept it. */
 export async function admitFixedToken(database: Database, token: string): Promise<void> {
+  const values = [codeIn(token), hashToken(token)];
+  // An import may have ended its last session, or given the code to someone else.
+  await database.query(
+    `delete from sessions s where family_hash = $2
+     and not exists (select from employees e where ${stillSignedIn('s', 'e')} and upper(employee_code) = upper($1))`,
+    values,
+  );
   await database.query(
     `with session as (
-       insert into sessions (employee_id, subject, family_hash, rotation_key, refresh_hash, may_set_password, expires_at)
-       select id, upper(auth_subject), $2, '', '', false, 'infinity'
+       insert into sessions
+         (employee_id, subject, session_epoch, family_hash, rotation_key, refresh_hash, may_set_password, expires_at)
+       select id, upper(auth_subject), session_epoch, $2, '', '', false, 'infinity'
        from employees where upper(employee_code) = upper($1) and active
        on conflict do nothing returning *)
-     insert into access_tokens (token_hash, session_id, employee_id, subject, expires_at)
-     select family_hash, id, employee_id, subject, expires_at from session`,
-    [codeIn(token), hashToken(token)],
+     insert into access_tokens (token_hash, session_id, employee_id, subject, session_epoch, expires_at)
+     select family_hash, id, employee_id, subject, session_epoch, expires_at from session`,
+    values,
   );
 }
 

@@ -87,6 +87,23 @@ describe('the stand-in', () => {
     expect((await call('/health')).status).toBe(200);
   });
 
+  it('takes a fixed token again when its employee returns to service', async () => {
+    const path = mkdtempSync(join(tmpdir(), 'employee-records-stand-in-'));
+    onTestFinished(() => rmSync(path, { recursive: true }));
+    const { name } = (await call('/me')).body.employee;
+    for (const [active, status] of [
+      ['no', 401],
+      ['yes', 200],
+    ]) {
+      writeFileSync(
+        join(path, 'staff.csv'),
+        `employee_code,name,designation,office,department,active\n100001,${name},Clerk,Theog,Revenue,${active}\n`,
+      );
+      await call('/stand-in/import', { path, overwrite: true });
+      expect((await call('/me')).status).toBe(status);
+    }
+  });
+
   it('imports more files, and refuses with their faults', async () => {
     const path = mkdtempSync(join(tmpdir(), 'employee-records-stand-in-'));
     onTestFinished(() => rmSync(path, { recursive: true }));
