@@ -4,18 +4,21 @@
  */
 export const credentials = `
 alter table accounts
-  add employee_id uuid,
+  add employee_id uuid default gen_random_uuid(),
   add code_key_hash bytea,
   add has_signed_in boolean not null default false;
 
--- An account with no record may once have had one, and a session shows whose it was.
+-- An account keeps nobody's id if it has no record, since it may once have had one, or if a session shows that it
+-- was another person's.
 update accounts a set
   has_signed_in = exists (select from sessions s where s.subject = a.subject),
   employee_id = coalesce(
     (select id from employees e where upper(e.auth_subject) = a.subject
        and not exists (select from sessions s where s.subject = a.subject and s.employee_id <> e.id)),
-    gen_random_uuid());
+    employee_id);
+alter table accounts alter employee_id drop default;
 create unique index accounts_employee on accounts (employee_id);
+analyze accounts;
 
 -- A session lasts while its epoch is its employee's. Ending it so takes no lock that a request could wait for.
 alter table employees add session_epoch integer not null default 0;
