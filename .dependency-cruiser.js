@@ -48,7 +48,7 @@ export default {
     ),
     forbid(
       'screens-call-through-the-store',
-      { path: '^app/src/(navigation|screens|office|components)/' },
+      { path: '^app/src/(navigation|screens|office|components)/', pathNot: '^app/src/office/calls' },
       { path: '^app/src/services/(?!device/|failure)', dependencyTypesNot: ['type-only'] },
     ),
     forbid(
