@@ -1,36 +1,45 @@
 import type { Page } from '@playwright/test';
 import { visitEveryScreen } from './support/every-screen.js';
-import { atRest, axeFindings, clippedText, smallTargets, withDoubledText } from './support/inspect.js';
+import { axeFindings, clippedText, smallTargets, withDoubledText } from './support/inspect.js';
+import { viewedAs, watchForEnglish } from './support/languages.js';
 import { expect, test } from './support/test.js';
 
-/** With SCREENSHOTS set, each stop leaves a picture in the test's output folder. */
+/** With SCREENSHOTS set, each stop leaves a picture in the test's output folder, tall enough to need no scrolling. */
 async function picture(page: Page, name: string) {
-  if (process.env.SCREENSHOTS) await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+  if (!process.env.SCREENSHOTS) return;
+  const size = page.viewportSize()!;
+  const hidden = await page
+    .locator('div')
+    .evaluateAll((all) => all.map((box) => box.scrollHeight - box.clientHeight));
+  await page.setViewportSize({ ...size, height: Math.min(size.height + Math.max(...hidden), 2400) });
+  await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+  await page.setViewportSize(size);
 }
 
-test.describe('every screen and dialog', () => {
-  test.slow();
-
-  test('passes axe, with 48-point targets', async ({ phone, phone: { page }, office }) => {
-    await visitEveryScreen(phone, office, async (name) => {
-      await atRest(page);
-      await picture(page, name);
-      expect.soft([...(await axeFindings(page)), ...(await smallTargets(page))], name).toEqual([]);
-    });
-  });
-
-  test('clips nothing at 320 px, with normal or doubled text', async ({ phone, phone: { page }, office }) => {
+for (const language of ['en', 'hi'] as const) {
+  test(`every screen and dialog is whole and accessible at 320 px and with doubled text: ${language}`, async ({
+    phone,
+    phone: { page },
+    office,
+  }) => {
+    test.setTimeout(600_000);
+    const englishLeft = watchForEnglish(page);
     await page.setViewportSize({ width: 320, height: 640 });
-    await visitEveryScreen(phone, office, async (name) => {
-      await atRest(page);
-      expect.soft(await clippedText(page), name).toEqual([]);
-      await withDoubledText(page, async () => {
+    // The way there is taken in English, so any sentence that was kept from before the change shows up.
+    await visitEveryScreen(phone, office, (name) =>
+      viewedAs(page, { language }, async () => {
+        if (language !== 'en') expect.soft(await englishLeft(), `English in ${name}`).toEqual([]);
+        expect.soft([...(await axeFindings(page)), ...(await smallTargets(page))], name).toEqual([]);
+        expect.soft(await clippedText(page), `clipped in ${name}`).toEqual([]);
         await picture(page, name);
-        expect.soft(await clippedText(page), `${name}, doubled`).toEqual([]);
-      });
-    });
+        await withDoubledText(page, async () => {
+          expect.soft(await clippedText(page), `clipped in ${name}, doubled`).toEqual([]);
+          await picture(page, `doubled/${name}`);
+        });
+      }),
+    );
   });
-});
+}
 
 test('with a keyboard taking half the screen, each field and its button stay in view', async ({
   phone,
@@ -106,4 +115,5 @@ test('the inspections notice planted faults', async ({ page }) => {
   expect((await axeFindings(page)).join()).toContain('button-name');
   expect(await smallTargets(page)).toHaveLength(1);
   expect(await clippedText(page)).toEqual(['Unbreakable']);
+  expect(await watchForEnglish(page)()).toEqual(['Unbreakable']);
 });

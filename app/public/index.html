@@ -26,6 +26,7 @@
       }
       select {
         width: 100%;
+        white-space: normal;
         text-overflow: ellipsis;
       }
     </style>

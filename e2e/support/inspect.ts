@@ -2,14 +2,14 @@ import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 export async function axeFindings(page: Page): Promise<string[]> {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() =>
     (window as any).axe.run({ rules: { 'target-size': { enabled: true } } }),
   );
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
-/** Controls under 48 points either way. On a narrow phone, a calendar's day can have only a seventh of the width. */
+/** Controls under 48 points either way, or 44 across on a phone too narrow for seven such days in a row. */
 export function smallTargets(page: Page): Promise<string[]> {
   const controls = 'button:enabled, input, select, textarea, [role=tab], [role=radio], [role=checkbox]';
   return page.locator(controls).evaluateAll((elements) =>
@@ -17,7 +17,7 @@ export function smallTargets(page: Page): Promise<string[]> {
       .filter((element) => element.checkVisibility())
       .filter((element) => {
         const { width, height } = element.getBoundingClientRect();
-        return height < 47.9 || width < Math.min(48, innerWidth / 7) - 0.1;
+        return height < 47.9 || width < (innerWidth < 360 ? 44 : 47.9);
       })
       .map((element) => element.ariaLabel ?? element.textContent ?? ''),
   );
@@ -55,18 +55,24 @@ export function clippedText(page: Page): Promise<string[]> {
 
 /** Doubles all text but pictures' own, as a phone's largest font setting does, while `look` runs. */
 export async function withDoubledText<Result>(page: Page, look: () => Promise<Result>): Promise<Result> {
-  const resize = (factor: number) =>
-    page.locator('[dir=auto], input, textarea, select').evaluateAll((elements, by) => {
-      for (const element of elements as HTMLElement[]) {
-        if (element.closest('[aria-hidden=true]')) continue;
+  const undo = await page.evaluateHandle(() => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea, select')]
+      .filter((element) => !element.closest('[aria-hidden=true]'))
+      .map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
-        element.style.fontSize = `${parseFloat(fontSize) * by}px`;
-        element.style.lineHeight = `${parseFloat(lineHeight) * by}px`;
+        return { style: element.style, fontSize, lineHeight };
+      });
+    function scale(factor: number) {
+      for (const { style, fontSize, lineHeight } of texts) {
+        style.fontSize = `${parseFloat(fontSize) * factor}px`;
+        style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
       }
-    }, factor);
-  await resize(2);
+    }
+    scale(2);
+    return () => scale(1);
+  });
   const result = await look();
-  await resize(0.5);
+  await undo.evaluate((restore) => restore());
   return result;
 }
 

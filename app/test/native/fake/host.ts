@@ -24,7 +24,7 @@ export const ignoring = (methods: string) =>
 
 export const listened = ignoring('addListener removeListeners');
 
-/** Hands out modules by name. `null` is one that the app may ask for but that a release does not have. */
+/** Hands out modules by name. `null` is one that the app may look for and not find. */
 export function registry(host: Host, modules: Record<string, object | null>) {
   return new Proxy(modules, {
     get(_, name) {

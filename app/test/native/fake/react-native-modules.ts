@@ -89,6 +89,7 @@ export const reactNativeModules = (host: Host, leaveApp: () => void) => ({
   ),
   RNSModule: {},
 
+  // Loaded, but with no part in any test.
   BlobModule: { ...constants({}), ...ignoring('addNetworkingHandler') },
   ImageLoader: {},
   IntentAndroid: {},
@@ -98,6 +99,8 @@ export const reactNativeModules = (host: Host, leaveApp: () => void) => ({
   SoundManager: ignoring('playTouchSound'),
   WebSocketModule: listened,
   FileReaderModule: {},
+
+  // Looked for, and done without.
   NativePerformanceCxx: null,
   PlatformLocalStorage: null,
   RNC_AsyncSQLiteDBStorage: null,
