@@ -2,7 +2,7 @@ import { dateInIndia, type Me } from '@employee-records/core';
 import type { Context } from '../context.js';
 import { callerQuery, readAsCaller } from './caller.js';
 import { employeeJson, reportingOfficerOf } from './employee.js';
-import { personnelTag } from './personnel-tag.js';
+import { applicantsTag, personnelTag } from './personnel-tag.js';
 
 const countPending = (role: string, kind: string) =>
   `(select count(*) from applications where ${role} = caller.id and kind = '${kind}' and status = 'pending')`;
@@ -11,19 +11,21 @@ const readMeStatement = callerQuery(`
   select ${employeeJson('caller')} as employee, ${reportingOfficerOf('caller')} as "reportingOfficer",
     exists (select from employees where reporting_officer_id = caller.id and active and id <> caller.id)
       as "hasSubordinates",
-    exists (select from clerks where employee_id = caller.id) as "isClerk", ${personnelTag} as "personnelTag",
+    exists (select from clerks where employee_id = caller.id) as "isClerk",
+    ${personnelTag} as "personnelTag", ${applicantsTag} as "applicantsTag",
     ${countPending('employee_id', 'leave')} as "pendingLeave",
     ${countPending('employee_id', 'tour')} as "pendingTours",
     ${countPending('approver_id', 'leave')} as "pendingLeaveApprovals",
     ${countPending('approver_id', 'tour')} as "pendingTourApprovals"
   from caller`);
 
-type MeRow = Pick<Me, 'employee' | 'reportingOfficer' | 'isClerk' | 'personnelTag'> &
+type MeRow = Pick<Me, 'employee' | 'reportingOfficer' | 'isClerk' | 'personnelTag' | 'applicantsTag'> &
   Omit<Me['counts'], 'pendingApprovals'> & { hasSubordinates: boolean };
 
 export async function readMe(context: Context, accessToken: string): Promise<Me> {
   const [row] = await readAsCaller<MeRow>(context, accessToken, readMeStatement);
-  const { employee, reportingOfficer, hasSubordinates, isClerk, personnelTag, ...counts } = row;
+  const { employee, reportingOfficer, hasSubordinates, isClerk, personnelTag, applicantsTag, ...counts } =
+    row;
   const pendingApprovals = counts.pendingLeaveApprovals + counts.pendingTourApprovals;
   return {
     employee,
@@ -31,6 +33,7 @@ export async function readMe(context: Context, accessToken: string): Promise<Me>
     isOfficer: hasSubordinates || pendingApprovals > 0,
     isClerk,
     personnelTag,
+    applicantsTag,
     today: dateInIndia(context.now()),
     counts: { ...counts, pendingApprovals },
   };

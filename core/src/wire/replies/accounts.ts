@@ -25,6 +25,7 @@ export const me = z.object({
   isOfficer: z.boolean(),
   isClerk: z.boolean(),
   personnelTag: text.meta({ description: 'Changes with the personnel data that lists and ledgers show' }),
+  applicantsTag: text.meta({ description: "The same, for the applicants in an officer's pending lists" }),
   today: date,
   counts: z.object({
     pendingLeave: count,
