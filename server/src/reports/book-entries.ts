@@ -17,29 +17,41 @@ const importable = (text: string) =>
 const numberInEntry = String.raw`substring(details::text from '"Application number"\s*:\s*"([^"]+)"')`;
 
 /**
- * SQL for the service-book rows of leave and tours that have ended. `entered_as` is the entry that a row already
+ * SQL for the book's rows of someone's leave and tours that have ended. `entered_as` is the entry that a row already
  * has, whose title it keeps, and `corrected` says that the office has since shortened it. Leave that was entered
- * and then cancelled altogether keeps its entry, with no days.
+ * and then cancelled altogether keeps its entry, with no days. A spell that the office wrote into the book in its
+ * own words, without a number, has no row.
  */
-export const finishedEntries = (now: Date, scope?: Scope): string => `
-  select a.employee_id, a.kind::text as section, a.from_date, a.blocked_until as to_date,
-    coalesce(b.title, t.name, concat_ws(' to ', 'Tour', ${importable('a.destination')})) as title,
-    coalesce(t.name, 'Tour') as plain_title,
-    taken.days::text as "Days", ${numberOf('a')} as "Application number", ${importable('a.order_number')} as "Order number",
+const finishedEntriesOf = (employeeId: string, now: Date) => `
+  with book as (
+    select section, title, from_date, from_precision, to_date, write_order, ${numberInEntry} as number
+    from service_book_entries where section in ('leave', 'tour') and employee_id = ${employeeId})
+  select a.employee_id, a.kind::text as section, a.from_date, a.blocked_until as to_date, plain_title,
+    coalesce(b.title, concat_ws(' to ', plain_title, ${importable('a.destination')})) as title,
+    taken.days::text as "Days", ${numberOf('a')} as "Application number",
+    ${importable('a.order_number')} as "Order number",
     case when taken.days = 0 then 'Cancelled. No day of it was taken.' end as "Note",
     b.write_order as entered_as, a.status = 'cancelled' and b.to_date is distinct from a.blocked_until as corrected
   from applications a
   left join leave_types t on t.code = a.leave_type_code
-  left join (
-    select distinct on (employee_id, number) employee_id, ${numberInEntry} as number, write_order, title, to_date
-    from service_book_entries where section in ('leave', 'tour') and ${inScope('employee_id', scope)}
-    order by employee_id, number, write_order
-  ) b on b.employee_id = a.employee_id and b.number = ${numberOf('a')}
-  cross join lateral (select ${daysTaken} offset 0) taken (days)
+  left join (select distinct on (number) * from book order by number, write_order) b on b.number = ${numberOf('a')}
+  cross join lateral (
+    select ${daysTaken} as days, coalesce(t.name, a.leave_type_code, 'Tour') as plain_title offset 0) taken
   where a.status in ('approved', 'cancelled') and coalesce(a.blocked_until < '${dateInIndia(now)}', true)
-    and (taken.days > 0 or b.write_order is not null) and ${inScope('a.employee_id', scope)}`;
+    and (taken.days > 0 or b.write_order is not null) and a.employee_id = ${employeeId}
+    and not exists (
+      select from book own where own.number is null and own.from_precision = 'day'
+        and (own.section, own.from_date) = (a.kind, a.from_date))`;
 
-const details = `json_strip_nulls(json_build_object(${ENTRY_DETAILS.map((label) => `'${label}', "${label}"`).join(', ')}))`;
+/** Matches one person at a time, since a join of whole tables on a poor estimate would take hours. */
+export const finishedEntries = (now: Date, scope?: Scope): string => `
+  select e.employee_code, entry.* from employees e, lateral (${finishedEntriesOf('e.id', now)} offset 0) entry
+  where ${inScope('e.id', scope)}`;
+
+const labelled = ENTRY_DETAILS.map((label) => `'${label}', "${label}"`);
+const details = `json_strip_nulls(json_build_object(${labelled.join(', ')}))`;
+
+const countOf = (fate: keyof Entered) => `count(*) filter (where fate = '${fate}') as "${fate}"`;
 
 export interface Entered {
   added: number;
@@ -79,7 +91,7 @@ export async function enterInServiceBooks(
        update service_book_entries b
        set to_date = p.to_date, to_precision = 'day', details = p.details, updated_at = ${at} from planned p
        where p.fate = 'changed' and ${!dryRun} and (b.employee_id, b.write_order) = (p.employee_id, p.entered_as))
-     select ${['added', 'changed', 'unchanged', 'leftOut'].map((fate) => `count(*) filter (where fate = '${fate}') as "${fate}"`).join(', ')},
+     select ${countOf('added')}, ${countOf('changed')}, ${countOf('unchanged')}, ${countOf('leftOut')},
        coalesce(json_agg(distinct employee_id) filter (where fate in ('added', 'changed')), '[]') as "employeeIds"
      from planned`,
     scope?.values,

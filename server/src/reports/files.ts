@@ -51,10 +51,9 @@ const applicationsOf =
       cancelled_by_code: codeOf('a.cancelled_by'),
       free_dates: `array_to_string(a.free_dates, ' ')`,
     };
-    const headings = words(`id employee_code approver_code ${fields} created_at decided_at cancelled_at
-      application_number name office taken_from taken_to days_taken decided_by_code cancelled_by_code ${more}`).filter(
-      (heading) => !(forClerk && PRIVATE.includes(heading)),
-    );
+    const all = words(`id employee_code approver_code ${fields} created_at decided_at cancelled_at
+      application_number name office taken_from taken_to days_taken decided_by_code cancelled_by_code ${more}`);
+    const headings = all.filter((heading) => !(forClerk && PRIVATE.includes(heading)));
     const query = `
       select ${headings.map((heading) => `${derived[heading] ?? `a.${heading}`} as ${heading}`).join(', ')}
       from applications a join employees e on e.id = a.employee_id
@@ -62,6 +61,12 @@ const applicationsOf =
       order by a.created_at, a.write_order`;
     return { columns: headings.map(asHeaded), rows: ({ scan }) => scan(query, scope?.values) };
   };
+
+const BALANCE_HEADINGS = words(`employee_code leave_type_code year opening used pending available
+  stated_opening brought_forward credited late_changes usable carried_forward lapsed name office`);
+
+const REGISTER_HEADINGS = words(`employee_code name designation office kind leave_type_code leave_type_name
+  from_date to_date days application_number`);
 
 /** Outside programs may read columns by position, so new ones go last. */
 export const TABLES = {
@@ -75,10 +80,7 @@ export const TABLES = {
     'purpose destination from_date to_date mode estimated_cost days status remarks cancel_reason',
   ),
   'balances.csv': (now, { scope }) => ({
-    columns: words(`employee_code leave_type_code year opening used pending available
-      stated_opening brought_forward credited late_changes usable carried_forward lapsed name office`).map(
-      inCamelCase,
-    ),
+    columns: BALANCE_HEADINGS.map(inCamelCase),
     rows: (snapshot) => scanBalances(snapshot, now, scope),
   }),
   'service-book.csv': (now, { scope, forClerk }) => ({
@@ -89,18 +91,13 @@ export const TABLES = {
     ],
     rows: ({ scan }) =>
       scan(
-        `select e.employee_code, entry.* from (${finishedEntries(now, scope)}) entry
-         join employees e on e.id = entry.employee_id order by e.employee_code, from_date, "Application number"`,
+        `${finishedEntries(now, scope)} order by employee_code, from_date, "Application number"`,
         scope?.values,
       ),
   }),
   'register.csv': (_, { scope, month = '' }) => {
-    const query = `select *, number as "applicationNumber" from (${registerOf(month, scope)}) spells order by ${REGISTER_ORDER}`;
-    return {
-      columns:
-        words(`employee_code name designation office kind leave_type_code leave_type_name from_date to_date
-        days application_number`).map(inCamelCase),
-      rows: ({ scan }) => scan(query, scope?.values),
-    };
+    const query = `
+      select *, number as "applicationNumber" from (${registerOf(month, scope)}) spells order by ${REGISTER_ORDER}`;
+    return { columns: REGISTER_HEADINGS.map(inCamelCase), rows: ({ scan }) => scan(query, scope?.values) };
   },
 } satisfies Record<string, TableOf>;

@@ -52,6 +52,18 @@ describeOnBoth('finished leave and tours', (context) => {
       await expectToEnter({ added: 0, changed: 0 });
     });
 
+    test('leave alone a spell that the office has already written in', async () => {
+      const { employeeId } = await record('meera', leave('2027-01-04', '2027-01-13'));
+      await sql(
+        `insert into service_book_entries (employee_id, section, title, from_date)
+         values ($1, 'leave', 'Earned Leave', '2027-01-04')`,
+        employeeId,
+      );
+      await record('meera', leave('2027-02-01'));
+      expect(await enter()).toMatchObject({ added: 1, changed: 0 });
+      expect(cellsOf(await book(), 'fromDate')).toEqual(['2027-02-01', '2027-01-04']);
+    });
+
     test('follow later corrections', async () => {
       const recorded = await record('meera', leave('2027-01-04', '2027-01-13'));
       await expectToEnter({ added: 1 });

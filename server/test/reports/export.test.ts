@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { Writable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { importFiles } from '../../src/import/import.js';
 import { EXPORT_FILES, exportFiles, streamExport } from '../../src/reports/export.js';
 import { describeOnBoth } from '../support/databases.js';
@@ -164,7 +165,7 @@ describeOnBoth('the export', (context) => {
     }
   });
 
-  test('lets go of the database when a download is abandoned', async () => {
+  test('lets go of the database when a download is abandoned or stalls', async () => {
     await sql(
       `insert into opening_balances select id, 'HPL', year, 1 from employees, generate_series(2000, 2999) year`,
     );
@@ -173,6 +174,14 @@ describeOnBoth('the export', (context) => {
       await once(download, 'readable');
       download.destroy();
     }
+
+    const stalled = streamExport(office.records(), 'balances.csv', {});
+    await once(stalled, 'readable');
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    stalled.pipe(new Writable({ highWaterMark: 1, write: () => undefined }));
+    await once(stalled, 'pause');
+    vi.advanceTimersByTime(60_000).useRealTimers();
+    expect(stalled.destroyed).toBe(true);
     expect(parseCsv(await text(streamExport(office.records(), 'balances.csv', {})))).toHaveLength(6012);
   });
 });

@@ -40,22 +40,27 @@ export function handOver(register: Register, from: Member, to: Member, handover:
   );
 }
 
-/** Someone whom a later handover has moved on stays there, and comes all the way back when that one ends. */
+/**
+ * The staff's applications come back from everyone who stood in. Someone whom a later handover has moved on stays
+ * there, and comes all the way back when that one ends.
+ */
 export function handBack(register: Register, handover: string) {
-  const standIns = new Map<Member, Member | null>();
-  for (const member of register.members) {
-    const place = member.lent.findIndex((link) => link.handover === handover);
-    if (place < 0) continue;
+  const isThis = (link: Member['lent'][number]) => link.handover === handover;
+  const staff = register.members.filter(({ lent }) => lent.some(isThis));
+  const standIns = new Set<Member | null>();
+  for (const member of staff) {
+    const place = member.lent.findIndex(isThis);
     const [{ from }] = member.lent.splice(place, 1);
     if (member.lent[place]) {
       member.lent[place].from = from;
     } else {
-      standIns.set(member, member.officer);
+      standIns.add(member.officer);
       member.officer = from;
     }
   }
+  const theirs = register.entries.filter(({ applicant }) => staff.includes(applicant));
   reassign(
     register,
-    register.entries.filter(({ applicant, approver }) => standIns.get(applicant) === approver),
+    theirs.filter(({ approver }) => standIns.has(approver)),
   );
 }
