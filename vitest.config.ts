@@ -1,7 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
-/** These start whole programs, or PostgreSQL servers of their own. */
-const slow = ['**/exactness/**', '**/{command-line,commands,serve,failover,restore}.test.ts', 'stand-in/**'];
+/** These start whole programs or PostgreSQL servers of their own, or read large files. */
+const slow = [
+  '**/{exactness,import}/**',
+  '**/{command*,serve,failover,restore,uploads}.test.ts',
+  'stand-in/**',
+];
 
 export default defineConfig(({ mode }) => ({
   test: {
@@ -12,6 +16,7 @@ export default defineConfig(({ mode }) => ({
           name: 'server',
           include: ['{server,stand-in}/test/**/*.test.ts'],
           exclude: mode === 'quick' ? slow : [],
+          isolate: mode !== 'quick',
           provide: { oneEngine: mode === 'quick' },
           globalSetup: 'server/test/support/global-setup.ts',
           // A zone far from India's shows any date that a driver or the server would move.

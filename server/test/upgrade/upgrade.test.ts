@@ -37,7 +37,7 @@ describeOnBoth(
     if (context.engine === 'PGlite') {
       it('runs on the major version that wrote its demo folders, since no other can open them', async () => {
         expect(await context.database.query('show server_version')).toEqual([
-          { server_version: expect.stringMatching(/^18\./) },
+          { server_version: expect.stringMatching(/^19\./) },
         ]);
       });
     }
