@@ -3,12 +3,14 @@ import type { PageQuery } from '@employee-records/core/office';
 import type { Database } from '../database/database.js';
 import { Refused } from '../refused.js';
 
-/** For a read that may go through a whole state's employees, and is over before compiling it would pay. */
+/** These reads may go through a whole state's employees: in memory, on several cores, and too fast to compile. */
+const SCAN_SETTINGS = `
+  set local work_mem = '64MB'; set local random_page_cost = 1.1; set local parallel_tuple_cost = 0.001;
+  set local jit = off`;
+
 export const scan = <Row>(database: Database, statement: string, values?: unknown[]): Promise<Row[]> =>
   database.transaction(async (transaction) => {
-    await transaction.script(
-      `set local jit = off; set local work_mem = '64MB'; set local random_page_cost = 1.1`,
-    );
+    await transaction.script(SCAN_SETTINGS);
     return transaction.query<Row>(statement, values);
   });
 

@@ -27,7 +27,7 @@ export async function readOverview({ database }: Context, clerk: Clerk): Promise
 const NAME = 'lower(e.name collate "C")';
 const SEARCHED = `lower((e.employee_code || ' ' || e.name || ' ' || e.office) collate "C")`;
 
-/** Those whose code, name or office has every word. An exact code comes first, then the words as typed. */
+/** Those whose code, name or office has every word. An exact code comes first, then a name as typed. */
 export async function searchPeople(
   { database }: Context,
   clerk: Clerk,
@@ -43,7 +43,7 @@ export async function searchPeople(
   );
   const found = `
     select e.id, case
-      when lower(e.employee_code collate "C") = $1 then '0' when strpos(${SEARCHED}, $1) > 0 then '1' else '2'
+      when lower(e.employee_code collate "C") = $1 then '0' when strpos(${NAME}, $1) > 0 then '1' else '2'
     end || ${NAME} as rank
     from employees e
     where ($2::text is null or e.office = $2) and ${await scopeFilter(database, clerk)} ${matches.join(' ')}`;

@@ -43,7 +43,7 @@ type ScopeLists = Record<'heads' | 'officers' | 'lent', string>;
 
 /** A short list is looked up by index. Planning that for a long one takes longer than reading every row. */
 const among = (id: string, list: string) =>
-  list.length < 100_000 ? `${id} = any('${list}')` : `${id} in (select unnest('${list}'::uuid[]))`;
+  list.length < 100_000 ? `${id} = any('${list}')` : `${id} in (select * from unnest('${list}'::uuid[]))`;
 
 /**
  * SQL that holds for an employee `e` in the clerk's scope, for statements that ask it of many. It names only the
@@ -53,7 +53,8 @@ export async function scopeFilter(database: Queryable, { underId }: Clerk): Prom
   if (underId === null) return 'true';
   const rows = await database.query<ScopeLists>(
     `with officers as materialized (
-       select id, reporting_officer_id from employees where id in (select reporting_officer_id from employees))
+       select id, (select reporting_officer_id from employees where id = officer.id)
+       from (select distinct reporting_officer_id as id from employees) officer)
      select array(${scopeSql(underId, 'officers')})::text as officers,
        array(select $1::uuid union select employee_id from handover_lines where $1 = any(scopes))::text as heads,
        array(select employee_id from handover_lines)::text as lent`,

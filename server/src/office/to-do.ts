@@ -1,4 +1,4 @@
-import { dateInIndia, type Balance, type Page } from '@employee-records/core';
+import { dateInIndia, type Page } from '@employee-records/core';
 import {
   TO_DO_LISTS,
   type PageQuery,
@@ -9,43 +9,15 @@ import {
 import { personJson } from '../accounts/employee.js';
 import { neverSignedIn } from '../accounts/links.js';
 import { numberOf } from '../applications/rows.js';
-import { balancesOf, yearAt } from '../balances/balances.js';
+import { yearAt } from '../balances/balances.js';
 import type { Context } from '../context.js';
 import { after, DAY } from '../durations.js';
 import type { Clerk } from './clerks.js';
-import { readPage, scan, type Listing } from './lists.js';
+import { findDeficits } from './deficits.js';
+import { readPage, type Listing } from './lists.js';
 import { personInScope, scopeFilter } from './scope.js';
 
 const SHOWN_AT_FIRST = 5;
-const BATCH = 2000;
-
-/** The negative balances of each active person in scope. Whoever has none is no longer watched. */
-async function findDeficits({ database }: Context, inScope: string, thisYear: number) {
-  const watched = await scan<{ id: string; write_order: number }>(
-    database,
-    `select e.id, w.write_order from watched_balances w join employees e on e.id = w.employee_id
-     where e.active and ${inScope} order by e.id`,
-  );
-  const deficits = new Map<string, Balance[]>();
-  for (let start = 0; start < watched.length; start += BATCH) {
-    const batch = watched.slice(start, start + BATCH);
-    for (const [id, balances] of await balancesOf(
-      database,
-      [...new Set(batch.map(({ id }) => id))],
-      thisYear,
-    )) {
-      const negative = balances.filter(({ available }) => available < 0);
-      if (negative.length > 0)
-        deficits.set(
-          id,
-          negative.filter(({ year }) => year >= thisYear),
-        );
-    }
-    const sound = batch.filter(({ id }) => !deficits.has(id)).map((row) => row.write_order);
-    await database.query('delete from watched_balances where write_order = any($1::bigint[])', [sound]);
-  }
-  return new Map([...deficits].filter(([, balances]) => balances.length > 0));
-}
 
 const LEFT = '(select id from employees where not active)';
 const CARRIES = 'leave_type_code = any(array(select code from leave_types where carries_forward))';
@@ -99,11 +71,11 @@ function listings(clerk: Clerk, inScope: string, now: Date, inDeficit: string[])
 }
 
 async function readList(context: Context, clerk: Clerk, inScope: string, list: ToDoList, query: PageQuery) {
-  const now = context.now();
-  const deficits = list === 'negative' ? await findDeficits(context, inScope, yearAt(now)) : undefined;
-  const listing = listings(clerk, inScope, now, [...(deficits?.keys() ?? [])])[list];
+  const { deficits, unchecked } = list === 'negative' ? await findDeficits(context, inScope) : {};
+  const listing = listings(clerk, inScope, context.now(), [...(deficits?.keys() ?? [])])[list];
   const page = await readPage<ToDoItem>(context.database, listing, query);
-  return { ...page, items: page.items.map((item) => ({ ...item, deficits: deficits?.get(item.person.id) })) };
+  const items = page.items.map((item) => ({ ...item, deficits: deficits?.get(item.person.id) }));
+  return { ...page, items, unchecked };
 }
 
 export async function readToDoList(

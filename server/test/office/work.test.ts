@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { reviewWatchedBalances } from '../../src/office/deficits.js';
 import { describeOnBoth } from '../support/databases.js';
 import { leave, tour } from '../support/office.js';
 import { JULY_CREDIT, PAPER_LEAVE, useDesk } from './desk.js';
@@ -181,5 +182,19 @@ describeOnBoth("a clerk's work", (context) => {
     expect(await toDo('negative')).toEqual(['meera']);
     await omkar.post('credits', { ...JULY_CREDIT, date: '2028-01-01' });
     expect(await toDo('negative')).toEqual([]);
+  });
+
+  test('after a change to many balances, To do says how many are unchecked until they have been reviewed', async () => {
+    await office.sql(`insert into employees (employee_code, name, designation, office, department)
+      select n, n, 'Peon', 'Theog', 'Revenue' from generate_series(1, 2100) n`);
+    await office.sql(
+      `insert into opening_balances select id, 'HPL', 2027, 20 from employees where designation = 'Peon'`,
+    );
+    await office.sql(`update opening_balances set opening = 10 where leave_type_code = 'HPL'`);
+    await office.setOpening('7', 'HPL', 2027, -1);
+    expect((await omkar.get('to-do')).negative.unchecked).toBe(1100);
+    await reviewWatchedBalances(office.records());
+    expect((await omkar.get('to-do')).negative).toMatchObject({ total: 1, unchecked: 0 });
+    expect(await office.sql('select from watched_balances')).toHaveLength(1);
   });
 });

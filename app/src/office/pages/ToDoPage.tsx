@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Facts } from '../../components/Facts';
+import { Notice } from '../../components/Notice';
 import { NotYet } from '../../components/Placeholder';
 import { Text } from '../../components/Text';
 import { dayText, figureText, leaveTypeText, rangeText } from '../../strings/format';
@@ -12,7 +13,7 @@ import { PersonRow } from '../parts/PersonRow';
 import { Pages } from '../parts/Table';
 import { type PageName, usePlace } from '../places';
 import { useRead } from '../store';
-import { countText, t } from '../strings';
+import { counted, countText, t } from '../strings';
 
 /** The pages that put a whole list right at once. Each row leads to the person, where the other fixes are. */
 const FIXES: Partial<Record<ToDoList, PageName[]>> = {
@@ -65,12 +66,14 @@ function EveryList() {
   const lists = source.data;
   if (!lists) return <NotYet source={source} />;
   const stuck = TO_DO_LISTS.filter((list) => lists[list].total > 0);
-  const clear = TO_DO_LISTS.filter((list) => lists[list].total === 0);
+  const clear = TO_DO_LISTS.filter((list) => lists[list].total === 0 && !lists[list].unchecked);
+  const { unchecked = 0 } = lists.negative;
   return (
     <>
       {stuck.map((list) => (
         <ListCard key={list} list={list} {...lists[list]} />
       ))}
+      {unchecked > 0 && <Notice tone="plain" text={t('toDo.unchecked', counted(unchecked))} />}
       {clear.length > 0 && (
         <Card title={t('toDo.clear')}>
           <Facts facts={clear.map((list) => [t(`toDo.${list}.title`), t('toDo.nobody')])} />

@@ -49,6 +49,7 @@ export const en = {
     none: 'Nothing is stuck.',
     clear: 'Nothing to do here',
     nobody: 'None',
+    unchecked: 'Many balances have changed. People still to be checked for one below zero: {{n}}.',
     showAll: 'Show all',
     goTo: 'Go to {{page}}',
     application: '{{dates}} · applied {{date}} · {{officer}}',

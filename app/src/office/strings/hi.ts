@@ -51,6 +51,7 @@ export const hi: Translation<typeof en> = {
     none: 'कोई काम अटका नहीं है।',
     clear: 'यहाँ कोई काम बाकी नहीं',
     nobody: 'कोई नहीं',
+    unchecked: 'बहुत से शेष बदले हैं। शून्य से कम शेष की जाँच इतने कर्मचारियों के लिए बाकी है: {{n}}।',
     showAll: 'सभी देखें',
     goTo: '{{page}} पर जाएँ',
     application: '{{dates}} · आवेदन {{date}} · {{officer}}',

@@ -78,7 +78,12 @@ export const toDoItem = z.object({
   officer: personInScope.optional(),
   deficits: z.array(balance).optional(),
 });
-export const toDo = z.record(z.enum(TO_DO_LISTS), pageOf(toDoItem));
+export const toDo = z.record(
+  z.enum(TO_DO_LISTS),
+  pageOf(toDoItem).extend({
+    unchecked: count.optional().describe('People whose balances are yet to be checked'),
+  }),
+);
 
 /** Those whom an action for many people passed over, as the clerk may not do it for them. */
 const leftOut = z.array(person);

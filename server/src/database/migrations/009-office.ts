@@ -97,7 +97,11 @@ insert into watched_balances
 select distinct employee_id from opening_balances full join leave_usage using (employee_id, year, leave_type_code)
 where coalesce(opening, 0) < coalesce(used + pending, 0);
 
-${asOwner('watch_balance', 'insert into watched_balances values (coalesce(new.employee_id, old.employee_id))')}
+${asOwner(
+  'watch_balance',
+  `insert into watched_balances
+   select distinct id from (values (new.employee_id), (old.employee_id)) holder (id) where id is not null`,
+)}
 create trigger watch_changed after update on opening_balances for each row
   when (old is distinct from new) execute function watch_balance();
 create trigger watch_removed after delete on opening_balances for each row execute function watch_balance();
