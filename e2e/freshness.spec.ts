@@ -38,6 +38,32 @@ test('what the personnel system changed is fetched on reopening, and can be read
   await phone.sees('Disaster drill');
 });
 
+test("a decision fetches only the lists that it moves, and an applicant's new balance is held offline", async ({
+  office,
+  phone,
+  context,
+}) => {
+  const { employee, officer } = await office.team();
+  await office.leave(await office.hire('Anil Kumar', { officer }), '2027-03-15');
+  await office.leave(employee, '2027-03-22');
+  await phone.signIn(officer);
+  await phone.tap(/^Pending approvals/, /^Anil Kumar/, phone.radio('Approve'));
+  await phone.settled();
+  const before = phone.calls.length;
+  await phone.tap('Confirm');
+  await phone.isOn('Approvals');
+  await phone.settled();
+  expect(phone.calls.slice(before).filter((call) => /approvals$|applications|ledger/.test(call))).toEqual(
+    Array(3).fill('/approvals'),
+  );
+
+  await office.setOpenings(employee, { 'EL 2027': 45 });
+  await reopen(phone);
+  await context.setOffline(true);
+  await phone.tap(/^Pending approvals/, /^Meera Thakur/);
+  await phone.reads('after this application 44');
+});
+
 test('the book is checked when it is opened, and on coming back to the app', async ({ office, phone }) => {
   const { employee } = await office.team();
   await phone.signIn(employee);

@@ -76,6 +76,7 @@ const topicOf = (key: ListKey): Topic => ({
 });
 
 export const approvalsTopics = LISTS.map(topicOf);
+export const pendingTopics = KINDS.map((kind) => topicOf({ kind, status: 'pending' }));
 
 const pagesOf = (state: State, key: ListKey) => approvals.select(key)(state).data?.pages;
 const heldIn = (state: State, keys: readonly ListKey[]) =>

@@ -2,6 +2,7 @@ import type { Change, IsoDate } from '@employee-records/core';
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { Failure } from '../../services/failure';
 import type { Meta } from '../api';
+import { pendingTopics } from '../approvals';
 import { balances } from '../balances';
 import { book } from '../service-book';
 import { me } from '../session/profile';
@@ -13,6 +14,8 @@ export interface SyncState {
   today?: IsoDate;
   /** Stands for the personnel data that the topics were fetched under. */
   personnelTag?: string;
+  /** The same for the applicants' balances, which only the pending lists show. */
+  applicantsTag?: string;
   /** By topic: nothing is known to have changed since it was fetched. */
   current: Record<string, boolean>;
   /** By endpoint or topic: when the server last gave or confirmed it. */
@@ -56,9 +59,11 @@ export const sync = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addMatcher(me.matchFulfilled, (state, { payload: { today, personnelTag } }) => {
+      .addMatcher(me.matchFulfilled, (state, { payload: { today, personnelTag, applicantsTag } }) => {
         if (personnelTag !== state.personnelTag) state.current = {};
-        Object.assign(state, { today, personnelTag });
+        if (applicantsTag !== state.applicantsTag)
+          for (const { name } of pendingTopics) state.current[name] = false;
+        Object.assign(state, { today, personnelTag, applicantsTag });
       })
       .addMatcher(
         isAnyOf(me.matchFulfilled, balances.matchFulfilled, book.matchFulfilled),
