@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Placeholder } from '../components/Placeholder';
 import { Page } from '../components/scrolling';
+import { Text } from '../components/Text';
+import { setBrowserTitle } from '../components/useBrowserTitle';
 import { useAppDispatch } from '../store/hooks';
 import { dropCache } from '../store/persistence';
 import { colour } from '../theme';
@@ -14,6 +16,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
+  useEffect(() => setBrowserTitle(t('crash.title')), [t]);
   async function onPress() {
     setBusy(true);
     await dispatch(dropCache);
@@ -24,6 +27,9 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <SafeAreaView role="main" style={styles.ground}>
       <Page>
+        <Text variant="heading" level={1} centred>
+          {t('appName')}
+        </Text>
         <Placeholder
           icon="alert"
           title={t('crash.title')}
