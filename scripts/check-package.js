@@ -42,11 +42,11 @@ async function checkWebApp(origin) {
   const filesNamedBy = async (path) => {
     const reply = await fetch(origin + path);
     assert.equal(reply.status, 200, path);
-    return (await reply.text()).match(/(?<=")\/app\/[^"]+\.(js|ico|ttf|png)(?=")/g) ?? [];
+    return (await reply.text()).match(/(?<=")\/app\/[^"]+\.(js|ico|woff2|png)(?=")/g) ?? [];
   };
   const files = (await Promise.all((await filesNamedBy('/')).map(filesNamedBy))).flat();
   assert.ok(
-    files.some((file) => file.endsWith('.ttf')),
+    files.some((file) => file.endsWith('.woff2')),
     'the page leads to its fonts',
   );
   await Promise.all(files.map(filesNamedBy));
