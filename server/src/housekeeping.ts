@@ -1,6 +1,7 @@
 import { FAILURE_MEMORY } from './accounts/throttle.js';
 import { after, DAY, HOUR } from './durations.js';
 import { logFailure } from './log.js';
+import { reviewWatchedBalances } from './office/deficits.js';
 import type { Context } from './context.js';
 
 const BATCH = 5000;
@@ -35,11 +36,16 @@ export async function clearSpentRows({ database, now }: Context): Promise<void> 
 
 /** Clears now and every hour, until the returned function is called. */
 export function startHousekeeping(context: Context): () => Promise<void> {
-  const clear = () => clearSpentRows(context).catch((error) => logFailure('housekeeping', error));
+  const stopping = new AbortController();
+  const clear = () =>
+    clearSpentRows(context)
+      .then(() => reviewWatchedBalances(context, stopping.signal))
+      .catch((error) => logFailure('housekeeping', error));
   let running = clear();
   const timer = setInterval(() => (running = running.then(clear)), HOUR);
   return () => {
     clearInterval(timer);
+    stopping.abort();
     return running;
   };
 }
