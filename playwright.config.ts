@@ -1,10 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './e2e/support/browser.js';
 
-/** Runs the web build in `dist/web`, which `npm run build` makes. Each worker starts its own servers. */
+/** Runs the web build in `dist/web`, which `npm run build` makes. Each file starts its own servers. */
 export default defineConfig({
   testDir: 'e2e',
-  fullyParallel: true,
   workers: 2,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),

@@ -1,6 +1,7 @@
 import { appointClerk } from '../server/src/office/clerks.js';
 import type { Office } from './support/office.js';
-import { test } from './support/test.js';
+import { printed } from './support/printing.js';
+import { expect, test } from './support/test.js';
 
 test.use({ backend: 'open database' });
 
@@ -29,6 +30,34 @@ test('leave that the office recorded and then corrected names the order and the 
   await phone.reads('Status Recorded by the office (Anil Kumar) 10 Mar 2027');
   await phone.reads('Order 41/2027 Corrected by the office (Anil Kumar) 10 Mar 2027');
   await phone.sees('Reason: Joined early');
+  const slip = await printed(phone.page, () => phone.tap('Print sanction slip'));
+  expect(slip.text).toMatch(/CANCELLED IN PART .* Anil Kumar.* 41\/2027/);
+
+  await phone.goHome();
+  await phone.tap(/^Leave Balance/, /^Earned Leave/);
+  await phone.sees("Returned by the office's correction", 'Order 41/2027', 'Entered by Anil Kumar');
+});
+
+test('the ledger names the clerk of a deduction, and carries its shortfall into next year', async ({
+  office,
+  phone,
+}) => {
+  const { employee } = await office.team();
+  const desk = await openDesk(office);
+  const employeeIds = [await idOf(office, employee)];
+  await desk('credits', {
+    leaveTypeCode: 'EL',
+    date: '2027-02-01',
+    days: -35,
+    orderNumber: '7/2027',
+    employeeIds,
+  });
+
+  await phone.signIn(employee);
+  await phone.open('balances/EL/2027');
+  await phone.reads('Deducted Order 7/2027 Entered by Anil Kumar −35');
+  await phone.open('balances/EL/2028');
+  await phone.reads('Brought forward from 2027 −5');
 });
 
 test('after a handover the timeline names the new officer, and still who approved', async ({

@@ -5,7 +5,7 @@ import { Phone } from './phone.js';
 import { type Backend, type Server, startServer } from './servers.js';
 
 interface Fixtures {
-  /** Chosen with `test.use`. The tests of a worker share a server, so one that writes hires its own people. */
+  /** Chosen with `test.use`. The tests of a file share a server, so one that writes hires its own people. */
   backend: Backend;
   office: Office;
   phone: Phone;
@@ -28,22 +28,39 @@ async function lendPhone(context: BrowserContext, origin: string, use: (phone: P
   expect(offences).toEqual([]);
 }
 
-export const test = base.extend<Fixtures, { servers: Map<Backend, Server> }>({
+/** A file gets servers of its own, so that no test depends on which files ran before it. */
+class Servers {
+  private running = new Map<Backend, Server>();
+  private file?: string;
+
+  async for(file: string, backend: Backend) {
+    if (file !== this.file) await this.stop();
+    this.file = file;
+    if (!this.running.has(backend)) this.running.set(backend, await startServer(backend));
+    return this.running.get(backend)!;
+  }
+
+  async stop() {
+    await Promise.all([...this.running.values()].map((server) => server.stop()));
+    this.running.clear();
+  }
+}
+
+export const test = base.extend<Fixtures, { servers: Servers }>({
   backend: ['stand-in', { option: true }],
 
   servers: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const servers = new Map<Backend, Server>();
+      const servers = new Servers();
       await use(servers);
-      await Promise.all([...servers.values()].map((server) => server.stop()));
+      await servers.stop();
     },
     { scope: 'worker' },
   ],
 
-  async office({ servers, backend }, use) {
-    if (!servers.has(backend)) servers.set(backend, await startServer(backend));
-    const office = new Office(servers.get(backend)!);
+  async office({ servers, backend }, use, { file }) {
+    const office = new Office(await servers.for(file, backend));
     if (backend === 'stand-in') await Promise.all([office.fault(null), office.setClock(START)]);
     await use(office);
   },
