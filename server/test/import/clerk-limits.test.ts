@@ -62,6 +62,13 @@ describeOnBoth("a clerk's upload", (context) => {
     expect(await upload(files)).toEqual(report);
   });
 
+  test('a clerk cannot become the officer of someone, and so read their reasons', async () => {
+    for (const all of [false, true]) {
+      const report = await upload([[STAFF, row('meera', 'Meera', 'ravi,yes,')]], { all, overwrite: true });
+      expect(codesOf(report.faults)).toEqual(['clerk-as-officer']);
+    }
+  });
+
   test.each([
     ['pulling someone in', [row('tenzin', 'X', 'anil,yes,')]],
     ['taking their code by renumbering', [row('tenzin', 'Meera', 'anil,yes,meera')]],

@@ -165,6 +165,7 @@ export const faults = {
 
   'outside-scope':
     'This row would not be one of your people. Check the code, and give a reporting officer who is one of yours.',
+  'clerk-as-officer': 'You cannot move someone under yourself. Another clerk must do it.',
   'table-needs-all': 'Only a clerk for the whole department can upload {{table}}.',
   'column-needs-all': 'Only a clerk for the whole department can upload this column. Remove it.',
 } as const;

@@ -90,6 +90,18 @@ export async function protectClerks(load: Load): Promise<void> {
     update planned_employees p set active = e.active, auth_subject = e.auth_subject from employees e where ${changesAccess}`);
 }
 
+/** An officer reads reasons and decides, so a clerk does not move anyone under themselves. */
+export async function reportMovesToClerk(load: Load): Promise<void> {
+  if (!load.options.clerk) return;
+  await reportRows(
+    load,
+    'reporting_officer_code',
+    `select p.place, p.officer_key as value from planned_employees p join reachable_employees e using (id)
+     where p.reporting_officer_id = ${CLERK_ID} and e.reporting_officer_id is distinct from ${CLERK_ID}`,
+    () => message('clerk-as-officer'),
+  );
+}
+
 /**
  * One fault for taking an outsider's code and for landing outside, so that it tells nothing of who is there.
  * A row with an unknown officer has its fault already.

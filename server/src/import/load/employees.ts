@@ -5,6 +5,7 @@ import {
   keepLinesOutOfScope,
   leaveOutOwnRows,
   protectClerks,
+  reportMovesToClerk,
   reportRowsOutOfScope,
 } from './clerk-limits.js';
 import { keepAs, mayOverwrite, reportRows, type Load, type Plan } from './context.js';
@@ -112,6 +113,7 @@ export async function planEmployees(load: Load): Promise<Plan> {
   await leaveOutOwnRows(load, 'employees', `planned_employees where id = ${CLERK_ID}`);
   await reportSharedSubjects(load);
   await reportRowsOutOfScope(load);
+  await reportMovesToClerk(load);
   if (!mayOverwrite(load)) await reportLeaversCodes(load);
   await noteConsequences(load);
 
