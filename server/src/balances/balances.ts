@@ -12,14 +12,16 @@ import {
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
 import type { Context } from '../context.js';
 import type { Queryable } from '../database/database.js';
-import { asTable, toRows, type Table } from '../database/json.js';
+import { asTable, type Table } from '../database/json.js';
 import { heldPolicy, holidaysAt, policyUnless, type LeavePolicy } from './policy.js';
+
+type Figure = 'stated' | 'credited' | 'late' | 'used';
 
 /** One person's rows of `leave_figures`. */
 export type Account = Table<{
   code: string;
   year: number;
-  figure: 'stated' | 'credited' | 'late' | 'used';
+  figure: Figure;
   days: number;
   pending: number;
 }>;
@@ -33,24 +35,32 @@ export const accountOf = (employeeId: string, typeCode?: string): string =>
 
 export const yearAt = (now: Date): number => yearOf(dateInIndia(now));
 
-/** By year, and then by type. */
-export function toBalances(account: Account, policy: LeavePolicy, thisYear: number): Balance[] {
-  const byType = new Map<string, AccountYear[]>();
-  for (const { code, year, figure, days, pending } of toRows(account)) {
-    const years = byType.get(code) ?? [];
-    let totals = years.find((candidate) => candidate.year === year);
-    if (!totals) {
-      totals = { year, stated: null, credited: null, late: 0, used: 0, pending: 0 };
-      years.push(totals);
-      byType.set(code, years);
-    }
-    totals[figure] = toDays(toTenths(totals[figure] ?? 0) + toTenths(days));
-    totals.pending += pending;
+/** Adds up one type's figures by year. It reads the lists in place, as a long service makes them long. */
+function yearsOf({ code, year, figure, days, pending }: Account, typeCode: string): AccountYear[] {
+  const years = new Map<number, AccountYear>();
+  for (let row = code.indexOf(typeCode); row !== -1; row = code.indexOf(typeCode, row + 1)) {
+    const [itsYear, name] = [year[row] as number, figure[row] as Figure];
+    const totals = years.get(itsYear) ?? {
+      year: itsYear,
+      stated: null,
+      credited: null,
+      late: 0,
+      used: 0,
+      pending: 0,
+    };
+    totals[name] = toDays(toTenths(totals[name] ?? 0) + toTenths(days[row] as number));
+    totals.pending += pending[row] as number;
+    years.set(itsYear, totals);
   }
-  return policy.types
-    .flatMap((type) => balancesFrom(type, byType.get(type.code) ?? [], thisYear))
-    .sort((a, b) => a.year - b.year);
+  return [...years.values()];
 }
+
+/** By year, and then by type. */
+export const toBalances = (account: Account, policy: LeavePolicy, thisYear: number): Balance[] =>
+  policy.types
+    .filter(({ code }) => account.code.includes(code))
+    .flatMap((type) => balancesFrom(type, yearsOf(account, type.code), thisYear))
+    .sort((a, b) => a.year - b.year);
 
 interface AccountRow {
   account: Account;

@@ -1,12 +1,14 @@
-/** Rows as one list for each column. Without rows, the lists are null. */
-export type Table<Row> = { [Field in keyof Row]: Row[Field][] | null };
+/** Rows as one list for each column. */
+export type Table<Row> = { [Field in keyof Row]: Row[Field][] };
 
 /**
  * SQL for the rows of `select columns from…` as one value, a `Table`. PostgreSQL writes lists as JSON
  * several times faster than it writes objects.
  */
 export function asTable(columns: Record<string, string>, from: string): string {
-  const lists = Object.fromEntries(Object.keys(columns).map((field) => [field, `array_agg("${field}")`]));
+  const lists = Object.fromEntries(
+    Object.keys(columns).map((field) => [field, `coalesce(array_agg("${field}"), '{}')`]),
+  );
   return `(select ${jsonObject(lists)} from (select ${selectList(columns)} ${from}) rows)`;
 }
 
@@ -18,7 +20,7 @@ export const selectList = (columns: Record<string, string>): string =>
 export function toRows<Row>(table: Table<Row>): Row[] {
   const rows: Row[] = [];
   for (const field in table) {
-    table[field]?.forEach((value, index) => ((rows[index] ??= {} as Row)[field] = value));
+    table[field].forEach((value, index) => ((rows[index] ??= {} as Row)[field] = value));
   }
   return rows;
 }
