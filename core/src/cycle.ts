@@ -33,13 +33,13 @@ export type Filing = Pick<Application, 'id' | 'number' | 'employeeId' | 'approve
 
 function leaveDetails({ type, holidays, half, ...leave }: LeaveOfType) {
   return {
-    ...leave,
-    ...termsOf(leave, type, holidays),
     leaveTypeName: type.name,
     leaveTypeNameHi: type.nameHi,
     half: half ?? null,
     daysRestored: null,
     orderNumber: null,
+    ...leave,
+    ...termsOf(leave, type, holidays),
   };
 }
 
@@ -47,8 +47,6 @@ function leaveDetails({ type, holidays, half, ...leave }: LeaveOfType) {
 export function submit(submission: Submission, { now, ...filing }: Filing): Step {
   const details = submission.kind === 'leave' ? leaveDetails(submission) : submission;
   const application: Application = {
-    ...filing,
-    ...details,
     approverId: filing.approver.id,
     days: toDays(lengthOf(details)),
     status: 'pending',
@@ -63,6 +61,8 @@ export function submit(submission: Submission, { now, ...filing }: Filing): Step
     restoredFrom: null,
     reassignedAt: null,
     reassignedBy: null,
+    ...filing,
+    ...details,
   };
   return { event: 'submitted', application, moves: ledgerMoves(application, ['reserve']) };
 }

@@ -71,12 +71,12 @@ const halfDayAllowed: Check = ({ halfDay, fromDate, toDate }, { leave }) => {
   return fromDate === toDate ? null : invalid('halfDay', { code: 'half-day-spans-dates' });
 };
 
-const hasWorkingDay: Check = (span, { leave }) =>
-  lengthOf(withTerms(span, leave)) === 0 ? invalid('fromDate', { code: 'only-holidays' }) : null;
+const hasWorkingDay: Check = (span) =>
+  lengthOf(span) === 0 ? invalid('fromDate', { code: 'only-holidays' }) : null;
 
 const withinTypeMaximum: Check = (span, { leave }) => {
   const maximum = leave?.type?.maxDaysPerApplication ?? Infinity;
-  return lengthOf(withTerms(span, leave)) > toTenths(maximum) ? { code: 'exceeds-maximum', maximum } : null;
+  return lengthOf(span) > toTenths(maximum) ? { code: 'exceeds-maximum', maximum } : null;
 };
 
 const officerAssigned: Check = (_, { hasOfficer }) => (hasOfficer ? null : { code: 'no-reporting-officer' });
@@ -84,10 +84,11 @@ const officerAssigned: Check = (_, { hasOfficer }) => (hasOfficer ? null : { cod
 const balanceSuffices: Check = (span, { leave }) => {
   if (!leave?.type) return null;
   const { chargeRate } = leave.type;
+  const balances = balancesCharged(leave);
   // Years that carry are one stock of days, so what the earlier ones gave counts among the days met.
-  const carries = balancesCharged(leave)[0]?.leaveType.carriesForward;
+  const carries = balances[0]?.leaveType.carriesForward;
   let given = 0;
-  for (const { year, charged, usable } of balancesAfter(span, leave)) {
+  for (const { year, charged, usable } of yearsAfter(span, balances)) {
     if (charged > usable) {
       const met = given + usable;
       const available = chargeRate === 1 ? toDays(met) : Math.floor(met / (chargeRate * ONE_DAY));
@@ -108,15 +109,18 @@ const firstBroken =
   (span, facts) =>
     checks.reduce<Refusal | null>((refusal, check) => refusal ?? check(span, facts), null);
 
+/** Checks of the dates as they would be charged, which is worked out only once they are known to be sound. */
+const onceCharged = (...checks: Check[]): Check => {
+  const check = firstBroken(...checks);
+  return (span, facts) => check(withTerms(span, facts.leave), facts);
+};
+
 /** The first rule that a request breaks, once its fields have passed their schema. */
 export const checkSubmission = firstBroken(
   typeOffered,
   datesAllowed,
   halfDayAllowed,
-  hasWorkingDay,
-  withinTypeMaximum,
-  officerAssigned,
-  balanceSuffices,
+  onceCharged(hasWorkingDay, withinTypeMaximum, officerAssigned, balanceSuffices),
   datesFree,
 );
 
@@ -125,7 +129,6 @@ export const checkRecording = firstBroken(
   typeExists,
   datesOfAnyAge,
   halfDayAllowed,
-  hasWorkingDay,
-  balanceSuffices,
+  onceCharged(hasWorkingDay, balanceSuffices),
   datesFree,
 );

@@ -94,7 +94,9 @@ export async function buildServer(
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
-    syncThreshold: 32 * 1024,
+    // A stream costs more than compressing a page of a list does, and higher levels save only a few bytes.
+    syncThreshold: 256 * 1024,
+    zlibOptions: { level: 4 },
   });
   await app.register((web) => webRoutes(web, settings));
   await app.register((api: Api) => {

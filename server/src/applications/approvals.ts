@@ -1,15 +1,7 @@
-import {
-  yearOf,
-  type Approval,
-  type ApprovalsQuery,
-  type Brief,
-  type Page,
-  type Person,
-} from '@employee-records/core';
+import { yearOf, type Approval, type ApprovalsQuery, type Page, type Person } from '@employee-records/core';
 import { accountOf, toBalances, yearAt, type Account } from '../balances/balances.js';
 import type { Context } from '../context.js';
-import { toRows, type Table } from '../database/json.js';
-import { nearPage, overlapsOf } from './overlaps.js';
+import { nearPage, overlapsAmong, type Near } from './overlaps.js';
 import { listing, readPage } from './paging.js';
 import { personIn, toApplication } from './rows.js';
 
@@ -18,7 +10,7 @@ interface Background {
   accounts: Record<string, Account> | null;
   /** By application id. */
   takenBefore: Record<string, number> | null;
-  near: Table<Brief>;
+  near: Near;
 }
 
 const background: Record<keyof Background, string> = {
@@ -66,7 +58,7 @@ export async function listApprovals(
     values,
     query,
   );
-  const near = toRows(shared.near);
+  const overlapsOf = overlapsAmong(shared.near, policy);
   const thisYear = yearAt(context.now());
   const accounts = new Map(
     Object.entries(shared.accounts ?? {}).map(([key, account]) => [
@@ -82,7 +74,7 @@ export async function listApprovals(
       applicant,
       balances: balances.filter(({ year }) => year >= yearOf(row.fromDate) && year <= yearOf(row.toDate)),
       takenBefore: shared.takenBefore?.[row.id] ?? null,
-      ...overlapsOf(row, applicant, near),
+      ...overlapsOf(row, applicant),
     };
   });
   return { ...page, items };

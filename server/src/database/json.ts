@@ -17,12 +17,10 @@ export const selectList = (columns: Record<string, string>): string =>
     .map(([field, value]) => `${value} as "${field}"`)
     .join(', ');
 
-export function toRows<Row>(table: Table<Row>): Row[] {
-  const rows: Row[] = [];
-  for (const field in table) {
-    table[field].forEach((value, index) => ((rows[index] ??= {} as Row)[field] = value));
-  }
-  return rows;
+export function rowAt<Row>(table: Table<Row>, index: number): Row {
+  const row: Partial<Row> = {};
+  for (const field in table) row[field] = table[field][index];
+  return row as Row;
 }
 
 export const jsonObject = (columns: Record<string, string>): string =>
