@@ -26,12 +26,15 @@ export type Account = Table<{
   pending: number;
 }>;
 
-/** SQL for a person's `Account`: all of it, or that of one type. */
-export const accountOf = (employeeId: string, typeCode?: string): string =>
+const accountWhere = (condition: string): string =>
   asTable(
     { code: 'leave_type_code', year: 'year', figure: 'figure', days: 'days', pending: 'pending' },
-    `from leave_figures where employee_id = ${employeeId} ${typeCode ? `and leave_type_code = ${typeCode}` : ''}`,
+    `from leave_figures where ${condition}`,
   );
+
+/** SQL for a person's `Account` of one type. */
+export const accountOf = (employeeId: string, typeCode: string): string =>
+  accountWhere(`employee_id = ${employeeId} and leave_type_code = ${typeCode}`);
 
 export const yearAt = (now: Date): number => yearOf(dateInIndia(now));
 
@@ -75,7 +78,7 @@ export async function balancesOf(
 ): Promise<Map<string, Balance[]>> {
   const held = heldPolicy();
   const rows = await database.query<AccountRow & { id: string }>(
-    `select id, ${accountOf('id')} as account, case when place = 1 then ${policyUnless('$2')} end as policy
+    `select id, ${accountWhere('employee_id = id')} as account, case when place = 1 then ${policyUnless('$2')} end as policy
      from unnest($1::uuid[]) with ordinality person (id, place) order by place`,
     [employeeIds, held.version],
   );
@@ -83,22 +86,25 @@ export async function balancesOf(
   return new Map(rows.map(({ id, account }) => [id, toBalances(account, policy, thisYear)]));
 }
 
-const ownAccount = callerQuery(
-  `select office, ${accountOf('caller.id')} as account, ${policyUnless('$3')} as policy from caller`,
-);
+/** Earlier years matter only for the types that carry. */
+const ownAccount = callerQuery(`
+  select office, ${policyUnless('$3')} as policy,
+    ${accountWhere('employee_id = caller.id and (year >= $4 or leave_type_code = any(carrying))')} as account
+  from caller, (select array(select code from leave_types where carries_forward) as carrying offset 0) types`);
 
 /** The caller's balances and holidays from last year on, and the types that they can apply for. */
 export async function listBalances(context: Context, accessToken: string): Promise<Balances> {
   const held = heldPolicy();
+  const lastYear = yearAt(context.now()) - 1;
   const [row] = await readAsCaller<AccountRow & { office: string }>(context, accessToken, ownAccount, [
     held.version,
+    lastYear,
   ]);
   const policy = held.current(row.policy);
-  const thisYear = yearAt(context.now());
-  const items = toBalances(row.account, policy, thisYear).filter(({ year }) => year >= thisYear - 1);
+  const items = toBalances(row.account, policy, lastYear + 1).filter(({ year }) => year >= lastYear);
   return {
     items,
     leaveTypes: typesOffered(policy.types, items),
-    holidays: holidaysAt(policy, row.office).filter(({ date }) => !date || yearOf(date) >= thisYear - 1),
+    holidays: holidaysAt(policy, row.office).filter(({ date }) => !date || yearOf(date) >= lastYear),
   };
 }
