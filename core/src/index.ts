@@ -3,6 +3,7 @@ export * from './charges';
 export * from './cycle';
 export * from './dates';
 export * from './days';
+export * from './digits';
 export * from './english';
 export * from './holidays';
 export * from './leave-account';

@@ -1,8 +1,8 @@
 import { hash as digest, randomBytes, randomInt } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { hash, verify } from '@node-rs/argon2';
+import { withLatinDigits } from '@employee-records/core';
 import { Refused } from '../refused.js';
-import { withLatinDigits } from './typed-code.js';
 
 export const randomToken = (): string => randomBytes(24).toString('base64url');
 

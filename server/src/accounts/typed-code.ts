@@ -1,8 +1,4 @@
-const DEVANAGARI_DIGITS = '०१२३४५६७८९';
-
-/** A Hindi keyboard types its own digits. */
-export const withLatinDigits = (typed: string): string =>
-  typed.replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)));
+import { DEVANAGARI_DIGITS } from '@employee-records/core';
 
 /** SQL for an employee code in the one form that all its spellings share. */
 export const foldedCode = (typed: string): string =>

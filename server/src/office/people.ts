@@ -1,4 +1,4 @@
-import type { Employee, Page } from '@employee-records/core';
+import { type Employee, type Page, withLatinDigits } from '@employee-records/core';
 import type { Overview, PeopleQuery, PersonFile } from '@employee-records/core/office';
 import { employeeJson } from '../accounts/employee.js';
 import { neverSignedIn } from '../accounts/links.js';
@@ -33,9 +33,7 @@ export async function searchPeople(
   clerk: Clerk,
   query: PeopleQuery,
 ): Promise<Page<Employee>> {
-  const typed = (query.q ?? '')
-    .replace(/[A-Z]/g, (letter) => letter.toLowerCase())
-    .replace(/[०-९]/g, (digit) => String('०१२३४५६७८९'.indexOf(digit)));
+  const typed = withLatinDigits(query.q ?? '').replace(/[A-Z]/g, (letter) => letter.toLowerCase());
   const values: unknown[] = [typed, query.office ?? null];
   const matches = (typed.match(/\S+/g) ?? []).map(
     (word) =>

@@ -1,11 +1,12 @@
 import type { Section, ServiceBookEntry } from '@employee-records/core';
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
 import type { Context } from '../context.js';
+import { isoInstant, selectList } from '../database/json.js';
 import { version } from '../package.js';
 import { Refused } from '../refused.js';
 import { entryBytes, LARGEST_BOOK_BYTES } from './size.js';
 
-const fields = Object.entries({
+const fields = selectList({
   id: 'b.id',
   employeeId: 'b.employee_id',
   section: 'b.section',
@@ -15,8 +16,8 @@ const fields = Object.entries({
   toDate: 'b.to_date',
   toPrecision: 'b.to_precision',
   details: 'b.details',
-  updatedAt: `to_char(b.updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
-} satisfies Record<keyof ServiceBookEntry, string>).map(([field, column]) => `${column} as "${field}"`);
+  updatedAt: isoInstant('b.updated_at'),
+} satisfies Record<keyof ServiceBookEntry, string>);
 
 const askedFor = 'b.employee_id = caller.id and ($3::text is null or b.section = $3)';
 
@@ -32,7 +33,7 @@ const tooLarge = `exists (
  * move integer-like keys to the front and respell numbers.
  */
 const items = `array_to_json(array(
-  select entry from service_book_entries b cross join lateral (select ${fields.join(', ')}) entry
+  select entry from service_book_entries b cross join lateral (select ${fields}) entry
   where ${askedFor}
   order by coalesce(b.from_date, b.to_date) desc nulls last, b.updated_at desc, b.write_order))::text`;
 

@@ -1,7 +1,7 @@
-import { isIsoDate, type DatePrecision } from '@employee-records/core';
+import { isIsoDate, type DatePrecision, withLatinDigits } from '@employee-records/core';
 import { message } from '@employee-records/core/import-messages';
 import type { Cause } from '../faults.js';
-import { anyOf, isOneOf, remembering, saysNothing, simplify, withLatinDigits } from './matching.js';
+import { anyOf, isOneOf, remembering, saysNothing, simplify } from './matching.js';
 import type { Parser } from './values.js';
 import { EMPTY_DATES, MONTHS, NO_END, WEEKDAYS, WEEKS } from './vocabulary.js';
 

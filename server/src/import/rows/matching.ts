@@ -8,9 +8,6 @@ export const simplify = (text: string): string =>
     .replace(/(?<=[\u0900-\u094d])[0०](?!\p{N})|\u093c|[^\p{L}\p{M}\p{N}]/gu, '')
     .replaceAll('\u0901', '\u0902');
 
-export const withLatinDigits = (text: string): string =>
-  text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - '०'.charCodeAt(0)));
-
 /** A test for text that is one of these words. */
 export function isOneOf(words: string[]): (text: string) => boolean {
   const known = new Set(words.map(simplify));

@@ -1,8 +1,9 @@
+import { withLatinDigits } from '@employee-records/core';
 import { cellOf, type Row } from '../sheet.js';
 import type { Header, PlacedColumn } from './columns.js';
 import { isSerialHeading } from './header.js';
 import { readsAs, toHeading } from './headings.js';
-import { beginsWithOneOf, hasOneOf, saysNothing, simplify, withLatinDigits } from './matching.js';
+import { beginsWithOneOf, hasOneOf, saysNothing, simplify } from './matching.js';
 import type { SkippedAs } from './row-notes.js';
 import { employeeCode, personName } from './tables.js';
 import { isNoCode } from './values.js';

@@ -1,7 +1,7 @@
-import { countCharacters, LIMITS as FIELD_LIMITS, SECTIONS } from '@employee-records/core';
+import { countCharacters, LIMITS as FIELD_LIMITS, SECTIONS, withLatinDigits } from '@employee-records/core';
 import { message } from '@employee-records/core/import-messages';
 import type { Cause } from '../faults.js';
-import { anyOf, isOneOf, saysNothing, simplify, withLatinDigits } from './matching.js';
+import { anyOf, isOneOf, saysNothing, simplify } from './matching.js';
 import * as vocabulary from './vocabulary.js';
 
 /**

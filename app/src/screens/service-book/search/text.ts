@@ -1,13 +1,12 @@
-const DEVANAGARI_ZERO = 0x966;
+import { withLatinDigits } from '@employee-records/core';
+
 const PUNCTUATION = /[!-/:-@[-`{-~\u00a1-\u00bf\u2010-\u2027\u2030-\u205e₹−।॥॰]+/g;
 
 /** Drops what people do not type or cannot see: case, accents, the nukta, joiners and apostrophes. */
 export const plain = (text: string): string =>
-  text
-    .normalize('NFKD')
+  withLatinDigits(text.normalize('NFKD'))
     .toLowerCase()
-    .replace(/[\u0300-\u036f]|\u093c|[\u00ad\u200b-\u200f'’]/g, '')
-    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+    .replace(/[\u0300-\u036f]|\u093c|[\u00ad\u200b-\u200f'’]/g, '');
 
 /** Hindi writes a nasal as a dot or as a half letter: चंद and चन्द are one name. */
 export const oneNasal = (text: string): string => text.replace(/[ङञणम]\u094d|\u0901|\u0902/g, 'न्');
