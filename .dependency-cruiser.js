@@ -4,7 +4,7 @@ const serverLayers = [
   'server.ts|housekeeping.ts',
   'demo|office',
   'import|reports',
-  'applications|balances|service-book|changes|accounts',
+  'applications|leave-account|service-book|changes|accounts',
 ];
 const appLayers = ['Root.tsx', 'navigation', 'screens|office', 'components', 'store', 'services|printing'];
 

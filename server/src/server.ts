@@ -3,7 +3,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import { accountRoutes } from './accounts/routes.js';
 import { applicationRoutes } from './applications/routes.js';
-import { balanceRoutes } from './balances/routes.js';
+import { balanceRoutes } from './leave-account/routes.js';
 import { changeRoutes } from './changes/routes.js';
 import { prepared } from './database/database.js';
 import { MINUTE } from './durations.js';

@@ -9,7 +9,7 @@ import {
   type Step,
 } from '@employee-records/core';
 import * as z from 'zod';
-import { accountOf, toBalances, yearAt, type Account } from '../balances/balances.js';
+import { accountOf, toBalances, yearAt, type Account } from '../leave-account/balances.js';
 import type { Context } from '../context.js';
 import { peopleIn, peopleWithIds, personIn, storedColumns, toApplication, type StoredRow } from './rows.js';
 import { lockForWrite, readForWrite, write, type Actor, type Write } from './write.js';

@@ -1,5 +1,5 @@
 import { yearOf, type Approval, type ApprovalsQuery, type Page, type Person } from '@employee-records/core';
-import { accountOf, toBalances, yearAt, type Account } from '../balances/balances.js';
+import { accountOf, toBalances, yearAt, type Account } from '../leave-account/balances.js';
 import type { Context } from '../context.js';
 import { nearPage, overlapsAmong, type Near } from './overlaps.js';
 import { listing, readPage } from './paging.js';

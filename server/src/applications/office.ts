@@ -11,7 +11,7 @@ import {
   type Person,
 } from '@employee-records/core';
 import { readPerson } from '../accounts/employee.js';
-import { yearAt } from '../balances/balances.js';
+import { yearAt } from '../leave-account/balances.js';
 import { lockFeeds } from '../changes/record.js';
 import { lockFor } from '../database/locks.js';
 import { Refused } from '../refused.js';

@@ -6,7 +6,7 @@ import {
   type IsoDate,
   type Person,
 } from '@employee-records/core';
-import { typeOf, type LeavePolicy } from '../balances/policy.js';
+import { typeOf, type LeavePolicy } from '../leave-account/policy.js';
 import { asTable, rowAt, type Table } from '../database/json.js';
 import { briefColumns, briefJoins } from './briefs.js';
 

@@ -1,6 +1,6 @@
 import { invalid, type Page, type Person } from '@employee-records/core';
 import { callerQuery, readAsCaller } from '../accounts/caller.js';
-import { heldPolicy, policyUnless, type LeavePolicy } from '../balances/policy.js';
+import { heldPolicy, policyUnless, type LeavePolicy } from '../leave-account/policy.js';
 import type { Context } from '../context.js';
 import type { Prepared } from '../database/database.js';
 import { jsonObject } from '../database/json.js';

@@ -17,8 +17,8 @@ import {
   type TourSubmission,
 } from '@employee-records/core';
 import { reportingOfficerOf } from '../accounts/employee.js';
-import { accountOf, toBalances, yearAt, type Account } from '../balances/balances.js';
-import { holidaysAt, typeOf } from '../balances/policy.js';
+import { accountOf, toBalances, yearAt, type Account } from '../leave-account/balances.js';
+import { holidaysAt, typeOf } from '../leave-account/policy.js';
 import type { Context } from '../context.js';
 import { jsonObject } from '../database/json.js';
 import { briefColumns, briefJoins } from './briefs.js';

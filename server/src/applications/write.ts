@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Application, Refusal } from '@employee-records/core';
 import { callerQuery, callerValues } from '../accounts/caller.js';
-import { heldPolicy, policyUnless, type LeavePolicy } from '../balances/policy.js';
+import { heldPolicy, policyUnless, type LeavePolicy } from '../leave-account/policy.js';
 import type { Context } from '../context.js';
 import {
   brokenConstraint,

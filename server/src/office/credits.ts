@@ -13,7 +13,7 @@ import {
   type CreditRequest,
   type RefusedFor,
 } from '@employee-records/core/office';
-import { readPolicy, typeOf } from '../balances/policy.js';
+import { readPolicy, typeOf } from '../leave-account/policy.js';
 import { lockFor } from '../database/locks.js';
 import { Refused } from '../refused.js';
 import { addToLog } from './log.js';

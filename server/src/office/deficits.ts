@@ -1,5 +1,5 @@
 import type { Balance } from '@employee-records/core';
-import { balancesOf, yearAt } from '../balances/balances.js';
+import { balancesOf, yearAt } from '../leave-account/balances.js';
 import type { Context } from '../context.js';
 import { scan } from './lists.js';
 

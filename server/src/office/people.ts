@@ -2,8 +2,8 @@ import { type Employee, type Page, withLatinDigits } from '@employee-records/cor
 import type { Overview, PeopleQuery, PersonFile } from '@employee-records/core/office';
 import { employeeJson } from '../accounts/employee.js';
 import { neverSignedIn } from '../accounts/links.js';
-import { balancesOf, yearAt } from '../balances/balances.js';
-import { readPolicy } from '../balances/policy.js';
+import { balancesOf, yearAt } from '../leave-account/balances.js';
+import { readPolicy } from '../leave-account/policy.js';
 import type { Context } from '../context.js';
 import { applicationsOf } from './applications.js';
 import type { Clerk } from './clerks.js';

@@ -9,7 +9,7 @@ import {
 import { personJson } from '../accounts/employee.js';
 import { neverSignedIn } from '../accounts/links.js';
 import { numberOf } from '../applications/rows.js';
-import { yearAt } from '../balances/balances.js';
+import { yearAt } from '../leave-account/balances.js';
 import type { Context } from '../context.js';
 import { after, DAY } from '../durations.js';
 import type { Clerk } from './clerks.js';

@@ -6,7 +6,7 @@ import {
   yearOf,
   type AccountYear,
 } from '@employee-records/core';
-import { readPolicy } from '../balances/policy.js';
+import { readPolicy } from '../leave-account/policy.js';
 import { inScope, type Scope } from './scope.js';
 import type { Snapshot } from './snapshot.js';
 

@@ -3,10 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { dateInIndia } from '@employee-records/core';
 import { afterAll, describe, expect, it } from 'vitest';
-import { version } from '../src/package.js';
-import { freePort } from './support/cluster.js';
-import { leave } from './support/office.js';
-import { bundleProgram, request, startScript } from './support/program.js';
+import { version } from '../../src/package.js';
+import { freePort } from '../support/cluster.js';
+import { leave } from '../support/office.js';
+import { bundleProgram, request, startScript } from '../support/program.js';
 
 const program = bundleProgram();
 const folder = mkdtempSync(join(tmpdir(), 'employee-records-demo-'));

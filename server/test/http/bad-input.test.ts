@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
-import { describeOnBoth } from './support/databases.js';
-import { leave, tour, useOffice } from './support/office.js';
+import { describeOnBoth } from '../support/databases.js';
+import { leave, tour, useOffice } from '../support/office.js';
 
 const json = { 'content-type': 'application/json' };
 const awkward = [

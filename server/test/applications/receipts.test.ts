@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { describeOnPostgres } from './support/databases.js';
-import { leave, tour, useOffice } from './support/office.js';
+import { describeOnPostgres } from '../support/databases.js';
+import { leave, tour, useOffice } from '../support/office.js';
 
 describeOnPostgres('what is kept of a request', (context) => {
   const office = useOffice(context);

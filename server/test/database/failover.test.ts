@@ -1,12 +1,12 @@
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { openPostgres } from '../src/database/postgres.js';
-import { startLoad } from './exactness/rig/load.js';
-import { listening } from './exactness/rig/pair.js';
-import { until } from './exactness/rig/waiting.js';
-import { startCluster } from './support/cluster.js';
-import { hasPostgres } from './support/databases.js';
-import { floatingAddress } from './support/floating-address.js';
-import { bundleProgram, childrenOf, request } from './support/program.js';
+import { openPostgres } from '../../src/database/postgres.js';
+import { startLoad } from '../exactness/rig/load.js';
+import { listening } from '../exactness/rig/pair.js';
+import { until } from '../exactness/rig/waiting.js';
+import { startCluster } from '../support/cluster.js';
+import { hasPostgres } from '../support/databases.js';
+import { floatingAddress } from '../support/floating-address.js';
+import { bundleProgram, childrenOf, request } from '../support/program.js';
 
 describe.skipIf(!hasPostgres)('when the database machine fails', { timeout: 300_000 }, () => {
   let program: ReturnType<typeof bundleProgram>;

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
-import { issueCodesTo, issueCodesToNew } from '../src/accounts/codes.js';
-import { neverSignedIn } from '../src/accounts/links.js';
-import { DAY } from '../src/durations.js';
-import { accountCalls } from './support/accounts.js';
-import { describeOnBoth } from './support/databases.js';
-import { useOffice } from './support/office.js';
+import { issueCodesTo, issueCodesToNew } from '../../src/accounts/codes.js';
+import { neverSignedIn } from '../../src/accounts/links.js';
+import { DAY } from '../../src/durations.js';
+import { accountCalls } from '../support/accounts.js';
+import { describeOnBoth } from '../support/databases.js';
+import { useOffice } from '../support/office.js';
 
 describeOnBoth('codes for those who are new', (context) => {
   const office = useOffice(context);

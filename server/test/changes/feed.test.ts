@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, it } from 'vitest';
-import { clearSpentRows } from '../src/housekeeping.js';
-import { DAY } from '../src/durations.js';
-import { describeOnBoth } from './support/databases.js';
-import { leave, tour, useOffice } from './support/office.js';
+import { clearSpentRows } from '../../src/housekeeping.js';
+import { DAY } from '../../src/durations.js';
+import { describeOnBoth } from '../support/databases.js';
+import { leave, tour, useOffice } from '../support/office.js';
 
 describeOnBoth('the change feed', (context) => {
   const office = useOffice(context);

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { reassignFrom } from '../src/applications/reassign-from.js';
-import { describeOnPostgres } from './support/databases.js';
-import { leave, tour, useOffice } from './support/office.js';
+import { reassignFrom } from '../../src/applications/reassign-from.js';
+import { describeOnPostgres } from '../support/databases.js';
+import { leave, tour, useOffice } from '../support/office.js';
 
 describeOnPostgres('reassigning', (context) => {
   const office = useOffice(context);

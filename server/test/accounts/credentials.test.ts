@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { accountCalls } from './support/accounts.js';
-import { describeOnPostgres } from './support/databases.js';
-import { leave, useOffice } from './support/office.js';
+import { accountCalls } from '../support/accounts.js';
+import { describeOnPostgres } from '../support/databases.js';
+import { leave, useOffice } from '../support/office.js';
 
 const set = (name: string, assignments: string) =>
   `update employees set ${assignments} where name = '${name}';`;

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { DatabaseUnavailable, prepared, withNamedValues } from '../src/database/database.js';
-import { migrate } from '../src/database/migrate.js';
-import { openPostgres } from '../src/database/postgres.js';
-import { freePort } from './support/cluster.js';
-import { createPostgresDatabase, describeOnBoth, hasPostgres } from './support/databases.js';
+import { DatabaseUnavailable, prepared, withNamedValues } from '../../src/database/database.js';
+import { migrate } from '../../src/database/migrate.js';
+import { openPostgres } from '../../src/database/postgres.js';
+import { freePort } from '../support/cluster.js';
+import { createPostgresDatabase, describeOnBoth, hasPostgres } from '../support/databases.js';
 
 describeOnBoth('the database', (context) => {
   const types = async () =>

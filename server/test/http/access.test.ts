@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import Fastify from 'fastify';
 import { beforeEach, expect, it } from 'vitest';
-import { guardRoutes } from '../src/http/access.js';
-import { finish, open } from './exactness/rig/client.js';
-import { describeOnBoth } from './support/databases.js';
-import { leave, PASSWORD, tour, useOffice } from './support/office.js';
-import { sessionFor } from './support/sessions.js';
+import { guardRoutes } from '../../src/http/access.js';
+import { finish, open } from '../exactness/rig/client.js';
+import { describeOnBoth } from '../support/databases.js';
+import { leave, PASSWORD, tour, useOffice } from '../support/office.js';
+import { sessionFor } from '../support/sessions.js';
 
 const callers = ['owner', 'approver', 'another officer', 'a stranger', 'inactive', 'signed out'] as const;
 const anyone = (status: number) => [status, status, status, status, 401, 401];

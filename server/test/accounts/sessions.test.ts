@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
-import { clearSpentRows } from '../src/housekeeping.js';
-import { DAY, MINUTE, SECOND } from '../src/durations.js';
-import { accountCalls } from './support/accounts.js';
-import { describeOnBoth } from './support/databases.js';
-import { leave, PASSWORD, useOffice } from './support/office.js';
+import { clearSpentRows } from '../../src/housekeeping.js';
+import { DAY, MINUTE, SECOND } from '../../src/durations.js';
+import { accountCalls } from '../support/accounts.js';
+import { describeOnBoth } from '../support/databases.js';
+import { leave, PASSWORD, useOffice } from '../support/office.js';
 
 describeOnBoth('sessions', (context) => {
   const office = useOffice(context);

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
-import { oneTimeCodes } from '../src/accounts/secrets.js';
-import { ADDRESS_FAILURES } from '../src/accounts/throttle.js';
-import { DAY, MINUTE, SECOND } from '../src/durations.js';
-import { accountCalls } from './support/accounts.js';
-import { describeOnBoth } from './support/databases.js';
-import { PASSWORD, useOffice } from './support/office.js';
+import { oneTimeCodes } from '../../src/accounts/secrets.js';
+import { ADDRESS_FAILURES } from '../../src/accounts/throttle.js';
+import { DAY, MINUTE, SECOND } from '../../src/durations.js';
+import { accountCalls } from '../support/accounts.js';
+import { describeOnBoth } from '../support/databases.js';
+import { PASSWORD, useOffice } from '../support/office.js';
 
 describeOnBoth('signing in', (context) => {
   const office = useOffice(context, { trustProxy: '127.0.0.1' });

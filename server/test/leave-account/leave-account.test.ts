@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { describeOnBoth } from './support/databases.js';
-import { leave, useOffice } from './support/office.js';
+import { describeOnBoth } from '../support/databases.js';
+import { leave, useOffice } from '../support/office.js';
 
 describeOnBoth('the leave account', (context) => {
   const office = useOffice(context);

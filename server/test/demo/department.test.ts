@@ -1,10 +1,10 @@
 import { dateInIndia, SECTIONS, STATUSES, yearOf } from '@employee-records/core';
 import { expect, test } from 'vitest';
-import { balancesOf } from '../src/balances/balances.js';
-import { loadDemoDepartment } from '../src/demo/department.js';
-import { verifyRecords } from '../src/reports/verify.js';
-import { describeOnBoth } from './support/databases.js';
-import { useImports } from './import/files.js';
+import { balancesOf } from '../../src/leave-account/balances.js';
+import { loadDemoDepartment } from '../../src/demo/department.js';
+import { verifyRecords } from '../../src/reports/verify.js';
+import { describeOnBoth } from '../support/databases.js';
+import { useImports } from '../import/files.js';
 
 const MOMENTS = [
   '2027-01-01T00:00',

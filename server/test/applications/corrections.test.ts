@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { changeLeaveKind, correctApplication, recordLeave } from '../src/applications/office.js';
-import { describeOnPostgres } from './support/databases.js';
-import { leave, useOffice } from './support/office.js';
+import { changeLeaveKind, correctApplication, recordLeave } from '../../src/applications/office.js';
+import { describeOnPostgres } from '../support/databases.js';
+import { leave, useOffice } from '../support/office.js';
 
 describeOnPostgres("the office's corrections", (context) => {
   const office = useOffice(context);

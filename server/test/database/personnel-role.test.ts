@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import type { Database } from '../src/database/database.js';
-import { openPostgres } from '../src/database/postgres.js';
-import { describeOnPostgres } from './support/databases.js';
-import { leave, useOffice } from './support/office.js';
+import type { Database } from '../../src/database/database.js';
+import { openPostgres } from '../../src/database/postgres.js';
+import { describeOnPostgres } from '../support/databases.js';
+import { leave, useOffice } from '../support/office.js';
 
-const ROLE_SQL = readFileSync(new URL('../../sql/personnel-role.sql', import.meta.url), 'utf8');
+const ROLE_SQL = readFileSync(new URL('../../../sql/personnel-role.sql', import.meta.url), 'utf8');
 const OWN_TABLES = ['employees', 'leave_types', 'holidays', 'opening_balances', 'service_book_entries'];
 
 describeOnPostgres("the personnel system's role", (context) => {

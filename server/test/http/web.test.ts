@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runInNewContext } from 'node:vm';
 import { afterAll, describe, expect, it } from 'vitest';
-import { buildServer } from '../src/server.js';
+import { buildServer } from '../../src/server.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'employee-records-web-'));
 const webRoot = join(folder, 'web');

@@ -1,7 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
-import { describeOnBoth } from './support/databases.js';
-import { PASSWORD, useOffice } from './support/office.js';
+import { describeOnBoth } from '../support/databases.js';
+import { PASSWORD, useOffice } from '../support/office.js';
 
 describeOnBoth('the service book', (context) => {
   const office = useOffice(context);

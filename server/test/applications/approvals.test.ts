@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { describeOnBoth } from './support/databases.js';
-import { leave, tour, useOffice } from './support/office.js';
+import { describeOnBoth } from '../support/databases.js';
+import { leave, tour, useOffice } from '../support/office.js';
 
 describeOnBoth('approvals and lists', (context) => {
   const office = useOffice(context);

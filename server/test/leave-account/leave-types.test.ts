@@ -1,6 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
-import { describeOnBoth } from './support/databases.js';
-import { leave, useOffice } from './support/office.js';
+import { describeOnBoth } from '../support/databases.js';
+import { leave, useOffice } from '../support/office.js';
 
 describeOnBoth('kinds of leave', (context) => {
   const office = useOffice(context);
