@@ -10,6 +10,12 @@ import { leaveAccount } from './migrations/006-leave-account.js';
 import { applicationDetails } from './migrations/007-application-details.js';
 import { serviceBook } from './migrations/008-service-book.js';
 import { office } from './migrations/009-office.js';
+import { accountSafety } from './migrations/010-account-safety.js';
+import { personnelChanges } from './migrations/011-personnel-changes.js';
+import { halfYears } from './migrations/012-half-years.js';
+import { creditOrders } from './migrations/013-credit-orders.js';
+import { bookHistory } from './migrations/014-book-history.js';
+import { forwarding } from './migrations/015-forwarding.js';
 
 const migrations = Object.entries({
   personnel,
@@ -21,6 +27,12 @@ const migrations = Object.entries({
   applicationDetails,
   serviceBook,
   office,
+  accountSafety,
+  personnelChanges,
+  halfYears,
+  creditOrders,
+  bookHistory,
+  forwarding,
 });
 
 /** The statements of each migration that the database has had, by name and in order. Writes nothing. */

@@ -1,0 +1,3 @@
+/** Who issued each sign-in code, sessions on shared computers, and clerks' grants. */
+export const accountSafety = `
+`;

@@ -1,0 +1,3 @@
+/** The leave account by half-years, with late changes derived. */
+export const halfYears = `
+`;

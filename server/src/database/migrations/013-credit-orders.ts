@@ -1,0 +1,3 @@
+/** Credits as orders for named people. */
+export const creditOrders = `
+`;

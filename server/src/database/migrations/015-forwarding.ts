@@ -1,0 +1,3 @@
+/** Applications that an officer has forwarded. */
+export const forwarding = `
+`;
