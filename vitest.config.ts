@@ -17,7 +17,7 @@ export default defineConfig(({ mode }) => ({
           include: ['{server,stand-in}/test/**/*.test.ts'],
           exclude: mode === 'quick' ? slow : [],
           isolate: mode !== 'quick',
-          provide: { oneEngine: mode === 'quick' },
+          provide: { oneEngine: mode === 'quick' || process.env.ENGINE === 'postgres' },
           globalSetup: 'server/test/support/global-setup.ts',
           // A zone far from India's shows any date that a driver or the server would move.
           env: { TZ: 'America/Toronto' },
