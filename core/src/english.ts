@@ -21,6 +21,9 @@ export const english = {
   'slow-down': 'Too many tries. Wait {{count}} seconds, then try again.',
   'slow-down_one': 'Too many tries. Wait {{count}} second, then try again.',
   'too-many': 'You have sent {{limit}} applications this year, which is the most allowed. Ask your office.',
+  'too-many-queries':
+    'You already have {{limit}} reports waiting. Wait for an answer before you send another.',
+  'no-book-clerk': 'No clerk keeps your service book in this app. Tell your office about the mistake.',
   'not-allowed': 'Only an office clerk can do this.',
   'server-error': 'The server had a problem. Try again.',
   unavailable: 'The service is not available just now. Try again shortly.',

@@ -8,6 +8,7 @@ export * from './english';
 export * from './holidays';
 export * from './leave-account';
 export * from './ledger';
+export * from './offices';
 export * from './refusals';
 export * from './submission';
 export * from './vocabulary';

@@ -40,6 +40,7 @@ export type Refusal =
         | 'session-expired'
         | 'own-application'
         | 'not-allowed'
+        | 'no-book-clerk'
         | 'no-service-record'
         | 'not-found'
         | 'book-too-large'
@@ -56,7 +57,7 @@ export type Refusal =
   | { code: 'exceeds-maximum'; maximum: number }
   | { code: 'insufficient-balance'; available: number; year: number }
   | { code: 'overlap'; conflict: Brief }
-  | { code: 'too-many'; limit: number }
+  | { code: 'too-many' | 'too-many-queries'; limit: number }
   | { code: 'slow-down'; retryAfterSeconds: number };
 
 export const REFUSAL_STATUS = {
@@ -65,6 +66,7 @@ export const REFUSAL_STATUS = {
   'session-expired': 401,
   'own-application': 403,
   'not-allowed': 403,
+  'no-book-clerk': 403,
   'no-service-record': 404,
   'not-found': 404,
   changed: 409,
@@ -78,6 +80,7 @@ export const REFUSAL_STATUS = {
   'already-ended': 422,
   'key-reused': 422,
   'too-many': 422,
+  'too-many-queries': 422,
   'slow-down': 429,
   'server-error': 500,
   unavailable: 503,

@@ -42,6 +42,10 @@ test('contact numbers', () => {
   expect(given.filter((contact) => !leave({ contact }).faults)).toEqual(given.slice(0, 3));
 });
 
+test('a contact number may be typed in Devanagari digits', () => {
+  expect(leave({ contact: '+९१ ९८१६० १२३४५' }).value.contact).toBe('+91 98160 12345');
+});
+
 test('a cost is whole rupees, and no cost is not 0', () => {
   const given = [undefined, 0, 10_000_000, 10_000_001, -1, 1.5, '5'];
   expect(given.map((estimatedCost) => tour({ estimatedCost }).value?.estimatedCost)).toEqual([

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { withLatinDigits } from '../digits';
 import type { FieldFault } from '../refusals';
 import { HALVES, KINDS, LIMITS, SECTIONS, STATUSES, TRAVEL_MODES } from '../vocabulary';
 import { faulting, isoDate, limitedText, optionalText, queryInteger, requiredText } from './fields';
@@ -22,7 +23,9 @@ export const leaveSubmission = z
     halfDay: z.boolean().nullish().transform(Boolean),
     reason: requiredText(LIMITS.longText, LIMITS.shortestReason),
     leaveAddress: optionalText(LIMITS.leaveAddress),
-    contact: optionalText(40).refine(isContact, faulting({ code: 'not-a-contact' })),
+    contact: optionalText(40)
+      .transform((text) => text && withLatinDigits(text))
+      .refine(isContact, faulting({ code: 'not-a-contact' })),
     half: z
       .enum(HALVES)
       .nullish()
@@ -53,6 +56,16 @@ export const decisionRequest = z
     faulting({ code: 'remarks-required' }, 'remarks'),
   );
 
+export const bookQueryRequest = z.object({
+  section: z.enum(SECTIONS),
+  entryId: z
+    .guid()
+    .toLowerCase()
+    .nullish()
+    .transform((id) => id ?? null),
+  note: requiredText(LIMITS.longText),
+});
+
 /** Passwords are never trimmed. */
 const password = (shortest: number) => limitedText(z.string(), shortest, LIMITS.longestPassword);
 
@@ -61,6 +74,7 @@ export const loginRequest = z
     employeeCode: requiredText(LIMITS.code),
     password: password(1).nullish(),
     oneTimeCode: requiredText(LIMITS.code).nullish(),
+    sharedDevice: z.boolean().optional().describe('The session then ends after 30 minutes with no activity'),
   })
   .refine(
     (login) => (typeof login.password === 'string') !== (typeof login.oneTimeCode === 'string'),
@@ -105,6 +119,7 @@ export const changesQuery = z.object({ since: cursor });
 
 export type LeaveSubmission = z.output<typeof leaveSubmission>;
 export type TourSubmission = z.output<typeof tourSubmission>;
+export type BookQueryRequest = z.output<typeof bookQueryRequest>;
 export type LoginRequest = z.output<typeof loginRequest>;
 export type PasswordRequest = z.output<typeof passwordRequest>;
 export type ApplicationsQuery = z.output<typeof applicationsQuery>;
