@@ -20,15 +20,16 @@ end $$;
 -- Applications and the ledger refer to employees and leave types, so these are never deleted or re-keyed.
 -- Someone who leaves is marked inactive.
 grant select, insert on employees, leave_types to personnel_system;
-grant update (employee_code, auth_subject, name, designation, office, department, reporting_officer_id, active)
+grant update (employee_code, auth_subject, name, designation, office, department, reporting_officer_id, active,
+    joined_on, left_on)
   on employees to personnel_system;
 grant update (name, name_hi, allows_half_day, max_days_per_application, carries_forward, carry_limit,
-    counts_holidays, needs_balance, charged_to, charge_rate, offered)
+    counts_holidays, needs_balance, charged_to, charge_rate, offered, credited, credit_days)
   on leave_types to personnel_system;
 
 grant select, insert, update, delete on opening_balances, holidays, service_book_entries to personnel_system;
 
--- A credit is never changed. A mistake is undone by another entry.
+-- A credit is never changed. A mistake is undone by another entry, or withdrawn at the desk.
 grant select, insert (employee_id, leave_type_code, date, days, order_number, note)
   on leave_credits to personnel_system;
 

@@ -9,14 +9,18 @@ export interface LeavePolicy {
   holidays: (Holiday & { office: string | null })[];
 }
 
-const typeColumns = selectList({
+/** SQL for a row shaped like those of `leave_types`, as a `LeaveType`. */
+export const typeColumns = selectList({
   code: 'code',
   name: 'name',
   nameHi: 'name_hi',
   allowsHalfDay: 'allows_half_day',
   maxDaysPerApplication: 'max_days_per_application',
-  carriesForward: 'carries_forward',
+  carriesForward: 'carries_forward is true',
+  carryingSaid: 'carries_forward is not null',
   carryLimit: 'carry_limit',
+  credited: 'credited',
+  creditDays: 'credit_days',
   countsHolidays: 'counts_holidays',
   needsBalance: 'needs_balance',
   chargedTo: 'charged_to',

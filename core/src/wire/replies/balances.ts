@@ -10,7 +10,13 @@ export const leaveType = z.object({
   allowsHalfDay: z.boolean(),
   maxDaysPerApplication: count.nullable(),
   carriesForward: z.boolean(),
+  carryingSaid: z.boolean().meta({ description: 'False until the office has said whether the type carries' }),
   carryLimit: days.nullable(),
+  credited: z
+    .enum(['yearly', 'half-yearly'])
+    .nullable()
+    .meta({ description: 'Null until the office has said' }),
+  creditDays: days.nullable().meta({ description: 'The usual credit for one such period' }),
   countsHolidays: z.boolean(),
   needsBalance: z.boolean(),
   chargedTo: text.nullable().meta({ description: 'Another type whose balance gives the days' }),
