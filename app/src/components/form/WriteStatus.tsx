@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../store/hooks';
 import type { Writer } from '../../store/outbox/hooks';
-import { sortOf } from '../../store/outbox/wording';
+import { sortOf } from '../../store/outbox/write';
 import type { ButtonProps } from '../Button';
 import { failureText } from '../failureText';
 import { Notice } from '../Notice';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useToday } from '../../store/hooks';
-import { sortOf } from '../../store/outbox/wording';
+import { sortOf } from '../../store/outbox/write';
 import { CancelDialog } from './CancelDialog';
 import { type ActionDialogProps, DeleteDialog } from './DeleteDialog';
 

@@ -6,7 +6,8 @@ import { Text } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import { useAttempt, useAttempts } from '../../store/outbox/hooks';
 import { type Attempt, isUnsettled } from '../../store/outbox/slice';
-import { selectSubject, sortOf, subjectText } from '../../store/outbox/wording';
+import { selectSubject, subjectText } from '../../store/outbox/wording';
+import { sortOf } from '../../store/outbox/write';
 import { colour } from '../../theme';
 import { FORM_ROUTE, useStack } from '../routes';
 

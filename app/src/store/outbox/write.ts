@@ -16,7 +16,9 @@ import { decideApplication, type Decision } from '../../services/approvals';
 import type { Call } from '../../services/http';
 
 /** A write as plain data, so that it can be stored before it is sent. */
-export type Write =
+export type Write = ApplicationWrite;
+
+export type ApplicationWrite =
   | { type: 'submit'; kind: 'leave'; body: LeaveSubmission }
   | { type: 'submit'; kind: 'tour'; body: TourSubmission }
   | { type: 'delete'; kind: Kind; id: string; body: { version: number } }
@@ -29,6 +31,9 @@ export const storedWrite = z
   .transform((write) => write as Write);
 
 export const slotOf = (write: Write): string => (write.type === 'submit' ? write.kind : write.id);
+
+/** Names the sentences about one sort of write. */
+export const sortOf = (write: Write) => (write.type === 'submit' ? write.kind : write.type);
 
 /** The reply is the application as the write left it, or `null` once deleted. */
 export function callFor(write: Write): Call<Application | null> {
