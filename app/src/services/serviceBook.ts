@@ -1,5 +1,5 @@
-import type { ServiceBookEntry } from '@employee-records/core';
-import { serviceBook } from '@employee-records/core/replies';
+import type { BookQuery, BookQueryRequest, ServiceBookEntry } from '@employee-records/core';
+import { bookQuery, serviceBook } from '@employee-records/core/replies';
 import { type Node, parseTree } from 'jsonc-parser';
 import { type Call, json } from './http';
 
@@ -56,3 +56,10 @@ export const wholeBook: Call<BookEntry[]> = {
     }));
   },
 };
+
+export const reportMistake = (data: BookQueryRequest): Call<BookQuery> => ({
+  method: 'POST',
+  url: '/service-book/queries',
+  data,
+  read: json(bookQuery),
+});
