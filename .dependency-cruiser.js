@@ -4,6 +4,7 @@ const serverLayers = [
   'server.ts|housekeeping.ts',
   'demo|office',
   'import|reports',
+  'personnel',
   'applications|leave-account|service-book|changes|accounts',
 ];
 const appLayers = ['Root.tsx', 'navigation', 'screens|office', 'components', 'store', 'services|printing'];
@@ -30,6 +31,21 @@ export default {
     forbid('no-cycle', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
     ...noUpwardImports('server/src', serverLayers),
     ...noUpwardImports('app/src', appLayers),
+    // `import.ts` hands the rows of files to `personnel`, and nothing else there knows of a database.
+    forbid(
+      'import-only-reads-files',
+      { path: '^server/src/import/', pathNot: '/import\\.ts$' },
+      { path: '^server/src/(database/|personnel/(change-records|load|stage|.*/plan))' },
+    ),
+    // The desk gives rows and gets a report. How they are checked and stored is not its business.
+    forbid(
+      'office-keeps-no-rule-of-a-record',
+      { path: '^server/src/office/' },
+      {
+        path: '^server/src/personnel/(stage|encode|merge|kinds|columns|.*/(plan|columns))',
+        dependencyTypesNot: ['type-only'],
+      },
+    ),
     forbid(
       'core-is-pure',
       { path: '^core/' },
@@ -48,7 +64,7 @@ export default {
     ),
     forbid(
       'screens-call-through-the-store',
-      { path: '^app/src/(navigation|screens|office|components)/', pathNot: '^app/src/office/calls' },
+      { path: '^app/src/(navigation|screens|office|components)/', pathNot: '^app/src/office/.*calls[.]ts' },
       { path: '^app/src/services/(?!device/|failure)', dependencyTypesNot: ['type-only'] },
     ),
     forbid(

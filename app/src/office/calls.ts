@@ -1,23 +1,23 @@
 import type { ImportReport } from '@employee-records/core/import-messages';
 import * as wire from '@employee-records/core/office';
 import { employee, pageOf } from '@employee-records/core/replies';
-import * as z from 'zod';
+import type * as z from 'zod';
 import { type Call, json } from '../services/http';
 
 /** Work for a whole state can take minutes. */
 const timeoutMs = 15 * 60_000;
 
-const get = <Data>(path: string, reply: z.ZodType<Data>, params?: object): Call<Data> => ({
+export const get = <Data>(path: string, reply: z.ZodType<Data>, params?: object): Call<Data> => ({
   url: `/office/${path}`,
   params,
   read: json(reply),
 });
 
-const post =
+export const post =
   <Data>(path: string, reply: z.ZodType<Data>) =>
   (data: object): Call<Data> => ({ ...get(path, reply), method: 'POST', data, timeoutMs });
 
-type Paged = { cursor?: string; limit?: number };
+export type Paged = { cursor?: string; limit?: number };
 
 export const getOverview = () => get('overview', wire.overview);
 export const getToDo = () => get('to-do', wire.toDo);
@@ -54,10 +54,8 @@ export const handOver = post('handovers', wire.movedReply);
 export const handBack = (id: string) => post(`handovers/${id}/back`, wire.movedReply);
 export const enterInBooks = post('book-entries', wire.bookEntriesReply);
 
-const importReport = z.custom<ImportReport>((reply) => 'faultCount' in Object(reply));
-
 export function upload(files: File[], params: Partial<wire.UploadQuery>): Call<ImportReport> {
   const form = new FormData();
   for (const file of files) form.append('files', file);
-  return { ...post('uploads', importReport)(form), params };
+  return { ...post('uploads', wire.changeReport)(form), params };
 }

@@ -30,3 +30,6 @@ export type ValuesFor<Code extends keyof Wording> = [Placeholders<Wording[Code]>
 export function message<Code extends keyof Wording>(code: Code, ...[values]: ValuesFor<Code>): Message<Code> {
   return { code, values: values ?? {} };
 }
+
+/** Why a file, a row or a value is refused. */
+export type Cause = Message<FaultCode>;

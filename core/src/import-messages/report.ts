@@ -1,4 +1,5 @@
-import type { FaultCode, Message, NoteCode, Sentences } from './message';
+import type { employees } from './en/employees';
+import type { FaultCode, Message, NoteCode } from './message';
 
 export const IMPORT_TABLES = [
   'employees',
@@ -20,6 +21,8 @@ export interface Origin {
 export interface ImportFault extends Origin, Message<FaultCode> {
   row: number | null;
   column: string | null;
+  /** What the sheet itself calls that column. */
+  heading?: string;
   value: string | null;
   /** The sentence as the command line gives it. */
   cause: string;
@@ -49,7 +52,7 @@ export interface ChangedOpening {
   availableAfter: number;
 }
 
-export type EmployeeColumn = keyof Sentences['employeeColumns'];
+export type EmployeeColumn = keyof (typeof employees)['fields'];
 export type EmployeeValue = string | boolean | null;
 
 export interface ChangedEmployee {
@@ -57,6 +60,21 @@ export interface ChangedEmployee {
   name: string;
   isNew: boolean;
   changes: { column: EmployeeColumn; before: EmployeeValue; after: EmployeeValue }[];
+}
+
+/** One line of a preview, which the log keeps. Values are text, as a file would give them. */
+export interface Change {
+  table: ImportTable;
+  change: 'added' | 'changed' | 'removed';
+  /** Null for a holiday or a leave type. */
+  employeeCode: string | null;
+  /** Of the person, the holiday or the leave type. */
+  name: string;
+  /** Which of their records it is, such as `EL 2027`, or a holiday's date. */
+  record: string | null;
+  fields: { field: string; before: string | null; after: string | null }[];
+  /** What it takes away. These lines come first. */
+  effect: Message<NoteCode> | null;
 }
 
 /** With any fault nothing was written, and every count is 0. */
@@ -73,6 +91,9 @@ export interface ImportReport extends Counts {
     headings: { heading: string; readAs: string }[];
   })[];
   tables: (Counts & { table: string; tableId: ImportTable })[];
+  /** The first 1,000 of `changeCount`. */
+  changes: Change[];
+  changeCount: number;
   /** The first 100, beginning with those who are already stored. */
   changedEmployees: ChangedEmployee[];
   /** The first 100 of `changedOpeningCount`, beginning with any that leave a balance below zero. */
@@ -88,3 +109,7 @@ export interface ImportReport extends Counts {
   /** The expected fingerprint was another, so nothing was written and this is a fresh preview. */
   stale: boolean;
 }
+
+/** A column's name as a form's field, such as `employeeCode` for `employee_code`. */
+export const wireName = (column: string): string =>
+  column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());

@@ -1,11 +1,10 @@
 import { commandLineRemedies, english } from './en';
 import { hindi } from './hi';
-import type { FaultCode, Message, MessageValue, Sentences } from './message';
+import type { Message, MessageValue, Sentences } from './message';
 import type {
   ChangedEmployee,
   ChangedOpening,
   Counts,
-  EmployeeColumn,
   EmployeeValue,
   ImportFault,
   ImportNote,
@@ -19,13 +18,9 @@ const LANGUAGES = { en: english, hi: hindi } satisfies Record<string, Sentences>
 const fill = (sentence: string, values: Record<string, MessageValue>) =>
   sentence.replace(/\{\{(\w+)\}\}/g, (_, name: string) => [values[name]].flat().join(', '));
 
-/** True for a fault that only asks to be confirmed. */
-export const needsOverwrite = ({ code }: Message<FaultCode>): boolean =>
-  english.faults[code].includes('[[overwrite]]');
-
 /** Puts the parts of an import's report into words. */
 export function importWords(language: keyof typeof LANGUAGES, reader: 'desk' | 'command-line') {
-  const { faults, notes, tables, employeeColumns, report, remedies: deskRemedies } = LANGUAGES[language];
+  const { faults, notes, tables, fields, report, remedies: deskRemedies } = LANGUAGES[language];
   const sentences = { ...faults, ...notes };
   const remedies: Record<string, string> = reader === 'desk' ? deskRemedies : commandLineRemedies;
 
@@ -49,7 +44,9 @@ export function importWords(language: keyof typeof LANGUAGES, reader: 'desk' | '
     origin,
     overwriteLabel: report.overwrite,
     table: (table: ImportTable) => tables[table],
-    column: (column: EmployeeColumn) => employeeColumns[column],
+    field: (name: string) => (fields as Record<string, string>)[name] ?? name,
+    /** A value of a preview's line. */
+    value: (text: string | null) => shown(text === 'true' || text === 'false' ? text === 'true' : text),
 
     fault(fault: ImportFault): string {
       const { row, column, value } = fault;
@@ -79,7 +76,7 @@ export function importWords(language: keyof typeof LANGUAGES, reader: 'desk' | '
     employee({ employeeCode, name, isNew, changes }: ChangedEmployee): string {
       const described = changes.map(
         ({ column, before, after }) =>
-          `${employeeColumns[column]}: ${isNew ? '' : `${shown(before)} → `}${shown(after)}`,
+          `${fields[column]}: ${isNew ? '' : `${shown(before)} → `}${shown(after)}`,
       );
       return `${employeeCode} ${name}${isNew ? ` (${report.new})` : ''} – ${described.join('; ')}`;
     },

@@ -1,5 +1,5 @@
 import { SingleBar } from 'cli-progress';
-import { percentOf, type Phase } from '../import/import.js';
+import { percentOf, type Phase } from '../personnel/progress.js';
 
 /** Shows a bar on standard error while the work runs, if that is a terminal. */
 export async function withProgressBar<Result>(

@@ -1,6 +1,6 @@
 import type { ImportReport } from '@employee-records/core/import-messages';
 import { counted, printable } from '../text.js';
-import { words } from './faults.js';
+import { words } from '../personnel/faults.js';
 
 const andMore = (total: number, listed: number, noun: string) =>
   total > listed ? [`… and ${counted(total - listed, `more ${noun}`)}.`] : [];

@@ -1,10 +1,6 @@
-export interface Row {
-  number: number;
-  /** Each cell as a person sees it. */
-  cells: string[];
-  /** For a workbook's number and date cells, the value behind the format: `7.25`, `2020-01-05`. */
-  exact?: (string | undefined)[];
-}
+import type { Row } from '../personnel/rows.js';
+
+export type { Row };
 
 export const cellOf = (row: Row, index: number): string => row.cells[index]?.trim() ?? '';
 

@@ -13,7 +13,7 @@ import { applicationColumns, toApplication, type ApplicationRow } from '../appli
 import type { Queryable } from '../database/database.js';
 import { Refused } from '../refused.js';
 import type { Clerk } from './clerks.js';
-import { addToLog } from './log.js';
+import { addToLog } from '../personnel/log.js';
 import { findOther, knownId, oneInScope } from './scope.js';
 import type { Desk } from './write.js';
 

@@ -2,7 +2,7 @@ import type { CodesReply, CodesRequest } from '@employee-records/core/office';
 import { issueCodesTo } from '../accounts/codes.js';
 import { neverSignedIn, withoutAccess } from '../accounts/links.js';
 import { Refused } from '../refused.js';
-import { addToLog } from './log.js';
+import { addToLog } from '../personnel/log.js';
 import { findPeople, peopleWithIds, scopeFilter } from './scope.js';
 import type { Desk } from './write.js';
 

@@ -16,7 +16,7 @@ import {
 import { readPolicy, typeOf } from '../leave-account/policy.js';
 import { lockFor } from '../database/locks.js';
 import { Refused } from '../refused.js';
-import { addToLog } from './log.js';
+import { addToLog } from '../personnel/log.js';
 import { findPeople, peopleWithIds, scopeFilter } from './scope.js';
 import type { Desk } from './write.js';
 

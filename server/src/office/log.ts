@@ -5,29 +5,8 @@ import type { Context } from '../context.js';
 import type { Clerk } from './clerks.js';
 import { readPage } from './lists.js';
 import { findPerson, personInScope, scopeFilter } from './scope.js';
-import type { Desk } from './write.js';
 
 const PEOPLE_NAMED = 3;
-
-interface Done extends Pick<LogEntry, 'action'>, Partial<Pick<LogEntry, 'orderNumber' | 'details'>> {
-  /** The officer that people or applications were sent to. */
-  officerId?: string | null;
-}
-
-export async function addToLog(
-  { transaction, clerk, now }: Desk,
-  done: Done,
-  employeeIds: string[],
-): Promise<void> {
-  const { action, orderNumber = null, officerId = null, details = {} } = done;
-  await transaction.query(
-    `with entry as (
-       insert into office_log (at, clerk_id, action, order_number, officer_id, details, people)
-       values ($1, $2, $3, $4, $5, $6::text::json, cardinality($7::uuid[])) returning id)
-     insert into office_log_people select id, unnest($7::uuid[]) from entry`,
-    [now, clerk.id, action, orderNumber, officerId, JSON.stringify(details), [...new Set(employeeIds)]],
-  );
-}
 
 /** What the clerk did, and what any other did for people in this clerk's scope, newest first. */
 export async function readLog({ database }: Context, clerk: Clerk, query: LogQuery): Promise<Page<LogEntry>> {
@@ -43,11 +22,11 @@ export async function readLog({ database }: Context, clerk: Clerk, query: LogQue
       and (clerk_id = $1 or ${everyone} or exists (select from ${people}))`;
   const item = `
     select json_build_object(
-      'id', l.id, 'at', l.at, 'clerk', ${personJson('clerk')}, 'action', action, 'orderNumber', order_number,
+      'id', l.id, 'at', l.at, 'clerk', case when clerk.id is not null then ${personJson('clerk')} end, 'action', action, 'orderNumber', order_number,
       'officer', ${personInScope(clerk, 'l.officer_id')}, 'details', details,
       'people', array(select ${personJson('e')} from ${people} limit ${PEOPLE_NAMED}),
       'peopleTotal', ${everyone ? 'l.people' : `(select count(*) from ${people})`})
-    from office_log l join employees clerk on clerk.id = l.clerk_id where l.id = found.id`;
+    from office_log l left join employees clerk on clerk.id = l.clerk_id where l.id = found.id`;
   return readPage(
     database,
     { found, item, values: [clerk.id, query.date ?? null, person?.id ?? null] },

@@ -1,28 +1,6 @@
-import type { BookEntriesReply } from '@employee-records/core/office';
-import { enterInServiceBooks } from '../reports/book-entries.js';
 import type { Scope } from '../reports/scope.js';
 import type { Clerk } from './clerks.js';
-import { addToLog } from './log.js';
-import { peopleWithIds, scopeSql } from './scope.js';
-import type { Desk } from './write.js';
+import { scopeSql } from './scope.js';
 
 export const reportScope = ({ underId }: Clerk): Scope | undefined =>
   underId === null ? undefined : { select: scopeSql(underId), values: [] };
-
-export async function enterFinished(desk: Desk, { dryRun }: { dryRun: boolean }): Promise<BookEntriesReply> {
-  const { transaction, clerk, now } = desk;
-  const enter = (select: string, preview: boolean) =>
-    enterInServiceBooks(transaction, now, { scope: { select, values: [clerk.id] }, dryRun: preview });
-
-  const everyone = reportScope(clerk)?.select ?? 'select id from employees';
-  const {
-    added,
-    changed,
-    unchanged,
-    leftOut: tooLarge,
-    employeeIds,
-  } = await enter(`(${everyone}) except select $1::uuid`, dryRun);
-  if (!dryRun && employeeIds.length > 0) await addToLog(desk, { action: 'book-entries' }, employeeIds);
-  const own = await enter('select $1::uuid', true);
-  return { added, changed, unchanged, tooLarge, leftOut: await peopleWithIds(transaction, own.employeeIds) };
-}

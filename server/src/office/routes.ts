@@ -1,37 +1,21 @@
-import { requiredText } from '@employee-records/core';
 import * as wire from '@employee-records/core/office';
-import { IMPORT_TABLES } from '@employee-records/core/import-messages';
 import { employee, pageOf } from '@employee-records/core/replies';
-import multipart from '@fastify/multipart';
-import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context.js';
 import type { Api } from '../http/api.js';
-import { templateOf } from '../import/import.js';
-import { EXPORT_FILES, streamExport } from '../reports/export.js';
-import { readRegister } from '../reports/register.js';
-import { changeKind, correct, record } from './applications.js';
-import { issueSlips } from './codes.js';
-import { credit } from './credits.js';
+import { applicationRoutes } from './application-routes.js';
+import { bookRoutes } from './book-routes.js';
+import { codeRoutes } from './code-routes.js';
+import { creditRoutes } from './credit-routes.js';
+import { handoverRoutes } from './handover-routes.js';
+import { reportRoutes } from './report-routes.js';
+import { uploadRoutes } from './upload-routes.js';
+import { forClerks, headers, params } from './route.js';
 import { readLog } from './log.js';
 import { readOverview, readPersonFile, searchPeople } from './people.js';
-import { changeOfficer, handBack, handOver, sendToPresentOfficer } from './reporting-lines.js';
-import { enterFinished, reportScope } from './reports.js';
+import { changeOfficer, sendToPresentOfficer } from './reporting-lines.js';
 import { readToDo, readToDoList } from './to-do.js';
-import { upload } from './uploads.js';
 import { readProgress, writeOnce } from './write.js';
-
-const headers = z.looseObject({ 'idempotency-key': requiredText(255).optional() });
-const params = z.object({ id: z.string() });
-const csv = z.string().describe('CSV, in UTF-8 with a byte-order mark');
-
-const forClerks = <Takes extends object>(summary: string, takes: Takes, reply: z.ZodType, status = 200) => ({
-  config: { access: 'clerk' as const },
-  schema: { summary, ...takes, response: { [status]: reply } },
-});
-
-const asDownload = (reply: FastifyReply, name: string) =>
-  reply.type('text/csv; charset=utf-8').header('content-disposition', `attachment; filename="${name}"`);
 
 function reads(api: Api, context: Context): void {
   api.get(
@@ -68,36 +52,6 @@ function reads(api: Api, context: Context): void {
     (request) => readPersonFile(context, request.clerk, request.params.id),
   );
   api.get(
-    '/office/register',
-    forClerks(
-      'Leave and tours taken in a month',
-      { querystring: wire.registerQuery },
-      pageOf(wire.registerRow),
-    ),
-    ({ clerk, query }) => readRegister(context, { ...query, scope: reportScope(clerk) }),
-  );
-  api.get(
-    '/office/exports/:file',
-    forClerks(
-      'One file of the export',
-      { params: z.object({ file: z.enum(EXPORT_FILES) }), querystring: wire.exportQuery },
-      csv,
-    ),
-    ({ clerk, params: { file }, query }, reply) => {
-      const rows = streamExport(context, file, { ...query, scope: reportScope(clerk), forClerk: true });
-      return asDownload(reply, file).send(rows);
-    },
-  );
-  api.get(
-    '/office/templates/:table',
-    forClerks(
-      'The headings of a file to upload',
-      { params: z.object({ table: z.enum(IMPORT_TABLES) }) },
-      csv,
-    ),
-    ({ params: { table } }, reply) => asDownload(reply, `${table}.csv`).send(templateOf(table)),
-  );
-  api.get(
     '/office/log',
     forClerks('What clerks have done, newest first', { querystring: wire.logQuery }, pageOf(wire.logEntry)),
     ({ clerk, query }) => readLog(context, clerk, query),
@@ -110,59 +64,6 @@ function reads(api: Api, context: Context): void {
 }
 
 function writes(api: Api, context: Context): void {
-  api.post(
-    '/office/codes',
-    forClerks('Issue one-time codes', { headers, body: wire.codesRequest }, wire.codesReply),
-    (request) =>
-      writeOnce(
-        context,
-        request,
-        (desk) => issueSlips(desk, request.body),
-        () => !request.body.dryRun,
-      ),
-  );
-  api.post(
-    '/office/credits',
-    forClerks('Credit or deduct days', { headers, body: wire.creditRequest }, wire.creditReply),
-    (request) =>
-      writeOnce(
-        context,
-        request,
-        (desk) => credit(desk, request.body),
-        () => !request.body.dryRun,
-      ),
-  );
-  api.post(
-    '/office/people/:id/leave',
-    forClerks(
-      'Record leave sanctioned on paper',
-      { headers, params, body: wire.recordRequest },
-      wire.deskApplication,
-      201,
-    ),
-    async (request, reply) =>
-      reply
-        .code(201)
-        .send(await writeOnce(context, request, (desk) => record(desk, request.params.id, request.body))),
-  );
-  api.post(
-    '/office/applications/:id/correct',
-    forClerks(
-      'Cancel an approved application from a date',
-      { headers, params, body: wire.correctionRequest },
-      wire.deskApplication,
-    ),
-    (request) => writeOnce(context, request, (desk) => correct(desk, request.params.id, request.body)),
-  );
-  api.post(
-    '/office/applications/:id/change-kind',
-    forClerks(
-      'Record the dates of a leave as another type',
-      { headers, params, body: wire.changeKindRequest },
-      wire.deskApplication,
-    ),
-    (request) => writeOnce(context, request, (desk) => changeKind(desk, request.params.id, request.body)),
-  );
   api.post(
     '/office/people/:id/officer',
     forClerks(
@@ -177,52 +78,19 @@ function writes(api: Api, context: Context): void {
     forClerks('Send live applications to the present officer', { headers, params }, wire.movedReply),
     (request) => writeOnce(context, request, (desk) => sendToPresentOfficer(desk, request.params.id)),
   );
-  api.post(
-    '/office/handovers',
-    forClerks(
-      "Hand an officer's staff to another",
-      { headers, body: wire.handoverRequest },
-      wire.handoverReply,
-      201,
-    ),
-    async (request, reply) =>
-      reply.code(201).send(await writeOnce(context, request, (desk) => handOver(desk, request.body))),
-  );
-  api.post(
-    '/office/handovers/:id/back',
-    forClerks('Hand them back', { headers, params }, wire.movedReply),
-    (request) => writeOnce(context, request, (desk) => handBack(desk, request.params.id)),
-  );
-  api.post(
-    '/office/book-entries',
-    forClerks(
-      'Enter finished leave and tours in the service books',
-      { headers, body: wire.bookEntriesRequest },
-      wire.bookEntriesReply,
-    ),
-    (request) =>
-      writeOnce(
-        context,
-        request,
-        (desk) => enterFinished(desk, request.body),
-        () => !request.body.dryRun,
-      ),
-  );
 }
 
 export async function officeRoutes(api: Api, context: Context): Promise<void> {
-  reads(api, context);
-  writes(api, context);
-  await api.register(async (uploads: Api) => {
-    await uploads.register(multipart);
-    uploads.post(
-      '/office/uploads',
-      forClerks(
-        'Preview or import files, sent as multipart/form-data',
-        { headers, querystring: wire.uploadQuery },
-        z.looseObject({}),
-      ),
-      (request) => upload(context, request),
-    );
-  });
+  for (const routes of [
+    reads,
+    writes,
+    applicationRoutes,
+    bookRoutes,
+    codeRoutes,
+    creditRoutes,
+    handoverRoutes,
+    reportRoutes,
+    uploadRoutes,
+  ])
+    await routes(api, context);
 }

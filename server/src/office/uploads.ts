@@ -9,12 +9,11 @@ import type { ImportReport } from '@employee-records/core/import-messages';
 import { LARGEST_UPLOAD_BYTES, MOST_UPLOADED_FILES, type UploadQuery } from '@employee-records/core/office';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context.js';
-import { importFiles, percentOf } from '../import/import.js';
+import { fromFiles } from '../import/read-files.js';
+import { percentOf } from '../personnel/progress.js';
+import { changeAtDesk, wasSaved } from './records.js';
 import { Refused } from '../refused.js';
-import { clerkOf } from './clerks.js';
-import { addToLog } from './log.js';
-import { scopeSql } from './scope.js';
-import { writeOnce, type Desk, type WriteRequest } from './write.js';
+import { writeOnce, type WriteRequest } from './write.js';
 
 type UploadRequest = FastifyRequest & WriteRequest & { query: UploadQuery };
 
@@ -38,43 +37,6 @@ async function saveFiles(request: FastifyRequest, folder: string) {
   return files;
 }
 
-function load(
-  { database }: Context,
-  desk: Desk,
-  files: { path: string; name: string }[],
-  query: UploadQuery,
-) {
-  const { transaction, clerk, now } = desk;
-  const { id, underId } = clerk;
-  return importFiles({ ...database, transaction: (work) => work(transaction) }, files, {
-    now,
-    overwrite: query.overwrite,
-    dryRun: query.confirm === undefined,
-    expect: query.confirm,
-    clerk: {
-      id,
-      clerks: 'select employee_id from clerks',
-      scope: underId === null ? null : (employees) => scopeSql(underId, employees),
-    },
-    onProgress: (phase, share) => desk.reportProgress(percentOf(phase, share)),
-    async afterWrite(_, report) {
-      // An import can wait long for its turn, and the clerk may have been removed meanwhile.
-      if ((await clerkOf(transaction, id)).underId !== underId) throw new Refused({ code: 'not-allowed' });
-      const touched = await transaction.query<{ id: string }>(
-        'select distinct employee_id as id from touched_employees',
-      );
-      const tables = report.tables.filter((table) => table.added + table.changed + table.removed > 0);
-      const details = { tables: tables.map(({ tableId }) => tableId) };
-      if (tables.length > 0)
-        await addToLog(
-          desk,
-          { action: 'upload', details },
-          touched.map((row) => row.id),
-        );
-    },
-  });
-}
-
 /** The files come once for the preview and again to confirm, so no server keeps them in between. */
 export async function upload(context: Context, request: UploadRequest): Promise<ImportReport> {
   const folder = await mkdtemp(join(tmpdir(), 'employee-records-upload-'));
@@ -85,8 +47,17 @@ export async function upload(context: Context, request: UploadRequest): Promise<
     return await writeOnce(
       context,
       { clerk, url, headers, body: files.map(({ name, digest }) => [name, digest]) },
-      (desk) => load(context, desk, files, query),
-      (report) => !report.dryRun && !report.stale && report.faultCount === 0,
+      (desk) =>
+        changeAtDesk(
+          desk,
+          fromFiles(files, {}, (share) => desk.reportProgress(percentOf('reading', share))),
+          {
+            overwrite: query.overwrite,
+            dryRun: query.confirm === undefined,
+            expect: query.confirm,
+          },
+        ),
+      wasSaved,
     );
   } finally {
     await rm(folder, { recursive: true, force: true });

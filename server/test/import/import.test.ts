@@ -90,6 +90,7 @@ describeOnBoth('importing', (context) => {
         sheet: null,
         row: 2,
         column: 'from_date',
+        heading: 'from_date',
         value: '31/02/2027',
         cause: 'There is no such date.',
         code: 'no-such-date',
@@ -183,9 +184,9 @@ describeOnBoth('importing', (context) => {
     });
     expect(notes).toEqual([
       expect.stringContaining('ignored: "S.No."'),
-      expect.stringMatching(/leading zeros.*103207, 4512/),
       expect.stringContaining('old: not read'),
       expect.stringContaining('order.pdf: not read'),
+      expect.stringMatching(/leading zeros.*103207, 4512/),
     ]);
   });
 

@@ -10,7 +10,7 @@ const errorsOf = (faults: FieldFaults): [string, FaultError][] =>
 
 /** Put into words as it is drawn, so that an error on show follows a change of language. */
 export const errorText = (error: FaultError | undefined): string | undefined =>
-  error?.fault && faultText(error.fault);
+  error?.fault ? faultText(error.fault) : error?.message;
 
 /** Checks a form with the schema that the server uses. */
 export function checkedBy<Values extends FieldValues, Output>(

@@ -43,7 +43,7 @@ export function LogPage() {
   }
   const columns: Column<LogEntry>[] = [
     [t('log.when'), 3, ({ at }) => momentText(at)],
-    [t('log.who'), 3, ({ clerk }) => personText(clerk)],
+    [t('log.who'), 3, ({ clerk }) => (clerk ? personText(clerk) : t('changes.operator'))],
     [t('log.what'), 5, what],
     [t('log.forWhom'), 3, forWhom],
     [t('fields.orderNumber'), 2, ({ orderNumber }) => orderNumber],

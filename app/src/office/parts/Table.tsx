@@ -6,7 +6,7 @@ import { layout } from '../../components/layout';
 import { NotYet, Placeholder } from '../../components/Placeholder';
 import { Text } from '../../components/Text';
 import type { Call } from '../../services/http';
-import { colour, radius, space } from '../../theme';
+import { colour, space } from '../../theme';
 import { useRead } from '../store';
 import { t } from '../strings';
 import { useWide, Wrap } from './arrangement';
@@ -23,8 +23,14 @@ const asText = (content: ReactNode) =>
     </Text>
   );
 
+interface TableProps<Row> {
+  label: string;
+  columns: Column<Row>[];
+  rows: Row[];
+}
+
 /** In a narrow window each row becomes a block of label and value lines. */
-export function Table<Row>({ label, columns, rows }: { label: string; columns: Column<Row>[]; rows: Row[] }) {
+export function Table<Row>({ label, columns, rows }: TableProps<Row>) {
   if (!useWide()) {
     return (
       <View role="list" aria-label={label}>
@@ -46,25 +52,75 @@ export function Table<Row>({ label, columns, rows }: { label: string; columns: C
       </View>
     );
   }
+  const shares = columns.reduce((sum, [, share]) => sum + share, 0);
   return (
-    <View role="table" aria-label={label}>
-      <View role="row" style={[styles.row, styles.head]}>
-        {columns.map(([heading, flex]) => (
-          <Text key={heading} role="columnheader" variant="smallStrong" style={{ flex }}>
-            {heading}
-          </Text>
-        ))}
-      </View>
-      {rows.map((row, index) => (
-        <View key={index} role="row" style={[styles.row, index > 0 && styles.ruled]}>
-          {columns.map(([heading, flex, cell]) => (
-            <View key={heading} role="cell" style={[layout.row, { flex }]}>
-              <View style={layout.shrink}>{asText(cell(row))}</View>
-            </View>
+    <table aria-label={label} style={{ width: '100%', tableLayout: 'fixed', borderCollapse: 'collapse' }}>
+      <thead style={{ background: colour.tint }}>
+        <tr>
+          {columns.map(([heading, share]) => (
+            <th key={heading} scope="col" style={{ ...CELL, width: `${(100 * share) / shares}%` }}>
+              <Text variant="smallStrong">{heading}</Text>
+            </th>
           ))}
-        </View>
-      ))}
+        </tr>
+      </thead>
+      <tbody>
+        {rows.map((row, index) => (
+          <tr key={index} style={index > 0 ? { borderTop: `1px solid ${colour.divider}` } : undefined}>
+            {columns.map(([heading, , cell]) => (
+              <td key={heading} style={CELL}>
+                <View style={layout.row}>
+                  <View style={layout.shrink}>{asText(cell(row))}</View>
+                </View>
+              </td>
+            ))}
+          </tr>
+        ))}
+      </tbody>
+    </table>
+  );
+}
+
+interface PagingProps {
+  shown: { first: number; last: number; total: number };
+  onPrevious(): void;
+  onNext(): void;
+}
+
+function Paging({ shown, onPrevious, onNext }: PagingProps) {
+  return (
+    <View style={layout.spread}>
+      <Text role="status" variant="small">
+        {t('paging.shown', shown)}
+      </Text>
+      <View style={layout.shrink}>
+        <Wrap>
+          {shown.first > 1 && <Button look="outline" label={t('paging.previous')} onPress={onPrevious} />}
+          {shown.last < shown.total && <Button look="outline" label={t('paging.next')} onPress={onNext} />}
+        </Wrap>
+      </View>
     </View>
+  );
+}
+
+const PAGE_SIZE = 30;
+
+/** A table of rows that are all at hand, a page at a time. */
+export function PagedTable<Row>({ rows, ...table }: TableProps<Row>) {
+  const [asked, setStart] = useState(0);
+  const start = asked < rows.length ? asked : 0;
+  const page = rows.slice(start, start + PAGE_SIZE);
+  return (
+    <>
+      <Table {...table} rows={page} />
+      {rows.length > PAGE_SIZE && (
+        <Paging
+          shown={{ first: start + 1, last: start + page.length, total: rows.length }}
+          onPrevious={() => setStart(start - PAGE_SIZE)}
+          onNext={() => setStart(start + PAGE_SIZE)}
+        />
+      )}
+    </>
   );
 }
 
@@ -73,8 +129,6 @@ interface PagesProps<Item> {
   empty: string;
   children(items: Item[], total: number): ReactNode;
 }
-
-const PAGE_SIZE = 30;
 
 function PagesOfOneList<Item>({ call, empty, children }: PagesProps<Item>) {
   const [cursors, setCursors] = useState<string[]>([]);
@@ -86,29 +140,11 @@ function PagesOfOneList<Item>({ call, empty, children }: PagesProps<Item>) {
   return (
     <>
       {children(items, total)}
-      <View style={layout.spread}>
-        <Text role="status" variant="small">
-          {t('paging.shown', { first: before + 1, last: before + items.length, total })}
-        </Text>
-        <View style={layout.shrink}>
-          <Wrap>
-            {before > 0 && (
-              <Button
-                look="outline"
-                label={t('paging.previous')}
-                onPress={() => setCursors(cursors.slice(0, -1))}
-              />
-            )}
-            {nextCursor !== null && (
-              <Button
-                look="outline"
-                label={t('paging.next')}
-                onPress={() => setCursors([...cursors, nextCursor])}
-              />
-            )}
-          </Wrap>
-        </View>
-      </View>
+      <Paging
+        shown={{ first: before + 1, last: before + items.length, total }}
+        onPrevious={() => setCursors(cursors.slice(0, -1))}
+        onNext={() => nextCursor !== null && setCursors([...cursors, nextCursor])}
+      />
     </>
   );
 }
@@ -118,8 +154,8 @@ export const Pages = <Item,>(props: PagesProps<Item>) => (
   <PagesOfOneList key={JSON.stringify(props.call({ limit: PAGE_SIZE }))} {...props} />
 );
 
+const CELL = { padding: space.tight, textAlign: 'start' } as const;
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap, padding: space.tight },
-  head: { backgroundColor: colour.tint, borderRadius: radius.control / 2 },
   ruled: { paddingVertical: space.tight, borderTopWidth: 1, borderTopColor: colour.divider },
 });

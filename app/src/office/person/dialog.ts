@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import type { PersonFile } from '@employee-records/core/office';
 
 export interface DialogProps {
@@ -5,4 +6,11 @@ export interface DialogProps {
   /** Of what the dialog is about: the person, or one of their applications or handovers. */
   id: string;
   onClose(): void;
+}
+
+export interface SectionProps {
+  file: PersonFile;
+  /** False on the clerk's own page. */
+  mayChange: boolean;
+  ask(Dialog: ComponentType<DialogProps>, id?: string): () => void;
 }

@@ -1,10 +1,22 @@
 import type { Sentences } from '../message';
-import { faults } from './faults';
-import { notes } from './notes';
+import { gather } from '../topics';
+import { book } from './book';
+import { clerks } from './clerks';
+import { credits } from './credits';
+import { employees } from './employees';
+import { holidays } from './holidays';
+import { leaveTypes } from './leave-types';
+import { openings } from './openings';
+import { reading } from './reading';
+import { values } from './values';
+
+const topics = [reading, values, employees, leaveTypes, holidays, openings, credits, book, clerks];
 
 export const hindi: Sentences = {
-  faults,
-  notes,
+  faults: gather(topics, 'faults'),
+  notes: gather(topics, 'notes'),
+  fields: gather(topics, 'fields'),
+  remedies: gather(topics, 'remedies'),
   tables: {
     employees: 'कर्मचारी',
     leave_types: 'अवकाश के प्रकार',
@@ -12,16 +24,6 @@ export const hindi: Sentences = {
     openings: 'प्रारंभिक शेष',
     credits: 'अवकाश जमा',
     entries: 'सेवा पुस्तिका',
-  },
-  employeeColumns: {
-    employee_code: 'कर्मचारी कोड',
-    name: 'नाम',
-    designation: 'पदनाम',
-    office: 'कार्यालय',
-    department: 'विभाग',
-    reporting_officer_code: 'रिपोर्टिंग अधिकारी',
-    active: 'सक्रिय',
-    auth_subject: 'खाता',
   },
   report: {
     sheet: 'शीट "{{sheet}}"',
@@ -37,14 +39,5 @@ export const hindi: Sentences = {
     yes: 'हाँ',
     no: 'नहीं',
     overwrite: 'दर्ज जानकारी बदलें',
-  },
-  remedies: {
-    overwrite: 'इसे लागू करने के लिए "दर्ज जानकारी बदलें" चुनें।',
-    year: '"वर्ष" शीर्षक का कॉलम जोड़ें।',
-    column: 'कॉलमों के शीर्षक प्रारूप के अनुसार लिखें।',
-    chooseOpening: 'उस संख्या वाले कॉलम रखें, और बाकी हटा दें।',
-    records: 'आपके कर्मचारियों में',
-    reassign: 'उन अधिकारी का कार्यभार किसी और को सौंपें।',
-    redate: 'यह फ़ाइल सर्वर के संचालक से दर्ज कराएँ।',
   },
 };

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
-import { Unreadable } from '../faults.js';
-import { formatMegabytes, LIMITS } from '../limits.js';
+import { Unreadable } from '../../personnel/faults.js';
+import { formatMegabytes } from '../../personnel/limits.js';
+import { LIMITS } from '../limits.js';
 import { countKnownHeadings } from '../rows/headings.js';
 import type { Row } from '../sheet.js';
 

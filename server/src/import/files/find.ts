@@ -1,6 +1,6 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { Unreadable } from '../faults.js';
+import { Unreadable } from '../../personnel/faults.js';
 
 /** A file or folder, or an uploaded file with the name that its sender knows it by. */
 export type GivenPath = string | { path: string; name: string };

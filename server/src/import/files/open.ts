@@ -1,7 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { Unreadable } from '../faults.js';
-import { formatMegabytes, LIMITS } from '../limits.js';
+import { Unreadable } from '../../personnel/faults.js';
+import { formatMegabytes } from '../../personnel/limits.js';
+import { LIMITS } from '../limits.js';
 import type { Sheet } from '../sheet.js';
 import { decodeFile } from './decode.js';
 import { readDelimited } from './delimited.js';

@@ -1,9 +1,10 @@
 import { crc32 } from 'node:zlib';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
-import { Unreadable } from '../faults.js';
+import { Unreadable } from '../../personnel/faults.js';
 import { formatCount } from '../../text.js';
-import { formatMegabytes, LIMITS } from '../limits.js';
+import { formatMegabytes } from '../../personnel/limits.js';
+import { LIMITS } from '../limits.js';
 
 const MAX_DEPTH = 64;
 

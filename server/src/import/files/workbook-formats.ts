@@ -1,5 +1,5 @@
 import { format, getFormatDateInfo, isDateFormat, isValidFormat } from 'numfmt';
-import { YEARS } from '../rows/dates.js';
+import { YEARS } from '@employee-records/core/typed-values';
 import type { WorkbookArchive } from './workbook-archive.js';
 
 const DAYS_FROM_1900_TO_1904 = 1462;

@@ -1,4 +1,4 @@
-import { Unreadable } from '../faults.js';
+import { Unreadable } from '../../personnel/faults.js';
 import { formatCount } from '../../text.js';
 import { LIMITS } from '../limits.js';
 import type { Row } from '../sheet.js';

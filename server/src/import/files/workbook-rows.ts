@@ -1,5 +1,6 @@
-import { Unreadable } from '../faults.js';
-import { formatMegabytes, LIMITS } from '../limits.js';
+import { Unreadable } from '../../personnel/faults.js';
+import { formatMegabytes } from '../../personnel/limits.js';
+import { LIMITS } from '../limits.js';
 import type { Row } from '../sheet.js';
 import type { Attributes, WorkbookArchive } from './workbook-archive.js';
 import { readPlainNumber, type NumberReader } from './workbook-formats.js';

@@ -1,5 +1,5 @@
 import { posix } from 'node:path';
-import { Unreadable } from '../faults.js';
+import { Unreadable } from '../../personnel/faults.js';
 import { LIMITS } from '../limits.js';
 import type { Row, Sheet } from '../sheet.js';
 import { WorkbookArchive } from './workbook-archive.js';

@@ -1,6 +1,6 @@
 import { cellOf, type Row } from '../sheet.js';
 import { headedBy, rankOf, readsAs, toHeading, type Heading } from './headings.js';
-import { saysNothing, simplify } from './matching.js';
+import { saysNothing, simplify } from '@employee-records/core/typed-values';
 import { personName, type Column, type Table } from './tables.js';
 import { NAME_PARTS } from './vocabulary.js';
 

@@ -1,6 +1,6 @@
 import type { Row } from '../sheet.js';
 import type { Header } from './columns.js';
-import { anyOf } from './matching.js';
+import { anyOf } from '@employee-records/core/typed-values';
 import { personName } from './tables.js';
 import { DITTO, DITTO_MARKS } from './vocabulary.js';
 

@@ -1,8 +1,8 @@
 import { isStorable } from '@employee-records/core';
-import { firstFew, quoted, Unreadable } from '../faults.js';
+import { firstFew, quoted, Unreadable } from '../../personnel/faults.js';
 import { LIMITS } from '../limits.js';
 import type { Row } from '../sheet.js';
-import { textDamage } from './cell-text.js';
+import { textDamage } from '../../personnel/cell-text.js';
 import {
   missingColumns,
   placeColumns,
@@ -12,7 +12,7 @@ import {
   type HeaderOptions,
 } from './columns.js';
 import { headedBy, readsAs, stackedHeadings, toHeading, type Heading } from './headings.js';
-import { hasOneOf, simplify } from './matching.js';
+import { hasOneOf, simplify } from '@employee-records/core/typed-values';
 import { STATED_OPENINGS, TABLES, type Table } from './tables.js';
 import { HOLIDAY_EXTRAS, REGISTER_FIGURES, SERIAL_HEADINGS } from './vocabulary.js';
 

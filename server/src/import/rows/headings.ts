@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { cellOf, type Row } from '../sheet.js';
-import { anyOf, simplify } from './matching.js';
+import { anyOf, simplify } from '@employee-records/core/typed-values';
 import { TABLES, type Column } from './tables.js';
 import { AS_ON, HEADING_HINTS } from './vocabulary.js';
 

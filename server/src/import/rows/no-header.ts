@@ -1,13 +1,13 @@
-import { Unreadable } from '../faults.js';
+import { Unreadable } from '../../personnel/faults.js';
 import { LIMITS } from '../limits.js';
 import type { Row } from '../sheet.js';
-import { textDamage } from './cell-text.js';
+import { textDamage } from '../../personnel/cell-text.js';
 import { missingColumns, type Header, type HeaderOptions } from './columns.js';
 import { candidatesIn, isSerialHeading, listed, readingsOf, strangersIn } from './header.js';
 import { isKnownHeading, readsAs } from './headings.js';
-import { isOneOf } from './matching.js';
+import { isOneOf } from '@employee-records/core/typed-values';
 import { employeeCode, TABLES } from './tables.js';
-import { LEAVE_NAMES } from './vocabulary.js';
+import { LEAVE_NAMES } from '../../personnel/leave-types/names.js';
 
 const namesLeave = isOneOf(LEAVE_NAMES.flat());
 

@@ -3,10 +3,15 @@ import { cellOf, type Row } from '../sheet.js';
 import type { Header, PlacedColumn } from './columns.js';
 import { isSerialHeading } from './header.js';
 import { readsAs, toHeading } from './headings.js';
-import { beginsWithOneOf, hasOneOf, saysNothing, simplify } from './matching.js';
-import type { SkippedAs } from './row-notes.js';
+import {
+  beginsWithOneOf,
+  hasOneOf,
+  saysNothing,
+  simplify,
+  isNoCode,
+} from '@employee-records/core/typed-values';
+import type { SkippedAs } from '../../personnel/row-notes.js';
 import { employeeCode, personName } from './tables.js';
-import { isNoCode } from './values.js';
 import { CAPTION, COLUMN_NUMBERINGS, SIGNATURE, TOTAL, VACANT } from './vocabulary.js';
 
 const saysVacant = beginsWithOneOf(VACANT);

@@ -1,5 +1,5 @@
 import { message } from '@employee-records/core/import-messages';
-import type { FaultDetail } from '../faults.js';
+import type { FaultDetail } from '../../personnel/faults.js';
 import type { Row } from '../sheet.js';
 
 /** Fewer of either kind could be chance. */

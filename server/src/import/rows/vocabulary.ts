@@ -2,13 +2,7 @@
  * The words that offices use in their sheets, in English and Hindi. To teach the import another spelling, add
  * it here. Case, spaces and punctuation never matter.
  */
-import type { Section } from '@employee-records/core';
-
-const list = (words: string) => words.split(',').map((word) => word.trim());
-
-/** Every way to follow a word of the first list with one of the second. A list may hold an empty word. */
-const pairs = (first: string, second: string) =>
-  list(first).flatMap((start) => list(second).map((end) => `${start} ${end}`));
+import { list, pairs } from '@employee-records/core/typed-values';
 
 /** A column's headings, the surest first. A later group counts only in a sheet that has none of an earlier one. */
 export type Spellings = string[][];
@@ -165,25 +159,6 @@ export const HEADING_HINTS =
 /** How such a remark begins without brackets. */
 export const AS_ON = list('as on, as of, as at');
 
-export const NOTHING = list(
-  `NA, nil, null, none, not applicable, not available, लागू नहीं, उपलब्ध नहीं, कोई नहीं, निरंक`,
-);
-export const NO_CODE_YET = list(
-  'awaited, not allotted, not generated, applied for, pending, TBD, new, contract, outsourced, नया, संविदा, प्रतीक्षित, आवंटित नहीं',
-);
-export const NO_LIMIT = list('no limit, unlimited, कोई सीमा नहीं, असीमित');
-export const EVERY_OFFICE = list('all, all offices, everyone, सभी, सभी कार्यालय, समस्त');
-export const ZERO = list('nil, zero, शून्य, निरंक, निल');
-export const REMOVE = list('remove, हटाएँ, हटायें');
-export const DAY_UNITS = list('days, day, दिन, दिवस');
-
-export const YES = list('yes, y, true, t, 1, हाँ, हा, जी हाँ');
-export const NO = list('no, n, false, f, 0, नहीं, नही');
-export const SERVING = list('active, working, serving, in service, सक्रिय, कार्यरत, सेवारत');
-export const LEFT =
-  list(`inactive, not active, left, retired, superannuated, resigned, terminated, dismissed, deceased,
-  expired, निष्क्रिय, सेवानिवृत्त, त्यागपत्र, मृत, दिवंगत`);
-
 export const DITTO = list(
   'do, ditto, same as above, as above, वही, तदैव, तथैव, उपरोक्त, उपर्युक्त, उपरोक्तानुसार, यथोपरि, यथोक्त',
 );
@@ -207,71 +182,3 @@ export const CAPTION =
 
 /** Ways to number the columns under a header, besides 1, 2, 3. */
 export const COLUMN_NUMBERINGS = ['i, ii, iii', 'a, b, c', 'क, ख, ग'].map(list);
-
-export const NO_END =
-  list(`till date, to date, up to date, till now, till today, present, till present, at present, current,
-  continuing, continue, continued, contd, ongoing, onwards, अब तक, अभी तक, आज तक, वर्तमान, वर्तमान तक, अद्यतन, जारी, निरंतर`);
-
-/** What databases write for no date. */
-export const EMPTY_DATES = list(
-  '0000-00-00, 0001-01-01, 1899-12-30, 1900-01-00, 1900-01-01, 4712-12-31, 9999-01-01, 9999-12-31',
-);
-
-/** A month may be cut short, to three letters or more. */
-export const MONTHS = [
-  'january, जनवरी',
-  'february, फरवरी',
-  'march, मार्च',
-  'april, अप्रैल, अप्रेल',
-  'may, मई',
-  'june, जून',
-  'july, जुलाई',
-  'august, अगस्त',
-  'september, सितंबर, सितम्बर',
-  'october, अक्टूबर, अक्तूबर',
-  'november, नवंबर, नवम्बर',
-  'december, दिसंबर, दिसम्बर',
-].map(list);
-
-export const WEEKDAYS = [
-  'sunday, sundays, sun, रविवार, इतवार',
-  'monday, mondays, mon, सोमवार',
-  'tuesday, tuesdays, tue, मंगलवार',
-  'wednesday, wednesdays, wed, बुधवार',
-  'thursday, thursdays, thu, गुरुवार, बृहस्पतिवार',
-  'friday, fridays, fri, शुक्रवार',
-  'saturday, saturdays, sat, शनिवार',
-].map(list);
-
-/** Every week, and then the first to the fifth of a month. */
-export const WEEKS = [
-  '',
-  '1st, first, पहला, प्रथम',
-  '2nd, second, दूसरा, द्वितीय',
-  '3rd, third, तीसरा, तृतीय',
-  '4th, fourth, चौथा, चतुर्थ',
-  '5th, fifth, पाँचवाँ, पंचम',
-].map((week) => pairs(', every, all, हर, प्रत्येक', week));
-
-export const SECTION_NAMES: Record<Section, string[]> = {
-  personal: list('personal details, personal information, व्यक्तिगत, व्यक्तिगत विवरण'),
-  education: list('qualification, educational qualification, शिक्षा, शैक्षिक योग्यता, शैक्षणिक योग्यता'),
-  family: list('family details, परिवार, पारिवारिक विवरण'),
-  training: list('training details, प्रशिक्षण'),
-  joining: list('joining details, कार्यग्रहण, कार्यभार ग्रहण, नियुक्ति'),
-  leave: list('leave history, अवकाश, अवकाश विवरण, अवकाश इतिहास'),
-  tour: list('tour history, दौरा, दौरे, दौरा विवरण, दौरा इतिहास'),
-  salary: list('pay, salary details, वेतन, वेतन विवरण'),
-  service: list('service history, सेवा, सेवा विवरण, सेवा इतिहास'),
-};
-
-/** A leave type whose name is in one of these lists also answers to the rest of it. */
-export const LEAVE_NAMES = [
-  'casual leave, casual, CL, आकस्मिक अवकाश, आकस्मिक',
-  'earned leave, earned, EL, अर्जित अवकाश, उपार्जित अवकाश, अर्जित',
-  'half pay leave, half pay, HPL, अर्धवेतन अवकाश, अर्द्धवेतन अवकाश, अर्धवैतनिक अवकाश',
-  'medical leave, medical, चिकित्सा अवकाश, चिकित्सीय अवकाश',
-  'commuted leave, commuted, परिवर्तित अवकाश, लघुकृत अवकाश',
-  'maternity leave, maternity, प्रसूति अवकाश, मातृत्व अवकाश',
-  'child care leave, CCL, बाल्य देखभाल अवकाश, संतान पालन अवकाश',
-].map(list);

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { brokenConstraint, type Database } from '../../../src/database/database.js';
 import { asSource, type Cells } from '../../../src/demo/sheets.js';
-import { loadSources } from '../../../src/import/load/load.js';
+import { fromSources } from '../../../src/import/read-sheets.js';
+import { changeRecords } from '../../../src/personnel/change-records.js';
 import { verifyRecords } from '../../../src/reports/verify.js';
 import { sessionFor } from '../../support/sessions.js';
 import type { LeaveType } from '../model/account.js';
@@ -144,7 +145,9 @@ export function personnelSystem(database: Database) {
 
   /** Imports with `--overwrite`. */
   const tryToLoad = (records: Cells[], now: Date) =>
-    loadSources(database, [asSource('office.xlsx', records)], { overwrite: true, now });
+    database.transaction((transaction) =>
+      changeRecords(transaction, fromSources([asSource('office.xlsx', records)]), { overwrite: true, now }),
+    );
 
   async function load(records: Cells[], now: Date) {
     const report = await tryToLoad(records, now);

@@ -1,0 +1,89 @@
+import { type ImportReport, wireName } from '@employee-records/core/import-messages';
+import { type ReactNode, useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+import { Dialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
+import { type Failure, refusalIn } from '../../services/failure';
+import type { Call } from '../../services/http';
+import { faultText } from '../../strings/format';
+import { useSender } from '../store';
+import { t } from '../strings';
+import type { Typed } from './fields';
+import { deskWords, Preview } from './Preview';
+import { SendingStatus } from './sending';
+
+interface Props<Reply> {
+  title: string;
+  /** What the fields hold at first. Each has the name of its column on the wire, as `employeeCode`. */
+  blank: Typed;
+  fields?(control: Control<Typed>): ReactNode;
+  /** The request for what was typed, with `dryRun` for the preview and then `confirm` to save it. */
+  call(typed: Typed, step: { dryRun: true } | { confirm?: string }): Call<Reply>;
+  /** Shown under the preview, such as an offer that goes with the change. */
+  offers?(preview: Reply, control: Control<Typed>): ReactNode;
+  /** Shown once it is saved. */
+  outcome?(saved: Reply): ReactNode;
+  onClose(): void;
+}
+
+/** Each fault of a refused form, with the name of its field. */
+function faultsIn(failure: Failure | undefined): [field: string, sentence: string][] {
+  const refusal = refusalIn(failure);
+  if (refusal?.code !== 'invalid') return [];
+  const { report } = refusal as { report?: ImportReport };
+  if (!report) return Object.entries(refusal.faults).map(([field, fault]) => [field, faultText(fault)]);
+  return report.faults.map((fault) => [wireName(fault.column ?? ''), deskWords().say(fault)]);
+}
+
+/** A form for personnel records: fill in, preview, confirm. The rules are the server's, as for a file. */
+export function RecordDialog<Reply extends { report: ImportReport }>(props: Props<Reply>) {
+  const { title, blank, fields, call, offers, outcome, onClose } = props;
+  const form = useForm<Typed>({ defaultValues: blank });
+  const [previewing, saving] = [useSender<Reply>({ writes: false }), useSender<Reply>({ writes: true })];
+  const [preview, setPreview] = useState<Reply>();
+  const [unplaced, setUnplaced] = useState<string[]>([]);
+  const sender = preview ? saving : previewing;
+
+  async function send() {
+    const step = preview ? { confirm: preview.report.fingerprint ?? undefined } : { dryRun: true as const };
+    form.clearErrors();
+    const { data, error } = await sender.send(call(form.getValues(), step));
+    const faults = faultsIn(error);
+    for (const [field, message] of faults) if (fields && field in blank) form.setError(field, { message });
+    setUnplaced(faults.flatMap(([field, sentence]) => (fields && field in blank ? [] : [sentence])));
+    if (data || faults.length > 0) setPreview(data);
+  }
+
+  if (saving.data && !saving.data.report.stale) {
+    return (
+      <Dialog title={title} dismiss={{ label: t('translation:common.done'), onPress: onClose }}>
+        <Notice tone="plain" text={t('changes.saved')} />
+        {outcome?.(saving.data)}
+      </Dialog>
+    );
+  }
+  const back =
+    preview && fields
+      ? { label: t('changes.edit'), onPress: () => sender.sending || setPreview(undefined) }
+      : undefined;
+  return (
+    <Dialog
+      title={title}
+      dismiss={back ?? { label: t('translation:common.close'), onPress: () => sender.sending || onClose() }}
+      confirm={{ label: t(preview ? 'confirm' : 'preview'), busy: sender.sending, onPress: send }}
+    >
+      {preview ? (
+        <>
+          <Preview report={preview.report} />
+          {offers?.(preview, form.control)}
+        </>
+      ) : (
+        fields?.(form.control)
+      )}
+      {unplaced.map((sentence) => (
+        <Notice key={sentence} text={sentence} />
+      ))}
+      {faultsIn(sender.error).length === 0 && <SendingStatus sender={sender} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,1 @@
+export const balances = { balances: { title: 'Leave account' } } as const;

@@ -1,0 +1,1 @@
+export const leaveTypes = { leaveTypes: { title: 'Leave types' } } as const;

@@ -1,0 +1,26 @@
+export const upload = {
+  upload: {
+    drop: 'Drop Excel workbooks or CSV files here. Nothing is saved until you confirm.',
+    choose: 'Choose files',
+    remove: 'Remove {{name}}',
+    tooLarge: 'One upload takes at most {{files}} files and {{megabytes}} MB. Send them in parts.',
+    unreadable: 'That could not be read. Choose the files themselves, not a folder.',
+    templates: 'Templates',
+    templatesHelp:
+      'Each opens in Excel with its headings. Format the code columns as Text, so that leading zeros stay, and save it as a workbook.',
+    faults_one: '{{n}} fault. Nothing was saved.',
+    faults_other: '{{n}} faults. Nothing was saved.',
+    fix: 'Put these right in Excel, save, and choose the file again.',
+    more: 'And {{n}} more.',
+    file: 'File',
+    row: 'Row',
+    column: 'Column',
+    value: 'Value',
+    fault: 'What is wrong',
+    notSaved: 'This is what would change. Nothing is saved yet.',
+    unchanged: 'These files change nothing.',
+    stale: 'The records have changed since your preview, so nothing was saved. Read this new preview.',
+    saved: 'Saved.',
+    changes: 'Changes to employees and balances (up to 100 of each)',
+  },
+} as const;

@@ -1,0 +1,4 @@
+import type { Translation } from '../../../strings/translation';
+import type { balances as english } from '../en/balances';
+
+export const balances: Translation<typeof english> = { balances: { title: 'अवकाश खाता' } };

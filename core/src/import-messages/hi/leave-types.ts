@@ -1,0 +1,40 @@
+import type { leaveTypes as english } from '../en/leave-types';
+import type { Translated } from '../topics';
+
+export const leaveTypes: Translated<typeof english> = {
+  faults: {
+    'unknown-type': 'अवकाश का यह प्रकार पहचाना नहीं गया। दर्ज कोड ये हैं: {{codes}}।',
+    'many-types': 'एक विभाग में अवकाश के अधिकतम {{limit}} प्रकार हो सकते हैं।',
+    'no-types': 'अवकाश का यह प्रकार पहचाना नहीं गया। अवकाश के प्रकार पहले, या इसी फ़ाइल के साथ, अपलोड करें।',
+    'limit-without-carrying':
+      '{{type}} में carry_limit है, इसलिए carries_forward "हाँ" होना चाहिए। दोनों में से एक बदलें।',
+    'carrying-without-balance':
+      '{{type}} का अपना कोई शेष नहीं है जो अग्रेनीत हो। carries_forward बदलें, या needs_balance और charged_to।',
+    'charged-without-balance':
+      '{{type}} में charged_to है, इसलिए needs_balance "हाँ" होना चाहिए। दोनों में से एक बदलें।',
+    'rate-without-other-type': '{{type}} में charge_rate है, इसलिए charged_to में कोई दूसरा प्रकार लिखें।',
+    'charged-to-no-balance': '{{type}} के दिन {{other}} से कटते हैं, पर उसका अपना कोई शेष नहीं होगा।',
+    'no-own-balance': '{{type}} का अपना कोई शेष नहीं है, इसलिए इसमें प्रारंभिक शेष या जमा दर्ज नहीं होता।',
+    'alters-balance':
+      'इससे {{employee}}, {{type}} {{year}} का शेष बदलता है: उपलब्ध दिन {{before}} से {{after}} हो जाएँगे। [[overwrite]]',
+    'carrying-into-stated':
+      '{{type}} के आने वाले वर्षों के प्रारंभिक शेष पहले से दर्ज हैं ({{count}}, जैसे {{year}} में {{employee}} का), और उनके ऊपर कुछ अग्रेनीत नहीं होता। यदि वे केवल जमा के दिन हैं, तो हर प्रारंभिक शेष में "हटाएँ" लिखें और वे दिन "अवकाश जमा" में अपलोड करें। [[overwrite]]',
+  },
+  notes: {
+    'types-read': 'अवकाश के प्रकार इस तरह पढ़े गए: {{types}}।',
+  },
+  fields: {
+    code: 'कोड',
+    name_hi: 'हिन्दी में नाम',
+    allows_half_day: 'आधा दिन',
+    max_days_per_application: 'एक बार में अधिकतम दिन',
+    carries_forward: 'अगले वर्ष में जुड़ता है',
+    carry_limit: 'आगे ले जाने की सीमा',
+    counts_holidays: 'छुट्टियाँ गिनी जाती हैं',
+    needs_balance: 'शेष ज़रूरी है',
+    charged_to: 'किस शेष से कटता है',
+    charge_rate: 'हर दिन पर कटने वाले दिन',
+    offered: 'उपलब्ध',
+  },
+  remedies: {},
+};

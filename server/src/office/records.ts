@@ -1,0 +1,42 @@
+import { wireName, type ImportReport } from '@employee-records/core/import-messages';
+import { changeRecords } from '../personnel/change-records.js';
+import type { LoadOptions } from '../personnel/load.js';
+import { percentOf } from '../personnel/progress.js';
+import type { Supply } from '../personnel/rows.js';
+import { Refused } from '../refused.js';
+import { clerkOf } from './clerks.js';
+import { scopeSql } from './scope.js';
+import type { Desk } from './write.js';
+
+export const wasSaved = ({ dryRun, stale, faultCount }: ImportReport): boolean =>
+  !dryRun && !stale && faultCount === 0;
+
+/** Previews or saves a clerk's rows, from an upload or a form, within the clerk's scope. */
+export async function changeAtDesk(desk: Desk, rows: Supply, options: LoadOptions): Promise<ImportReport> {
+  const { transaction, clerk, now } = desk;
+  const { id, underId } = clerk;
+  const report = await changeRecords(transaction, rows, {
+    ...options,
+    now,
+    clerk: {
+      ...clerk,
+      clerks: 'select employee_id from clerks',
+      scope: underId === null ? null : (employees) => scopeSql(underId, employees),
+    },
+    onProgress: (phase, share) => desk.reportProgress(percentOf(phase, share)),
+  });
+  // A change can wait long for its turn, and the clerk may have been removed meanwhile.
+  if (wasSaved(report) && (await clerkOf(transaction, id)).underId !== underId)
+    throw new Refused({ code: 'not-allowed' });
+  return report;
+}
+
+/** The same for a form, whose faults refuse the request. The refusal has them in its `report`. */
+export async function submitForm(desk: Desk, rows: Supply, options: LoadOptions): Promise<ImportReport> {
+  const report = await changeAtDesk(desk, rows, options);
+  if (report.faultCount === 0) return report;
+  const faults = Object.fromEntries(
+    report.faults.map(({ column }) => [wireName(column ?? 'row'), { code: 'not-valid' as const }]),
+  );
+  throw new Refused(Object.assign({ code: 'invalid' as const, faults }, { report }));
+}

@@ -1,0 +1,170 @@
+import type { LeaveType } from '@employee-records/core';
+import { message, wireName } from '@employee-records/core/import-messages';
+import { firstFew, quoted } from '../faults.js';
+import { LIMITS } from '../limits.js';
+import { codesByName, type NamedType } from './names.js';
+import { simplify } from '@employee-records/core/typed-values';
+import { createTempTable, mayOverwrite, note, reportRows, type Load, type Plan } from '../load.js';
+import { mergeByKey } from '../merge.js';
+
+/** Each setting's type, and what a new leave type has when its file lacks the column. */
+const SETTINGS = {
+  name: ['text', 'null'],
+  name_hi: ['text', 'null'],
+  allows_half_day: ['boolean', 'false'],
+  max_days_per_application: ['integer', 'null'],
+  carries_forward: ['boolean', 'false'],
+  carry_limit: ['numeric', 'null'],
+  counts_holidays: ['boolean', 'true'],
+  needs_balance: ['boolean', 'true'],
+  charged_to: ['text', 'null'],
+  charge_rate: ['integer', '1'],
+  offered: ['boolean', 'true'],
+};
+const NAMES = Object.keys(SETTINGS);
+
+/** An absent column keeps what is stored, so a file from before a setting existed does not reset it. */
+const rowsAsTypes = `
+  select m.place, coalesce(t.code, m.key_code) as code, t.code is null as is_new,
+    ${Object.entries(SETTINGS).map(
+      ([name, [type, initial]]) =>
+        `case when m.${name} is null then coalesce(t.${name}, ${initial}) else nullif(m.${name}, '')::${type} end as ${name}`,
+    )}
+  from merged_leave_types m full join leave_types t on upper(t.code) = m.key_code`;
+
+export const hasOwnBalance = (type: string): string =>
+  `(${type}.needs_balance and ${type}.charged_to is null)`;
+
+/** Reads `leave_types`, or `known_leave_types`, which has them as the import would leave them. */
+export function readTypes(load: Load, table: 'leave_types' | 'known_leave_types'): Promise<LeaveType[]> {
+  const fields = NAMES.map((name) => `${name} as "${wireName(name)}"`);
+  return load.transaction.query(
+    `select code, ${fields} from ${table} order by code limit ${LIMITS.leaveTypes}`,
+  );
+}
+
+/** Puts codes in a column that names leave types, as in `C.L.` or `Earned Leave`, and reports what is left. */
+export async function resolveLeaveTypes(load: Load, table: string, column = 'leave_type'): Promise<void> {
+  const { transaction } = load;
+  const unknown = `${table} s where s.${column} <> ''
+    and not exists (select from known_leave_types t where upper(t.code) = upper(s.${column}))`;
+  const written = await transaction.query<{ text: string }>(
+    `select distinct ${column} as text from ${unknown} order by 1 limit ${10 * LIMITS.leaveTypes}`,
+  );
+  if (written.length === 0) return;
+
+  const types = await transaction.query<NamedType>(
+    `select code, coalesce(name, '') as name, name_hi from known_leave_types order by 1 limit ${LIMITS.leaveTypes}`,
+  );
+  const codes = codesByName(types);
+  const found = written
+    .map(({ text }) => ({ text, code: codes.get(simplify(text)) }))
+    .filter(({ code }) => code);
+  if (found.length > 0) {
+    await transaction.query(
+      `update ${table} s set ${column} = found.code
+       from json_to_recordset($1::text::json) found (text text, code text) where s.${column} = found.text`,
+      [JSON.stringify(found)],
+    );
+    note(
+      load,
+      message('types-read', { types: firstFew(found.map(({ text, code }) => `${quoted(text)} → ${code}`)) }),
+    );
+  }
+  if (!load.readInFull) return;
+  await reportRows(load, column, `select place, ${column} as value from ${unknown}`, () =>
+    types.length > 0
+      ? message('unknown-type', { codes: firstFew(types.map(({ code }) => code)) })
+      : message('no-types'),
+  );
+}
+
+/** Reports the rows of a planned table that would give days to a type that keeps none. */
+export function reportTypesWithoutBalance(load: Load, rows: string): Promise<void> {
+  return reportRows<{ value: string }>(
+    load,
+    'leave_type',
+    `select p.place, t.code as value from ${rows} p join known_leave_types t on t.code = p.leave_type_code where not ${hasOwnBalance('t')}`,
+    ({ value }) => message('no-own-balance', { type: value }),
+  );
+}
+
+const CONTRADICTIONS = [
+  ['limit-without-carrying', 'carry_limit', 'carry_limit is not null and not carries_forward'],
+  ['carrying-without-balance', 'carries_forward', `carries_forward and not ${hasOwnBalance('t')}`],
+  ['charged-without-balance', 'charged_to', 'charged_to is not null and not needs_balance'],
+  ['rate-without-other-type', 'charge_rate', 'charge_rate <> 1 and charged_to is null'],
+] as const;
+
+async function reportContradictions(load: Load): Promise<void> {
+  for (const [code, column, condition] of CONTRADICTIONS) {
+    await reportRows<{ type: string }>(
+      load,
+      column,
+      `select place, null as value, code as type from planned_leave_types t where ${condition}`,
+      ({ type }) => message(code, { type }),
+    );
+  }
+  await reportRows<{ type: string; other: string }>(
+    load,
+    'charged_to',
+    `select coalesce(t.place, other.place) as place, null as value, t.code as type, other.code as other
+     from known_leave_types t join known_leave_types other on other.code = t.charged_to where not ${hasOwnBalance('other')}`,
+    ({ type, other }) => message('charged-to-no-balance', { type, other }),
+  );
+}
+
+/** Offices used to load January's credit as next year's opening, which would now shut out what is carried. */
+function reportCarryingIntoStatedYears(load: Load): Promise<void> {
+  return reportRows<{ type: string; count: number; employee: string; year: number }>(
+    load,
+    'carries_forward',
+    `select distinct on (p.code) p.place, null as value, p.code as type, e.employee_code as employee, o.year,
+       count(*) over (partition by p.code)
+     from planned_leave_types p join leave_types t using (code)
+     join opening_balances o on o.leave_type_code = p.code and o.year > ${load.options.thisYear}
+     join employees e on e.id = o.employee_id
+     where p.carries_forward and not t.carries_forward order by p.code, o.year, e.employee_code`,
+    ({ type, count, employee, year }) => message('carrying-into-stated', { type, count, employee, year }),
+  );
+}
+
+export async function planLeaveTypes(load: Load): Promise<Plan> {
+  const settingsOf = (row: string) => NAMES.map((name) => `${row}.${name}`).join(', ');
+  await mergeByKey(load, {
+    table: 'leave_types',
+    key: { code: 'upper(code)' },
+    keyNames: ['code'],
+    values: NAMES,
+    codes: ['charged_to'],
+  });
+  await createTempTable(load, 'known_leave_types', rowsAsTypes);
+  await reportRows(
+    load,
+    'code',
+    `select max(place) as place, null as value from known_leave_types having count(*) > ${LIMITS.leaveTypes} and bool_or(is_new)`,
+    () => message('many-types', { limit: LIMITS.leaveTypes }),
+  );
+  await resolveLeaveTypes(load, 'known_leave_types', 'charged_to');
+  await load.transaction.script(`
+    update known_leave_types t set charged_to = nullif(other.code, t.code)
+    from known_leave_types other where upper(other.code) = upper(t.charged_to)`);
+  await createTempTable(
+    load,
+    'planned_leave_types',
+    `select p.* from known_leave_types p left join leave_types t using (code)
+     where p.is_new or (${settingsOf('p')}) is distinct from (${settingsOf('t')})`,
+  );
+  await reportContradictions(load);
+  if (!mayOverwrite(load)) await reportCarryingIntoStatedYears(load);
+
+  return {
+    added: 'planned_leave_types where is_new',
+    changed: 'planned_leave_types where not is_new',
+    previewed: '(select p, t from planned_leave_types p left join leave_types t using (code))',
+    apply: () =>
+      load.transaction.script(`
+        insert into leave_types (code, ${NAMES}) select code, ${NAMES} from planned_leave_types
+        on conflict (code) do update set (${NAMES}) = (${settingsOf('excluded')})`),
+  };
+}

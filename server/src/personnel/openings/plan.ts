@@ -1,0 +1,76 @@
+import { message } from '@employee-records/core/import-messages';
+import { LIMITS } from '../limits.js';
+import { REMOVE } from '@employee-records/core/typed-values';
+import { CLERK_ID, leaveOutOwnRows } from '../clerk-limits.js';
+import { firstFewOf, createTempTable, note, reportRows, type Load, type Plan } from '../load.js';
+import { reportUnknownEmployees } from '../employees/known.js';
+import { reportTypesWithoutBalance, resolveLeaveTypes } from '../leave-types/plan.js';
+import { mergeByKey } from '../merge.js';
+
+const sameYear = '(o.employee_id, o.leave_type_code, o.year) = (p.employee_id, p.leave_type_code, p.year)';
+
+async function noteFutureOpenings(load: Load): Promise<void> {
+  const balances = await firstFewOf(
+    load,
+    `select t.code || ' ' || year from planned_openings p join known_leave_types t on t.code = p.leave_type_code
+     where t.carries_forward and stored is null and year > ${load.options.thisYear}`,
+  );
+  if (balances.length > 0) note(load, message('future-openings', { balances }));
+}
+
+/** Makes `planned_openings`, where a null `opening` removes the stored one. */
+export async function planOpenings(load: Load): Promise<Plan> {
+  await resolveLeaveTypes(load, 'staged_openings');
+  await mergeByKey(load, {
+    table: 'openings',
+    key: { employee: 'upper(employee_code)', type: 'upper(leave_type)', year: 'year' },
+    keyNames: ['employee_code', 'leave_type', 'year'],
+    values: ['opening'],
+  });
+  await reportUnknownEmployees(load, 'staged_openings');
+  await createTempTable(
+    load,
+    'planned_openings',
+    `select p.*, o.opening as stored from (
+       select m.place, k.id as employee_id, k.employee_code, k.is_new, t.code as leave_type_code, m.key_year as year,
+         nullif(m.opening, '${REMOVE}')::numeric as opening
+       from merged_openings m
+       join known_employees k on k.key = m.key_employee
+       join known_leave_types t on upper(t.code) = m.key_type
+       where m.opening is not null
+     ) p left join opening_balances o on ${sameYear}
+     where p.opening is distinct from o.opening`,
+  );
+  await leaveOutOwnRows(load, 'openings', `planned_openings where employee_id = ${CLERK_ID}`);
+  // Checked only where a row changes something, so that an export of what was written by SQL reads back.
+  await reportRows(
+    load,
+    'opening',
+    'select place, trim_scale(opening)::text as value from planned_openings where opening < 0',
+    () => message('negative-days'),
+  );
+  const stated = '(select * from planned_openings where opening is not null)';
+  await reportRows(
+    load,
+    'year',
+    `select distinct place, year::text as value from ${stated} p where year > ${load.options.thisYear + LIMITS.yearsAhead}`,
+    () => message('far-ahead', { limit: LIMITS.yearsAhead }),
+  );
+  await reportTypesWithoutBalance(load, stated);
+  await noteFutureOpenings(load);
+
+  return {
+    added: 'planned_openings where stored is null',
+    changed: 'planned_openings where opening <> stored',
+    removed: 'planned_openings where opening is null',
+    previewed: '(select employee_code, leave_type_code, year, opening, stored from planned_openings)',
+    touched: 'planned_openings',
+    apply: () =>
+      load.transaction.script(`
+        delete from opening_balances o using planned_openings p where p.opening is null and ${sameYear};
+        update opening_balances o set opening = p.opening from planned_openings p where p.opening <> p.stored and ${sameYear};
+        insert into opening_balances (employee_id, leave_type_code, year, opening)
+        select employee_id, leave_type_code, year, opening from planned_openings
+        where stored is null order by employee_id`),
+  };
+}
