@@ -5,15 +5,15 @@ import { accountRoutes } from './accounts/routes.js';
 import { applicationRoutes } from './applications/routes.js';
 import { balanceRoutes } from './leave-account/routes.js';
 import { changeRoutes } from './changes/routes.js';
-import { prepared } from './database/database.js';
+import { checkHealth } from './database/schema-checks.js';
 import { MINUTE } from './durations.js';
 import { serviceBookRoutes } from './service-book/routes.js';
 import type { Accounts } from './accounts/accounts.js';
 import type { Context } from './context.js';
 import type { Api } from './http/api.js';
 import { guardRoutes } from './http/access.js';
-import { authenticate } from './accounts/caller.js';
-import { requireClerk } from './office/clerks.js';
+import { idOf } from './accounts/caller.js';
+import { clerkOf } from './office/clerks.js';
 import { officeRoutes } from './office/routes.js';
 import { describeRoutes } from './http/openapi.js';
 import { readBodiesAsJson, useWireSchemas } from './http/parsing.js';
@@ -27,7 +27,6 @@ export interface Services extends Context {
 }
 
 const LARGEST_BODY = 64 * 1024;
-const ping = prepared('select 1');
 
 /** For every reply. The web build's pages and files replace these with their own. */
 function safeHeaders({ trustProxy }: Settings) {
@@ -43,9 +42,10 @@ async function apiRoutes(api: Api, services: Services): Promise<void> {
     reply.header('content-security-policy', "default-src 'none'; frame-ancestors 'none'");
     done();
   });
-  guardRoutes(api, {
-    employee: (request) => authenticate(services, request),
-    clerk: (request) => requireClerk(services, request),
+  guardRoutes(api, services.now, {
+    employee: (request) => idOf(services.database, request.caller),
+    clerk: async (request) =>
+      (request.clerk = await clerkOf(services.database, await idOf(services.database, request.caller))),
   });
   await describeRoutes(api);
 
@@ -54,9 +54,12 @@ async function apiRoutes(api: Api, services: Services): Promise<void> {
     '/health',
     {
       config: { access: 'anyone' },
-      schema: { summary: 'Whether the database answers', response: { 200: healthy } },
+      schema: {
+        summary: 'Whether the database answers, with the schema of this release',
+        response: { 200: healthy },
+      },
     },
-    () => services.database.query(ping).then(() => ({ status: 'ok' as const })),
+    () => checkHealth(services.database).then(() => ({ status: 'ok' as const })),
   );
 
   accountRoutes(api, services, services.accounts);
@@ -101,7 +104,7 @@ export async function buildServer(
   await app.register((web) => webRoutes(web, settings));
   await app.register((api: Api) => {
     extendApi?.(api);
-    return apiRoutes(api, services);
+    return apiRoutes(api, { cache: {}, ...services });
   });
   return app;
 }

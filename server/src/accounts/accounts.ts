@@ -1,6 +1,6 @@
 import type { LoginReply, LoginRequest, PasswordRequest, Tokens } from '@employee-records/core';
 import type { Context } from '../context.js';
-import type { Caller } from './caller.js';
+import type { Session } from './caller.js';
 import { changePassword } from './change-password.js';
 import { endSession, refreshSession } from './sessions.js';
 import { signIn, type Device } from './sign-in.js';
@@ -9,15 +9,15 @@ import { signIn, type Device } from './sign-in.js';
 export interface Accounts {
   login(request: LoginRequest, device: Device): Promise<LoginReply>;
   refresh(refreshToken: string): Promise<Tokens>;
-  logout(caller: Caller): Promise<void>;
-  changePassword(caller: Caller, request: PasswordRequest): Promise<void>;
+  logout(session: Session): Promise<void>;
+  changePassword(session: Session, request: PasswordRequest): Promise<void>;
 }
 
 export function storedAccounts(context: Context): Accounts {
   return {
     login: (request, device) => signIn(context, request, device),
     refresh: (refreshToken) => refreshSession(context, refreshToken),
-    logout: (caller) => endSession(context, caller.sessionId),
-    changePassword: (caller, request) => changePassword(context, caller, request),
+    logout: (session) => endSession(context, session.sessionId),
+    changePassword: (session, request) => changePassword(context, session, request),
   };
 }

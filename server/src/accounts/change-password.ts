@@ -2,7 +2,7 @@ import { invalid, newPasswordFault, type PasswordRequest } from '@employee-recor
 import { prepared, type Call, type Decision } from '../database/database.js';
 import { Refused } from '../refused.js';
 import type { Context } from '../context.js';
-import type { Caller } from './caller.js';
+import type { Session } from './caller.js';
 import { opens, stillSignedIn } from './links.js';
 import { withAccountLocked } from './lock.js';
 import { passwords } from './secrets.js';
@@ -34,7 +34,7 @@ interface CredentialsRow extends Failures {
   password_hash: string | null;
 }
 
-export function checkNewPassword({ employeeCode }: Caller, newPassword: string): void {
+export function checkNewPassword({ employeeCode }: Session, newPassword: string): void {
   const fault = newPasswordFault(newPassword, employeeCode);
   if (fault) throw new Refused(invalid('newPassword', fault));
 }
@@ -45,11 +45,11 @@ export function checkNewPassword({ employeeCode }: Caller, newPassword: string):
  */
 export async function changePassword(
   { database, now }: Context,
-  caller: Caller,
+  session: Session,
   { currentPassword, newPassword }: PasswordRequest,
 ): Promise<void> {
-  checkNewPassword(caller, newPassword);
-  const { employeeId, employeeCode, sessionId, subject } = caller;
+  checkNewPassword(session, newPassword);
+  const { employeeId, employeeCode, sessionId, subject } = session;
   const attempt: Attempt = { employeeCode, address: employeeId, secret: 'current password' };
   const read: Call = [readCredentials, [...attemptValues(attempt, now()), sessionId]];
 
@@ -76,7 +76,7 @@ export async function changePassword(
   const outcome = await withAccountLocked(database, subject, read, settle);
   // Most likely by this request's own earlier try, which was only slow.
   if (outcome === 'overtaken')
-    return changePassword({ database, now }, caller, { currentPassword, newPassword });
+    return changePassword({ database, now }, session, { currentPassword, newPassword });
   if (outcome === 'refused') {
     throw new Refused(invalid('currentPassword', { code: currentPassword ? 'wrong-password' : 'required' }));
   }

@@ -5,7 +5,8 @@ import type { Queryable } from '../database/database.js';
 export const employeeJson = (row: string): string => `json_build_object(
   'id', ${row}.id, 'employeeCode', ${row}.employee_code, 'authSubject', ${row}.auth_subject,
   'name', ${row}.name, 'designation', ${row}.designation, 'office', ${row}.office,
-  'department', ${row}.department, 'reportingOfficerId', ${row}.reporting_officer_id, 'active', ${row}.active)`;
+  'department', ${row}.department, 'reportingOfficerId', ${row}.reporting_officer_id, 'active', ${row}.active,
+  'joinedOn', ${row}.joined_on, 'leftOn', ${row}.left_on)`;
 
 /** SQL for the wire's `Person`, from a row of `employees`. */
 export const personJson = (row: string): string => `json_build_object(

@@ -1,13 +1,13 @@
 import { dateInIndia, type Me } from '@employee-records/core';
 import type { Context } from '../context.js';
-import { callerQuery, readAsCaller } from './caller.js';
+import { callerRead, type Caller } from './caller.js';
 import { employeeJson, reportingOfficerOf } from './employee.js';
 import { applicantsTag, personnelTag } from './personnel-tag.js';
 
 const countPending = (role: string, kind: string) =>
   `(select count(*) from applications where ${role} = caller.id and kind = '${kind}' and status = 'pending')`;
 
-const readMeStatement = callerQuery(`
+const readProfile = callerRead<MeRow>(`
   select ${employeeJson('caller')} as employee, ${reportingOfficerOf('caller')} as "reportingOfficer",
     exists (select from employees where reporting_officer_id = caller.id and active and id <> caller.id)
       as "hasSubordinates",
@@ -22,8 +22,8 @@ const readMeStatement = callerQuery(`
 type MeRow = Pick<Me, 'employee' | 'reportingOfficer' | 'isClerk' | 'personnelTag' | 'applicantsTag'> &
   Omit<Me['counts'], 'pendingApprovals'> & { hasSubordinates: boolean };
 
-export async function readMe(context: Context, accessToken: string): Promise<Me> {
-  const [row] = await readAsCaller<MeRow>(context, accessToken, readMeStatement);
+export async function readMe(context: Context, caller: Caller): Promise<Me> {
+  const [row] = await readProfile(context.database, caller);
   const { employee, reportingOfficer, hasSubordinates, isClerk, personnelTag, applicantsTag, ...counts } =
     row;
   const pendingApprovals = counts.pendingLeaveApprovals + counts.pendingTourApprovals;

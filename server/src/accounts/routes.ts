@@ -1,9 +1,9 @@
 import { loginRequest, passwordRequest, refreshRequest } from '@employee-records/core';
 import { loginReply, me, tokens } from '@employee-records/core/replies';
 import { idempotencyHeaders, noContent, type Api } from '../http/api.js';
-import { bearerToken } from '../http/access.js';
 import type { Context } from '../context.js';
 import type { Accounts } from './accounts.js';
+import { sessionOf } from './caller.js';
 import { readMe } from './me.js';
 
 export function accountRoutes(api: Api, context: Context, accounts: Accounts): void {
@@ -35,7 +35,7 @@ export function accountRoutes(api: Api, context: Context, accounts: Accounts): v
     '/auth/logout',
     { config: { access: 'employee' }, schema: { summary: 'Sign out', response: noContent } },
     async (request, reply) => {
-      await accounts.logout(request.caller);
+      await accounts.logout(await sessionOf(context.database, request.caller));
       return reply.code(204).send(null);
     },
   );
@@ -47,7 +47,7 @@ export function accountRoutes(api: Api, context: Context, accounts: Accounts): v
       schema: { summary: 'Set a new password', body: passwordRequest, response: noContent },
     },
     async (request, reply) => {
-      await accounts.changePassword(request.caller, request.body);
+      await accounts.changePassword(await sessionOf(context.database, request.caller), request.body);
       return reply.code(204).send(null);
     },
   );
@@ -55,9 +55,9 @@ export function accountRoutes(api: Api, context: Context, accounts: Accounts): v
   api.get(
     '/me',
     {
-      config: { access: 'employee-in-query' },
+      config: { access: 'employee' },
       schema: { summary: 'The signed-in employee', response: { 200: me } },
     },
-    (request) => readMe(context, bearerToken(request)),
+    (request) => readMe(context, request.caller),
   );
 }

@@ -8,7 +8,7 @@ import { buildServer } from '../server.js';
 import { readSettings, type Settings } from '../http/settings.js';
 import { drain, listen, origins, stopSignal, type Address } from './listen.js';
 import { hostOption, portOption, wholeNumber } from './options.js';
-import { databaseUrl, withDatabase } from './with-database.js';
+import { databaseUrl, withUpgradedDatabase } from './with-database.js';
 import { runAsWorker, startWorkers } from './workers.js';
 
 type Options = Address & { workers: number };
@@ -25,7 +25,7 @@ async function startServer(address: Address, settings: Settings) {
 async function serve(options: Options): Promise<void> {
   const settings = readSettings();
   if (cluster.isWorker) return runAsWorker(() => startServer(options, settings));
-  await withDatabase(async (database) => {
+  await withUpgradedDatabase(async (database) => {
     const stopping = stopSignal();
     const server = await (options.workers === 1
       ? startServer(options, settings)

@@ -2,8 +2,9 @@ import { CommandError } from '../command-error.js';
 import type { Database } from '../database/database.js';
 import { migrate } from '../database/migrate.js';
 import { openPostgres } from '../database/postgres.js';
-import { requireSchema, requireWholeSchema } from '../database/schema-checks.js';
+import { requireOwnSchema, requireWholeSchema } from '../database/schema-checks.js';
 import { DATABASE_URL_ADVICE, fromEnvironment } from '../environment.js';
+import { printable } from '../text.js';
 
 export function databaseUrl(): string {
   const url = fromEnvironment('DATABASE_URL');
@@ -11,24 +12,32 @@ export function databaseUrl(): string {
   return url;
 }
 
-const migratedAfter =
-  (check?: (database: Database) => Promise<unknown>) =>
-  async <Result>(work: (database: Database) => Promise<Result>): Promise<Result> => {
+type Work<Result> = (database: Database) => Promise<Result>;
+
+/** Opens the database of DATABASE_URL, prepares it, and closes it after the work. Its schema must then be ours. */
+const preparedBy =
+  (prepare?: Work<unknown>) =>
+  async <Result>(work: Work<Result>): Promise<Result> => {
     const database = openPostgres(databaseUrl());
     try {
-      await check?.(database);
-      await migrate(database);
+      await prepare?.(database);
+      await requireOwnSchema(database);
       return await work(database);
     } finally {
       await database.close();
     }
   };
 
-/** Runs a command against the migrated database of DATABASE_URL, and closes it afterwards. */
-export const withDatabase = migratedAfter();
+/** For `serve` alone. */
+export const withUpgradedDatabase = preparedBy(async (database) => {
+  for (const line of await migrate(database)) console.log(printable(line));
+});
 
-/** The same, but leaves an empty database empty, since a schema would block a restore into it. */
-export const withExistingDatabase = migratedAfter(requireSchema);
+/** Gives an empty database its tables. */
+export const withDatabase = preparedBy((database) => migrate(database, { onlyIfEmpty: true }));
+
+/** Leaves an empty database empty, since a schema would block a restore into it. */
+export const withExistingDatabase = preparedBy();
 
 /** The same, and also refuses one whose restore stopped part of the way. */
-export const withWholeDatabase = migratedAfter(requireWholeSchema);
+export const withWholeDatabase = preparedBy(requireWholeSchema);

@@ -1,14 +1,44 @@
 import { createHash } from 'node:crypto';
 
-/** A short, index-driven statement of the API, which PostgreSQL plans once per connection. */
-export interface Prepared {
-  name: string;
+/** By position for `$1`, or by name for `$fromDate`. One statement uses only one of the two. */
+export type Values = unknown[] | object;
+
+interface Numbered {
   text: string;
+  /** The name that each position had. */
+  valueNames: string[];
+}
+
+/** A short, index-driven statement of the API, which PostgreSQL plans once per connection. */
+export interface Prepared extends Numbered {
+  name: string;
+}
+
+function numbered(text: string): Numbered {
+  const placeholder = /(?<=(?<!\$)\$)[a-z]\w*/g;
+  const valueNames = [...new Set(text.match(placeholder))];
+  return { text: text.replace(placeholder, (name) => String(valueNames.indexOf(name) + 1)), valueNames };
 }
 
 export function prepared(text: string): Prepared {
-  return { name: createHash('sha256').update(text).digest('hex').slice(0, 16), text };
+  return { name: createHash('sha256').update(text).digest('hex').slice(0, 16), ...numbered(text) };
 }
+
+/** A statement as the drivers take it, with its values by position. */
+export function forDriver(statement: string | Prepared, values: Values = []) {
+  const name = typeof statement === 'string' ? undefined : statement.name;
+  if (Array.isArray(values)) {
+    return { name, text: typeof statement === 'string' ? statement : statement.text, values };
+  }
+  const { text, valueNames } = typeof statement === 'string' ? numbered(statement) : statement;
+  const valueOf = (valueName: string) => {
+    if (!(valueName in values)) throw new Error(`No value was given for $${valueName}.`);
+    return (values as Record<string, unknown>)[valueName];
+  };
+  return { name, text, values: valueNames.map(valueOf) };
+}
+
+export type BoundStatement = readonly [statement: Prepared, values: Values];
 
 export type Call = readonly [statement: Prepared, values: unknown[]];
 
@@ -29,7 +59,7 @@ export function withNamedValues(text: string): (...sources: Record<string, unkno
 
 /** Pass JSON values as text, written `$1::text::json`, so that both drivers send the same bytes. */
 export interface Queryable {
-  query<Row>(statement: string | Prepared, values?: unknown[]): Promise<Row[]>;
+  query<Row>(statement: string | Prepared, values?: Values): Promise<Row[]>;
 }
 
 export type CopySource = AsyncIterable<string | Uint8Array> | Iterable<string | Uint8Array>;
@@ -41,10 +71,13 @@ export interface Transaction extends Queryable {
   copyFrom(target: string, source: CopySource, format?: 'text' | 'csv'): Promise<void>;
 }
 
-export interface Decision<Result> {
-  write?: Call;
-  result: Result;
-}
+/** What to write, if anything, and the result: known beforehand, or made from the rows that the write returns. */
+export type Decision<Result> =
+  | { write?: BoundStatement; result: Result }
+  | { write: BoundStatement; resultFrom(written: never[]): Result };
+
+export const resultOf = <Result>(decision: Decision<Result>, written: never[] = []): Result =>
+  'result' in decision ? decision.result : decision.resultFrom(written);
 
 export interface Database extends Queryable {
   /** Commits when `work` resolves and rolls back when it throws. Inside it, use only the transaction. */
@@ -54,8 +87,8 @@ export interface Database extends Queryable {
    * own because a statement's snapshot is taken before any lock that it waits for.
    */
   readThenWrite<Row, Result>(
-    lock: Call,
-    read: Call,
+    lock: BoundStatement,
+    read: BoundStatement,
     decide: (rows: Row[]) => Decision<Result>,
   ): Promise<Result>;
   close(): Promise<void>;

@@ -1,11 +1,11 @@
 /** Rows as one list for each column. */
-export type Table<Row> = { [Field in keyof Row]: Row[Field][] };
+export type Columns<Row> = { [Field in keyof Row]: Row[Field][] };
 
 /**
- * SQL for the rows of `select columns from…` as one value, a `Table`. PostgreSQL writes lists as JSON
+ * SQL for the rows of `select columns from…` as one value, a `Columns`. PostgreSQL writes lists as JSON
  * several times faster than it writes objects.
  */
-export function asTable(columns: Record<string, string>, from: string): string {
+export function asColumns(columns: Record<string, string>, from: string): string {
   const lists = Object.fromEntries(
     Object.keys(columns).map((field) => [field, `coalesce(array_agg("${field}"), '{}')`]),
   );
@@ -17,9 +17,9 @@ export const selectList = (columns: Record<string, string>): string =>
     .map(([field, value]) => `${value} as "${field}"`)
     .join(', ');
 
-export function rowAt<Row>(table: Table<Row>, index: number): Row {
+export function rowAt<Row>(columns: Columns<Row>, index: number): Row {
   const row: Partial<Row> = {};
-  for (const field in table) row[field] = table[field][index];
+  for (const field in columns) row[field] = columns[field][index];
   return row as Row;
 }
 
@@ -30,3 +30,5 @@ export const jsonObject = (columns: Record<string, string>): string =>
 
 /** SQL for a timestamp as the API writes it. The session's time zone is UTC. */
 export const isoInstant = (value: string): string => `to_char(${value}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+export { asColumns as asTable, type Columns as Table };

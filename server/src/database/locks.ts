@@ -5,6 +5,7 @@ export const advisoryLocks = {
   import: 3,
   account: 4,
   newCodes: 5,
+  forwarding: 6,
   deskRequest: 9,
 } as const;
 

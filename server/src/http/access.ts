@@ -2,25 +2,31 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refused } from '../refused.js';
 import { refusalFor } from './problems.js';
 
-/**
- * Who may call a route. `employee-in-query` admits the same people as `employee`, and saves a hot call one
- * round trip: its own statement, a `callerQuery`, checks the session.
- */
+/** Who may call a route. */
 export type Access = 'anyone' | 'employee' | 'employee-in-query' | 'clerk';
+
+/** Whoever holds an access token. Only the database can say who that is, or that the session is over. */
+export interface TokenHolder {
+  accessToken: string;
+  at: Date;
+  /** Whether a statement has been made to check the session. */
+  checked: boolean;
+}
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
   }
   interface FastifyRequest {
-    /** Has run before the handler. One that reads a streamed body itself runs it again afterwards. */
+    /** Set on every route but those for `anyone`. */
+    caller: TokenHolder & { employeeId: string };
+    /** For a handler that reads a streamed body itself, to call afterwards. */
     checkAccess(): Promise<void>;
-    accessChecked: boolean;
   }
 }
 
-/** Each throws `Refused`, or notes on the request who is calling. `clerk` runs after `employee`. */
-export type AccessChecks = Record<'employee' | 'clerk', (request: FastifyRequest) => Promise<void>>;
+/** Each throws `Refused` for a caller who is not one. */
+export type AccessChecks = Record<'employee' | 'clerk', (request: FastifyRequest) => Promise<unknown>>;
 
 export function bearerToken(request: FastifyRequest): string {
   const token = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -28,32 +34,50 @@ export function bearerToken(request: FastifyRequest): string {
   return token;
 }
 
-const badRequests = ['malformed', 'too-large', 'invalid'];
+/**
+ * Holds every route added after this to its `config.access`. One without any is never served.
+ *
+ * An employee's session is checked by the first statement made for the caller, which saves most calls one of
+ * their two round trips. If a request ends without such a statement, the session is checked before the reply.
+ */
+export function guardRoutes(api: FastifyInstance, now: () => Date, checks: AccessChecks): void {
+  function noteCaller(request: FastifyRequest) {
+    request.caller = { accessToken: bearerToken(request), at: now(), checked: false } as never;
+  }
+  const isUnchecked = (request: FastifyRequest) =>
+    !['anyone', 'employee-in-query'].includes(request.routeOptions.config.access!) &&
+    !request.caller?.checked;
 
-/** Holds every route added after this to its `config.access`. One without any is never served. */
-export function guardRoutes(api: FastifyInstance, checks: AccessChecks): void {
-  api.decorateRequest('accessChecked', false);
+  api.decorateRequest('caller');
   api.decorateRequest('checkAccess', async function () {
-    this.accessChecked = true;
-    const { access } = this.routeOptions.config;
-    if (access !== 'anyone') await checks.employee(this);
-    if (access === 'clerk') await checks.clerk(this);
+    noteCaller(this);
+    await checks[this.routeOptions.config.access === 'clerk' ? 'clerk' : 'employee'](this);
   });
 
   api.addHook('onRoute', (route) => {
     const access = route.config?.access;
     if (!access) throw new Error(`${route.method} ${route.url} must say who may call it, in config.access.`);
-    if (access === 'anyone' || access === 'employee-in-query') return;
+    if (access === 'anyone') return;
     // After the body, which a client can hold back until long after its session has ended.
     route.preValidation = [
-      (request: FastifyRequest) => request.checkAccess(),
+      async (request: FastifyRequest) => (access === 'clerk' ? request.checkAccess() : noteCaller(request)),
       route.preValidation ?? [],
     ].flat();
   });
 
-  // A bad request may be refused before its session was looked at. Without one, it is still a 401.
+  api.addHook('onSend', (request, reply, _payload, done) => {
+    if (reply.statusCode >= 400 || !isUnchecked(request)) return done();
+    request.checkAccess().then(() => done(), done);
+  });
+
+  // A bad request without a session is still a 401.
   api.setErrorHandler(async (error, request) => {
-    if (!request.accessChecked && badRequests.includes(refusalFor(error)?.code ?? ''))
+    const code = refusalFor(error)?.code ?? '';
+    if (
+      ['malformed', 'too-large', 'invalid'].includes(code) &&
+      request.routeOptions.config.access !== 'anyone' &&
+      !request.caller?.checked
+    )
       await request.checkAccess();
     throw error;
   });

@@ -68,7 +68,11 @@ describeOnPostgres("the personnel system's role", (context) => {
        order by 1`,
       OWN_TABLES,
     );
-    expect(rights).toEqual([{ granted: 'applications select' }, { granted: 'leave_credits select' }]);
+    expect(rights).toEqual([
+      { granted: 'applications select' },
+      { granted: 'leave_credits select' },
+      { granted: 'schema_migrations select' },
+    ]);
   });
 
   test.each([

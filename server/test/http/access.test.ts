@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import Fastify from 'fastify';
 import { beforeEach, expect, it } from 'vitest';
+import { idOf } from '../../src/accounts/caller.js';
 import { guardRoutes } from '../../src/http/access.js';
+import { handleError } from '../../src/http/problems.js';
 import { finish, open } from '../exactness/rig/client.js';
 import { describeOnBoth } from '../support/databases.js';
 import { leave, PASSWORD, tour, useOffice } from '../support/office.js';
@@ -85,27 +87,34 @@ describeOnBoth('access', (context) => {
     }
   });
 
-  it('has a row above for every route outside the desk that needs a session, and only three need none', async () => {
+  it('refuses every route but three to a token that opens no session', async () => {
     const { paths, openapi } = await signedOut.read('/openapi.json');
-    const operations = Object.entries<any>(paths)
-      .filter(([path]) => !path.startsWith('/office/'))
-      .flatMap(([path, methods]) =>
-        Object.entries<any>(methods).map(([method, { security }]) => ({
-          route: `${method.toUpperCase()} ${path}`,
-          open: security.length === 0,
-        })),
-      );
-    const named = (open: boolean) =>
-      new Set(operations.filter((one) => one.open === open).map(({ route }) => route));
-    const tested = routes.map(([route]) =>
-      route
-        .split('?')[0]
-        .replace(/:\w+-\w+/, '{id}')
-        .replace('HPL', '{type}'),
-    );
+    const open = [];
+    for (const [path, methods] of Object.entries<any>(paths)) {
+      for (const [method, { security }] of Object.entries<any>(methods)) {
+        const route = `${method.toUpperCase()} ${path}`;
+        const { status } = await tenzin.call(
+          method.toUpperCase(),
+          path.replace(/\{\w+\}/g, ids[':pending-leave']),
+        );
+        if (security.length === 0) open.push(route);
+        else expect(status, route).toBe(401);
+      }
+    }
     expect(openapi).toBe('3.1.0');
-    expect(named(false)).toEqual(new Set(tested));
-    expect(named(true)).toEqual(new Set(['GET /health', 'POST /auth/login', 'POST /auth/refresh']));
+    expect(open.sort()).toEqual(['GET /health', 'POST /auth/login', 'POST /auth/refresh']);
+  });
+
+  it('checks the session of a route that forgets to ask who is calling', async () => {
+    const records = office.records();
+    const api = Fastify().setErrorHandler(handleError);
+    await api.register(async (guarded) => {
+      const employee = ({ caller }: any) => idOf(records.database, caller);
+      guardRoutes(guarded, records.now, { employee, clerk: employee });
+      guarded.get('/salaries', { config: { access: 'employee' } }, async () => ['₹29,200']);
+    });
+    const reply = await api.inject({ url: '/salaries', headers: { authorization: 'Bearer made-up' } });
+    expect([reply.statusCode, reply.json().code]).toEqual([401, 'session-expired']);
   });
 
   it('refuses a decision whose body arrives after the officer was deactivated', async () => {
@@ -122,7 +131,7 @@ describeOnBoth('access', (context) => {
 
   it('serves no route that does not say who may call it', () => {
     const api = Fastify();
-    guardRoutes(api, { employee: async () => undefined, clerk: async () => undefined });
+    guardRoutes(api, () => new Date(), { employee: async () => undefined, clerk: async () => undefined });
     expect(() => api.get('/salaries', () => [])).toThrow('GET /salaries must say who may call it');
   });
 

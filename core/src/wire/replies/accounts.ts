@@ -14,6 +14,8 @@ export const employee = person.extend({
   authSubject: text,
   department: text,
   reportingOfficerId: id.nullable(),
+  joinedOn: date.nullish().meta({ description: 'The first day of service' }),
+  leftOn: date.nullish().meta({ description: 'The last day of service' }),
 });
 
 export const tokens = z.object({ accessToken: text, refreshToken: text });
