@@ -58,8 +58,11 @@ export const tour = (fromDate: string, toDate = fromDate, more = {}) => ({
 
 const replySchemas: [RegExp, any][] = [
   [/^GET \/me/, replies.me],
+  [/^GET \/service-book\/history/, replies.bookHistory],
+  [/^POST \/service-book\/queries/, replies.bookQuery],
   [/^GET \/service-book/, replies.serviceBook],
   [/^GET .*\/ledger/, replies.ledger],
+  [/^GET .*\/statement/, replies.statement],
   [/^GET \/leave-balances/, replies.balances],
   [/^GET \/approvals/, replies.pageOf(replies.approval)],
   [/^GET \/\w+-applications/, replies.pageOf(replies.application)],
