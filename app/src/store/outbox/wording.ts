@@ -6,12 +6,12 @@ import type { State } from '..';
 import { selectApplications } from '../applications';
 import { selectApproval } from '../approvals';
 import type { Outcome } from './slice';
-import type { Write } from './write';
+import { type ApplicationWrite, sortOf } from './write';
 
 /** What the device holds of the application that a write is about, and for a decision whose it is. */
 export type Subject = { application?: Application; name?: string };
 
-export function selectSubject(state: State, write: Write): Subject {
+export function selectSubject(state: State, write: ApplicationWrite): Subject {
   if (write.type === 'submit') return {};
   const { kind, id } = write;
   if (write.type !== 'decide')
@@ -23,16 +23,15 @@ export function selectSubject(state: State, write: Write): Subject {
 export const subjectText = ({ application, name }: Subject): string | undefined =>
   application && [name, applicationTitle(application), rangeText(application)].filter(Boolean).join(', ');
 
-/** Names the sentences about one sort of write. */
-export const sortOf = (write: Write) => (write.type === 'submit' ? write.kind : write.type);
+export { sortOf };
 
-function statusLeftBy(write: Write): Status {
+function statusLeftBy(write: ApplicationWrite): Status {
   if (write.type === 'decide') return write.body.decision === 'approve' ? 'approved' : 'rejected';
   return write.type === 'cancel' ? 'cancelled' : 'pending';
 }
 
 function doneText(
-  write: Write,
+  write: ApplicationWrite,
   application: Application | null | undefined,
   name: string | undefined,
 ): string {
@@ -54,7 +53,7 @@ function doneText(
 }
 
 export function outcomeText(
-  write: Write,
+  write: ApplicationWrite,
   outcome: Exclude<Outcome, { kind: 'earlier' }>,
   subject: Subject,
 ): string {

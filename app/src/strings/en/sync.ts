@@ -2,6 +2,8 @@ export const sync = {
   network: {
     offline: 'Offline. Cannot reach the server.',
     offlineSince: 'Offline. Showing records from {{moment}}.',
+    serverDown: 'The server cannot be reached.',
+    serverDownSince: 'The server cannot be reached. Showing records from {{moment}}.',
     connect: 'Connect to the internet to do this.',
     notFetched: 'Not downloaded yet',
     notFetchedOffline: 'Connect to the internet to see this.',
@@ -43,6 +45,12 @@ export const sync = {
       unconfirmed: 'We could not confirm that your cancellation was sent.',
       refused: 'Your cancellation did not go through.',
       wentThrough: 'Your cancellation had gone through.',
+    },
+    report: {
+      sending: 'Sending your report…',
+      unconfirmed: 'We could not confirm that your report was sent.',
+      refused: 'Your report did not go through. Your draft has been kept.',
+      wentThrough: 'Your report has gone to the office.',
     },
     decide: {
       sending: 'Sending your decision…',

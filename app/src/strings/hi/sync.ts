@@ -5,6 +5,8 @@ export const sync: Translation<typeof english> = {
   network: {
     offline: 'ऑफ़लाइन। सर्वर से संपर्क नहीं हो रहा है।',
     offlineSince: 'ऑफ़लाइन। ये अभिलेख {{moment}} के हैं।',
+    serverDown: 'सर्वर से संपर्क नहीं हो पा रहा है।',
+    serverDownSince: 'सर्वर से संपर्क नहीं हो पा रहा है। ये अभिलेख {{moment}} के हैं।',
     connect: 'इसके लिए इंटरनेट से जुड़ें।',
     notFetched: 'अभी डाउनलोड नहीं हुआ',
     notFetchedOffline: 'इसे देखने के लिए इंटरनेट से जुड़ें।',
@@ -45,6 +47,12 @@ export const sync: Translation<typeof english> = {
       unconfirmed: 'रद्द करने का अनुरोध पहुँचने की पुष्टि नहीं हो सकी।',
       refused: 'रद्द करने का अनुरोध दर्ज नहीं हुआ।',
       wentThrough: 'रद्द करने का अनुरोध दर्ज हो गया था।',
+    },
+    report: {
+      sending: 'आपकी सूचना भेजी जा रही है…',
+      unconfirmed: 'हम पुष्टि नहीं कर सके कि आपकी सूचना भेजी गई।',
+      refused: 'आपकी सूचना नहीं भेजी जा सकी। आपका ड्राफ़्ट रखा हुआ है।',
+      wentThrough: 'आपकी सूचना कार्यालय को भेज दी गई है।',
     },
     decide: {
       sending: 'आपका निर्णय भेजा जा रहा है…',
