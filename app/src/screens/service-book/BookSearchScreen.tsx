@@ -13,7 +13,7 @@ import { type BookEntry, useBook } from '../../store/service-book';
 import { colour, space } from '../../theme';
 import { useStack } from '../routes';
 import { datesOf, factOf } from './entryText';
-import { indexBook, matchingDetails, search } from './search';
+import { indexBook, type IndexedEntry, matchingDetails, search } from './search';
 import { type Term, termsIn } from './search/terms';
 import { SECTION_LOOK } from './sections';
 
@@ -21,7 +21,8 @@ const DETAILS_SHOWN = 2;
 const LONGEST_QUERY = 200;
 const NO_ENTRIES: BookEntry[] = [];
 
-const Found = memo(function Found({ entry, terms }: { entry: BookEntry; terms: readonly Term[] }) {
+const Found = memo(function Found({ indexed, terms }: { indexed: IndexedEntry; terms: readonly Term[] }) {
+  const { entry } = indexed;
   const { t } = useTranslation();
   const navigation = useStack();
   const section = t(`book.sections.${entry.section}`);
@@ -37,7 +38,7 @@ const Found = memo(function Found({ entry, terms }: { entry: BookEntry; terms: r
           {entry.title}
         </Text>
         <Text variant="small">{dates ? t('common.pair', { first: section, second: dates }) : section}</Text>
-        {matchingDetails(entry, terms)
+        {matchingDetails(indexed, terms)
           .slice(0, DETAILS_SHOWN)
           .map(factOf)
           .map(([label, value], index) => (
@@ -60,7 +61,7 @@ export function BookSearchScreen() {
   const entries = useDeferredValue(book.data, NO_ENTRIES);
   const index = useMemo(() => indexBook(entries ?? []), [entries]);
   const terms = useMemo(() => termsIn(query), [query]);
-  const found = useMemo(() => (terms.length > 0 ? search(index, terms) : []), [index, terms]);
+  const { found, dateOnly } = useMemo(() => search(index, terms), [index, terms]);
 
   function empty() {
     if (!book.data) return <NotYet source={book} />;
@@ -84,19 +85,25 @@ export function BookSearchScreen() {
           value={typed}
           onChangeText={(text) => setTyped(text.slice(0, LONGEST_QUERY))}
         />
-        <Text role="status" aria-live="polite" variant="small">
-          {found.length > 0 ? t('book.found', { count: found.length }) : ' '}
+        <Text
+          role="status"
+          aria-live="polite"
+          variant={dateOnly ? 'smallStrong' : 'small'}
+          colour={dateOnly ? colour.warning : undefined}
+        >
+          {found.length > 0 ? t(dateOnly ? 'book.foundForDate' : 'book.found', { count: found.length }) : ' '}
         </Text>
       </View>
       <List
         key={query}
         data={found}
+        keyExtractor={(_, index) => String(index)}
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={5}
         contentContainerStyle={[layout.page, styles.list]}
         ListEmptyComponent={empty()}
-        renderItem={({ item }) => <Found entry={item} terms={terms} />}
+        renderItem={({ item }) => <Found indexed={item} terms={terms} />}
       />
     </Screen>
   );

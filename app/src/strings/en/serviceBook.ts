@@ -30,6 +30,8 @@ export const serviceBook = {
     searchHelp: 'Type a name, place, year, date or order number, in English or Hindi.',
     found_one: '{{count}} record found',
     found_other: '{{count}} records found',
+    foundForDate_one: 'Nothing matches those words on that date. This record matches the date.',
+    foundForDate_other: 'Nothing matches those words on that date. These {{count}} records match the date.',
     notFound: 'Nothing matches “{{text}}”',
     notFoundHelp: 'Try fewer words, or another spelling.',
     foundEntry: 'From your search',

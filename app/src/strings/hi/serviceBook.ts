@@ -33,6 +33,8 @@ export const serviceBook: Translation<typeof english> = {
     searchHelp: 'नाम, स्थान, वर्ष, तारीख या आदेश संख्या लिखें, हिन्दी या अंग्रेज़ी में।',
     found_one: '{{count}} अभिलेख मिला',
     found_other: '{{count}} अभिलेख मिले',
+    foundForDate_one: 'उस तारीख पर इन शब्दों का कोई अभिलेख नहीं है। उस तारीख का अभिलेख यह है।',
+    foundForDate_other: 'उस तारीख पर इन शब्दों का कोई अभिलेख नहीं है। उस तारीख के {{count}} अभिलेख ये हैं।',
     notFound: '“{{text}}” के लिए कुछ नहीं मिला',
     notFoundHelp: 'कम शब्द लिखें, या वर्तनी बदलकर देखें।',
     foundEntry: 'आपकी खोज से',

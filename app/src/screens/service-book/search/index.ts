@@ -1,7 +1,14 @@
-import { type DatePrecision, type IsoDate, rangesOverlap, SECTIONS } from '@employee-records/core';
+import {
+  type DatePrecision,
+  type DateRange,
+  type IsoDate,
+  rangesOverlap,
+  SECTIONS,
+} from '@employee-records/core';
 import { t } from 'i18next';
 import type { BookEntry, Detail } from '../../../store/service-book';
 import { LANGUAGES } from '../../../strings/language';
+import { datesInForce, keyDetail, type Standing, standingsIn } from './inForce';
 import { MONTH_NAMES, type Period } from './periods';
 import type { Term } from './terms';
 import { searchable } from './text';
@@ -10,6 +17,8 @@ export interface IndexedEntry {
   entry: BookEntry;
   title: string;
   rest: string;
+  standing: Standing | undefined;
+  inForce: DateRange | undefined;
 }
 
 /** How well one term fits an entry. A year means the dates first; `12/2011` is an order's number before a month. */
@@ -24,6 +33,8 @@ const FIT = {
   partial: 1,
 };
 const IN_TITLE = 0.5;
+/** Puts the year's pay above its arrears. */
+const STANDS = 0.75;
 
 /** So that a month's name alone, or a date half typed, finds it. */
 function dateWords(date: IsoDate | null, precision: DatePrecision): string | null {
@@ -42,11 +53,17 @@ export function indexBook(entries: readonly BookEntry[]): IndexedEntry[] {
     SECTIONS.map((section) => [section, LANGUAGES.map((lng) => t(`book.sections.${section}`, { lng }))]),
   );
   sectionWords.get('salary')?.push('pay slip');
+  const standings = standingsIn(entries);
+  const inForce = datesInForce(standings);
+  const isPosting = (entry: BookEntry) => ['place', 'post'].includes(standings.get(entry) ?? '');
   return entries.map((entry) => ({
     entry,
+    standing: standings.get(entry),
+    inForce: inForce(entry),
     title: searchable([entry.title.replace(NOT_ABOUT_PAY, '$1')]),
     rest: searchable([
       ...(sectionWords.get(entry.section) ?? []),
+      isPosting(entry) ? 'posting' : null,
       dateWords(entry.fromDate, entry.fromPrecision),
       dateWords(entry.toDate, entry.toPrecision),
       ...entry.details.map((detail) => detail.join(' ')),
@@ -54,38 +71,12 @@ export function indexBook(entries: readonly BookEntry[]): IndexedEntry[] {
   }));
 }
 
-const ONE_OFF = /arrear|bonus|advance|award|बकाया|एरियर|बोनस|अग्रिम|पुरस्कार/;
-const INCREMENT = /increment|वृद्धि/;
-
-/** A posting or a rate of pay with no end date stands until the next. An increment ends no posting. */
-function standingOn(date: IsoDate, newestFirst: readonly IndexedEntry[]): BookEntry[] {
-  const latest = new Map<string, BookEntry>();
-  for (const { entry, title } of newestFirst) {
-    const { section, fromDate } = entry;
-    if (section !== 'service' && section !== 'salary') continue;
-    if (!fromDate || fromDate > date || ONE_OFF.test(title)) continue;
-    const series = section === 'service' && INCREMENT.test(title) ? 'increments' : section;
-    if (!latest.has(series)) latest.set(series, entry);
-  }
-  return [...latest.values()].filter(({ toDate }) => toDate === null);
-}
-
-/** The dates that an entry may cover: one that only says 2006 could be of any day in it. */
-function reachOf({ fromDate, fromPrecision, toDate, toPrecision }: BookEntry) {
-  if (fromDate && toDate) return { fromDate, toDate };
-  const [date, precision] = fromDate ? [fromDate, fromPrecision] : [toDate, toPrecision];
-  if (!date) return undefined;
-  if (precision === 'day') return { fromDate: date, toDate: date };
-  if (precision === 'month') return { fromDate: `${date.slice(0, 8)}01`, toDate: `${date.slice(0, 8)}31` };
-  return { fromDate: `${date.slice(0, 5)}01-01`, toDate: `${date.slice(0, 5)}12-31` };
-}
-
-function dateFit(entry: BookEntry, period: Period, standing: readonly BookEntry[]): number {
-  const reach = reachOf(entry);
-  if (!reach || !(rangesOverlap(reach, period) || standing.includes(entry))) return 0;
-  const began = reach.fromDate >= period.fromDate;
-  if (period.unit === 'year') return began ? FIT.yearBegan : FIT.yearInForce;
-  return began ? FIT.began : FIT.inForce;
+function dateFit({ inForce, standing }: IndexedEntry, period: Period | undefined): number {
+  if (!inForce || !period || !rangesOverlap(inForce, period)) return 0;
+  const began = inForce.fromDate >= period.fromDate;
+  const [ifBegan, ifNot] =
+    period.unit === 'year' ? [FIT.yearBegan, FIT.yearInForce] : [FIT.began, FIT.inForce];
+  return (began ? ifBegan : ifNot) + (standing ? STANDS : 0);
 }
 
 function textFit(text: string, { exact, whole, partial, period }: Term): number {
@@ -101,23 +92,28 @@ function wordsFit({ title, rest }: IndexedEntry, term: Term): number {
 }
 
 /** The entries that fit every term: the best fit first, and then the newest. */
-export function search(index: readonly IndexedEntry[], terms: readonly Term[]): BookEntry[] {
-  const worded = index.filter((indexed) => terms.every((term) => term.period || wordsFit(indexed, term) > 0));
-  let found = worded.map((indexed) => ({ indexed, score: 0 }));
+function fitting(index: readonly IndexedEntry[], terms: readonly Term[]): IndexedEntry[] {
+  let found = index.map((indexed) => ({ indexed, score: 0 }));
   for (const term of terms) {
-    const { period } = term;
-    const standing = period ? standingOn(period.fromDate, worded) : [];
     found = found.flatMap(({ indexed, score }) => {
-      const fit = Math.max(wordsFit(indexed, term), period ? dateFit(indexed.entry, period, standing) : 0);
+      const fit = Math.max(wordsFit(indexed, term), dateFit(indexed, term.period));
       return fit > 0 ? { indexed, score: score + fit } : [];
     });
   }
-  return found.sort((a, b) => b.score - a.score).map(({ indexed }) => indexed.entry);
+  return found.sort((a, b) => b.score - a.score).map(({ indexed }) => indexed);
 }
 
-/** The details that explain why an entry was found, the best first. */
-export function matchingDetails({ details }: BookEntry, terms: readonly Term[]): Detail[] {
-  return details
+/** `dateOnly` says that nothing fits both the words and the date, and these fit the date. */
+export function search(index: readonly IndexedEntry[], terms: readonly Term[]) {
+  const found = terms.length > 0 ? fitting(index, terms) : [];
+  const dates = terms.filter(({ period }) => period);
+  const dateOnly = found.length === 0 && dates.length > 0 && dates.length < terms.length;
+  return { found: dateOnly ? fitting(index, dates) : found, dateOnly };
+}
+
+/** The details that explain why an entry was found, the best first. A date is answered with the office or the pay. */
+export function matchingDetails({ entry, standing }: IndexedEntry, terms: readonly Term[]): Detail[] {
+  const matching = entry.details
     .map((detail) => {
       const text = searchable([detail.join(' ')]);
       return { detail, score: terms.reduce((sum, term) => sum + textFit(text, term), 0) };
@@ -125,4 +121,6 @@ export function matchingDetails({ details }: BookEntry, terms: readonly Term[]):
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score)
     .map(({ detail }) => detail);
+  const key = terms.some(({ period }) => period) && keyDetail(entry, standing);
+  return key ? [...new Set([key, ...matching])] : matching;
 }

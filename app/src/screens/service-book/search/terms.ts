@@ -15,10 +15,19 @@ export interface Term {
 /** Said around a number or a date, and seldom written in the record as they are typed. */
 const FILLERS = new RegExp(
   oneNasal(
-    ' ((order )?(no|number)|(आदेश )?(संख्या|सं|क्रमांक|क्र|नंबर|नं)|rs|रु|dated|dt|दिनांक|year|वर्ष|साल|in|on|of|for|में|का|की|के|को)(/|(?=[ \\d]))',
+    ' ((order )?(no|number)|(आदेश )?(संख्या|सं|क्रमांक|क्र|नंबर|नं)|rs|रु|dated|dt|दिनांक|year|वर्ष|साल|in|on|of|for|' +
+      'during|at|what|was|i|my|the|में|का|की|के|को|मैं|मेरा|मेरी|था|थी|क्या|कितना|कितनी)(/|(?=[ \\d]))',
   ),
   'g',
 );
+
+/** Any word of a line finds what the others do. */
+const SYNONYMS = [
+  'pay salary वेतन तनख्वाह सैलरी vetan',
+  'posting posted तैनाती तैनात पदस्थापना पदस्थापन पदस्थ पोस्टिंग postings where कहां tainati',
+  'transfer transferred स्थानांतरण स्थानांतरित तबादला ट्रांसफर',
+  'promotion promoted पदोन्नति पदोन्नत प्रोन्नति प्रमोशन',
+].map((line) => oneNasal(line).split(' '));
 
 /** Amounts and order numbers that only look like a year or a day: ₹2000, 2,000 and 1-7/2011. */
 const NOT_A_DATE = /(?:₹|\brs|रु)\.? *\d{4}|\d,\d{3}|\d+[-–]\d+\/\d+/g;
@@ -27,7 +36,7 @@ const LONGEST_DATE = 3;
 
 const isNumber = (part = '') => /^\d/.test(part);
 
-function termOf(text: string, period?: Period): Term {
+function patternsOf(text: string): Record<'exact' | 'whole' | 'partial', string> {
   const parts = text.match(/\d+|[^\d /]+/g) ?? [];
   const joined = (spell: (part: string) => string) =>
     parts
@@ -42,9 +51,20 @@ function termOf(text: string, period?: Period): Term {
   );
   const edge = (part?: string) => (isNumber(part) ? '\\D' : '[ /\\d]');
   return {
-    exact: new RegExp(` ${loose} `),
-    whole: new RegExp(edge(parts[0]) + loose + edge(parts.at(-1))),
-    partial: period && period.unit !== 'month' ? undefined : new RegExp(joined((part) => part)),
+    exact: ` ${loose} `,
+    whole: edge(parts[0]) + loose + edge(parts.at(-1)),
+    partial: joined((part) => part),
+  };
+}
+
+function termOf(text: string, period?: Period): Term {
+  const patterns = (SYNONYMS.find((words) => words.includes(text)) ?? [text]).map(patternsOf);
+  const anyAs = (fit: keyof (typeof patterns)[number]) =>
+    new RegExp(patterns.map((pattern) => pattern[fit]).join('|'));
+  return {
+    exact: anyAs('exact'),
+    whole: anyAs('whole'),
+    partial: period && period.unit !== 'month' ? undefined : anyAs('partial'),
     period,
   };
 }
