@@ -24,7 +24,8 @@ const reportsTo = {
 
 export async function addOffice(database: Database) {
   await database.query(`insert into leave_types values
-    ('CL', 'Casual Leave', true, 5), ('EL', 'Earned Leave', false, 180), ('HPL', 'Half Pay Leave', false, null)`);
+    ('CL', 'Casual Leave', true, 5, false), ('EL', 'Earned Leave', false, 180, false),
+    ('HPL', 'Half Pay Leave', false, null, false)`);
   for (const [code, officer] of Object.entries(reportsTo)) {
     await database.query(
       `insert into employees (employee_code, name, designation, office, department, reporting_officer_id)

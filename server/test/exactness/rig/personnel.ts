@@ -73,8 +73,8 @@ export function personnelSystem(database: Database) {
   /** Adds an employee, signed in, with openings of earned leave by year. */
   async function hire(officer?: Employee, earnedLeave: Record<number, number> = {}): Promise<Employee> {
     const code = `E${randomUUID().replaceAll('-', '').toUpperCase()}`;
-    await database.query(`insert into leave_types values ('CL', 'Casual Leave', true, 5),
-      ('EL', 'Earned Leave', false, 180), ('HPL', 'Half Pay Leave', false, null) on conflict do nothing`);
+    await database.query(`insert into leave_types values ('CL', 'Casual Leave', true, 5, false),
+      ('EL', 'Earned Leave', false, 180, false), ('HPL', 'Half Pay Leave', false, null, false) on conflict do nothing`);
     const id = await add({
       code,
       subject: code,
