@@ -24,7 +24,7 @@ grant update (employee_code, auth_subject, name, designation, office, department
     joined_on, left_on)
   on employees to personnel_system;
 grant update (name, name_hi, allows_half_day, max_days_per_application, carries_forward, carry_limit,
-    counts_holidays, needs_balance, charged_to, charge_rate, offered, credited, credit_days)
+    counts_holidays, needs_balance, charged_to, charge_rate, offered, credited, credit_days, enters_book)
   on leave_types to personnel_system;
 
 grant select, insert, update, delete on opening_balances, holidays, service_book_entries to personnel_system;

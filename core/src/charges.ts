@@ -1,4 +1,4 @@
-import { countDates, type DateRange, earlierOf, type IsoDate, laterOf, yearOf } from './dates';
+import { countDates, type DateRange, earlierOf, type IsoDate, laterOf, rangesOverlap, yearOf } from './dates';
 import { HALF_DAY, ONE_DAY, type Tenths } from './days';
 import { daysOffIn } from './holidays';
 import type { Holiday, LeaveType } from './wire/replies';
@@ -49,13 +49,39 @@ export function lengthOf(span: Span): Tenths {
   return span.halfDay ? Math.min(dates, 1) * HALF_DAY : dates * ONE_DAY;
 }
 
+/** 1 for January to June, and 2 for July to December. */
+export type Half = 1 | 2;
+
+export const halfOf = (date: IsoDate): Half => (date.slice(5) < '07' ? 1 : 2);
+
+export const datesOfHalf = (year: number, half: Half): DateRange =>
+  half === 1
+    ? { fromDate: `${year}-01-01`, toDate: `${year}-06-30` }
+    : { fromDate: `${year}-07-01`, toDate: `${year}-12-31` };
+
+/** What a leave takes from its balance between two dates. */
+export function chargedIn(span: Span, dates: DateRange): Tenths {
+  if (span.chargedTo === null || !rangesOverlap(span, dates)) return 0;
+  return lengthOf(partOf(span, dates)) * (span.chargeRate ?? 1);
+}
+
 /** What a leave takes from its balance. Each day is charged to its own calendar year, earliest first. */
 export function chargesByYear(span: Span): Charge[] {
   const charges: Charge[] = [];
-  if (span.chargedTo === null) return charges;
   for (let year = yearOf(span.fromDate); year <= yearOf(span.toDate); year++) {
-    const length = lengthOf(partOf(span, { fromDate: `${year}-01-01`, toDate: `${year}-12-31` }));
-    if (length > 0) charges.push({ year, tenths: length * (span.chargeRate ?? 1) });
+    const tenths = chargedIn(span, { fromDate: `${year}-01-01`, toDate: `${year}-12-31` });
+    if (tenths > 0) charges.push({ year, tenths });
   }
   return charges;
 }
+
+export const chargesByHalfYear = (span: Span): (Charge & { half: Half })[] =>
+  chargesByYear(span)
+    .flatMap(({ year, tenths }) => {
+      const fromJuly = chargedIn(span, datesOfHalf(year, 2));
+      return [
+        { year, half: 1 as Half, tenths: tenths - fromJuly },
+        { year, half: 2 as Half, tenths: fromJuly },
+      ];
+    })
+    .filter(({ tenths }) => tenths > 0);

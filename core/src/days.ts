@@ -9,3 +9,6 @@ export const toTenths = (days: number): Tenths => Math.round(days * ONE_DAY);
 
 /** To a plain number of days, which prints as `25` or `7.5`. Adding 0 turns −0 into 0. */
 export const toDays = (tenths: Tenths): number => tenths / ONE_DAY + 0;
+
+/** The exact difference of two plain numbers of days. */
+export const daysBetween = (more: number, less: number): number => toDays(toTenths(more) - toTenths(less));

@@ -1,10 +1,11 @@
-import type { Holiday, LeaveType } from '@employee-records/core';
+import { isSameOffice, type Holiday, type LeaveType } from '@employee-records/core';
+import type { Cache } from '../context.js';
 import type { Queryable } from '../database/database.js';
 import { selectList } from '../database/json.js';
 
 /** The department's kinds of leave, by code, and its holidays. */
 export interface LeavePolicy {
-  version: string | null;
+  version: string;
   types: LeaveType[];
   holidays: (Holiday & { office: string | null })[];
 }
@@ -33,35 +34,38 @@ export const policyUnless = (version: string): string => `
   case when (select version from leave_policy) = ${version}::uuid then null else json_build_object(
     'version', (select version from leave_policy),
     'types', array(select t from (select ${typeColumns} from leave_types) t order by code),
-    'holidays', array(select h from holidays h order by date, weekday, week, office)
+    'holidays', array(
+      select h from (select date, weekday, week, name, name_hi as "nameHi", office from holidays) h
+      order by date, weekday, week, office)
   ) end`;
 
 export async function readPolicy(database: Queryable): Promise<LeavePolicy> {
-  const held = heldPolicy();
-  const [row] = await database.query<{ policy: LeavePolicy | null }>(
-    `select ${policyUnless('$1')} as policy`,
-    [held.version],
-  );
-  return held.current(row?.policy ?? null);
+  const [row] = await database.query<{ policy: LeavePolicy }>(`select ${policyUnless('null')} as policy`);
+  return row?.policy as LeavePolicy;
 }
 
-let latest: LeavePolicy = { version: null, types: [], holidays: [] };
+declare module '../context.js' {
+  interface Cache {
+    leavePolicy?: LeavePolicy;
+  }
+}
 
 /**
- * The policy seldom changes, so a statement is told which version is held here and sends only a different one.
+ * The policy seldom changes, so a statement is told which version the server holds and sends only a different one.
  * What `current` gives is therefore always of the same moment as the statement's other columns.
  */
-export function heldPolicy() {
-  const held = latest;
-  return { version: held.version, current: (sent: LeavePolicy | null) => (sent ? (latest = sent) : held) };
+export function heldPolicy(cache: Cache = {}) {
+  const held = cache.leavePolicy;
+  return {
+    version: held?.version ?? null,
+    current: (sent: LeavePolicy | null) => (sent ? (cache.leavePolicy = sent) : (held as LeavePolicy)),
+  };
 }
 
 export const typeOf = (policy: LeavePolicy, code: string | null): LeaveType | undefined =>
   policy.types.find((type) => type.code === code);
 
-const officeKey = (office: string) => office.trim().toLowerCase();
-
 export const holidaysAt = (policy: LeavePolicy, ownOffice: string): Holiday[] =>
   policy.holidays
-    .filter(({ office }) => office === null || officeKey(office) === officeKey(ownOffice))
-    .map(({ date, weekday, week, name }) => ({ date, weekday, week, name }));
+    .filter(({ office }) => office === null || isSameOffice(office, ownOffice))
+    .map(({ date, weekday, week, name, nameHi }) => ({ date, weekday, week, name, nameHi }));

@@ -19,33 +19,41 @@ const listWatched = ({ database }: Context, condition: string, limit: number | n
     [limit],
   );
 
-/** These people's negative balances from this year on. Whoever has none in any year is no longer watched. */
-async function review({ database, now }: Context, watched: Watched[]): Promise<Map<string, Balance[]>> {
-  const thisYear = yearAt(now());
+const negativeBalancesOf = async ({ database, now }: Context, watched: Watched[]) => {
   const balances = await balancesOf(
     database,
     watched.map(({ id }) => id),
-    thisYear,
+    yearAt(now()),
   );
-  const deficits = new Map<string, Balance[]>();
-  const spent = watched.flatMap(({ id, rows }) => {
-    const negative = balances.get(id)?.filter(({ available }) => available < 0) ?? [];
-    const present = negative.filter(({ year }) => year >= thisYear);
-    if (present.length > 0) deficits.set(id, present);
-    return negative.length > 0 ? rows.filter((row) => row < Math.max(...rows)) : rows;
-  });
-  await database.query('delete from watched_balances where write_order = any($1::bigint[])', [spent]);
-  return deficits;
-}
+  return (id: string) => balances.get(id)?.filter(({ available }) => available < 0) ?? [];
+};
 
-/** Just after a change to a whole state's balances, there are too many to derive while a clerk waits. */
+/**
+ * Negative balances from this year on, by employee. Just after a change to a whole state's balances, there are too
+ * many to derive while a clerk waits.
+ */
 export async function findDeficits(context: Context, inScope: string) {
   const watched = await listWatched(context, `e.active and ${inScope}`, BATCH);
-  return { deficits: await review(context, watched), unchecked: (watched[0]?.total ?? 0) - watched.length };
+  const negativeOf = await negativeBalancesOf(context, watched);
+  const deficits = new Map<string, Balance[]>();
+  for (const { id } of watched) {
+    const present = negativeOf(id).filter(({ year }) => year >= yearAt(context.now()));
+    if (present.length > 0) deficits.set(id, present);
+  }
+  return { deficits, unchecked: (watched[0]?.total ?? 0) - watched.length };
 }
 
+/** Stops watching whoever has no negative balance in any year, and keeps one row for each of the others. */
 export async function reviewWatchedBalances(context: Context, signal?: AbortSignal): Promise<void> {
   const watched = await listWatched(context, 'true', null);
-  for (let start = 0; start < watched.length && !signal?.aborted; start += BATCH)
-    await review(context, watched.slice(start, start + BATCH));
+  for (let start = 0; start < watched.length && !signal?.aborted; start += BATCH) {
+    const batch = watched.slice(start, start + BATCH);
+    const negativeOf = await negativeBalancesOf(context, batch);
+    const spent = batch.flatMap(({ id, rows }) =>
+      negativeOf(id).length > 0 ? rows.filter((row) => row < Math.max(...rows)) : rows,
+    );
+    await context.database.query('delete from watched_balances where write_order = any($1::bigint[])', [
+      spent,
+    ]);
+  }
 }

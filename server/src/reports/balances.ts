@@ -1,12 +1,7 @@
-import {
-  balancesFrom,
-  dateInIndia,
-  toDays,
-  toTenths,
-  yearOf,
-  type AccountYear,
-} from '@employee-records/core';
+import { asBalances, hasOwnBalance, toDays, yearsOf, type AccountYear } from '@employee-records/core';
+import { yearAt } from '../leave-account/balances.js';
 import { readPolicy } from '../leave-account/policy.js';
+import { accountOfType, accountsWhere, type StoredAccounts } from '../leave-account/stored.js';
 import { inScope, type Scope } from './scope.js';
 import type { Snapshot } from './snapshot.js';
 
@@ -14,38 +9,38 @@ interface Holder {
   employeeCode: string;
   name: string;
   office: string;
-  years: (AccountYear & { leave_type_code: string })[];
+  accounts: StoredAccounts;
+}
+
+/** The mid-year lapse is counted among the late changes too, so that the first four parts add up to the opening. */
+function partsOf({ stated, broughtForward, credited, lateChange, firstHalf }: AccountYear) {
+  const lapsed = firstHalf?.lapsed ?? 0;
+  return {
+    statedOpening: stated === null ? null : toDays(stated),
+    broughtForward: toDays(broughtForward),
+    credited: toDays(credited),
+    lateChanges: toDays(lateChange - lapsed),
+    lapsedMidYear: toDays(lapsed),
+  };
 }
 
 /** Every balance, with the parts of its opening, by employee code, year and type. */
 export async function* scanBalances(snapshot: Snapshot, now: Date, scope?: Scope) {
-  const { types } = await readPolicy(snapshot);
-  const thisYear = yearOf(dateInIndia(now));
+  const types = (await readPolicy(snapshot)).types.filter(hasOwnBalance);
+  const thisYear = yearAt(now);
   const holders = snapshot.scan<Holder>(
-    `select e.employee_code as "employeeCode", e.name, e.office, (
-       select coalesce(json_agg(y), '[]') from (
-         select leave_type_code, year, stated, credited, late, used, pending from leave_years where employee_id = e.id
-       ) y) as years
+    `select e.employee_code as "employeeCode", e.name, e.office, ${accountsWhere('employee_id = e.id')} as accounts
      from employees e where ${inScope('e.id', scope)} order by e.employee_code`,
     scope?.values,
   );
-  for await (const { years, ...holder } of holders) {
+  for await (const { accounts, ...holder } of holders) {
     const balances = types.flatMap((type) => {
-      const stored = years.filter((year) => year.leave_type_code === type.code);
-      return balancesFrom(type, stored, thisYear).map((balance) => {
-        const { stated = null, credited = null } = stored.find(({ year }) => year === balance.year) ?? {};
-        const fromEarlierYears = toDays(
-          toTenths(balance.opening) - toTenths(stated ?? 0) - toTenths(credited ?? 0),
-        );
-        return {
-          ...holder,
-          ...balance,
-          statedOpening: stated,
-          credited: credited ?? 0,
-          broughtForward: stated === null ? fromEarlierYears : 0,
-          lateChanges: stated === null ? 0 : fromEarlierYears,
-        };
-      });
+      const years = yearsOf(type, accountOfType(accounts, type.code), thisYear);
+      return asBalances(type, years, thisYear).map((balance, index) => ({
+        ...holder,
+        ...balance,
+        ...partsOf(years[index] as AccountYear),
+      }));
     });
     yield* balances.sort((a, b) => a.year - b.year);
   }

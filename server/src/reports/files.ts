@@ -4,7 +4,7 @@ import { ENTRY_DETAILS, finishedEntries } from './book-entries.js';
 import { REGISTER_ORDER, registerOf } from './register.js';
 import { inScope, type Scope } from './scope.js';
 import type { Snapshot } from './snapshot.js';
-import { daysTaken, isTaken } from './taken.js';
+import { daysTaken, isTaken } from '../leave-account/taken.js';
 
 export interface ExportOptions {
   scope?: Scope;
@@ -63,7 +63,7 @@ const applicationsOf =
   };
 
 const BALANCE_HEADINGS = words(`employee_code leave_type_code year opening used pending available
-  stated_opening brought_forward credited late_changes usable carried_forward lapsed name office`);
+  stated_opening brought_forward credited late_changes usable carried_forward lapsed name office lapsed_mid_year`);
 
 const REGISTER_HEADINGS = words(`employee_code name designation office kind leave_type_code leave_type_name
   from_date to_date days application_number`);

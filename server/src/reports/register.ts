@@ -5,7 +5,7 @@ import type { Context } from '../context.js';
 import { Refused } from '../refused.js';
 import { inScope, type Scope } from './scope.js';
 import { inSnapshot } from './snapshot.js';
-import { daysBetween, isTaken } from './taken.js';
+import { daysBetween, isTaken } from '../leave-account/taken.js';
 
 /** A spell of leave or tour that was taken, cut to the month. */
 export interface RegisterRow extends DateRange {

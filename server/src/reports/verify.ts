@@ -36,16 +36,6 @@ const balancesUnlikeTheirLedger = `
   ) compared (figure, stored, replayed)
   where stored <> replayed`;
 
-/** A limit can swallow a late change, so the leave behind one only bounds it. */
-const lateChangesWithoutLeave = `
-  select format('%s: a late change of %s days is more than its application (%s) took from earlier years.',
-    ${balanceName('late')}, trim_scale(sum(days)), application_id)
-  from late_changes late group by employee_id, leave_type_code, year, stated_at, application_id
-  having abs(sum(days)) > (
-    select coalesce(-sum(change), 0) from balance_ledger l
-    where (l.employee_id, l.leave_type_code, l.application_id) = (late.employee_id, late.leave_type_code, late.application_id)
-      and l.year < late.year and l.kind = 'reserve')`;
-
 /** The next write for such a person would fail, or their app would never hear of it. */
 const feedsBehindTheirEvents = `
   select format('%s: the change feed ends at event %s, but %s.', ${codeOf('recipient_id')}, coalesce(head.position, 0),
@@ -55,12 +45,8 @@ const feedsBehindTheirEvents = `
   left join feed_heads head using (recipient_id)
   where coalesce(head.position, 0) < coalesce(latest, 1)`;
 
-/** No balance is negative unless some year takes more than it has without what is brought forward. */
-const mayBeOverdrawn = {
-  select: `select employee_id from leave_years
-    where coalesce(stated, 0) + coalesce(credited, 0) + least(late, 0) < used + pending`,
-  values: [],
-};
+/** Nothing but the office's own changes takes a balance below zero, and the database notes whose they touch. */
+const mayBeOverdrawn = { select: 'select employee_id from watched_balances', values: [] };
 
 const strandedApplications = `
   select ${namedApplication}, officer.employee_code as officer
@@ -77,7 +63,7 @@ export function verifyRecords(
   const warn = (text: string) => tell({ level: 'warning', text });
   return inSnapshot(database, async (snapshot) => {
     const { scan } = snapshot;
-    for (const query of [balancesUnlikeTheirLedger, lateChangesWithoutLeave, feedsBehindTheirEvents]) {
+    for (const query of [balancesUnlikeTheirLedger, feedsBehindTheirEvents]) {
       for await (const { format } of scan<{ format: string }>(`${query} order by 1`)) differ(format);
     }
     let checked = 0;

@@ -105,26 +105,25 @@ describeOnBoth('the leave account', (context) => {
   });
 
   describe('a stated opening', () => {
-    async function rejectedAfterStating() {
-      const pending = await meera.submit(leave('2027-12-21', '2027-12-30'));
+    async function cancelledAfterStating() {
+      const approved = await anil.approve(await meera.submit(leave('2027-12-21', '2027-12-30')));
       await state(2028, 35);
-      await anil.decide(pending, 'reject', 'Audit');
+      await meera.cancel(approved);
     }
 
     it('follows leave that changes afterwards in the year before', async () => {
-      await rejectedAfterStating();
+      await cancelledAfterStating();
       expect(await available(2028)).toBe(45);
       await anil.approve(await meera.submit(leave('2027-12-21', '2027-12-23')));
       expect(await available(2028)).toBe(42);
       expect(await partsOf(2028)).toEqual([
         ['stated', 35],
-        ['late_change', 10],
-        ['late_change', -3],
+        ['late_change', 7],
       ]);
     });
 
     it('is unchanged by the same figure, even when its row is deleted and written again', async () => {
-      await rejectedAfterStating();
+      await cancelledAfterStating();
       await state(2028, 35);
       await context.database.transaction(({ script }) =>
         script(`delete from opening_balances where year = 2028;
@@ -137,7 +136,7 @@ describeOnBoth('the leave account', (context) => {
     });
 
     it('starts afresh from a different figure, and keeps each change', async () => {
-      await rejectedAfterStating();
+      await cancelledAfterStating();
       await state(2028, 50);
       await state(2028, 35);
       expect(await partsOf(2028)).toEqual([
@@ -149,7 +148,7 @@ describeOnBoth('the leave account', (context) => {
     });
 
     it('takes nothing from the openings or credits of earlier years, until it is removed', async () => {
-      await rejectedAfterStating();
+      await cancelledAfterStating();
       await state(2027, 100);
       expect(await available(2028)).toBe(45);
       await expect(credit('2027-07-01', 15)).rejects.toMatchObject({

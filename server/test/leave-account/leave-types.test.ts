@@ -44,7 +44,7 @@ describeOnBoth('kinds of leave', (context) => {
     const request = of('CL', '2027-04-19', '2027-04-21');
     expect([(await meera.submit(request)).days, (await ravi.submit(request)).days]).toEqual([3, 2]);
     expect((await meera.read('/leave-balances')).holidays).toEqual([
-      { date: null, weekday: 6, week: 2, name: 'Second Saturday' },
+      { date: null, weekday: 6, week: 2, name: 'Second Saturday', nameHi: null },
     ]);
   });
 

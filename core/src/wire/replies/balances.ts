@@ -29,6 +29,7 @@ export const holiday = z.object({
   weekday: count.nullable().meta({ description: 'In place of a date: 0 for Sunday to 6 for Saturday' }),
   week: count.nullable().meta({ description: 'Only the first, second… such weekday of each month' }),
   name: text,
+  nameHi: text.nullable(),
 });
 
 export const balance = z.object({
@@ -42,6 +43,16 @@ export const balance = z.object({
   carriedForward: days.nullable(),
   lapsed: days.nullable(),
   stated: z.boolean().meta({ description: 'The opening was stated, so nothing is brought forward on top' }),
+  firstHalf: z
+    .object({
+      available: days.meta({ description: 'What January to June leaves' }),
+      limit: days
+        .nullable()
+        .meta({ description: 'The most that passes into July, once July has its credit' }),
+      lapsed: days.meta({ description: 'What is above that limit. The opening is lower by it' }),
+    })
+    .nullable()
+    .meta({ description: 'Null unless the year is kept as two halves' }),
   leaveType,
 });
 export const balances = z.object({
@@ -49,6 +60,8 @@ export const balances = z.object({
   leaveTypes: z.array(leaveType),
   holidays: z.array(holiday),
 });
+
+const takenAs = leaveType.pick({ name: true, nameHi: true, chargeRate: true }).nullable();
 
 export const ledgerItem = z.object({
   id,
@@ -65,7 +78,8 @@ export const ledgerItem = z.object({
   number: text,
   orderNumber: text.nullable(),
   by: person.nullable(),
-  takenAs: leaveType.pick({ name: true, nameHi: true, chargeRate: true }).nullable(),
+  takenAs,
+  recount: z.boolean().meta({ description: 'The days were counted again, because a holiday changed' }),
 });
 
 export const openingPart = z.object({
@@ -75,12 +89,42 @@ export const openingPart = z.object({
   orderNumber: text.nullable(),
   note: text.nullable(),
   by: person.nullable(),
+  lapsedMidYear: z.boolean().meta({ description: 'Marks the late_change that is what lapsed on 30 June' }),
+  withdrawn: days.nullable().meta({ description: 'The days of a withdrawn credit, which counts for 0' }),
 });
 
 export const ledger = z.object({
   opening: days,
   openingParts: z.array(openingPart),
   items: z.array(ledgerItem),
+});
+
+export const statementItem = z.object({
+  date,
+  kind: z.enum(['stated', 'late_change', 'credit', 'withdrawn', 'leave', 'lapsed', 'unused', 'not_carried']),
+  days,
+  balance: days.meta({ description: 'The one before, plus days' }),
+  half: z.literal([1, 2]).nullable().meta({ description: 'Null unless the year is kept as two halves' }),
+  figure: days
+    .nullable()
+    .meta({ description: 'The figure that was stated, or the days that were withdrawn' }),
+  asOn: date.nullable(),
+  toDate: date.nullable(),
+  number: text.nullable(),
+  takenAs,
+  orderNumber: text.nullable(),
+  note: text.nullable(),
+});
+
+export const statement = z.object({
+  items: z.array(statementItem).meta({ description: 'Oldest first, without pending leave' }),
+  pending: z.array(z.object({ number: text, fromDate: date, toDate: date, days, takenAs })),
+  balances: z.array(balance.pick({ year: true, available: true })).meta({
+    description: 'With pending leave counted, from this year to the last of the account',
+  }),
+  employee: person,
+  leaveType,
+  today: date,
 });
 
 export type LeaveType = z.infer<typeof leaveType>;
@@ -90,3 +134,5 @@ export type Balances = z.infer<typeof balances>;
 export type LedgerItem = z.infer<typeof ledgerItem>;
 export type OpeningPart = z.infer<typeof openingPart>;
 export type Ledger = z.infer<typeof ledger>;
+export type StatementItem = z.infer<typeof statementItem>;
+export type Statement = z.infer<typeof statement>;

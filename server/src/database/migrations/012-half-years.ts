@@ -1,3 +1,6 @@
+import type { Transaction } from '../database.js';
+import { settleLateChanges } from './012-late-changes.js';
+
 const leaveTypes = `
 -- In carries_forward and credited, null means that the office has not said.
 alter table leave_types
@@ -57,6 +60,9 @@ const firstStated = dateInIndia(`(
   order by write_order limit 1)`);
 
 const openings = `
+-- late_changes stays as a record of what 0.2.0 stored. Nothing reads or writes it after this upgrade.
+drop view leave_years, leave_figures;
+
 -- approved_before is the leave that earlier years had approved when the figure was stated.
 alter table opening_balances add as_on date, add approved_before jsonb;
 
@@ -242,4 +248,9 @@ set constraints all deferred;
 `;
 
 /** The leave account by half-years, with withdrawn credits, and with late changes derived. */
-export const halfYears = leaveTypes + usage + openings + credits + watching + ownersRights + carryingNotSaid;
+export async function halfYears(transaction: Transaction): Promise<string[]> {
+  await transaction.script(
+    leaveTypes + usage + openings + credits + watching + ownersRights + carryingNotSaid,
+  );
+  return settleLateChanges(transaction);
+}

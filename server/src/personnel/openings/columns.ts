@@ -1,5 +1,5 @@
-import { parseOpening, parseYear } from '@employee-records/core/typed-values';
-import { column, DAYS, employeeCode, leaveType, type RecordKind } from '../columns.js';
+import { parseDay, parseOpening, parseYear } from '@employee-records/core/typed-values';
+import { column, DATE, DAYS, employeeCode, leaveType, optional, type RecordKind } from '../columns.js';
 
 export const openings: RecordKind = {
   columns: [
@@ -7,5 +7,6 @@ export const openings: RecordKind = {
     leaveType,
     column('year', parseYear, { type: 'integer', optional: true }),
     column('opening', parseOpening, DAYS),
+    column('as_on', parseDay, { ...DATE, ...optional(null) }),
   ],
 };
