@@ -1,11 +1,22 @@
 import type { LeaveType } from '@employee-records/core';
-import { message, wireName } from '@employee-records/core/import-messages';
+import { message } from '@employee-records/core/import-messages';
+import { REMOVE, simplify } from '@employee-records/core/typed-values';
+import { typeColumns } from '../../leave-account/policy.js';
 import { firstFew, quoted } from '../faults.js';
 import { LIMITS } from '../limits.js';
 import { codesByName, type NamedType } from './names.js';
-import { simplify } from '@employee-records/core/typed-values';
-import { createTempTable, mayOverwrite, note, reportRows, type Load, type Plan } from '../load.js';
+import {
+  createTempTable,
+  firstFewOf,
+  mayOverwrite,
+  note,
+  reportRows,
+  ROWS_PER_PART,
+  type Load,
+  type Plan,
+} from '../load.js';
 import { mergeByKey } from '../merge.js';
+import { changedFields } from '../preview.js';
 
 /** Each setting's type, and what a new leave type has when its file lacks the column. */
 const SETTINGS = {
@@ -13,12 +24,15 @@ const SETTINGS = {
   name_hi: ['text', 'null'],
   allows_half_day: ['boolean', 'false'],
   max_days_per_application: ['integer', 'null'],
-  carries_forward: ['boolean', 'false'],
+  carries_forward: ['boolean', 'null'],
   carry_limit: ['numeric', 'null'],
+  credited: ['text', 'null'],
+  credit_days: ['numeric', 'null'],
   counts_holidays: ['boolean', 'true'],
   needs_balance: ['boolean', 'true'],
   charged_to: ['text', 'null'],
   charge_rate: ['integer', '1'],
+  enters_book: ['boolean', 'null'],
   offered: ['boolean', 'true'],
 };
 const NAMES = Object.keys(SETTINGS);
@@ -32,14 +46,21 @@ const rowsAsTypes = `
     )}
   from merged_leave_types m full join leave_types t on upper(t.code) = m.key_code`;
 
+/** A blank `carries_forward` is "no" only in a sheet that answers for some other type. Elsewhere it says nothing. */
+const readBlanks = `
+  update staged_leave_types s set carries_forward = (
+    select 'false' from staged_leave_types other
+    where other.place / ${ROWS_PER_PART} = s.place / ${ROWS_PER_PART} and other.carries_forward <> '' limit 1)
+  where carries_forward = '';
+  update staged_leave_types set credited = '' where credited = '${REMOVE}'`;
+
 export const hasOwnBalance = (type: string): string =>
   `(${type}.needs_balance and ${type}.charged_to is null)`;
 
 /** Reads `leave_types`, or `known_leave_types`, which has them as the import would leave them. */
 export function readTypes(load: Load, table: 'leave_types' | 'known_leave_types'): Promise<LeaveType[]> {
-  const fields = NAMES.map((name) => `${name} as "${wireName(name)}"`);
   return load.transaction.query(
-    `select code, ${fields} from ${table} order by code limit ${LIMITS.leaveTypes}`,
+    `select ${typeColumns} from ${table} order by code limit ${LIMITS.leaveTypes}`,
   );
 }
 
@@ -90,8 +111,13 @@ export function reportTypesWithoutBalance(load: Load, rows: string): Promise<voi
 }
 
 const CONTRADICTIONS = [
-  ['limit-without-carrying', 'carry_limit', 'carry_limit is not null and not carries_forward'],
+  ['limit-without-carrying', 'carry_limit', 'carry_limit is not null and carries_forward is not true'],
   ['carrying-without-balance', 'carries_forward', `carries_forward and not ${hasOwnBalance('t')}`],
+  [
+    'crediting-without-balance',
+    'credited',
+    `num_nonnulls(credited, credit_days) > 0 and not ${hasOwnBalance('t')}`,
+  ],
   ['charged-without-balance', 'charged_to', 'charged_to is not null and not needs_balance'],
   ['rate-without-other-type', 'charge_rate', 'charge_rate <> 1 and charged_to is null'],
 ] as const;
@@ -124,13 +150,68 @@ function reportCarryingIntoStatedYears(load: Load): Promise<void> {
      from planned_leave_types p join leave_types t using (code)
      join opening_balances o on o.leave_type_code = p.code and o.year > ${load.options.thisYear}
      join employees e on e.id = o.employee_id
-     where p.carries_forward and not t.carries_forward order by p.code, o.year, e.employee_code`,
+     where p.carries_forward and t.carries_forward is not true order by p.code, o.year, e.employee_code`,
     ({ type, count, employee, year }) => message('carrying-into-stated', { type, count, employee, year }),
   );
 }
 
+/** Says what a setting left unsaid holds up, and that a changed one reaches back. */
+async function noteSettings(load: Load): Promise<void> {
+  const types = await firstFewOf(
+    load,
+    `select code from known_leave_types t where carries_forward is null and ${hasOwnBalance('t')}`,
+  );
+  if (types.length > 0) note(load, message('carrying-unknown', { types }));
+
+  const rulesOf = (type: string) =>
+    `(${type}.carries_forward is true, ${type}.carry_limit, ${type}.credited is not distinct from 'half-yearly')`;
+  const changed = await load.transaction.query<{ type: string; wasSaid: boolean }>(
+    `select code as type, t.carries_forward is not null as "wasSaid"
+     from planned_leave_types p join leave_types t using (code)
+     where ${rulesOf('p')} is distinct from ${rulesOf('t')}
+       and (exists (select from opening_balances where leave_type_code = code)
+         or exists (select from leave_credits where leave_type_code = code))
+     order by code`,
+  );
+  for (const { type, wasSaid } of changed)
+    note(load, message(wasSaid ? 'changed-for-every-year' : 'said-for-every-year', { type }));
+}
+
+const shown = (row: string, name: string) =>
+  ['carry_limit', 'credit_days'].includes(name) ? `trim_scale(${row}.${name})` : `${row}.${name}`;
+
+/** A new type is compared with the defaults, so that its line has only what was chosen. */
+const previewLines = `
+  select p.place, case when p.is_new then 'added' else 'changed' end, null::uuid, null::text, p.name, p.code,
+    ${changedFields(
+      Object.fromEntries(
+        Object.entries(SETTINGS).map(([name, [, initial]]) => [
+          name,
+          [`coalesce(${shown('t', name)}, ${initial})`, shown('p', name)],
+        ]),
+      ),
+    )},
+    case when t.offered and not p.offered
+      then json_build_object('code', 'type-retired', 'values', json_build_object('type', p.code)) end
+  from planned_leave_types p left join leave_types t using (code)`;
+
+async function checkChangedTypes(load: Load): Promise<void> {
+  await reportRows(
+    load,
+    'code',
+    `select max(place) as place, null as value from known_leave_types having count(*) > ${LIMITS.leaveTypes} and bool_or(is_new)`,
+    () => message('many-types', { limit: LIMITS.leaveTypes }),
+  );
+  await reportContradictions(load);
+  if (!mayOverwrite(load)) await reportCarryingIntoStatedYears(load);
+  await noteSettings(load);
+}
+
+/** Makes `known_leave_types`, and `planned_leave_types` of those that are new or changed. */
 export async function planLeaveTypes(load: Load): Promise<Plan> {
   const settingsOf = (row: string) => NAMES.map((name) => `${row}.${name}`).join(', ');
+  const given = load.sheets.some(({ table }) => table === 'leave_types');
+  if (given) await load.transaction.script(readBlanks);
   await mergeByKey(load, {
     table: 'leave_types',
     key: { code: 'upper(code)' },
@@ -139,29 +220,25 @@ export async function planLeaveTypes(load: Load): Promise<Plan> {
     codes: ['charged_to'],
   });
   await createTempTable(load, 'known_leave_types', rowsAsTypes);
-  await reportRows(
-    load,
-    'code',
-    `select max(place) as place, null as value from known_leave_types having count(*) > ${LIMITS.leaveTypes} and bool_or(is_new)`,
-    () => message('many-types', { limit: LIMITS.leaveTypes }),
-  );
-  await resolveLeaveTypes(load, 'known_leave_types', 'charged_to');
-  await load.transaction.script(`
-    update known_leave_types t set charged_to = nullif(other.code, t.code)
-    from known_leave_types other where upper(other.code) = upper(t.charged_to)`);
+  if (given) {
+    await resolveLeaveTypes(load, 'known_leave_types', 'charged_to');
+    await load.transaction.script(`
+      update known_leave_types t set charged_to = nullif(other.code, t.code)
+      from known_leave_types other where upper(other.code) = upper(t.charged_to)`);
+  }
   await createTempTable(
     load,
     'planned_leave_types',
     `select p.* from known_leave_types p left join leave_types t using (code)
      where p.is_new or (${settingsOf('p')}) is distinct from (${settingsOf('t')})`,
   );
-  await reportContradictions(load);
-  if (!mayOverwrite(load)) await reportCarryingIntoStatedYears(load);
+  if (given) await checkChangedTypes(load);
 
   return {
     added: 'planned_leave_types where is_new',
     changed: 'planned_leave_types where not is_new',
     previewed: '(select p, t from planned_leave_types p left join leave_types t using (code))',
+    changes: given ? previewLines : undefined,
     apply: () =>
       load.transaction.script(`
         insert into leave_types (code, ${NAMES}) select code, ${NAMES} from planned_leave_types
