@@ -2,6 +2,7 @@ import { blockedDates } from './bookings';
 import { lengthOf, partOf, type Span, termsOf } from './charges';
 import { dateInIndia, type IsoDate } from './dates';
 import { toDays } from './days';
+import { officerToForwardTo, wasForwardedBy } from './forwarding';
 import { type LedgerMove, movesFor } from './ledger';
 import { invalid, type Refusal } from './refusals';
 import type { ChangeEvent, LedgerKind } from './vocabulary';
@@ -14,7 +15,7 @@ export type Submission = LeaveOfType | ({ kind: 'tour' } & TourSubmission);
 export type Action = { version: number } & (
   | { type: 'delete' }
   | { type: 'cancel'; cancelReason: string }
-  | { type: 'approve' | 'reject'; remarks: string | null }
+  | { type: 'approve' | 'reject' | 'forward'; remarks: string | null }
 );
 
 /** Everything that one step of the cycle writes. After `deleted`, the application keeps its last status. */
@@ -27,7 +28,7 @@ export interface Step {
 const ledgerMoves = (application: Application, kinds: LedgerKind[], span: Span = application) =>
   application.kind === 'leave' ? movesFor(span, kinds) : [];
 
-export type Filing = Pick<Application, 'id' | 'number' | 'employeeId' | 'approver' | 'requestKey'> & {
+export type Filing = Pick<Application, 'id' | 'employeeId' | 'approver' | 'requestKey'> & {
   now: Date;
 };
 
@@ -43,10 +44,11 @@ function leaveDetails({ type, holidays, half, ...leave }: LeaveOfType) {
   };
 }
 
-/** The first step, for a submission that has passed `checkSubmission`. */
+/** The first step, for a submission that has passed `checkSubmission`. It gets its number when it is stored. */
 export function submit(submission: Submission, { now, ...filing }: Filing): Step {
   const details = submission.kind === 'leave' ? leaveDetails(submission) : submission;
   const application: Application = {
+    number: '',
     approverId: filing.approver.id,
     days: toDays(lengthOf(details)),
     status: 'pending',
@@ -61,6 +63,7 @@ export function submit(submission: Submission, { now, ...filing }: Filing): Step
     restoredFrom: null,
     reassignedAt: null,
     reassignedBy: null,
+    forwards: [],
     ...filing,
     ...details,
   };
@@ -105,6 +108,8 @@ export function applicantAction(application: Application, today: IsoDate): 'dele
 
 export interface Circumstances {
   actor: Person;
+  /** Whom the actor reports to, if anyone active. Only a forwarding needs it. */
+  actorsOfficer?: Person | null;
   now: Date;
   /** A deleted application is kept, unlisted, so that whoever still has it open learns why. */
   deleted: boolean;
@@ -121,11 +126,14 @@ function checkAction(
   { actor, deleted }: Circumstances,
 ): Refusal | null {
   const isApplicant = actor.id === application.employeeId;
-  const isDecision = action.type === 'approve' || action.type === 'reject';
-  if (isDecision && isApplicant) return { code: 'own-application' };
-  if (isDecision ? actor.id !== application.approverId : !isApplicant) return { code: 'not-found' };
   const statusNeeded = action.type === 'cancel' ? 'approved' : 'pending';
-  return checkFresh(application, action.version, deleted, application.status === statusNeeded);
+  const stale = checkFresh(application, action.version, deleted, application.status === statusNeeded);
+  if (action.type === 'delete' || action.type === 'cancel')
+    return isApplicant ? stale : { code: 'not-found' };
+  if (isApplicant) return { code: 'own-application' };
+  if (actor.id === application.approverId) return stale;
+  // Whoever forwarded it may have it open on a second screen, and can be shown what became of it.
+  return (wasForwardedBy(application, actor.id) && stale) || { code: 'not-found' };
 }
 
 /** Gives back `restored`, which runs to the last date that the application still held. */
@@ -152,6 +160,18 @@ function cancel(
     moves: ledgerMoves(application, ['restore'], restored),
   };
 }
+
+/** Gives a pending or approved application to another officer, who hears of it by its last event. */
+const moveTo = (officer: Person, application: Application): Step => ({
+  event: application.status === 'pending' ? 'submitted' : application.status,
+  application: {
+    ...application,
+    version: application.version + 1,
+    approverId: officer.id,
+    approver: officer,
+  },
+  moves: [],
+});
 
 /** The applicant's and the approver's steps. Checks who is asking, then version and status, then the end date. */
 export function act(application: Application, action: Action, circumstances: Circumstances): Step | Refusal {
@@ -184,6 +204,15 @@ export function act(application: Application, action: Action, circumstances: Cir
         moves: ledgerMoves(application, status === 'approved' ? ['release', 'debit'] : ['release']),
       };
     }
+    case 'forward': {
+      const to = officerToForwardTo(application, circumstances.actorsOfficer ?? null);
+      if (!to) return { code: 'no-reporting-officer' };
+      const forwards = [
+        ...application.forwards,
+        { by: actor, to, remarks: action.remarks, at: now.toISOString() },
+      ];
+      return moveTo(to, { ...application, forwards });
+    }
     case 'cancel': {
       const restored = spanRestored(application, dateInIndia(now));
       return restored
@@ -215,18 +244,5 @@ export function correct(
   return cancel(application, restored, reason, circumstances);
 }
 
-/** Gives a pending or approved application to another officer, who hears of it by its last event. */
-export function reassign(application: Application, officer: Person, now: Date, clerk: Person | null): Step {
-  return {
-    event: application.status === 'pending' ? 'submitted' : application.status,
-    application: {
-      ...application,
-      version: application.version + 1,
-      approverId: officer.id,
-      approver: officer,
-      reassignedAt: now.toISOString(),
-      reassignedBy: clerk,
-    },
-    moves: [],
-  };
-}
+export const reassign = (application: Application, officer: Person, now: Date, clerk: Person | null): Step =>
+  moveTo(officer, { ...application, reassignedAt: now.toISOString(), reassignedBy: clerk });

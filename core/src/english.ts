@@ -8,6 +8,7 @@ export const english = {
   'no-service-record': 'Your service record is not yet available.',
   'not-found': 'This record was not found.',
   changed: 'This application has changed',
+  'entry-changed': 'This entry has changed since you opened it. Look at it again.',
   'book-too-large': 'Your service book is too large to show. Ask your office to check it.',
   'too-large': 'The request is too large.',
   'exceeds-maximum': 'This type of leave allows at most {{count}} days in one application.',
@@ -53,6 +54,8 @@ export const english = {
   'too-long': 'Use at most {{limit}} characters.',
   'too-early': 'The first day cannot be earlier than {{date}}.',
   'too-late': 'The last day cannot be later than {{date}}.',
+  'before-service': 'The first day cannot be earlier than {{date}}, the first day of service.',
+  'after-service': 'The last day cannot be later than {{date}}, the last day of service.',
 
   leave: 'leave',
   tour: 'tour',

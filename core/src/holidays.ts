@@ -13,11 +13,15 @@ export function holidayOn(date: IsoDate, holidays: readonly Holiday[]): Holiday 
   );
 }
 
-/** The Sundays and listed holidays in a range. */
-export function daysOffIn({ fromDate, toDate }: DateRange, holidays: readonly Holiday[]): IsoDate[] {
-  const daysOff: IsoDate[] = [];
-  for (let date = fromDate; date <= toDate; date = plusDays(date, 1)) {
-    if (weekdayOf(date) === SUNDAY || holidayOn(date, holidays)) daysOff.push(date);
-  }
-  return daysOff;
+export const isDayOff = (date: IsoDate, holidays: readonly Holiday[]): boolean =>
+  weekdayOf(date) === SUNDAY || holidayOn(date, holidays) !== undefined;
+
+export function datesIn({ fromDate, toDate }: DateRange): IsoDate[] {
+  const dates: IsoDate[] = [];
+  for (let date = fromDate; date <= toDate; date = plusDays(date, 1)) dates.push(date);
+  return dates;
 }
+
+/** The Sundays and listed holidays in a range. */
+export const daysOffIn = (dates: DateRange, holidays: readonly Holiday[]): IsoDate[] =>
+  datesIn(dates).filter((date) => isDayOff(date, holidays));

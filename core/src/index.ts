@@ -1,3 +1,4 @@
+export * from './absence';
 export * from './bookings';
 export * from './charges';
 export * from './cycle';
@@ -5,10 +6,12 @@ export * from './dates';
 export * from './days';
 export * from './digits';
 export * from './english';
+export * from './forwarding';
 export * from './holidays';
 export * from './leave-account';
 export * from './ledger';
 export * from './offices';
+export * from './recount';
 export * from './refusals';
 export * from './submission';
 export * from './vocabulary';

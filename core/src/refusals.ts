@@ -28,7 +28,8 @@ export type FieldFault =
         | 'passwords-differ';
     }
   | { code: 'too-short' | 'too-long'; limit: number }
-  | { code: 'too-early' | 'too-late'; date: IsoDate };
+  /** With `service`, the date is the applicant's first or last day of service. */
+  | { code: 'too-early' | 'too-late'; date: IsoDate; service?: true };
 
 export type FieldFaults = Record<string, FieldFault>;
 
@@ -43,6 +44,7 @@ export type Refusal =
         | 'no-book-clerk'
         | 'no-service-record'
         | 'not-found'
+        | 'entry-changed'
         | 'book-too-large'
         | 'too-large'
         | 'no-reporting-officer'
@@ -55,7 +57,16 @@ export type Refusal =
   | { code: 'key-reused'; first: Application | null }
   | { code: 'invalid'; faults: FieldFaults }
   | { code: 'exceeds-maximum'; maximum: number }
-  | { code: 'insufficient-balance'; available: number; year: number }
+  | {
+      code: 'insufficient-balance';
+      /** In days of the leave asked for. */
+      available: number;
+      year: number;
+      /** The days of the balance behind those, where each day of leave takes several. */
+      inBalance?: number;
+      /** It is January to June that falls short, on which July's credit cannot be spent. */
+      untilJune?: true;
+    }
   | { code: 'overlap'; conflict: Brief }
   | { code: 'too-many' | 'too-many-queries'; limit: number }
   | { code: 'slow-down'; retryAfterSeconds: number };
@@ -70,6 +81,7 @@ export const REFUSAL_STATUS = {
   'no-service-record': 404,
   'not-found': 404,
   changed: 409,
+  'entry-changed': 409,
   'too-large': 413,
   'book-too-large': 422,
   invalid: 422,

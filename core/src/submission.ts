@@ -1,8 +1,8 @@
 import { type Booking, earliestConflict } from './bookings';
 import { lengthOf, type Span, termsOf } from './charges';
-import { countDates, type DateRange, type IsoDate, plusDays, plusYears } from './dates';
+import { countDates, type DateRange, earlierOf, type IsoDate, laterOf, plusDays, plusYears } from './dates';
 import { ONE_DAY, toDays, toTenths } from './days';
-import { type YearAfter, yearsAfter } from './leave-account';
+import { shortfallOf, type YearAfter, yearsAfter } from './leave-account';
 import { invalid, type Refusal } from './refusals';
 import { LIMITS } from './vocabulary';
 import type { Balance, Holiday, LeaveType } from './wire/replies';
@@ -16,8 +16,15 @@ export interface LeaveFacts {
   holidays: readonly Holiday[];
 }
 
+/** The first and last days of service, where they are known. */
+export interface Service {
+  joinedOn?: IsoDate | null;
+  leftOn?: IsoDate | null;
+}
+
 export interface SubmissionFacts {
   today: IsoDate;
+  service?: Service;
   /** True when the reporting officer exists, is active and is not the applicant. */
   hasOfficer: boolean;
   bookings: readonly Booking[];
@@ -38,8 +45,9 @@ export const balancesAfter = (span: Span, leave: LeaveFacts): YearAfter[] =>
   yearsAfter(withTerms(span, leave), balancesCharged(leave));
 
 /** The dates that can be applied for today. */
-export function allowedDates(today: IsoDate): DateRange {
-  return { fromDate: plusDays(today, -LIMITS.daysBack), toDate: plusYears(today, LIMITS.yearsAhead) };
+export function allowedDates(today: IsoDate, { joinedOn, leftOn }: Service = {}): DateRange {
+  const [fromDate, toDate] = [plusDays(today, -LIMITS.daysBack), plusYears(today, LIMITS.yearsAhead)];
+  return { fromDate: laterOf(fromDate, joinedOn ?? fromDate), toDate: earlierOf(toDate, leftOn ?? toDate) };
 }
 
 function checkWithin({ fromDate, toDate }: DateRange, allowed: DateRange): Refusal | null {
@@ -65,6 +73,14 @@ const datesOfAnyAge: Check = (span, { today }) =>
   checkWithin(span, { fromDate: span.fromDate, toDate: allowedDates(today).toDate }) ??
   (countDates(span) > LIMITS.daysRecorded ? { code: 'exceeds-maximum', maximum: LIMITS.daysRecorded } : null);
 
+const withinService: Check = ({ fromDate, toDate }, { service: { joinedOn, leftOn } = {} }) => {
+  if (joinedOn && fromDate < joinedOn)
+    return invalid('fromDate', { code: 'too-early', date: joinedOn, service: true });
+  return leftOn && toDate > leftOn
+    ? invalid('toDate', { code: 'too-late', date: leftOn, service: true })
+    : null;
+};
+
 const halfDayAllowed: Check = ({ halfDay, fromDate, toDate }, { leave }) => {
   if (!halfDay) return null;
   if (!leave?.type?.allowsHalfDay) return invalid('halfDay', { code: 'half-day-not-allowed' });
@@ -81,23 +97,26 @@ const withinTypeMaximum: Check = (span, { leave }) => {
 
 const officerAssigned: Check = (_, { hasOfficer }) => (hasOfficer ? null : { code: 'no-reporting-officer' });
 
-const balanceSuffices: Check = (span, { leave }) => {
-  if (!leave?.type) return null;
-  const { chargeRate } = leave.type;
-  const balances = balancesCharged(leave);
-  // Years that carry are one stock of days, so what the earlier ones gave counts among the days met.
-  const carries = balances[0]?.leaveType.carriesForward;
-  let given = 0;
-  for (const { year, charged, usable } of yearsAfter(span, balances)) {
-    if (charged > usable) {
-      const met = given + usable;
-      const available = chargeRate === 1 ? toDays(met) : Math.floor(met / (chargeRate * ONE_DAY));
-      return { code: 'insufficient-balance', available, year };
-    }
-    if (carries) given += charged;
-  }
-  return null;
-};
+/** Refuses a span that its balance cannot meet, once any that it replaces has been given back. */
+export function checkBalance(span: Span, balances: readonly Balance[], givenBack?: Span): Refusal | null {
+  const shortfall = shortfallOf(span, balances, givenBack);
+  if (!shortfall) return null;
+  const { year, half, tenths } = shortfall;
+  const { chargeRate = 1 } = span;
+  return {
+    code: 'insufficient-balance',
+    year,
+    available: toDays(tenths),
+    ...(chargeRate > 1 && {
+      available: Math.floor(tenths / (chargeRate * ONE_DAY)),
+      inBalance: toDays(tenths),
+    }),
+    ...(half === 1 && { untilJune: true }),
+  };
+}
+
+const balanceSuffices: Check = (span, { leave }) =>
+  leave?.type ? checkBalance(span, balancesCharged(leave)) : null;
 
 const datesFree: Check = (span, { bookings }) => {
   const conflict = earliestConflict(span, bookings);
@@ -119,6 +138,7 @@ const onceCharged = (...checks: Check[]): Check => {
 export const checkSubmission = firstBroken(
   typeOffered,
   datesAllowed,
+  withinService,
   halfDayAllowed,
   onceCharged(hasWorkingDay, withinTypeMaximum, officerAssigned, balanceSuffices),
   datesFree,
@@ -128,6 +148,7 @@ export const checkSubmission = firstBroken(
 export const checkRecording = firstBroken(
   typeExists,
   datesOfAnyAge,
+  withinService,
   halfDayAllowed,
   onceCharged(hasWorkingDay, balanceSuffices),
   datesFree,

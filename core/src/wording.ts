@@ -31,8 +31,12 @@ export function formatRange({ fromDate, toDate }: DateRange, locale?: Locale): s
   return `${formatStart(fromDate, locale)} – ${end}`;
 }
 
+const OUTSIDE_SERVICE = { 'too-early': 'before-service', 'too-late': 'after-service' } as const;
+
 export function describeFault(fault: FieldFault, { say, locale }: Language): string {
-  return say(fault.code, 'date' in fault ? { date: formatDate(fault.date, locale) } : { ...fault });
+  if (!('date' in fault)) return say(fault.code, { ...fault });
+  const key = fault.service ? OUTSIDE_SERVICE[fault.code] : fault.code;
+  return say(key, { date: formatDate(fault.date, locale) });
 }
 
 export function describeRefusal(refusal: Refusal, language: Language): string {

@@ -10,14 +10,17 @@ function refusalOf(
   toDate,
   { halfDay = false, type = earned, days = { 2027: 25 }, held = [], hasOfficer = true }: any = {},
 ) {
-  const years = Object.entries(days).map(([year, stated]) => ({
+  const openings = Object.entries(days).map(([year, opening]) => ({
     year: Number(year),
-    stated,
-    credited: null,
-    used: 0,
-    pending: 0,
+    opening,
+    asOn: `${year}-01-01`,
+    approvedBefore: null,
   }));
-  const leave = { type, balances: balancesFrom(type, years, 2027), holidays: [] };
+  const leave = {
+    type,
+    balances: balancesFrom(type, { openings, credits: [], usage: [] }, 2027),
+    holidays: [],
+  };
   const facts = { today: TODAY, hasOfficer, bookings: bookingsOf(held, { name: 'Meera' }), leave };
   const refusal = checkSubmission({ fromDate, toDate, halfDay }, facts);
   return refusal && toProblem(refusal);

@@ -56,6 +56,8 @@ export const decisionRequest = z
     faulting({ code: 'remarks-required' }, 'remarks'),
   );
 
+export const forwardRequest = z.object({ version, remarks: optionalText(LIMITS.longText) });
+
 export const bookQueryRequest = z.object({
   section: z.enum(SECTIONS),
   entryId: z
@@ -110,7 +112,12 @@ export const applicationsQuery = z.object({
   cursor,
 });
 export const approvalsQuery = applicationsQuery
-  .extend({ kind: z.enum(KINDS).optional(), on: isoDate.optional() })
+  .extend({
+    kind: z.enum(KINDS).optional(),
+    on: isoDate.optional(),
+    forwarded: z.literal('true').optional().describe('Those that the caller forwarded'),
+    name: requiredText(LIMITS.code, 0).optional().describe("Part of the applicant's name or code"),
+  })
   .refine(({ kind, on }) => kind ?? on, faulting({ code: 'required' }, 'kind'));
 export const deleteQuery = z.object({ version: queryInteger(0, LARGEST_VERSION) });
 export const serviceBookQuery = z.object({ section: z.enum(SECTIONS).optional() });

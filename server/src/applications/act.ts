@@ -1,5 +1,6 @@
 import {
   act,
+  wasForwardedBy,
   type Action,
   type Application,
   type Circumstances,
@@ -9,10 +10,12 @@ import {
   type Step,
 } from '@employee-records/core';
 import * as z from 'zod';
-import { accountOf, toBalances, yearAt, type Account } from '../leave-account/balances.js';
+import { callerStatement, type Caller } from '../accounts/caller.js';
+import { reportingOfficerOf } from '../accounts/employee.js';
 import type { Context } from '../context.js';
+import { advisoryLocks, lockFor } from '../database/locks.js';
 import { peopleIn, peopleWithIds, personIn, storedColumns, toApplication, type StoredRow } from './rows.js';
-import { lockForWrite, readForWrite, write, type Actor, type Write } from './write.js';
+import { readForStep, takeStep, type PlannedStep } from './write.js';
 
 /** An application of either kind, unless one is named. */
 export interface Target {
@@ -22,60 +25,70 @@ export interface Target {
 
 const applicationId = z.guid().toLowerCase();
 
-const lockApplicant = lockForWrite('(select employee_id from applications where id = $4)');
+const applicantLock = lockFor('applicant', '(select employee_id from applications where id = $id)');
 
-const readWith = (account: string) =>
-  readForWrite(
-    `${storedColumns}, ${peopleWithIds(`${peopleIn('a')} || actor.id`)} as people, ${account} as account`,
-    'left join applications a on a.id = $6',
-  );
+const statementsWith = (locks: string, actorsOfficer: string) => ({
+  lock: callerStatement(`select ${locks} from caller`),
+  read: readForStep(
+    `${storedColumns}, ${peopleWithIds(`${peopleIn('a')} || caller.id`)} as people, ${actorsOfficer} as "actorsOfficer"`,
+    'left join applications a on a.id = $id',
+  ),
+});
 
-const readForApproval = readWith('null');
-const readForGivingBack = readWith(accountOf('a.employee_id', 'a.charged_to'));
+const usual = statementsWith(applicantLock, 'null');
 
-type HeldRow = StoredRow & { people: Person[]; account: Account | null };
+/** A reassignment holds the first lock alone, so nothing is forwarded to an officer who is just being handed over. */
+const forwarding = statementsWith(
+  `pg_advisory_xact_lock_shared(${advisoryLocks.forwarding}, 0), ${applicantLock}`,
+  reportingOfficerOf('caller'),
+);
 
-/** The write that changes an application. Only an approval leaves the available days as they are. */
-export function laterStep(
-  id: string | null,
-  { approving }: { approving: boolean },
-  decide: (
-    application: Application,
-    circumstances: Circumstances,
-    officerId: string | null,
-  ) => Step | Refusal,
-): Write<HeldRow> {
-  return {
-    lock: [lockApplicant, [id]],
-    read: [approving ? readForApproval : readForGivingBack, [id]],
-    decide(row, policy, now, actorId) {
-      if (row.id === null) return { code: 'not-found' };
-      const { people, officerId, account } = row;
-      const actor = personIn(row, actorId) as Person;
-      const application = toApplication(row, { people, types: policy.types });
-      const step = decide(application, { actor, now, deleted: row.status === 'deleted' }, officerId);
-      if ('code' in step) return step;
-      return { step, officerId, balances: account ? toBalances(account, policy, yearAt(now)) : [] };
-    },
-  };
-}
+type HeldRow = StoredRow & { people: Person[]; actorsOfficer: Person | null };
 
-/** Deletes, cancels, approves or rejects. Throws `Refused` when the cycle does not allow it. */
-export async function actOnApplication(
+type Rule = (
+  application: Application,
+  circumstances: Circumstances,
+  officerId: string | null,
+) => Step | Refusal;
+
+/** A step that changes an application. None needs a balance: the days were checked when they were reserved. */
+export const laterStep = (id: string | null, rule: Rule, statements = usual): PlannedStep<HeldRow> => ({
+  ...statements,
+  values: { id },
+  decide(row, { types }, now) {
+    if (row.id === null) return { code: 'not-found' };
+    const { people, officerId, actorsOfficer } = row;
+    const actor = personIn(row, row.callerId) as Person;
+    const application = toApplication(row, { people, types });
+    const step = rule(
+      application,
+      { actor, actorsOfficer, now, deleted: row.status === 'deleted' },
+      officerId,
+    );
+    if ('code' in step) return step;
+    const { approverId } = step.application;
+    return approverId === application.approverId
+      ? { step, officerId }
+      : { step, officerId: approverId, move: { fromId: application.approverId, forwarded: true } };
+  },
+});
+
+/** Deletes, cancels, approves, rejects or forwards. Throws `Refused` when the cycle does not allow it. */
+export function actOnApplication(
   context: Context,
-  actor: Actor,
+  caller: Caller,
   target: Target,
   action: Action,
+  key?: string,
 ): Promise<Application> {
   const id = applicationId.safeParse(target.id).data ?? null;
-  const step = laterStep(
-    id,
-    { approving: action.type === 'approve' },
-    (application, circumstances, officerId) => {
-      const concernsActor = [application.employeeId, officerId].includes(circumstances.actor.id);
-      const found = concernsActor && application.kind === (target.kind ?? application.kind);
-      return found ? act(application, action, circumstances) : { code: 'not-found' };
-    },
-  );
-  return write(context, actor, [id, target.kind, action], step);
+  const rule: Rule = (application, circumstances, officerId) => {
+    const actorId = circumstances.actor.id;
+    const concernsActor =
+      [application.employeeId, officerId].includes(actorId) || wasForwardedBy(application, actorId);
+    const found = concernsActor && application.kind === (target.kind ?? application.kind);
+    return found ? act(application, action, circumstances) : { code: 'not-found' };
+  };
+  const step = laterStep(id, rule, action.type === 'forward' ? forwarding : usual);
+  return takeStep(context, caller, step, { request: [id, target.kind, action], key });
 }

@@ -12,13 +12,12 @@ import {
 } from '@employee-records/core';
 import { readPerson } from '../accounts/employee.js';
 import { yearAt } from '../leave-account/balances.js';
-import { lockFeeds } from '../changes/record.js';
-import { lockFor } from '../database/locks.js';
 import { Refused } from '../refused.js';
 import { laterStep } from './act.js';
-import { applicationColumns, type ApplicationRow } from './rows.js';
+import { lockApplications } from './locks.js';
+import { storedColumns, type StoredRow } from './rows.js';
 import { firstStep } from './submit.js';
-import { writeAsClerk, type ClerkAtWork } from './write.js';
+import { takeClerksStep, type ClerkAtWork } from './write.js';
 
 export interface PaperLeave extends Pick<
   LeaveOfType,
@@ -46,7 +45,7 @@ export async function recordLeave(
     contact: null,
   } as const;
   const clerk = (await readPerson(at.transaction, at.clerkId)) as Person;
-  return writeAsClerk(
+  return takeClerksStep(
     at,
     firstStep(
       employeeId,
@@ -70,11 +69,9 @@ export async function correctApplication(
   id: string,
   correction: Correction,
 ): Promise<Application> {
-  return writeAsClerk(
+  return takeClerksStep(
     at,
-    laterStep(id, { approving: false }, (application, circumstances) =>
-      correct(application, correction, circumstances),
-    ),
+    laterStep(id, (application, circumstances) => correct(application, correction, circumstances)),
   );
 }
 
@@ -88,19 +85,14 @@ export async function changeLeaveKind(
     ...correction
   }: Correction & Pick<PaperLeave, 'leaveTypeCode' | 'orderNumber'>,
 ): Promise<Application> {
-  await at.transaction.query(
-    `select ${lockFor('applicant', 'employee_id')} from applications where id = $1`,
-    [id],
-  );
-  const [before] = await at.transaction.query<ApplicationRow & { presentOfficerId: string | null }>(
-    `select ${applicationColumns}, e.reporting_officer_id as "presentOfficerId"
-     from applications a join employees e on e.id = a.employee_id where a.id = $1`,
-    [id],
+  await lockApplications(at.transaction, [id]);
+  const [before] = await at.transaction.query<StoredRow>(
+    `select ${storedColumns} from applications a where a.id = $id`,
+    { id },
   );
   if (!before) throw new Refused({ code: 'not-found' });
   if (before.kind === 'tour') throw new Refused(invalid('leaveTypeCode', { code: 'not-valid' }));
   const { employeeId, halfDay, half } = before;
-  await lockFeeds(at.transaction, [employeeId, before.officerId, before.presentOfficerId]);
 
   await correctApplication(at, id, correction);
   const { toDate } = blockedDates({ ...before, status: 'approved' }) as DateRange;

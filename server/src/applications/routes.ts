@@ -4,30 +4,25 @@ import {
   cancelRequest,
   decisionRequest,
   deleteQuery,
+  forwardRequest,
   KINDS,
   leaveSubmission,
   tourSubmission,
   type Kind,
 } from '@employee-records/core';
-import { application, approval, pageOf } from '@employee-records/core/replies';
-import type { FastifyRequest } from 'fastify';
+import { application, approvals, pageOf } from '@employee-records/core/replies';
 import * as z from 'zod';
 import { idempotencyHeaders as headers, noContent, type Api } from '../http/api.js';
-import { bearerToken } from '../http/access.js';
 import type { Context } from '../context.js';
 import { actOnApplication } from './act.js';
 import { listApprovals } from './approvals.js';
 import { listApplications } from './list.js';
 import { submitApplication, type SubmissionRequest } from './submit.js';
-import type { Actor } from './write.js';
 
 const requestSchemas = { leave: leaveSubmission, tour: tourSubmission };
 const aboutOne = { headers, params: z.object({ id: z.string() }) };
 
-const actorOf = (request: FastifyRequest & { headers: z.infer<typeof headers> }): Actor => ({
-  accessToken: bearerToken(request),
-  idempotencyKey: request.headers['idempotency-key'],
-});
+const keyOf = (request: { headers: z.infer<typeof headers> }) => request.headers['idempotency-key'];
 
 function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   const path = `/${kind}-applications`;
@@ -35,20 +30,20 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   api.get(
     path,
     {
-      config: { access: 'employee-in-query' },
+      config: { access: 'employee' },
       schema: {
         summary: `The caller's ${kind} applications, latest submitted first`,
         querystring: applicationsQuery,
         response: { 200: pageOf(application) },
       },
     },
-    (request) => listApplications(context, bearerToken(request), kind, request.query),
+    (request) => listApplications(context, request.caller, { ...request.query, kind }),
   );
 
   api.post(
     path,
     {
-      config: { access: 'employee-in-query' },
+      config: { access: 'employee' },
       schema: {
         summary: `Apply for ${kind}`,
         headers,
@@ -58,7 +53,7 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
     },
     async (request, reply) => {
       const submission = { kind, ...request.body } as SubmissionRequest;
-      const submitted = await submitApplication(context, actorOf(request), submission);
+      const submitted = await submitApplication(context, request.caller, submission, keyOf(request));
       return reply.code(201).send(submitted);
     },
   );
@@ -66,7 +61,7 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   api.delete(
     `${path}/:id`,
     {
-      config: { access: 'employee-in-query' },
+      config: { access: 'employee' },
       schema: {
         summary: `Delete a pending ${kind}`,
         ...aboutOne,
@@ -76,7 +71,13 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
     },
     async (request, reply) => {
       const target = { id: request.params.id, kind };
-      await actOnApplication(context, actorOf(request), target, { type: 'delete', ...request.query });
+      await actOnApplication(
+        context,
+        request.caller,
+        target,
+        { type: 'delete', ...request.query },
+        keyOf(request),
+      );
       return reply.code(204).send(null);
     },
   );
@@ -84,7 +85,7 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
   api.post(
     `${path}/:id/cancel`,
     {
-      config: { access: 'employee-in-query' },
+      config: { access: 'employee' },
       schema: {
         summary: `Cancel an approved ${kind}`,
         ...aboutOne,
@@ -95,9 +96,10 @@ function applicantRoutes(api: Api, context: Context, kind: Kind): void {
     (request) =>
       actOnApplication(
         context,
-        actorOf(request),
+        request.caller,
         { id: request.params.id, kind },
         { type: 'cancel', ...request.body },
+        keyOf(request),
       ),
   );
 }
@@ -106,20 +108,20 @@ function officerRoutes(api: Api, context: Context): void {
   api.get(
     '/approvals',
     {
-      config: { access: 'employee-in-query' },
+      config: { access: 'employee' },
       schema: {
         summary: 'Applications sent to the caller',
         querystring: approvalsQuery,
-        response: { 200: pageOf(approval) },
+        response: { 200: approvals },
       },
     },
-    (request) => listApprovals(context, bearerToken(request), request.query),
+    (request) => listApprovals(context, request.caller, request.query),
   );
 
   api.post(
     '/approvals/:id/decision',
     {
-      config: { access: 'employee-in-query' },
+      config: { access: 'employee' },
       schema: {
         summary: 'Approve or reject',
         ...aboutOne,
@@ -129,12 +131,30 @@ function officerRoutes(api: Api, context: Context): void {
     },
     (request) => {
       const { decision, version, remarks } = request.body;
-      return actOnApplication(context, actorOf(request), request.params, {
-        type: decision,
-        version,
-        remarks,
-      });
+      const action = { type: decision, version, remarks };
+      return actOnApplication(context, request.caller, request.params, action, keyOf(request));
     },
+  );
+
+  api.post(
+    '/approvals/:id/forward',
+    {
+      config: { access: 'employee' },
+      schema: {
+        summary: "Forward to the caller's own reporting officer",
+        ...aboutOne,
+        body: forwardRequest,
+        response: { 200: application },
+      },
+    },
+    (request) =>
+      actOnApplication(
+        context,
+        request.caller,
+        request.params,
+        { type: 'forward', ...request.body },
+        keyOf(request),
+      ),
   );
 }
 

@@ -1,5 +1,6 @@
 import type {
   Application,
+  Forward,
   LeaveApplication,
   LeaveType,
   Person,
@@ -7,8 +8,8 @@ import type {
   TourApplication,
 } from '@employee-records/core';
 import { leaveApplication, tourApplication } from '@employee-records/core/replies';
-import { personJson } from '../accounts/employee.js';
-import { isoInstant, selectList } from '../database/json.js';
+import { personJson, personWithId } from '../accounts/employee.js';
+import { isoInstant, jsonObject, selectList } from '../database/json.js';
 
 /** Every field of both kinds. In a row, those of the other kind are null. */
 type Fields = Omit<LeaveApplication, 'kind'> & Omit<TourApplication, 'kind'> & Pick<Application, 'kind'>;
@@ -18,8 +19,9 @@ type NameField = 'leaveTypeName' | 'leaveTypeNameHi';
 
 /** An application as it is stored, with ids in place of people. */
 export interface StoredRow
-  extends Omit<Fields, 'status' | PersonField | NameField>, Record<PersonField, string | null> {
+  extends Omit<Fields, 'status' | 'forwards' | PersonField | NameField>, Record<PersonField, string | null> {
   status: Status | 'deleted';
+  forwards: Forward[] | null;
   /** The approver, or null for recorded leave that no officer holds. Its clerk is then shown as approver. */
   officerId: string | null;
 }
@@ -53,6 +55,19 @@ const person = (name: string): Column => ({ ...changing(name), find: (names, _, 
 /** SQL for an application's number, such as `L-1042`. The letter keeps a spreadsheet from respelling it. */
 export const numberOf = (row: string): string => `upper(left(${row}.kind, 1)) || '-' || ${row}.write_order`;
 
+const forward = jsonObject({
+  by: personWithId('f.by_id'),
+  to: personWithId('f.to_id'),
+  remarks: 'f.remarks',
+  at: isoInstant('f.at'),
+} satisfies Record<keyof Forward, string>);
+
+const forwards: Column = {
+  read: `case when a.forwarded_by is not null then
+    (select json_agg(${forward} order by f.place) from forwards f where f.application_id = a.id) end`,
+  find: (_, row) => row.forwards ?? [],
+};
+
 export const COLUMNS = {
   id: fixed('id'),
   kind: fixed('kind'),
@@ -75,6 +90,7 @@ export const COLUMNS = {
   restoredFrom: changing('restored_from'),
   reassignedAt: instant(changing('reassigned_at')),
   reassignedBy: person('reassigned_by'),
+  forwards,
   requestKey: fixed('request_key'),
 
   leaveTypeCode: fixed('leave_type_code'),

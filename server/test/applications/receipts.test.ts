@@ -16,9 +16,8 @@ describeOnPostgres('what is kept of a request', (context) => {
     const changedMind = await anil.decide(first, 'reject', 'Audit', key('decision'));
     expect(changedMind.body.first).toMatchObject({ status: 'approved', requestKey: null });
 
-    await sql(
-      `update applications set approver_id = (select id from employees where employee_code = 'sunita')`,
-    );
+    await sql(`update applications set (approver_id, decided_by) =
+      (select id, id from employees where employee_code = 'sunita')`);
     expect((await anil.decide(first, 'reject', 'Audit', key('decision'))).body.first).toBeNull();
   });
 

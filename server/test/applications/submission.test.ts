@@ -9,6 +9,29 @@ describeOnBoth('submitting', (context) => {
   const statuses = (replies: any[]) => replies.map(({ status }) => status).sort();
   const casual = { leaveTypeCode: 'CL' };
 
+  it('refuses a date outside the service', async () => {
+    await office.sql(
+      `update employees set joined_on = '2027-03-01', left_on = '2027-04-30' where name = 'Meera'`,
+    );
+    expect(await refusal(leave('2027-02-28', '2027-03-01'))).toMatchObject({
+      faults: { fromDate: { code: 'too-early', date: '2027-03-01' } },
+      detail: 'The first day cannot be earlier than 1 Mar 2027, the first day of service.',
+    });
+    expect((await refusal(tour('2027-04-30', '2027-05-01'))).detail).toBe(
+      'The last day cannot be later than 30 Apr 2027, the last day of service.',
+    );
+    await meera.submit(tour('2027-03-01', '2027-04-30'));
+  });
+
+  it('takes no number for a refusal or a repeat', async () => {
+    const once = () => meera.apply(leave('2027-03-15'), { 'idempotency-key': 'once' });
+    const first = Number((await once()).body.number.slice(2));
+    await once();
+    await refusal(leave('2027-03-15'));
+    await refusal(leave('2027-04-01', '2027-06-01'));
+    expect((await meera.submit(leave('2027-03-16'))).number).toBe(`L-${first + 1}`);
+  });
+
   it('refuses more days than are available', async () => {
     await meera.submit(leave('2027-03-15', '2027-03-19'));
     expect(await refusal(leave('2027-04-01', '2027-04-26'))).toEqual({

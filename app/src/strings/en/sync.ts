@@ -1,6 +1,6 @@
 export const sync = {
   network: {
-    offline: 'Offline. Cannot reach the server.',
+    offline: 'Offline. This device has no network.',
     offlineSince: 'Offline. Showing records from {{moment}}.',
     serverDown: 'The server cannot be reached.',
     serverDownSince: 'The server cannot be reached. Showing records from {{moment}}.',

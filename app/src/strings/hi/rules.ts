@@ -10,6 +10,7 @@ export const rules: Translation<typeof english> = {
   'no-service-record': 'आपका सेवा अभिलेख अभी उपलब्ध नहीं है।',
   'not-found': 'यह अभिलेख नहीं मिला।',
   changed: 'यह आवेदन बदल गया है',
+  'entry-changed': 'आपके खोलने के बाद यह प्रविष्टि बदल गई है। इसे फिर से देखें।',
   'book-too-large': 'आपकी सेवा पुस्तिका इतनी बड़ी है कि दिखाई नहीं जा सकती। अपने कार्यालय से जाँच कराएँ।',
   'too-large': 'अनुरोध बहुत बड़ा है।',
   'exceeds-maximum': 'इस अवकाश के एक आवेदन में अधिकतम {{count}} दिन लिए जा सकते हैं।',
@@ -54,6 +55,8 @@ export const rules: Translation<typeof english> = {
   'too-long': 'अधिकतम {{limit}} अक्षर लिखें।',
   'too-early': 'पहला दिन {{date}} से पहले नहीं हो सकता।',
   'too-late': 'अंतिम दिन {{date}} के बाद नहीं हो सकता।',
+  'before-service': 'पहला दिन {{date}} से पहले नहीं हो सकता, जो सेवा का पहला दिन है।',
+  'after-service': 'अंतिम दिन {{date}} के बाद नहीं हो सकता, जो सेवा का अंतिम दिन है।',
 
   leave: 'अवकाश',
   tour: 'दौरा',

@@ -3,10 +3,10 @@ import type { Translation } from '../translation';
 
 export const sync: Translation<typeof english> = {
   network: {
-    offline: 'ऑफ़लाइन। सर्वर से संपर्क नहीं हो रहा है।',
+    offline: 'ऑफ़लाइन। इस डिवाइस पर नेटवर्क नहीं है।',
     offlineSince: 'ऑफ़लाइन। ये अभिलेख {{moment}} के हैं।',
-    serverDown: 'सर्वर से संपर्क नहीं हो पा रहा है।',
-    serverDownSince: 'सर्वर से संपर्क नहीं हो पा रहा है। ये अभिलेख {{moment}} के हैं।',
+    serverDown: 'सर्वर से संपर्क नहीं हो रहा है।',
+    serverDownSince: 'सर्वर से संपर्क नहीं हो रहा है। ये अभिलेख {{moment}} के हैं।',
     connect: 'इसके लिए इंटरनेट से जुड़ें।',
     notFetched: 'अभी डाउनलोड नहीं हुआ',
     notFetchedOffline: 'इसे देखने के लिए इंटरनेट से जुड़ें।',
@@ -51,7 +51,7 @@ export const sync: Translation<typeof english> = {
     report: {
       sending: 'आपकी सूचना भेजी जा रही है…',
       unconfirmed: 'हम पुष्टि नहीं कर सके कि आपकी सूचना भेजी गई।',
-      refused: 'आपकी सूचना नहीं भेजी जा सकी। आपका ड्राफ़्ट रखा हुआ है।',
+      refused: 'आपकी सूचना नहीं भेजी जा सकी। आपका मसौदा सुरक्षित है।',
       wentThrough: 'आपकी सूचना कार्यालय को भेज दी गई है।',
     },
     decide: {

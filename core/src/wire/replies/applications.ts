@@ -2,11 +2,13 @@ import * as z from 'zod';
 import { CAUSES, EVENTS, HALVES, KINDS, TRAVEL_MODES } from '../../vocabulary';
 import { person } from './accounts';
 import { balance } from './balances';
-import { count, date, days, id, status, text, timestamp } from './common';
+import { count, date, days, id, pageOf, status, text, timestamp } from './common';
 
 const requestKey = text
   .nullable()
   .meta({ description: "The submission's Idempotency-Key, for the applicant" });
+
+const forward = z.object({ by: person, to: person, remarks: text.nullable(), at: timestamp });
 
 const cycleFields = z.object({
   id,
@@ -29,6 +31,7 @@ const cycleFields = z.object({
   restoredFrom: date.nullable().meta({ description: 'The first date that a cancellation gave back' }),
   reassignedAt: timestamp.nullable(),
   reassignedBy: person.nullable(),
+  forwards: z.array(forward).meta({ description: 'Earliest first' }),
   requestKey,
 });
 
@@ -72,6 +75,19 @@ export const brief = z.object({
   status,
 });
 
+const absence = z.object({
+  fromDate: date,
+  toDate: date,
+  adjoining: z.array(brief),
+  daysBetween: z.array(date).meta({ description: 'Sundays and holidays between its parts, charged to none' }),
+});
+
+const staffAway = z.object({
+  away: count.meta({ description: 'The most who are away on one date, with the applicant' }),
+  on: date.meta({ description: 'The first such date' }),
+  of: count,
+});
+
 export const approval = z.object({
   application,
   applicant: person,
@@ -82,6 +98,17 @@ export const approval = z.object({
     .object({ approved: count, pending: count })
     .meta({ description: "Other people of the applicant's office who are away then, or have only asked" }),
   takenBefore: days.nullable().meta({ description: 'For a type with no balance, the days granted before' }),
+  absence: absence.nullable().meta({ description: 'Asked for by id: this leave with any that adjoins it' }),
+  staffAway: staffAway
+    .nullable()
+    .meta({ description: "Asked for by id: the staff of the applicant's office" }),
+});
+
+export const approvals = pageOf(approval).extend({
+  gone: z
+    .object({ movedTo: person.nullable() })
+    .optional()
+    .meta({ description: 'Asked for by id, when the caller had it before. With no officer, it was deleted' }),
 });
 
 export const change = z.object({
@@ -91,6 +118,8 @@ export const change = z.object({
   requestKey,
   at: timestamp,
   mine: z.boolean().meta({ description: 'True for the applicant, false for the approver' }),
+  movedTo: person.nullable().meta({ description: 'For a reassignment or a forwarding, the new officer' }),
+  forwardedBy: person.nullable(),
 });
 
 export const changes = z.object({
@@ -106,5 +135,9 @@ export type TourApplication = z.infer<typeof tourApplication>;
 export type Application = z.infer<typeof application>;
 export type Brief = z.infer<typeof brief>;
 export type Approval = z.infer<typeof approval>;
+export type Approvals = z.infer<typeof approvals>;
+export type Absence = z.infer<typeof absence>;
+export type StaffAway = z.infer<typeof staffAway>;
+export type Forward = z.infer<typeof forward>;
 export type Change = z.infer<typeof change>;
 export type Changes = z.infer<typeof changes>;

@@ -27,6 +27,8 @@ create index applications_decided_and_moved on applications (decided_by, kind, s
 
 alter table changes add moved_to uuid, add forwarded_by uuid;
 
+-- A request repeated across the upgrade gets its first reply in the present shape.
+update idempotency_records set reply = left(reply, -1) || ',"forwards":[]}';
 `;
 
 const recounts = `
