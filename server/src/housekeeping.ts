@@ -1,5 +1,5 @@
 import { FAILURE_MEMORY } from './accounts/throttle.js';
-import { after, DAY, HOUR } from './durations.js';
+import { after, DAY, HOUR, MINUTE } from './durations.js';
 import { logFailure } from './log.js';
 import { reviewWatchedBalances } from './office/deficits.js';
 import type { Context } from './context.js';
@@ -13,6 +13,7 @@ const spentRows = [
   { table: 'sign_in_failures', column: 'at', keptFor: FAILURE_MEMORY },
   { table: 'idempotency_records', column: 'created_at', keptFor: 8 * DAY },
   { table: 'office_receipts', column: 'created_at', keptFor: 8 * DAY },
+  { table: 'sign_in_codes', column: 'issued_at', keptFor: 366 * DAY },
   { table: 'changes', column: 'at', keptFor: 90 * DAY },
   {
     table: 'accounts',
@@ -34,18 +35,27 @@ export async function clearSpentRows({ database, now }: Context): Promise<void> 
   }
 }
 
-/** Clears now and every hour, until the returned function is called. */
-export function startHousekeeping(context: Context): () => Promise<void> {
+/** Runs a job now and then again, never two at once. The returned function stops it, and waits for it. */
+function repeat(interval: number, job: (stopping: AbortSignal) => Promise<unknown>): () => Promise<unknown> {
   const stopping = new AbortController();
-  const clear = () =>
-    clearSpentRows(context)
-      .then(() => reviewWatchedBalances(context, stopping.signal))
-      .catch((error) => logFailure('housekeeping', error));
-  let running = clear();
-  const timer = setInterval(() => (running = running.then(clear)), HOUR);
+  let timer: NodeJS.Timeout | undefined;
+  const run = async (): Promise<void> => {
+    await job(stopping.signal).catch((error) => logFailure('housekeeping', error));
+    if (!stopping.signal.aborted) timer = setTimeout(() => (running = run()), interval);
+  };
+  let running = run();
   return () => {
-    clearInterval(timer);
     stopping.abort();
+    clearTimeout(timer);
     return running;
   };
+}
+
+/** Keeps at it until the returned function is called. */
+export function startHousekeeping(context: Context): () => Promise<unknown> {
+  const stops = [
+    repeat(HOUR, () => clearSpentRows(context)),
+    repeat(MINUTE, (stopping) => reviewWatchedBalances(context, stopping)),
+  ];
+  return () => Promise.all(stops.map((stop) => stop()));
 }

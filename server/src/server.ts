@@ -13,11 +13,13 @@ import type { Context } from './context.js';
 import type { Api } from './http/api.js';
 import { guardRoutes } from './http/access.js';
 import { idOf } from './accounts/caller.js';
-import { clerkOf } from './office/clerks.js';
+import { noteActivity } from './accounts/shared-devices.js';
+import { requireClerk } from './office/clerks.js';
 import { officeRoutes } from './office/routes.js';
 import { describeRoutes } from './http/openapi.js';
 import { readBodiesAsJson, useWireSchemas } from './http/parsing.js';
 import { handleClientError, handleError, sendProblem } from './http/problems.js';
+import { DEFAULT_PROXIES, warnOfUntrustedProxy } from './http/proxies.js';
 import type { Settings } from './http/settings.js';
 import { webRoutes } from './http/web.js';
 
@@ -43,9 +45,9 @@ async function apiRoutes(api: Api, services: Services): Promise<void> {
     done();
   });
   guardRoutes(api, services.now, {
+    arrival: (request) => noteActivity(services, request),
     employee: (request) => idOf(services.database, request.caller),
-    clerk: async (request) =>
-      (request.clerk = await clerkOf(services.database, await idOf(services.database, request.caller))),
+    clerk: async (request) => (request.clerk = await requireClerk(services.database, request.caller)),
   });
   await describeRoutes(api);
 
@@ -79,7 +81,7 @@ export async function buildServer(
     bodyLimit: LARGEST_BODY,
     // Long enough for a clerk's upload. Headers still have Node's one minute.
     requestTimeout: 10 * MINUTE,
-    trustProxy: settings.trustProxy,
+    trustProxy: settings.trustProxy ?? DEFAULT_PROXIES,
     return503OnClosing: false,
     frameworkErrors: handleError,
     clientErrorHandler: handleClientError,
@@ -89,6 +91,7 @@ export async function buildServer(
     reply.headers(headers);
     done();
   });
+  warnOfUntrustedProxy(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_, reply) => sendProblem(reply, { code: 'not-found' }));
   readBodiesAsJson(app);

@@ -1,6 +1,7 @@
 import { toProblem } from '@employee-records/core';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
+import { CommandError } from '../../server/src/command-error.js';
 import { demoSettings, openInMemory } from '../../server/src/demo/database.js';
 import type { Api } from '../../server/src/http/api.js';
 import { bearerToken } from '../../server/src/http/access.js';
@@ -8,6 +9,8 @@ import { PROBLEM_TYPE } from '../../server/src/http/problems.js';
 import { buildServer } from '../../server/src/server.js';
 import { readSettings } from '../../server/src/http/settings.js';
 import { importFiles } from '../../server/src/import/import.js';
+import { appointClerk } from '../../server/src/office/clerks.js';
+import { Refused } from '../../server/src/refused.js';
 import { admitFixedToken, openAccounts } from './accounts.js';
 import { faultRequest, faultSwitch } from './faults.js';
 
@@ -25,6 +28,12 @@ const importRequest = z.object({
   path: z.string().min(1),
   overwrite: z.boolean().optional(),
   replace: z.boolean().optional(),
+});
+
+const clerkRequest = z.object({
+  employeeCode: z.string().min(1),
+  under: z.string().min(1).nullable().default(null),
+  books: z.boolean().default(false),
 });
 
 /** The real routes and rules over an in-memory database, with switches under `/stand-in`. Not yet listening. */
@@ -55,6 +64,15 @@ export async function buildStandIn(options: StandInOptions = {}): Promise<Fastif
 
   app.post('/stand-in/fault', { schema: { body: faultRequest } }, async ({ body }) => {
     faults.set({ ...body });
+    return body;
+  });
+
+  app.post('/stand-in/clerk', { schema: { body: clerkRequest } }, async ({ body }) => {
+    await appointClerk(database, body.employeeCode, body.under, { books: body.books, now: now() }).catch(
+      (error) => {
+        throw error instanceof CommandError ? new Refused({ code: 'not-found' }) : error;
+      },
+    );
     return body;
   });
 

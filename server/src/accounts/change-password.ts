@@ -1,5 +1,5 @@
 import { invalid, newPasswordFault, type PasswordRequest } from '@employee-records/core';
-import { prepared, type Call, type Decision } from '../database/database.js';
+import { prepared, type BoundStatement, type Decision } from '../database/database.js';
 import { Refused } from '../refused.js';
 import type { Context } from '../context.js';
 import type { Session } from './caller.js';
@@ -7,10 +7,9 @@ import { opens, stillSignedIn } from './links.js';
 import { withAccountLocked } from './lock.js';
 import { passwords } from './secrets.js';
 import {
-  attemptValues,
   countFailure,
   failuresOfAttempt,
-  forgive,
+  forgiveFailures,
   throttle,
   type Attempt,
   type Failures,
@@ -20,13 +19,14 @@ const readCredentials = prepared(`
   select s.may_set_password, s.has_set_password, a.password_hash, failures.*
   from sessions s join employees e on ${stillSignedIn('s', 'e')} join accounts a on ${opens('a', 'e')},
     ${failuresOfAttempt} failures
-  where s.id = $5`);
+  where s.id = $sessionId`);
 
 const storePassword = prepared(`
-  with other_sessions as (delete from sessions where employee_id = $1 and id <> $2),
-    this_session as (update sessions set may_set_password = false, has_set_password = true where id = $2),
-    forgiven as (${forgive('$4', '$5')})
-  update accounts set password_hash = $3, code_hash = null, code_expires_at = null where employee_id = $1`);
+  with other_sessions as (delete from sessions where employee_id = $employeeId and id <> $sessionId),
+    this_session as (update sessions set may_set_password = false, has_set_password = true where id = $sessionId),
+    forgiven as (${forgiveFailures})
+  update accounts set password_hash = $newHash, code_hash = null, code_expires_at = null
+  where employee_id = $employeeId`);
 
 interface CredentialsRow extends Failures {
   may_set_password: boolean;
@@ -51,7 +51,7 @@ export async function changePassword(
   checkNewPassword(session, newPassword);
   const { employeeId, employeeCode, sessionId, subject } = session;
   const attempt: Attempt = { employeeCode, address: employeeId, secret: 'current password' };
-  const read: Call = [readCredentials, [...attemptValues(attempt, now()), sessionId]];
+  const read: BoundStatement = [readCredentials, { ...attempt, now: now(), sessionId }];
 
   function admit([row]: CredentialsRow[]): CredentialsRow {
     if (!row) throw new Refused({ code: 'session-expired' });
@@ -69,8 +69,7 @@ export async function changePassword(
     if (admit(rows).password_hash !== compared.password_hash) return { result: 'overtaken' };
     if (repeated) return { result: 'saved' };
     if (!newHash) return { write: countFailure(attempt, now()), result: 'refused' };
-    const values = [employeeId, sessionId, newHash, employeeCode, attempt.address];
-    return { write: [storePassword, values], result: 'saved' };
+    return { write: [storePassword, { ...attempt, employeeId, sessionId, newHash }], result: 'saved' };
   }
 
   const outcome = await withAccountLocked(database, subject, read, settle);

@@ -1,12 +1,18 @@
 import { setTimeout } from 'node:timers/promises';
-import { LockUnavailable, prepared, type Call, type Database, type Decision } from '../database/database.js';
+import {
+  LockUnavailable,
+  prepared,
+  type BoundStatement,
+  type Database,
+  type Decision,
+} from '../database/database.js';
 import { lockFor } from '../database/locks.js';
 import { SECOND } from '../durations.js';
 
 /** Requests take turns by the advisory lock, account or none. The row's lock orders them with the office's changes. */
 const lockAccount = prepared(`
-  with turn as materialized (select ${lockFor('account', '$1')})
-  select (select true from accounts where subject = $1 for update nowait) from turn`);
+  with turn as materialized (select ${lockFor('account', '$subject')})
+  select (select true from accounts where subject = $subject for update nowait) from turn`);
 
 const PATIENCE = 2 * SECOND;
 
@@ -17,13 +23,13 @@ const PATIENCE = 2 * SECOND;
 export async function withAccountLocked<Row, Result>(
   database: Database,
   subject: string,
-  read: Call,
+  read: BoundStatement,
   decide: (rows: Row[]) => Decision<Result>,
 ): Promise<Result> {
   const deadline = performance.now() + PATIENCE;
   for (;;) {
     try {
-      return await database.readThenWrite([lockAccount, [subject]], read, decide);
+      return await database.readThenWrite([lockAccount, { subject }], read, decide);
     } catch (error) {
       if (!(error instanceof LockUnavailable) || performance.now() > deadline) throw error;
       await setTimeout(PATIENCE / 10);

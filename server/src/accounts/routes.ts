@@ -1,6 +1,7 @@
 import { loginRequest, passwordRequest, refreshRequest } from '@employee-records/core';
 import { loginReply, me, tokens } from '@employee-records/core/replies';
 import { idempotencyHeaders, noContent, type Api } from '../http/api.js';
+import { addressOf } from '../http/proxies.js';
 import type { Context } from '../context.js';
 import type { Accounts } from './accounts.js';
 import { sessionOf } from './caller.js';
@@ -18,8 +19,11 @@ export function accountRoutes(api: Api, context: Context, accounts: Accounts): v
         response: { 200: loginReply },
       },
     },
-    ({ body, ip, headers }) =>
-      accounts.login(body, { address: ip, idempotencyKey: headers['idempotency-key'] }),
+    (request) =>
+      accounts.login(request.body, {
+        address: addressOf(request),
+        idempotencyKey: request.headers['idempotency-key'],
+      }),
   );
 
   api.post(

@@ -1,19 +1,13 @@
 import type { Employee, LoginReply, LoginRequest, Refusal } from '@employee-records/core';
-import { prepared, type Call, type Decision } from '../database/database.js';
+import { prepared, type BoundStatement, type Decision, type Queryable } from '../database/database.js';
 import { Refused } from '../refused.js';
 import type { Context } from '../context.js';
 import { employeeJson } from './employee.js';
 import { withAccountLocked } from './lock.js';
+import { readBeyondReach } from './reach.js';
 import { hashToken, oneTimeCodes, passwords } from './secrets.js';
 import { openSession } from './sessions.js';
-import {
-  attemptValues,
-  countFailure,
-  failuresOfAttempt,
-  throttle,
-  type Attempt,
-  type Failures,
-} from './throttle.js';
+import { countFailure, failuresOfAttempt, throttle, type Attempt, type Failures } from './throttle.js';
 import { employeeWithCode, foldedCode } from './typed-code.js';
 
 /** Where a sign-in came from. */
@@ -22,14 +16,15 @@ export interface Device {
   idempotencyKey?: string;
 }
 
-/** A code that has been used remains only for the key ($5) that used it. */
+/** A code that has been used remains only for the idempotency key that used it. */
 const readAccount = prepared(`
-  select link.subject, a.password_hash, a.code_expires_at <= $4 as code_expired,
-    case when a.code_key_hash is null or a.code_key_hash = $5 then a.code_hash end as code_hash,
+  select link.subject, a.password_hash, a.code_expires_at <= $now as code_expired,
+    (select issued_by from sign_in_codes where id = a.code_id) as code_issuer,
+    case when a.code_key_hash is null or a.code_key_hash = $keyHash then a.code_hash end as code_hash,
     case when e.active then ${employeeJson('e')} end as employee, e.session_epoch, failures.*
   from ${failuresOfAttempt} failures
-  left join ${employeeWithCode('$1')} e on true
-  cross join lateral (select coalesce(upper(e.auth_subject), ${foldedCode('$1')}) as subject) link
+  left join ${employeeWithCode('$employeeCode')} e on true
+  cross join lateral (select coalesce(upper(e.auth_subject), ${foldedCode('$employeeCode')}) as subject) link
   left join accounts a on a.subject = link.subject
     and (select id from employees where id = a.employee_id) is not distinct from e.id`);
 
@@ -38,8 +33,15 @@ interface AccountRow extends Failures {
   password_hash: string | null;
   code_hash: string | null;
   code_expired: boolean | null;
+  code_issuer: string | null;
   employee: Employee | null;
   session_epoch: number;
+}
+
+/** A clerk may have kept a slip, so it stops working if its owner becomes, say, that clerk's officer. */
+async function isBeyondIssuer(database: Queryable, { code_issuer, employee }: AccountRow, now: Date) {
+  if (!code_issuer || !employee) return false;
+  return (await readBeyondReach(database, code_issuer, 'account', now)).has(employee.id);
 }
 
 /**
@@ -48,13 +50,13 @@ interface AccountRow extends Failures {
  */
 export async function signIn(
   { database, now }: Context,
-  { employeeCode, password, oneTimeCode }: LoginRequest,
+  { employeeCode, password, oneTimeCode, sharedDevice }: LoginRequest,
   { address, idempotencyKey }: Device,
 ): Promise<LoginReply> {
   const byCode = typeof oneTimeCode === 'string';
   const attempt: Attempt = { employeeCode, address, secret: byCode ? 'one-time code' : 'password' };
   const keyHash = idempotencyKey ? hashToken(idempotencyKey) : null;
-  const read: Call = [readAccount, [...attemptValues(attempt, now()), keyHash]];
+  const read: BoundStatement = [readAccount, { ...attempt, now: now(), keyHash }];
 
   function admit(rows: AccountRow[]) {
     const account = rows[0] as AccountRow;
@@ -65,16 +67,17 @@ export async function signIn(
   const compared = admit(await database.query(...read));
   const kind = byCode ? oneTimeCodes : passwords;
   const matches = await kind.matches(compared.stored, oneTimeCode ?? password ?? '');
+  const codeLapsed = byCode && matches && (await isBeyondIssuer(database, compared, now()));
 
   function settle(rows: AccountRow[]): Decision<LoginReply | Refusal> {
     const { stored, subject, employee, code_expired, session_epoch: epoch } = admit(rows);
     if (!matches || stored !== compared.stored || subject !== compared.subject) {
       return { write: countFailure(attempt, now()), result: { code: 'bad-credentials' } };
     }
-    if (byCode && code_expired) return { result: { code: 'bad-credentials', expired: true } };
+    if (byCode && (code_expired || codeLapsed)) return { result: { code: 'bad-credentials', expired: true } };
     if (!employee) return { result: { code: 'no-service-record' } };
     const { tokens, write } = openSession(
-      { ...attempt, employeeId: employee.id, subject, epoch, keyHash },
+      { ...attempt, employeeId: employee.id, subject, epoch, keyHash, sharedDevice },
       now(),
     );
     return { write, result: { ...tokens, employee, mustSetPassword: byCode } };

@@ -1,4 +1,4 @@
-import { prepared, type Call } from '../database/database.js';
+import { prepared, type BoundStatement } from '../database/database.js';
 import { DAY, HOUR, MINUTE, SECOND } from '../durations.js';
 import { Refused } from '../refused.js';
 import { foldedCode } from './typed-code.js';
@@ -22,14 +22,6 @@ export interface Attempt {
   secret: 'password' | 'one-time code' | 'current password';
 }
 
-/** The values $1 to $4 of a statement about an attempt. */
-export const attemptValues = ({ employeeCode, address, secret }: Attempt, now: Date): unknown[] => [
-  employeeCode,
-  address,
-  secret,
-  now,
-];
-
 export interface Failures {
   failures_in_a_row: number;
   last_failed_at: string | null;
@@ -38,18 +30,18 @@ export interface Failures {
   address_full_since: string | null;
 }
 
-const ofCode = `employee_code = ${foldedCode('$1')}`;
+const ofCode = `employee_code = ${foldedCode('$employeeCode')}`;
 const nthLatest = (nth: number, condition: string) =>
-  `(select at from sign_in_failures where secret = $3 and ${condition} order by at desc offset ${nth - 1} limit 1)`;
+  `(select at from sign_in_failures where secret = $secret and ${condition} order by at desc offset ${nth - 1} limit 1)`;
 
-/** SQL for one row of the attempt's `Failures`. */
+/** SQL for one row of `Failures`. It takes the fields of an `Attempt`, and `now`. */
 export const failuresOfAttempt = `(
   select count(*) as failures_in_a_row, max(at) as last_failed_at,
     ${nthLatest(PASSWORDS_AN_HOUR, `${ofCode} and secret = 'password'`)} as code_full_since,
-    ${nthLatest(ADDRESS_FAILURES, 'address = $2')} as address_full_since
+    ${nthLatest(ADDRESS_FAILURES, 'address = $address')} as address_full_since
   from sign_in_failures
-  where ${ofCode} and address = $2 and secret = $3 and not forgiven
-    and at > $4::timestamptz - interval '${FAILURE_MEMORY} milliseconds')`;
+  where ${ofCode} and address = $address and secret = $secret and not forgiven
+    and at > $now::timestamptz - interval '${FAILURE_MEMORY} milliseconds')`;
 
 /** Throws `Refused` while the attempt has to wait. */
 export function throttle(failures: Failures, now: Date): void {
@@ -63,16 +55,15 @@ export function throttle(failures: Failures, now: Date): void {
   if (wait > 0) throw new Refused({ code: 'slow-down', retryAfterSeconds: Math.ceil(wait / SECOND) });
 }
 
-const insertFailure = prepared(
-  `insert into sign_in_failures (employee_code, address, secret, at) values (${foldedCode('$1')}, $2, $3, $4)`,
-);
+const insertFailure = prepared(`
+  insert into sign_in_failures (employee_code, address, secret, at)
+  values (${foldedCode('$employeeCode')}, $address, $secret, $now)`);
 
-export const countFailure = (attempt: Attempt, now: Date): Call => [
+export const countFailure = (attempt: Attempt, now: Date): BoundStatement => [
   insertFailure,
-  attemptValues(attempt, now),
+  { ...attempt, now },
 ];
 
-/** SQL that ends a code's run of failures from an address. They still count towards the wider limits. */
-export const forgive = (employeeCode: string, address: string): string => `
-  update sign_in_failures set forgiven = true
-  where employee_code = ${foldedCode(employeeCode)} and address = ${address} and not forgiven`;
+/** SQL that ends an `Attempt`'s run of failures. They still count towards the wider limits. */
+export const forgiveFailures = `
+  update sign_in_failures set forgiven = true where ${ofCode} and address = $address and not forgiven`;

@@ -19,14 +19,21 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     /** Set on every route but those for `anyone`. */
-    caller: TokenHolder & { employeeId: string };
+    caller: TokenHolder;
     /** For a handler that reads a streamed body itself, to call afterwards. */
     checkAccess(): Promise<void>;
   }
 }
 
-/** Each throws `Refused` for a caller who is not one. */
-export type AccessChecks = Record<'employee' | 'clerk', (request: FastifyRequest) => Promise<unknown>>;
+type Check = (request: FastifyRequest) => Promise<unknown>;
+
+/** Each may throw `Refused`. */
+export interface AccessChecks {
+  /** Sees every caller, before the handler. */
+  arrival?: Check;
+  employee: Check;
+  clerk: Check;
+}
 
 export function bearerToken(request: FastifyRequest): string {
   const token = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -42,7 +49,8 @@ export function bearerToken(request: FastifyRequest): string {
  */
 export function guardRoutes(api: FastifyInstance, now: () => Date, checks: AccessChecks): void {
   function noteCaller(request: FastifyRequest) {
-    request.caller = { accessToken: bearerToken(request), at: now(), checked: false } as never;
+    request.caller = { accessToken: bearerToken(request), at: now(), checked: false };
+    return checks.arrival?.(request);
   }
   const isUnchecked = (request: FastifyRequest) =>
     !['anyone', 'employee-in-query'].includes(request.routeOptions.config.access!) &&
@@ -50,7 +58,7 @@ export function guardRoutes(api: FastifyInstance, now: () => Date, checks: Acces
 
   api.decorateRequest('caller');
   api.decorateRequest('checkAccess', async function () {
-    noteCaller(this);
+    await noteCaller(this);
     await checks[this.routeOptions.config.access === 'clerk' ? 'clerk' : 'employee'](this);
   });
 

@@ -3,38 +3,35 @@ import { issueCodesTo } from '../accounts/codes.js';
 import { neverSignedIn, withoutAccess } from '../accounts/links.js';
 import { Refused } from '../refused.js';
 import { addToLog } from '../personnel/log.js';
-import { findPeople, peopleWithIds, scopeFilter } from './scope.js';
+import { findPeople, scopeFilter, splitByReach } from './scope.js';
 import type { Desk } from './write.js';
 
 async function everyoneNew({ transaction, clerk, now }: Desk, { office, unused }: CodesRequest) {
   return transaction.query<{ id: string }>(
     `select e.id from employees e
-     where e.active and ($2::text is null or e.office = $2) and ${await scopeFilter(transaction, clerk)}
-       and (${withoutAccess('e', '$1')} ${unused ? `or ${neverSignedIn('e')}` : ''})
-     order by e.office, e.employee_code`,
-    [now, office ?? null],
+     where e.active and ($office::text is null or office_key(e.office) = office_key($office)) and ${await scopeFilter(transaction, clerk)}
+       and (${withoutAccess('e', '$now')} ${unused ? `or ${neverSignedIn('e')}` : ''})
+     order by office_key(e.office), e.employee_code`,
+    { now, office },
   );
 }
 
-/** A code opens its account, so no clerk gets one for another, who may have a wider scope. */
 export async function issueSlips(desk: Desk, request: CodesRequest): Promise<CodesReply> {
   const { transaction, clerk, now } = desk;
   const { employeeIds, unused, limit, dryRun } = request;
   const people = await (employeeIds
     ? findPeople(transaction, clerk, employeeIds)
     : everyoneNew(desk, request));
-  const clerks = await transaction.query<{ id: string }>('select employee_id as id from clerks');
-  const clerkIds = new Set(clerks.map(({ id }) => id));
   const asked = people.map(({ id }) => id);
-  const allowed = asked.filter((id) => !clerkIds.has(id));
+  const { allowed, leftOut } = await splitByReach(desk, asked, 'account');
   if (employeeIds && allowed.length === 0) throw new Refused({ code: 'not-allowed' });
 
-  const leftOut = await peopleWithIds(
-    transaction,
-    asked.filter((id) => clerkIds.has(id)),
-  );
   const chosen = dryRun ? [] : allowed.slice(0, limit);
-  const issued = await issueCodesTo(transaction, now, chosen, { onlyNew: request.new && !unused });
+  const issued = await issueCodesTo(transaction, chosen, {
+    now,
+    issuerId: clerk.id,
+    onlyNew: request.new && !unused,
+  });
   if (issued.length > 0)
     await addToLog(
       desk,

@@ -1,8 +1,9 @@
 import type { HandoverRequest, LogEntry, MovedReply } from '@employee-records/core/office';
+import { scopesHolding } from '../accounts/scope.js';
 import { addToLog } from '../personnel/log.js';
 import { Refused } from '../refused.js';
 import { checkOfficer, reassign, selectIds, takeTurn } from './reporting-lines.js';
-import { findPerson, knownId, oneInScope, peopleWithIds, scopesHolding } from './scope.js';
+import { findPerson, knownId, oneInScope, splitByReach } from './scope.js';
 import type { Desk } from './write.js';
 
 interface Move {
@@ -15,14 +16,13 @@ interface Move {
 }
 
 async function moveStaff(desk: Desk, staff: string[], { action, ownerId, officerId, changeLines }: Move) {
-  const { transaction, clerk } = desk;
-  const others = staff.filter((id) => id !== clerk.id);
-  const formerOfficers = await changeLines(others);
-  if (others.length > 0) await addToLog(desk, { action, officerId }, [ownerId, ...others]);
+  const { allowed, leftOut } = await splitByReach(desk, staff, 'officer');
+  const formerOfficers = await changeLines(allowed);
+  if (allowed.length > 0) await addToLog(desk, { action, officerId, details: { fromId: ownerId } }, allowed);
   return {
     people: formerOfficers.length,
-    leftOut: await peopleWithIds(transaction, staff.includes(clerk.id) ? [clerk.id] : []),
-    applications: await reassign(desk, others, formerOfficers),
+    leftOut,
+    applications: await reassign(desk, allowed, formerOfficers),
   };
 }
 

@@ -1,9 +1,14 @@
 import type { Employee, Person } from '@employee-records/core';
 import * as z from 'zod';
 import { employeeJson, personJson } from '../accounts/employee.js';
+import { readBeyondReach, type Act } from '../accounts/reach.js';
+import { idLiteral, scopeSql, scopesHolding } from '../accounts/scope.js';
 import type { Queryable } from '../database/database.js';
 import { Refused } from '../refused.js';
 import type { Clerk } from './clerks.js';
+import type { Desk } from './write.js';
+
+export { scopeSql };
 
 const uuid = z.guid().toLowerCase();
 
@@ -13,30 +18,6 @@ export function knownId(text: string): string {
   if (!id) throw new Refused({ code: 'not-found' });
   return id;
 }
-
-/**
- * SQL for the ids of an officer and everyone below. Someone handed over counts where they were before, so a
- * handover changes no scope. `union` ends the walk where lines loop.
- */
-export function scopeSql(underId: string, employees = 'employees'): string {
-  const head = `'${uuid.parse(underId)}'::uuid`;
-  return `with recursive below (id) as (
-      (select ${head} union select employee_id from handover_lines where ${head} = any(scopes))
-      union
-      select staff.id from below join ${employees} staff on staff.reporting_officer_id = below.id
-      where staff.id not in (select employee_id from handover_lines))
-    select id from below`;
-}
-
-/** The same walk upwards: SQL for an array of the officers whose scope holds a person, that person included. */
-export const scopesHolding = (id: string): string => `array(
-  with recursive above (id, onward) as (
-    select ${id}, true
-    union
-    select unnest(coalesce(loan.scopes, array[staff.reporting_officer_id])), loan.scopes is null
-    from above join employees staff using (id) left join handover_lines loan on loan.employee_id = staff.id
-    where onward)
-  select distinct id from above where id is not null)`;
 
 /** Arrays of ids, as PostgreSQL writes them. */
 type ScopeLists = Record<'heads' | 'officers' | 'lent', string>;
@@ -66,7 +47,7 @@ export async function scopeFilter(database: Queryable, { underId }: Clerk): Prom
 
 /** SQL that holds for an id in the clerk's scope, for a statement that asks it of a few. */
 export const oneInScope = ({ underId }: Clerk, id: string): string =>
-  underId === null ? 'true' : `'${uuid.parse(underId)}' = any(${scopesHolding(id)})`;
+  underId === null ? 'true' : `${idLiteral(underId)} = any(${scopesHolding(id)})`;
 
 /** SQL for the `Person` with an id, or null for someone outside the scope. */
 export const personInScope = (clerk: Clerk, id: string): string =>
@@ -95,8 +76,45 @@ export async function findPeople(database: Queryable, clerk: Clerk, given: strin
 export const findPerson = async (database: Queryable, clerk: Clerk, id: string): Promise<Employee> =>
   (await findPeople(database, clerk, [id]))[0] as Employee;
 
-/** Someone whose record, balance and leave the clerk may change: anyone in scope but themselves. */
-export async function findOther(database: Queryable, clerk: Clerk, id: string): Promise<Employee> {
-  if (knownId(id) === clerk.id) throw new Refused({ code: 'not-allowed' });
-  return findPerson(database, clerk, id);
+/** Someone whose records the clerk may change. That does not depend on the date. */
+export const findOther = (transaction: Queryable, clerk: Clerk, id: string): Promise<Employee> =>
+  findInReach({ transaction, clerk, now: new Date() }, id, 'records');
+
+type ClerkAt = Pick<Desk, 'clerk' | 'now'> & { transaction: Queryable };
+
+/** Someone in scope to whom the clerk may do that. */
+export async function findInReach(
+  { transaction, clerk, now }: ClerkAt,
+  id: string,
+  act: Act,
+): Promise<Employee> {
+  // A clerk's own record may lie outside the scope, and is no secret from them.
+  const person = knownId(id) === clerk.id ? null : await findPerson(transaction, clerk, id);
+  if (!person || (await readBeyondReach(transaction, clerk.id, act, now)).has(person.id)) {
+    throw new Refused({ code: 'not-allowed' });
+  }
+  return person;
+}
+
+/** For an action on many: the ids of those to whom the clerk may do that, and who is left out. */
+export async function splitByReach({ transaction, clerk, now }: ClerkAt, ids: string[], act: Act) {
+  const beyond = await readBeyondReach(transaction, clerk.id, act, now);
+  return {
+    allowed: ids.filter((id) => !beyond.has(id)),
+    leftOut: await peopleWithIds(
+      transaction,
+      ids.filter((id) => beyond.has(id)),
+    ),
+  };
+}
+
+/** What the clerk may do to one person in scope, so that a page offers nothing else. */
+export async function reachOver(
+  database: Queryable,
+  clerk: Clerk,
+  id: string,
+  now: Date,
+): Promise<Record<Act, boolean>> {
+  const may = async (act: Act) => !(await readBeyondReach(database, clerk.id, act, now)).has(id);
+  return { records: await may('records'), officer: await may('officer'), account: await may('account') };
 }

@@ -1,9 +1,12 @@
 import { message } from '@employee-records/core/import-messages';
+import { beyondReach, type Act } from '../accounts/reach.js';
 import { countRows, createTempTable, named, note, notePeople, reportRows, type Load } from './load.js';
 import { employeesAfter, withoutZeros } from './employees/known.js';
 
 /** The database records this setting as who stated an opening. It is empty for the command line. */
 export const CLERK_ID = `nullif(current_setting('employee_records.clerk_id'), '')::uuid`;
+
+const beyond = ({ options }: Load, act: Act) => beyondReach(options.clerk!.id, act, options.now);
 
 function reportDepartmentWide(load: Load): void {
   for (const { part, table, columns } of load.sheets) {
@@ -39,11 +42,8 @@ export async function limitToScope(load: Load): Promise<void> {
   const { transaction } = load;
   const { clerk } = load.options;
   await transaction.query(`select set_config('employee_records.clerk_id', $1, true)`, [clerk?.id ?? '']);
-  await createTempTable(
-    load,
-    'reachable_employees',
-    `select * from employees ${clerk?.scope ? `where id in (${clerk.scope('employees')})` : ''}`,
-  );
+  await transaction.script(`create temp table if not exists reachable_employees on commit drop as
+    select * from employees ${clerk?.scope ? `where id in (${clerk.scope('employees')})` : ''}; analyze reachable_employees`);
   if (!clerk) return;
   if (clerk.scope) {
     reportDepartmentWide(load);
@@ -51,16 +51,14 @@ export async function limitToScope(load: Load): Promise<void> {
       delete from staged_leave_types; delete from staged_holidays;
       update staged_employees set auth_subject = null where auth_subject is not null`);
   }
-  const renumbersClerk = `upper(e.employee_code) = upper(s.previous_code)
-    and upper(s.employee_code) <> upper(s.previous_code) and e.id in (${clerk.clerks})`;
+  const renumbers = `upper(e.employee_code) = upper(s.previous_code)
+    and upper(s.employee_code) <> upper(s.previous_code) and e.id in (${beyond(load, 'account')})`;
   await notePeople(
     load,
     'clerks-kept',
-    `select ${named('e')} from staged_employees s, reachable_employees e where ${renumbersClerk}`,
+    `select ${named('e')} from staged_employees s, reachable_employees e where ${renumbers}`,
   );
-  await transaction.script(
-    `delete from staged_employees s using reachable_employees e where ${renumbersClerk}`,
-  );
+  await transaction.script(`delete from staged_employees s using reachable_employees e where ${renumbers}`);
 }
 
 /** Removes the rows that would change the clerk's own records, and says so. */
@@ -74,19 +72,37 @@ export async function leaveOutOwnRows(
   note(load, message('own-rows', { table }));
 }
 
-/** Keeps every clerk's subject and active mark in `planned_employees` as they are. */
+const GUARDED_FIELDS = [
+  { act: 'account', fields: ['active', 'auth_subject'], code: 'clerks-kept' },
+  { act: 'officer', fields: ['reporting_officer_id'], code: 'line-above-kept' },
+] as const;
+
+/** Puts back in `planned_employees` what the clerk may not change of others. The clerk's own row goes whole, later. */
 export async function protectClerks(load: Load): Promise<void> {
-  const { clerk } = load.options;
-  if (!clerk) return;
-  const changesAccess = `e.id = p.id and e.id in (${clerk.clerks})
-    and (p.active, p.auth_subject) <> (e.active, e.auth_subject)`;
-  await notePeople(
+  if (!load.options.clerk) return;
+  for (const { act, fields, code } of GUARDED_FIELDS) {
+    const of = (row: string) => `row(${fields.map((field) => `${row}.${field}`)})`;
+    const changes = `e.id = p.id and e.id <> ${CLERK_ID} and e.id in (${beyond(load, act)})
+      and ${of('p')} is distinct from ${of('e')}`;
+    await notePeople(
+      load,
+      code,
+      `select ${named('e')} from planned_employees p, employees e where ${changes}`,
+    );
+    await load.transaction.script(
+      `update planned_employees p set (${fields}) = ${of('e')} from employees e where ${changes}`,
+    );
+  }
+}
+
+/** The database ends these grants when the rows are written. */
+export function noteEndedGrants(load: Load): Promise<void> {
+  return notePeople(
     load,
-    'clerks-kept',
-    `select ${named('e')} from planned_employees p, employees e where ${changesAccess}`,
+    'grant-ends',
+    `select ${named('p')} from planned_employees p join clerks c on c.employee_id = p.id
+     where not p.active or is_transferred(c, p.office, p.reporting_officer_id)`,
   );
-  await load.transaction.script(`
-    update planned_employees p set active = e.active, auth_subject = e.auth_subject from employees e where ${changesAccess}`);
 }
 
 /** An officer reads reasons and decides, so a clerk does not move anyone under themselves. */

@@ -1,5 +1,4 @@
 import { beforeEach, expect } from 'vitest';
-import { appointClerk } from '../../src/office/clerks.js';
 import type { TestDatabase } from '../support/databases.js';
 import { useOffice } from '../support/office.js';
 import { sessionFor } from '../support/sessions.js';
@@ -12,7 +11,7 @@ export function filesOf(files: Record<string, string | Uint8Array>) {
 
 /**
  * The usual office, and three clerks. Asha reports to Anil and is the clerk under him. Tenzin is the clerk under
- * Sunita. Omkar reports to Kavita and is the clerk for everyone.
+ * Sunita. Omkar reports to Kavita and is the clerk for everyone. All but Tenzin keep the books.
  */
 export function useDesk(context: TestDatabase) {
   const office = useOffice(context);
@@ -29,7 +28,12 @@ export function useDesk(context: TestDatabase) {
   }
 
   function as(code: string) {
-    async function call(method: 'GET' | 'POST', path: string, payload?: object, key?: string) {
+    async function call(
+      method: 'GET' | 'POST' | 'PATCH' | 'DELETE',
+      path: string,
+      payload?: object,
+      key?: string,
+    ) {
       const { accessToken } = await sessionFor(context.database, ids[code], office.records().now());
       const headers = { authorization: `Bearer ${accessToken}`, ...(key && { 'idempotency-key': key }) };
       const reply = await office.app.inject({ method, url: `/office/${path}`, payload, headers });
@@ -56,9 +60,10 @@ export function useDesk(context: TestDatabase) {
   beforeEach(async () => {
     await hire('asha', 'anil');
     await hire('omkar', 'kavita');
-    await appointClerk(context.database, 'asha', 'anil');
-    await appointClerk(context.database, 'tenzin', 'sunita');
-    await appointClerk(context.database, 'omkar', null);
+    await office.sql(
+      'insert into clerks (employee_id, under_id, books) values ($1, $2, true), ($3, $4, false), ($5, null, true)',
+      ...[ids.asha, ids.anil, ids.tenzin, ids.sunita, ids.omkar],
+    );
   });
 
   return {

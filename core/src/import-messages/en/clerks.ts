@@ -10,7 +10,11 @@ export const clerks = {
   notes: {
     'own-rows': 'Your own rows of {{table}} were left out. Another clerk must upload them.',
     'clerks-kept':
-      "A clerk's code, auth_subject and active mark cannot be changed here. Left out for: {{people}}.",
+      'You cannot change the code, auth_subject, active mark or last day of a clerk, or of an officer who may decide your leave. Left as stored for: {{people}}. The operator can, with "employee-records import".',
+    'line-above-kept':
+      'You cannot move an officer who may decide your leave. Their officer was left as stored: {{people}}. Another clerk can, or the operator with "employee-records import".',
+    'grant-ends':
+      'Having left, or moved to another office and officer, these people stop being clerks, and their unused slips are void: {{people}}. "employee-records clerk" appoints again.',
     'officer-kept':
       'These people report to nobody among your people, so their officer was left as it is: {{people}}.',
   },

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { count, date, id, text } from './common';
+import { count, date, id, timestamp, text } from './common';
 
 export const person = z.object({
   id,
@@ -21,6 +21,12 @@ export const employee = person.extend({
 export const tokens = z.object({ accessToken: text, refreshToken: text });
 export const loginReply = tokens.extend({ employee, mustSetPassword: z.boolean() });
 
+const signInCode = z.object({
+  issuedAt: timestamp,
+  issuedBy: person.nullable().meta({ description: 'Null for the operator' }),
+  usedAt: timestamp.nullable(),
+});
+
 export const me = z.object({
   employee,
   reportingOfficer: person.nullable(),
@@ -28,6 +34,10 @@ export const me = z.object({
   isClerk: z.boolean(),
   personnelTag: text.meta({ description: 'Changes with the personnel data that lists and ledgers show' }),
   applicantsTag: text.meta({ description: "The same, for the applicants in an officer's pending lists" }),
+  signInCodes: z
+    .array(signInCode)
+    .optional()
+    .meta({ description: 'The latest one-time codes, newest first' }),
   today: date,
   counts: z.object({
     pendingLeave: count,
@@ -42,4 +52,5 @@ export type Person = z.infer<typeof person>;
 export type Employee = z.infer<typeof employee>;
 export type Tokens = z.infer<typeof tokens>;
 export type LoginReply = z.infer<typeof loginReply>;
+export type SignInCode = z.infer<typeof signInCode>;
 export type Me = z.infer<typeof me>;

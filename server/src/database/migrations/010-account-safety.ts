@@ -65,30 +65,36 @@ from accounts a where code_id is not null;
 alter table sessions add shared_device boolean not null default false;
 `;
 
-/** SQL for a person's own officer, who is not the one standing in during a handover. */
-const usualOfficer = (employee: string) => `coalesce(
-  (select officer_before from handover_lines where employee_id = ${employee}.id order by write_order limit 1),
-  ${employee}.reporting_officer_id)`;
-
 const grants = `
+-- Whom a person would really report to with that officer on their row. One who stands in does not count.
+create function usual_officer(person uuid, officer uuid) returns uuid language sql stable
+return coalesce((
+  select (array_agg(officer_before order by write_order))[1] from handover_lines where employee_id = person
+  having (array_agg(officer_after order by write_order desc))[1] = officer), officer);
+
 -- office and officer_id are the clerk's own, as they were at the appointment.
 alter table clerks add books boolean not null default false, add office text, add officer_id uuid;
-update clerks set (office, officer_id) = (select office, ${usualOfficer('e')} from employees e where id = employee_id);
 
 create function note_clerks_post() returns trigger language plpgsql as $$
 begin
-  select office, ${usualOfficer('e')} into new.office, new.officer_id from employees e where id = new.employee_id;
+  select office, usual_officer(id, reporting_officer_id) into new.office, new.officer_id
+  from employees where id = new.employee_id;
   return new;
 end $$;
 create trigger note_clerks_post before insert or update on clerks for each row execute function note_clerks_post();
+update clerks set office = null;
+
+create function is_transferred(clerk clerks, office text, officer uuid) returns boolean language plpgsql stable as $$
+begin
+  return office_key(clerk.office) <> office_key(office)
+    and clerk.officer_id is distinct from usual_officer(clerk.employee_id, officer);
+end $$;
 
 create function end_transferred_clerkship() returns trigger language plpgsql as $$
 begin
-  delete from clerks where employee_id = new.id
-    and office_key(office) <> office_key(new.office) and officer_id is distinct from ${usualOfficer('new')};
+  delete from clerks where employee_id = new.id and is_transferred(clerks, new.office, new.reporting_officer_id);
   return null;
 end $$;
--- Triggers run in the order of their names, so end_loan has run.
 create trigger end_transferred_clerkship after update on employees for each row
   when ((old.office, old.reporting_officer_id) is distinct from (new.office, new.reporting_officer_id))
   execute function end_transferred_clerkship();
