@@ -1,31 +1,56 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
+
+const LONG = '**/*.long.test.ts';
 
 /** These start whole programs or PostgreSQL servers of their own, or read large files. */
 const slow = [
-  '**/{exactness,import}/**',
-  '**/{command*,serve,failover,restore,uploads}.test.ts',
+  '**/{exactness,import,cli,upgrade}/**',
+  '**/{command*,failover,uploads}.test.ts',
   'stand-in/**',
 ];
 
+const forBothEngines = () =>
+  readdirSync(join(import.meta.dirname, 'server/test'), { recursive: true, encoding: 'utf8' })
+    .map((file) => `server/test/${file}`)
+    .filter(
+      (file) =>
+        file.endsWith('.test.ts') &&
+        readFileSync(join(import.meta.dirname, file), 'utf8').includes('describeOnBoth('),
+    );
+
+const onServer = (name: string, engine: 'PostgreSQL' | 'PGlite', files: object) => ({
+  test: {
+    name,
+    provide: { engine },
+    globalSetup: 'server/test/support/global-setup.ts',
+    // A zone far from India's shows any date that a driver or the server would move.
+    env: { TZ: 'America/Toronto' },
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    ...files,
+  },
+});
+
+const core = { test: { name: 'core', include: ['core/test/**/*.test.ts'] } };
+const include = ['{server,stand-in}/test/**/*.test.ts'];
+
 export default defineConfig(({ mode }) => ({
   test: {
-    projects: [
-      { test: { name: 'core', include: ['core/test/**/*.test.ts'] } },
-      {
-        test: {
-          name: 'server',
-          include: ['{server,stand-in}/test/**/*.test.ts'],
-          exclude: mode === 'quick' ? slow : [],
-          isolate: mode !== 'quick',
-          provide: { oneEngine: mode === 'quick' || process.env.ENGINE === 'postgres' },
-          globalSetup: 'server/test/support/global-setup.ts',
-          // A zone far from India's shows any date that a driver or the server would move.
-          env: { TZ: 'America/Toronto' },
-          testTimeout: 60_000,
-          hookTimeout: 120_000,
-        },
-      },
-      ...(mode === 'quick' ? [] : ['app/test/native/vitest.config.mts']),
+    projects: {
+      quick: () => [
+        core,
+        onServer('server', 'PostgreSQL', { include, exclude: [LONG, ...slow], isolate: false }),
+      ],
+      long: () => [
+        onServer('long', 'PostgreSQL', { include: [`server/test/${LONG}`] }),
+        onServer('embedded', 'PGlite', { include: forBothEngines() }),
+      ],
+    }[mode]?.() ?? [
+      core,
+      onServer('server', 'PostgreSQL', { include, exclude: [LONG] }),
+      'app/test/native/vitest.config.mts',
     ],
   },
 }));

@@ -1,9 +1,13 @@
-// Runs every suite and adds up their results. Where CI is set, a skipped test is a failure.
-import { existsSync, readFileSync } from 'node:fs';
+// Runs the suites side by side and adds up their results; with `long`, those that are too slow for every change.
+// Where CI is set, a skipped test is a failure.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { closeSync, existsSync, openSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join, relative } from 'node:path';
 import { scratchFolder } from './lib/files.js';
 import { install } from './lib/install.js';
-import { app, installed, node, root } from './lib/programs.js';
+import { app, installed, root } from './lib/programs.js';
 import { buildServer, buildWeb } from './lib/targets.js';
 
 install();
@@ -13,6 +17,7 @@ const { tsImport } = await import('tsx/esm/api');
 const { postgresPrograms } = await tsImport('../server/test/support/cluster.ts', import.meta.url);
 const { launchOptions } = await tsImport('../e2e/support/browser.ts', import.meta.url);
 const hasBrowser = launchOptions.executablePath !== undefined;
+const long = process.argv[2] === 'long';
 if (hasBrowser) buildWeb();
 
 const jestResults = (report) => ({
@@ -39,15 +44,17 @@ const browserFailures = ({ suites = [], specs = [] }) => [
   ...suites.flatMap(browserFailures),
 ];
 
+const vitest = (name, ...options) => ({
+  name,
+  command: (report) => [
+    join(installed('vitest/package.json'), '../vitest.mjs'),
+    ...['run', ...options, '--reporter=default', '--reporter=json', `--outputFile.json=${report}`],
+  ],
+  read: jestResults,
+});
+
 const suites = [
-  {
-    name: 'Rules and server',
-    command: (report) => [
-      join(installed('vitest/package.json'), '../vitest.mjs'),
-      ...['run', '--reporter=default', '--reporter=json', `--outputFile.json=${report}`],
-    ],
-    read: jestResults,
-  },
+  vitest('Rules and server'),
   {
     name: 'App under the Android and iOS presets',
     cwd: app,
@@ -70,14 +77,20 @@ const suites = [
   },
 ];
 
-function run({ name, cwd = root, command, read }) {
-  console.log(`\n== ${name}`);
-  const report = join(scratchFolder(), 'report.json');
-  const { status } = node(command(report), {
-    cwd,
-    stdio: ['ignore', 'inherit', 'inherit'],
-    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
-  });
+async function run({ name, cwd = root, command, read }) {
+  console.log(`Running: ${name}`);
+  const [report, log] = ['report.json', 'log'].map((file) => join(scratchFolder(), file));
+  const output = openSync(log, 'w');
+  const [status] = await once(
+    spawn(process.execPath, command(report), {
+      cwd,
+      stdio: ['ignore', output, output],
+      env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+    }),
+    'exit',
+  );
+  closeSync(output);
+  console.log(`\n== ${name}\n${readFileSync(log, 'utf8')}`);
   const result = existsSync(report)
     ? read(JSON.parse(readFileSync(report, 'utf8')))
     : { passed: 0, failed: 0, skipped: 0, failures: [] };
@@ -85,7 +98,16 @@ function run({ name, cwd = root, command, read }) {
   return { name, ...result, failed: Math.max(result.failed, status === 0 ? 0 : 1) };
 }
 
-const results = suites.map(run);
+async function inTurn(some) {
+  const results = [];
+  for (const suite of some) results.push(await run(suite));
+  return results;
+}
+
+// Browsers spend much of their time waiting. On fewer cores, sharing them would only make tests time out.
+const lanes = availableParallelism() >= 4 ? [suites.slice(0, -1), suites.slice(-1)] : [suites];
+const longLane = [vitest('Planted faults, long crash rounds, and the server on PGlite', '--mode=long')];
+const results = (await Promise.all((long ? [longLane] : lanes).map(inTurn))).flat();
 const total = (kind) => results.reduce((sum, result) => sum + result[kind], 0);
 const skipsForbidden = Boolean(process.env.CI) && total('skipped') > 0;
 

@@ -4,21 +4,26 @@ import type { Database } from '../../src/database/database.js';
 import { openEmbedded } from '../../src/database/embedded.js';
 import { migrate } from '../../src/database/migrate.js';
 import { openPostgres } from '../../src/database/postgres.js';
+import { MIGRATED } from './global-setup.js';
 
 declare module 'vitest' {
   interface ProvidedContext {
     clusterUrl?: string;
-    oneEngine: boolean;
+    /** Where the suites for both engines run this time. */
+    engine: TestDatabase['engine'];
   }
 }
 
 export const hasPostgres = inject('clusterUrl') !== undefined;
 
-/** Makes an empty database, not yet migrated, and returns its address. */
-export async function createPostgresDatabase(clusterUrl = inject('clusterUrl')!): Promise<string> {
+/** Makes a database, which by default is empty and not yet migrated, and returns its address. */
+export async function createPostgresDatabase(
+  clusterUrl = inject('clusterUrl')!,
+  template = 'template1',
+): Promise<string> {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const cluster = openPostgres(clusterUrl);
-  await cluster.query(`create database ${name}`);
+  await cluster.query(`create database ${name} template ${template}`);
   await cluster.close();
   return new URL(name, clusterUrl).href;
 }
@@ -42,7 +47,8 @@ function describeOn(engine: TestDatabase['engine'], title: string, suite: Suite,
   describe.skipIf(engine === 'PostgreSQL' && !hasPostgres)(`${title} on ${engine}`, () => {
     const context = { engine, url: '' } as TestDatabase;
     beforeAll(async () => {
-      if (engine === 'PostgreSQL') context.url = await createPostgresDatabase();
+      if (engine === 'PostgreSQL')
+        context.url = await createPostgresDatabase(undefined, dump ? undefined : MIGRATED);
       context.database = context.url ? openPostgres(context.url) : await openEmbedded();
       if (dump) await restore(context.database, dump);
       await migrate(context.database);
@@ -53,12 +59,16 @@ function describeOn(engine: TestDatabase['engine'], title: string, suite: Suite,
 }
 
 /** Runs the suite on a fresh, migrated PostgreSQL database. */
-export const describeOnPostgres = (title: string, suite: Suite) => describeOn('PostgreSQL', title, suite);
+export function describeOnPostgres(title: string, suite: Suite) {
+  if (inject('engine') === 'PostgreSQL') describeOn('PostgreSQL', title, suite);
+}
 
-/** Runs the suite twice, on a migrated database of each engine: a fresh one, or one restored from a dump. */
+/**
+ * Runs the suite on a migrated database: a fresh one, or one restored from a dump. `npm test` uses PostgreSQL
+ * where there is one, and `npm run test:long` PGlite.
+ */
 export function describeOnBoth(title: string, suite: Suite, dump?: string) {
-  if (!(hasPostgres && inject('oneEngine'))) describeOn('PGlite', title, suite, dump);
-  describeOn('PostgreSQL', title, suite, dump);
+  describeOn(hasPostgres ? inject('engine') : 'PGlite', title, suite, dump);
 }
 
 /** Empties every table, the append-only ledger included. */
