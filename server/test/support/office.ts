@@ -65,7 +65,7 @@ const replySchemas: [RegExp, any][] = [
   [/^GET .*\/ledger/, replies.ledger],
   [/^GET .*\/statement/, replies.statement],
   [/^GET \/leave-balances/, replies.balances],
-  [/^GET \/approvals/, replies.pageOf(replies.approval)],
+  [/^GET \/approvals/, replies.approvals],
   [/^GET \/\w+-applications/, replies.pageOf(replies.application)],
   [/^GET \/changes/, replies.changes],
   [/^POST \/(\w+-applications|approvals)/, replies.application],
