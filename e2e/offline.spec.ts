@@ -4,7 +4,7 @@ import { SCREENS_OF, visitEach } from './support/screens.js';
 import { expect, test } from './support/test.js';
 import { prepare } from './support/writes.js';
 
-const BANNER = /^Offline\. Showing records from \d+ \w+ \d{4}, \d+:\d\d [ap]m\.$/;
+const BANNER = /^The server cannot be reached\. Showing records from \d+ \w+ \d{4}, \d+:\d\d [ap]m\.$/;
 const ALWAYS = 100_000;
 
 /** Answers every API call with a page, until `unrouteAll`. */
@@ -33,7 +33,7 @@ for (const [code, screens] of Object.entries(SCREENS_OF)) {
     }
     await phone.sees('Order number');
     await office.fault(null);
-    await phone.seesNo('Offline.');
+    await phone.seesNo(BANNER);
   });
 }
 
@@ -41,9 +41,9 @@ test('Sign-in has the banner too, and it clears by itself', async ({ phone, cont
   await phone.open();
   await phone.isOn('Sign in');
   await context.setOffline(true);
-  await phone.sees('Offline. Cannot reach the server.');
+  await phone.sees('Offline. This device has no network.');
   await context.setOffline(false);
-  await phone.seesNo('Offline.');
+  await phone.seesNo('Offline.', 'cannot be reached');
 });
 
 test('what happened while offline shows as soon as the line is back', async ({ office, phone, context }) => {
@@ -52,7 +52,7 @@ test('what happened while offline shows as soon as the line is back', async ({ o
   await phone.signIn(employee);
   await phone.tap(/^My Leave/);
   await context.setOffline(true);
-  await phone.sees(BANNER);
+  await phone.sees('Offline. Showing records from');
   await office.approve(leave);
   await context.setOffline(false);
   await phone.reads('Earned Leave Approved');

@@ -116,7 +116,7 @@ test('signing out offline leaves nothing on the device, and Back shows nothing',
   await context.setOffline(true);
   await phone.signOut();
   await expect.poll(() => stored(phone)).toEqual({});
-  await phone.sees('Offline. Cannot reach the server.');
+  await phone.sees('Offline. This device has no network.');
   await context.setOffline(false);
   await phone.open('profile');
   await phone.isOn('Sign in');

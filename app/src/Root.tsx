@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Navigator } from './navigation/Navigator';
 import { CrashScreen } from './screens/CrashScreen';
-import { createStore } from './store';
+import { createStore } from './store/create';
 import { useAppDispatch, useAppSelector } from './store/hooks';
 import { restorePreferences } from './store/preferences';
 import { start } from './store/session/signIn';

@@ -16,6 +16,7 @@ test('a decision raises one notification, which opens the leave and is not repea
   returnToForeground();
   await waitFor(() => expect(tray.shown).toHaveLength(1));
   expect(tray.shown[0]).toEqual({
+    identifier: leave.id,
     title: 'Your leave was approved',
     body: '5–9 Apr 2027',
     data: { mine: true, kind: 'leave', id: leave.id },
@@ -75,4 +76,15 @@ test('an officer hears of a cancellation, and of a backlog in one summary', asyn
     title: '3 new',
     data: { mine: false, kind: 'leave' },
   });
+});
+
+test('an alert goes when its application is withdrawn', async () => {
+  launch();
+  await signIn('100002');
+  const { id } = await applyFor('100001', '2027-07-05');
+  returnToForeground();
+  await waitFor(() => expect(tray.shown).toHaveLength(1));
+  await api('100001', 'DELETE', `/leave-applications/${id}?version=1`);
+  returnToForeground();
+  await waitFor(() => expect(tray.shown).toEqual([]));
 });

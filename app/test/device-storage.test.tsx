@@ -44,14 +44,14 @@ test('no name, salary, draft or token can be read in AsyncStorage, and signing o
   expect(keychain.size).toBe(0);
 });
 
-test('a cold start with no network shows the records and the draft', async () => {
+test('a cold start with no server shows the records and the draft', async () => {
   launch();
   await startDraft('100003');
   screen.unmount();
   await failNext('offline', '/', 10_000);
 
   launch();
-  await see(/^Offline\. Showing records from /);
+  await see(/^The server cannot be reached\. Showing records from /);
   await tap(/Service Book/);
   await tap(/Salary/, 'tab');
   await see('February 2027');
@@ -142,7 +142,7 @@ test('a cached entry of the wrong shape gives a plain screen that recovers, with
   await startDraft('100001');
   screen.unmount();
   const vault = await openVault(JSON.parse(keychain.get('session')).employeeId);
-  await vault.write('cache/2/query/balances(undefined)', {
+  await vault.write('cache/3/query/balances(undefined)', {
     endpointName: 'balances',
     value: { value: { items: 7 } },
   });

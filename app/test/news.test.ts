@@ -1,4 +1,4 @@
-import { createStore } from '../src/store';
+import { createStore } from '../src/store/create';
 import { api } from '../src/store/api';
 import { alertFor, newsIn } from '../src/store/sync/news';
 import { sync } from '../src/store/sync/slice';
@@ -26,7 +26,7 @@ function alertsFor(polls, { mine, held = [] }) {
   return polls.map((poll) => {
     const changes = poll.map((words) => change(words.split(' ')[0], words.split(' ')[1] ?? null, mine));
     const news = newsIn(changes, store.getState());
-    store.dispatch(sync.actions.feedRead({ touched: [], news }));
+    store.dispatch(sync.actions.feedRead({ touched: [], changes, news }));
     return alertFor(news)?.title();
   });
 }
@@ -45,7 +45,17 @@ test("the office's correction is told, unless the leave was already known to be 
   ]);
 });
 
-test('an officer hears of a pending application handed over, but not again when it is handed back', () => {
-  const polls = [['submitted reassigned'], ['deleted reassigned'], ['submitted reassigned']];
-  expect(alertsFor(polls, { mine: false })).toEqual(['Meera applied for leave', undefined, undefined]);
+test('an officer hears of a pending application each time that it comes to him, and only once', () => {
+  const polls = [
+    ['submitted reassigned'],
+    ['submitted reassigned'],
+    ['deleted reassigned'],
+    ['submitted reassigned'],
+  ];
+  expect(alertsFor(polls, { mine: false })).toEqual([
+    'Meera applied for leave',
+    undefined,
+    undefined,
+    'Meera applied for leave',
+  ]);
 });

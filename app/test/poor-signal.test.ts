@@ -18,7 +18,7 @@ beforeAll(() => {
   require('../src/strings').startStrings('en');
   toasts = jest.spyOn(require('../src/services/device/toast'), 'showToast');
   const parts = [
-    '',
+    'create',
     'applications',
     'approvals',
     'balances',
@@ -116,7 +116,7 @@ async function live(role, seed) {
   /** Opens a form, perhaps edits it, and perhaps taps its button, as the screens allow. */
   async function fillIn(slot, fieldsWith, writeOf, { edits = chance(0.6), taps = chance(0.9) } = {}) {
     lastForm = { slot, again: (how) => fillIn(slot, fieldsWith, writeOf, how) };
-    if (attemptIn(slot)?.answer === 'earlier') {
+    if (attemptIn(slot)?.state === 'overtaken') {
       if (chance(0.5)) return discard(slot);
       store.dispatch(app.outbox.actions.settled(slot));
       screen.delete(slot);
@@ -167,11 +167,13 @@ async function live(role, seed) {
     await line.quiet();
     await readServer();
     const state = store.getState();
-    const doubts = Object.values<any>(state.drafts.attempts).filter(({ answer }) => answer !== 'earlier');
-    expect(doubts.filter(({ key }) => carriedOut.has(key))).toEqual([]);
+    const open = Object.values<any>(state.drafts.attempts).filter((attempt) => attempt.state !== 'overtaken');
+    expect(open.filter(({ key }) => carriedOut.has(key))).toEqual([]);
     for (const known of everSeen.values())
       expect(shownOf(known)?.version).toBe(server.find(({ id }) => id === known.id)?.version);
-    expect(app.balances.select()(state).data.value).toEqual(await api(codes[role], 'GET', '/leave-balances'));
+    expect(app.balancesTopic.select(state).data.value).toEqual(
+      await api(codes[role], 'GET', '/leave-balances'),
+    );
   }
 
   const times = (weight, step) => Array(weight).fill(step);
@@ -199,8 +201,8 @@ async function live(role, seed) {
     }[role],
   ];
 
-  // Most of what can go wrong does so while a doubt is open, so the walk lingers there.
-  const stepsInDoubt = [
+  // Most of what can go wrong does so while a write is unconfirmed, so the walk lingers there.
+  const stepsWhileUnconfirmed = [
     ...times(2, () => lastForm.again({ edits: false })),
     () => lastForm.again({ edits: true }),
     () => lastForm.again({ edits: true, taps: false }),
@@ -208,8 +210,9 @@ async function live(role, seed) {
     withdraw,
     comeIntoSignal,
   ];
-  const inDoubt = (attempt = attemptIn(lastForm?.slot)) => attempt && !attempt.answer;
-  const nextStep = () => pick(inDoubt() && chance(0.75) ? stepsInDoubt : steps);
+  const isUnconfirmed = (attempt = attemptIn(lastForm?.slot)) =>
+    ['sending', 'unconfirmed'].includes(attempt?.state);
+  const nextStep = () => pick(isUnconfirmed() && chance(0.75) ? stepsWhileUnconfirmed : steps);
 
   async function readServer() {
     const lists = await Promise.all(
@@ -237,8 +240,8 @@ async function live(role, seed) {
         screen.delete(slot);
       else expect(kept).toEqual(values);
     }
-    for (const { answer, key } of Object.values<any>(store.getState().drafts.attempts)) {
-      if (answer === 'earlier') expect(carriedOut.has(key)).toBe(true);
+    for (const { state, key } of Object.values<any>(store.getState().drafts.attempts)) {
+      if (state === 'overtaken') expect(carriedOut.has(key)).toBe(true);
     }
   }
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStore } from '../src/store';
+import { createStore } from '../src/store/create';
 import { restore } from '../src/store/persistence';
 
 // Bytes as a released app leaves them on a device. Add a case for each new format; never change one.
@@ -14,7 +14,11 @@ test('drafts of format 1 open whole', async () => {
   expect(store.getState().drafts).toMatchObject({
     forms: { leave: { reason: 'बहन की शादी', halfDay: true } },
     attempts: {
-      tour: { key: 'k1', write: { type: 'submit', kind: 'tour', body: { destination: 'Rohru' } } },
+      tour: {
+        state: 'sending',
+        key: 'k1',
+        write: { type: 'submit', kind: 'tour', body: { destination: 'Rohru' } },
+      },
     },
   });
 });

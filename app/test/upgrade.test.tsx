@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { openVault } from '../src/services/device/vault';
+import device from './fixtures/device-0.2.0.json';
 import { launch, see, tap } from './support/phone';
 import { api, hireTeam, withStandIn } from './support/standIn';
 
@@ -64,4 +66,25 @@ test('what was typed into 0.1.0 after its attempt left is kept, and asked about'
   await tap('Use my changes for a new application');
   expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Plum harvest');
   expect(await reasonsOf('E-edited')).toEqual(['Apple harvest']);
+});
+
+// The keychain and storage as release 0.2.0 left them, after a submission whose request was lost.
+test('a device that 0.2.0 wrote opens with its drafts, and its unconfirmed write goes once under its key', async () => {
+  for (const entry of Object.entries(device.keychain)) require('expo-secure-store').keychain.set(...entry);
+  await AsyncStorage.multiSet(Object.entries(device.storage));
+  launch();
+  await see('We could not confirm that your leave application was sent.');
+  await tap(/^My Tours/);
+  await tap('New');
+  expect(await screen.findByLabelText('Purpose')).toHaveDisplayValue('Inspection of the nursery');
+  await tap('Back');
+  await tap('Back');
+  await tap('View');
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('सेब की तुड़ाई');
+  await tap('Retry');
+  await see(/^Sent to .*: Earned Leave, 5–9 Apr 2027\.$/);
+  expect((await api('100001', 'GET', '/leave-applications')).items).toMatchObject([
+    { reason: 'सेब की तुड़ाई', requestKey: 'ef84318dff81a94cb5af38dae2d89bba' },
+  ]);
+  expect((await AsyncStorage.getAllKeys()).join()).not.toContain('cache/2/');
 });

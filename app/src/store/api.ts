@@ -1,21 +1,16 @@
 import type { Page } from '@employee-records/core';
 import { type BaseQueryApi, type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import type { Account } from '../services/account';
+import type { Dispatch } from '@reduxjs/toolkit';
 import { type Failure, type Result, sessionExpired } from '../services/failure';
-import { type Call, serverTime, type Tagged, unlessUnchanged } from '../services/http';
-import type { State, Thunk } from '.';
+import { type Call, type Tagged, unlessUnchanged } from '../services/http';
+import type { Extra } from './activeSession';
 
-/** When a reply came, by the server's clock. */
-export type Meta = { at: string };
 type Caller = Pick<BaseQueryApi, 'extra'>;
 
-async function signedIn<Data>(call: Call<Data>, { extra }: Caller): Promise<Result<Data> & { meta?: Meta }> {
-  const { activeSession } = extra as { activeSession?: { account: Account } };
-  const result = (await activeSession?.account.call(call)) ?? sessionExpired;
-  return { ...result, meta: { at: serverTime() } };
-}
+const signedIn = async <Data>(call: Call<Data>, { extra }: Caller): Promise<Result<Data>> =>
+  (await (extra as Extra).activeSession?.account.call(call)) ?? sessionExpired;
 
-const baseQuery: BaseQueryFn<Call<unknown>, unknown, Failure, object, Meta> = signedIn;
+const baseQuery: BaseQueryFn<Call<unknown>, unknown, Failure> = signedIn;
 const tagTypes = ['Approval'];
 const shared = { baseQuery, endpoints: () => ({}) };
 
@@ -28,22 +23,23 @@ export const api = createApi({ ...shared, keepUnusedDataFor: Infinity });
 /** Reads that last only while a screen shows them, and never reach the device's storage. */
 export const liveApi = createApi({ ...shared, reducerPath: 'live', keepUnusedDataFor: 0, tagTypes });
 
-export const forgetReplies: Thunk = (dispatch) => {
+export const forgetReplies = (dispatch: Dispatch) => {
   dispatch(api.util.resetApiState());
   dispatch(liveApi.util.resetApiState());
 };
 
 /** One signed-in call whose reply is kept nowhere. */
 export const callServer =
-  <Data>(call: Call<Data>): Thunk<Promise<Result<Data>>> =>
-  (_, __, extra) =>
+  <Data>(call: Call<Data>) =>
+  (_: unknown, __: unknown, extra: Extra) =>
     signedIn(call, { extra });
 
 /** A `queryFn` for a read that the server answers with 304 while it is unchanged. */
 export const revalidating =
   <Data>(call: Call<Data>) =>
   (_: undefined, caller: BaseQueryApi): Promise<Result<Tagged<Data>>> => {
-    const held = (caller.getState() as State).api.queries[caller.queryCacheKey ?? '']?.data;
+    const { queries } = (caller.getState() as { api: ReturnType<typeof api.reducer> }).api;
+    const held = queries[caller.queryCacheKey ?? '']?.data;
     return signedIn(unlessUnchanged(call, held as Tagged<Data> | undefined), caller);
   };
 

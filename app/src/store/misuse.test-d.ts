@@ -1,14 +1,15 @@
 // Never run. The type check fails if any of these mistakes begins to compile.
 import { useApprovals } from './approvals';
-import { ledger, useLedger } from './balances';
+import { useLedger } from './balances';
 import { sendWrite } from './outbox/sending';
-import { load } from './source';
+import { me } from './session/me';
+import { keptRead } from './topics';
 
 const decision = { version: 1, decision: 'approve', remarks: null } as const;
 
-load(ledger, { type: 'EL', year: 2027 });
-// @ts-expect-error A ledger is named by its type and year.
-load(ledger, 42);
+keptRead(me, undefined);
+// @ts-expect-error The profile takes no argument.
+keptRead(me, 42);
 
 sendWrite({ type: 'decide', kind: 'leave', id: 'an id', body: decision });
 // @ts-expect-error A decision needs the application's id.

@@ -4,17 +4,22 @@ import { showToast } from '../services/device/toast';
 import { openVault } from '../services/device/vault';
 import { probeServer } from '../services/http';
 import type { State, Thunk } from '.';
+import type { Persistence } from './activeSession';
 import { api, forgetReplies } from './api';
-import { drafts, storedForms } from './drafts';
-import { outbox, storedAttempts } from './outbox/slice';
+import { drafts, storedForms } from './drafts/slice';
+import { storedAttempts } from './outbox/attempt';
+import { outbox } from './outbox/slice';
+import { bookSeen } from './service-book/seen';
 import { sync, type SyncState } from './sync/slice';
 
 /** Raise this when a cached reply changes shape. The cache is then fetched again. */
-const CACHE = 'cache/2/';
-/** Drafts cannot be fetched again: a new format needs a new name here, and a migration from this one. */
+const CACHE = 'cache/3/';
+/** Drafts cannot be fetched again, so their schemas also read what every earlier release stored. */
 const DRAFTS = 'drafts/1';
 /** Outlasts an expiry, so that what happened meanwhile is told after signing in again. */
 const CURSOR = 'cursor/1';
+/** Outlasts an expiry too, so that entries made meanwhile are marked as new. */
+const BOOK_SEEN = 'book-seen/1';
 const SYNC = `${CACHE}sync`;
 const QUERIES = `${CACHE}query/`;
 const LATE_QUERIES = `${CACHE}late-query/`;
@@ -22,22 +27,14 @@ const LATE_QUERIES = `${CACHE}late-query/`;
 /** Too large to make the first screen wait for. */
 const LATE_ENDPOINTS = ['book'];
 
-const storedDrafts = z.object({ forms: storedForms, attempts: storedAttempts });
+const storedDrafts = z.object({ forms: storedForms.catch({}), attempts: storedAttempts.catch({}) });
 
 type StoredQueries = Parameters<typeof api.util.upsertQueryEntries>[0];
-
-export interface Persistence {
-  /** Writes whatever has changed since the last call. */
-  save(): Promise<void>;
-  /** Loads, once, what the first screen did not wait for. */
-  restoreLate(): Promise<void>;
-  forgetCache(): Promise<void>;
-  forgetEverything(): Promise<void>;
-}
 
 /** Each thing to keep: its name, what tells that it has changed, and what is written. */
 function* persistedEntries(state: State): Generator<[name: string, identity: unknown, value: unknown]> {
   yield [DRAFTS, state.drafts, state.drafts];
+  yield [BOOK_SEEN, state.bookSeen, state.bookSeen];
   for (const [key, entry] of Object.entries(state.api.queries)) {
     if (entry?.data === undefined) continue;
     const { endpointName, originalArgs: arg, data: value } = entry;
@@ -54,8 +51,9 @@ export const restore =
   (employeeId: string): Thunk<Promise<Persistence>> =>
   async (dispatch, getState, extra) => {
     const vault = await openVault(employeeId);
-    const [[savedDrafts], [savedCursor], [savedSync], savedQueries] = await Promise.all([
+    const [[savedDrafts], [savedSeen], [savedCursor], [savedSync], savedQueries] = await Promise.all([
       vault.read(DRAFTS),
+      vault.read(BOOK_SEEN),
       vault.read(CURSOR),
       vault.read(SYNC),
       vault.read(QUERIES),
@@ -71,6 +69,7 @@ export const restore =
     const { forms = {}, attempts = {} } = storedDrafts.safeParse(savedDrafts).data ?? {};
     dispatch(drafts.actions.restored(forms));
     dispatch(outbox.actions.restored(attempts));
+    dispatch(bookSeen.actions.restored(savedSeen ?? {}));
     dispatch(forgetReplies);
     restoreQueries(savedQueries as StoredQueries);
     dispatch(sync.actions.restored((savedSync ?? savedCursor ?? {}) as Partial<SyncState>));

@@ -42,7 +42,9 @@ jest.mock('expo-notifications', () => {
     setNotificationChannelAsync: async () => null,
     getPermissionsAsync: async () => ({ granted: tray.granted }),
     requestPermissionsAsync: async () => Object.assign(tray, { granted: tray.answer, asked: tray.asked + 1 }),
-    scheduleNotificationAsync: async ({ content }) => tray.shown.push(content),
+    scheduleNotificationAsync: async ({ identifier, content }) => tray.shown.push({ identifier, ...content }),
+    dismissNotificationAsync: async (id) =>
+      void (tray.shown = tray.shown.filter(({ identifier }) => identifier !== id)),
     dismissAllNotificationsAsync: async () => void (tray.shown = []),
     getLastNotificationResponse: () => null,
     clearLastNotificationResponse: () => undefined,

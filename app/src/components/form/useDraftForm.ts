@@ -26,7 +26,7 @@ export function useDraftForm<Values extends FormValues, Output>(options: Options
   const form = useForm<Values, unknown, Output>({
     defaultValues: { ...blank, ...(kept ?? preset) } as DefaultValues<Values>,
     resolver: checkedBy(parse),
-    disabled: useAttempt(slot)?.sending ?? false,
+    disabled: useAttempt(slot)?.state === 'sending',
   });
 
   const { watch } = form;
@@ -63,7 +63,7 @@ export function useDraftForm<Values extends FormValues, Output>(options: Options
     hasDraft,
     /** The form opened with a draft from an earlier visit. */
     resumed,
-    /** Stores a form that is about to be sent untouched, so that a try in doubt always has its draft. */
+    /** Stores a form that is about to be sent untouched, so that an unconfirmed try always has its draft. */
     keep: () => dispatch(drafts.actions.edited({ slot, values: { ...form.getValues() } })),
     discard: () => startOver(),
     /** Present while the draft and the preset disagree, until the person chooses one. */

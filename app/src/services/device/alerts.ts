@@ -41,10 +41,14 @@ export async function prepareAlerts(): Promise<void> {
 export async function raiseAlert({ title, body, target }: Alert): Promise<void> {
   if (!(await Notifications.getPermissionsAsync()).granted) return;
   await Notifications.scheduleNotificationAsync({
+    identifier: target.id,
     content: { title: title(), body: body(), data: target },
     trigger: { channelId: CHANNEL },
   });
 }
+
+/** Takes away the alert about one application, if it is still there. */
+export const withdrawAlert = (id: string): Promise<void> => Notifications.dismissNotificationAsync(id);
 
 export async function clearAlerts(): Promise<void> {
   Notifications.clearLastNotificationResponse();

@@ -1,5 +1,5 @@
 import type { Alert, AlertTarget } from './alerts';
-import { hideToast, showToast } from './toast';
+import { hideToast, showToast, withdrawToast } from './toast';
 
 let onTap: ((target: AlertTarget) => void) | undefined;
 
@@ -7,8 +7,16 @@ let onTap: ((target: AlertTarget) => void) | undefined;
 export const prepareAlerts = (): Promise<void> => Promise.resolve();
 
 export async function raiseAlert({ title, body, target }: Alert): Promise<void> {
-  showToast(title, { detail: body, stays: true, onPress: () => onTap?.(target) });
+  showToast(title, {
+    detail: body,
+    stays: true,
+    about: `alert/${target.id}`,
+    onPress: () => onTap?.(target),
+  });
 }
+
+export const withdrawAlert = async (id: string): Promise<void> =>
+  withdrawToast((about) => about === `alert/${id}`);
 
 export const clearAlerts = async (): Promise<void> => hideToast();
 

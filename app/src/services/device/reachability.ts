@@ -9,12 +9,13 @@ export function reportReachable(reachable: boolean): void {
   for (const listener of listeners) listener(reachable);
 }
 
-/** `onNetwork` is called when the device joins a network, which may or may not lead to the server. */
-export function watchReachability(listener: (reachable: boolean) => void, onNetwork: () => void): () => void {
+/** `onNetwork` hears when the device loses its network or joins one, which may or may not lead to the server. */
+export function watchReachability(
+  listener: (reachable: boolean) => void,
+  onNetwork: (connected: boolean) => void,
+): () => void {
   listeners.add(listener);
-  const stop = NetInfo.addEventListener(({ isConnected }) =>
-    isConnected === false ? listener(false) : onNetwork(),
-  );
+  const stop = NetInfo.addEventListener(({ isConnected }) => onNetwork(isConnected !== false));
   return () => {
     listeners.delete(listener);
     stop();

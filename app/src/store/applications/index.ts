@@ -3,7 +3,8 @@ import { getApplications } from '../../services/applications';
 import type { State } from '..';
 import { api, everyPage } from '../api';
 import { useOnline } from '../hooks';
-import { load, type Source, type Topic, useSyncOnOpening, useTopicSource } from '../source';
+import { type Source, useSyncOnOpening } from '../source';
+import { keptRead, useKept } from '../topics';
 
 const { endpoints, util } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -14,11 +15,12 @@ const { endpoints, util } = api.injectEndpoints({
   }),
 });
 
-export const applicationsTopic = (kind: Kind): Topic => ({
-  name: `applications/${kind}`,
-  isTouchedBy: ({ mine, application }) => mine && application.kind === kind,
-  refresh: ({ stale }) => load(endpoints.applications, kind, stale),
-});
+const topicOf = (kind: Kind) =>
+  keptRead(endpoints.applications, kind, {
+    isTouchedBy: ({ mine, application }) => mine && application.kind === kind,
+  });
+
+export const applicationsTopics = { leave: topicOf('leave'), tour: topicOf('tour') };
 
 /** Shows the server's word on an application at once. `null` is deleted. */
 export const updateCachedApplication = (kind: Kind, id: string, application: Application | null) =>
@@ -33,12 +35,10 @@ export const updateCachedApplication = (kind: Kind, id: string, application: App
 export const selectApplications = (state: State, kind: Kind) =>
   endpoints.applications.select(kind)(state).data;
 
-export const useApplications = (kind: Kind) =>
-  useTopicSource(endpoints.applications.useQueryState(kind), applicationsTopic(kind), useSyncOnOpening());
+export const useApplications = (kind: Kind) => useKept(applicationsTopics[kind], useSyncOnOpening());
 
 /** The same, for a screen whose opening should cost no call. */
-export const useHeldApplications = (kind: Kind) =>
-  useTopicSource(endpoints.applications.useQueryState(kind), applicationsTopic(kind));
+export const useHeldApplications = (kind: Kind) => useKept(applicationsTopics[kind]);
 
 /** `null` once it is known to be deleted. */
 function useOneApplication(

@@ -16,16 +16,9 @@ import { getApprovals } from '../../services/approvals';
 import type { State, Thunk } from '..';
 import { api, everyPage, liveApi } from '../api';
 import { useAppDispatch, useAppSelector } from '../hooks';
-import { me } from '../session/profile';
-import {
-  load,
-  type Source,
-  sourceOf,
-  synchronise,
-  type Topic,
-  useSyncOnOpening,
-  useTopicSource,
-} from '../source';
+import { selectMe } from '../session/me';
+import { type Source, sourceOf, synchronise, useSyncOnOpening } from '../source';
+import { keptRead, selectCheckedAt, useKept } from '../topics';
 
 type ListKey = { kind: Kind; status: Status };
 
@@ -60,23 +53,21 @@ export const refreshLiveApprovals = live.util.invalidateTags(['Approval']);
 
 const LISTS = STATUSES.flatMap((status) => KINDS.map((kind) => ({ kind, status })));
 
-const topicOf = (key: ListKey): Topic => ({
-  name: `approvals/${key.kind}/${key.status}`,
-  isTouchedBy({ mine, event, cause, application: { kind, status } }) {
-    // Whatever is pending shows balances and overlaps, which any event can move.
-    if (mine || key.status === 'pending') return !mine;
-    const leftApproved = event === 'cancelled' || cause === 'reassigned';
-    return kind === key.kind && (status === key.status || (leftApproved && key.status === 'approved'));
-  },
-  refresh: (need) => async (dispatch, getState) => {
-    const wanted =
-      me.select(undefined)(getState()).data?.isOfficer || approvals.select(key)(getState()).requestId;
-    return wanted ? dispatch(load(approvals, key, need.stale)) : undefined;
-  },
-});
+const topicOf = (key: ListKey) =>
+  keptRead(approvals, key, {
+    isTouchedBy({ mine, event, cause, application: { kind, status } }) {
+      // Whatever is pending shows balances and overlaps, which any event can move.
+      if (mine || key.status === 'pending') return !mine;
+      const leftApproved = event === 'cancelled' || cause === 'reassigned';
+      return kind === key.kind && (status === key.status || (leftApproved && key.status === 'approved'));
+    },
+    // Only the pending lists show the applicants' balances.
+    restsOn: (state) => key.status === 'pending' && selectMe(state)?.applicantsTag,
+  });
 
-export const approvalsTopics = LISTS.map(topicOf);
-export const pendingTopics = KINDS.map((kind) => topicOf({ kind, status: 'pending' }));
+/** All of an officer's lists, and any that someone else has opened. */
+export const approvalsTopics = (state: State) =>
+  LISTS.map(topicOf).filter((topic) => selectMe(state)?.isOfficer || !topic.select(state).isUninitialized);
 
 const pagesOf = (state: State, key: ListKey) => approvals.select(key)(state).data?.pages;
 const heldIn = (state: State, keys: readonly ListKey[]) =>
@@ -97,7 +88,7 @@ export const selectApproval = (state: State, key: { kind: Kind; id: string }) =>
 /** Shows the server's word on a decision at once. `null` is withdrawn. */
 export const updateCachedApproval =
   (kind: Kind, id: string, application: Application | null): Thunk =>
-  (dispatch) => {
+  (dispatch, getState) => {
     dispatch(
       live.util.updateQueryData(
         'review',
@@ -105,7 +96,9 @@ export const updateCachedApproval =
         (held) => held && application && { ...held, application },
       ),
     );
-    if (application?.status === 'pending') return;
+    // One that was forwarded is still pending, but with another officer.
+    if (application?.status === 'pending' && application.approverId === selectMe(getState())?.employee.id)
+      return;
     dispatch(
       lists.util.updateQueryData('approvals', { kind, status: 'pending' }, ({ pages }) => {
         const isOther = (item: Approval) => item.application.id !== id;
@@ -119,22 +112,22 @@ export const updateCachedApproval =
 /** `more` stands for the next page, while there is one. */
 export function useApprovals(key: ListKey): Source<Approval[]> & { more?: Source<never> } {
   const dispatch = useAppDispatch();
-  const query = approvals.useInfiniteQuery(key);
-  const source = useTopicSource(query, topicOf(key), useSyncOnOpening());
+  const source = useKept(topicOf(key), useSyncOnOpening());
   const data = useMemo(() => source.data?.pages.flatMap(({ items }) => items), [source.data]);
   async function fetchMore() {
     // While the pages already held are being refreshed, asking for the next would be ignored.
     await dispatch(lists.util.getRunningQueryThunk('approvals', key));
-    await query.fetchNextPage();
+    await dispatch(approvals.initiate(key, { direction: 'forward', subscribe: false }));
   }
   const more = { ...source, data: undefined, refresh: fetchMore };
-  return { ...source, data, more: data && query.hasNextPage ? more : undefined };
+  return { ...source, data, more: source.data?.pages.at(-1)?.nextCursor ? more : undefined };
 }
 
 /** The copy from the held lists stands in, with their age, until the live reply arrives. */
 function useHeldMeanwhile<Data>(fresh: Source<Data | undefined>, held: Data | undefined): Source<Data> {
-  const key = { kind: 'leave', status: 'pending' } as const;
-  const { checkedAt } = useTopicSource(approvals.useInfiniteQueryState(key), topicOf(key));
+  const checkedAt = useAppSelector((state) =>
+    selectCheckedAt(state, topicOf({ kind: 'leave', status: 'pending' })),
+  );
   const standsIn = fresh.data === undefined && held !== undefined;
   return { ...fresh, ...(standsIn && { data: held, checkedAt }) };
 }

@@ -1,45 +1,41 @@
-import { type Balance, type Ledger, replay, toTenths } from '@employee-records/core';
+import type { Balance, Ledger } from '@employee-records/core';
 import { getBalances, getLedger, type LedgerKey } from '../../services/balances';
+import type { State } from '..';
 import { api, revalidating } from '../api';
-import { load, type Source, type Topic, useKeptSource, useSyncOnOpening, useTopicSource } from '../source';
+import { type Source, useSyncOnOpening } from '../source';
+import { keptRead, useKept } from '../topics';
 
-export const { balances, ledger } = api.injectEndpoints({
+const { balances, ledger } = api.injectEndpoints({
   endpoints: (build) => ({
     balances: build.query({ queryFn: revalidating(getBalances()) }),
     ledger: build.query<Ledger, LedgerKey>({ query: getLedger }),
   }),
 }).endpoints;
 
-function explains(held: Ledger | undefined, { opening, pending, used }: Balance): boolean {
-  if (held?.opening !== opening) return false;
-  const [totals] = replay(held.items.map((item) => ({ ...item, change: toTenths(item.change) })));
-  return (totals?.pending ?? 0) === toTenths(pending) && (totals?.used ?? 0) === toTenths(used);
-}
+export const balancesTopic = keptRead(balances, undefined);
 
-/** The balances, then each ledger that no longer adds up to its balance. */
-export const balancesTopic: Topic = {
-  name: 'ledgers',
-  // Days taken and given back between two looks leave the balance as it was, and the ledger longer.
-  isTouchedBy: ({ mine, event, application }) =>
-    mine && application.kind === 'leave' && event !== 'submitted' && event !== 'approved',
-  refresh: (need) => async (dispatch, getState) => {
-    const failure = await dispatch(load(balances, undefined, need.recheck));
-    if (failure) return failure;
-    const loads = balances
-      .select(undefined)(getState())
-      .data?.value.items.map((balance) => {
-        const key = { type: balance.leaveTypeCode, year: balance.year };
-        return dispatch(
-          load(ledger, key, need.stale || !explains(ledger.select(key)(getState()).data, balance)),
-        );
-      });
-    return (await Promise.all(loads ?? [])).find(Boolean);
-  },
-};
+export const selectBalances = (state: State): Balance[] =>
+  balancesTopic.select(state).data?.value.items ?? [];
+
+const ledgerTopic = ({ type, year }: LedgerKey) =>
+  keptRead(
+    ledger,
+    { type, year },
+    {
+      // Days taken and given back between two looks leave the balance as it was, and the ledger longer.
+      isTouchedBy: ({ mine, event, application }) =>
+        mine && application.kind === 'leave' && event !== 'submitted' && event !== 'approved',
+      restsOn: (state) =>
+        selectBalances(state).find((held) => held.leaveTypeCode === type && held.year === year),
+    },
+  );
+
+export const ledgerTopics = (state: State) =>
+  selectBalances(state).map(({ leaveTypeCode: type, year }) => ledgerTopic({ type, year }));
 
 /** The balances, with the kinds of leave on offer and the holidays. */
 export function useLeaveAccount() {
-  const source = useKeptSource(balances.useQuery(undefined), balances);
+  const source = useKept(balancesTopic);
   return { ...source, data: source.data?.value };
 }
 
@@ -48,5 +44,4 @@ export function useBalances(): Source<Balance[]> {
   return { ...source, data: source.data?.items };
 }
 
-export const useLedger = (key: LedgerKey) =>
-  useTopicSource(ledger.useQuery(key), balancesTopic, useSyncOnOpening());
+export const useLedger = (key: LedgerKey) => useKept(ledgerTopic(key), useSyncOnOpening());

@@ -38,11 +38,11 @@ export function useWrite(slot: string) {
     slot,
     /** The latest try, until it is settled. */
     write: attempt?.write,
-    sending: attempt?.sending ?? false,
+    sending: attempt?.state === 'sending',
     /** A try may or may not have gone through. */
-    unconfirmed: attempt?.sending === false && !attempt.answer,
+    unconfirmed: attempt?.state === 'unconfirmed',
     /** A try went through, and the edits made since did not. */
-    overtaken: attempt?.answer === 'earlier',
+    overtaken: attempt?.state === 'overtaken',
     /** What was on the screen has gone through since it opened. */
     done,
     failure,

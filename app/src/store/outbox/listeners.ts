@@ -1,12 +1,15 @@
 import type { Application } from '@employee-records/core';
 import { createListenerMiddleware } from '@reduxjs/toolkit';
+import { t } from 'i18next';
 import { showToast, withdrawToast } from '../../services/device/toast';
 import { refusalIn } from '../../services/failure';
 import type { AppDispatch, State, Thunk } from '..';
-import { applicationsTopic, updateCachedApplication } from '../applications';
+import { applicationsTopics, updateCachedApplication } from '../applications';
 import { updateCachedApproval } from '../approvals';
-import { balances } from '../balances';
-import { load, synchronise } from '../source';
+import { balancesTopic } from '../balances';
+import { checkBook } from '../service-book';
+import { syncRecords } from '../source';
+import { freshen, outdate } from '../topics';
 import { type Outcome, type WriteEnd, writeEnded } from './slice';
 import { outcomeText, selectSubject } from './wording';
 import { slotOf } from './write';
@@ -17,11 +20,14 @@ const tell =
   (_, getState) => {
     // Edits that were left behind are asked about on Home and beside their record.
     if (outcome.kind === 'earlier' || (watched && outcome.kind !== 'done')) return;
+    const options = { about: slotOf(write), stays: outcome.kind === 'refused' };
+    if (write.type === 'report')
+      return showToast(
+        () => t(`writes.report.${outcome.kind === 'done' ? 'wentThrough' : outcome.kind}`),
+        options,
+      );
     const subject = selectSubject(getState(), write);
-    showToast(() => outcomeText(write, outcome, subject), {
-      about: slotOf(write),
-      stays: outcome.kind === 'refused',
-    });
+    showToast(() => outcomeText(write, outcome, subject), options);
   };
 
 function applicationIn(outcome: Outcome): Application | null | undefined {
@@ -34,17 +40,19 @@ const updateCaches =
   ({ write, outcome }: WriteEnd): Thunk =>
   (dispatch) => {
     if (outcome.kind === 'unconfirmed') return;
+    if (write.type === 'report') return void dispatch(checkBook);
     const { kind, type } = write;
     const application = applicationIn(outcome);
     const id = application?.id ?? slotOf(write);
     if (type === 'decide') {
       if (application !== undefined) dispatch(updateCachedApproval(kind, id, application));
-      return void dispatch(synchronise('records'));
+      return void dispatch(syncRecords);
     }
     if (application !== undefined) dispatch(updateCachedApplication(kind, id, application));
     // The list has just moved, so the balances do not wait for their turn.
-    if (kind === 'leave') void dispatch(load(balances, undefined));
-    void dispatch(synchronise('records', applicationsTopic(kind)));
+    if (kind === 'leave') void dispatch(freshen(balancesTopic));
+    dispatch(outdate(applicationsTopics[kind]));
+    void dispatch(syncRecords);
   };
 
 export function writeListeners() {

@@ -5,14 +5,15 @@ import { randomKey } from '../../services/device/random';
 import { type Failure, refusalIn } from '../../services/failure';
 import type { Thunk } from '..';
 import { callServer } from '../api';
-import { drafts, type FormValues } from '../drafts';
+import { drafts, type FormValues } from '../drafts/slice';
 import { synchronise } from '../source';
-import { type Attempt, outbox, type Outcome, writeEnded } from './slice';
-import { callFor, slotOf, type Write } from './write';
+import type { OpenAttempt } from './attempt';
+import { outbox, type Outcome, writeEnded } from './slice';
+import { type ApplicationWrite, callFor, isAction, slotOf, type Write } from './write';
 
 /** The application as it now stands: `null` if it is gone, `undefined` if the server does not say. */
 export const lookUp =
-  ({ type, kind }: Write, id: string): Thunk<Promise<Application | null | undefined>> =>
+  ({ type, kind }: ApplicationWrite, id: string): Thunk<Promise<Application | null | undefined>> =>
   async (dispatch) => {
     const found =
       type === 'decide'
@@ -22,7 +23,7 @@ export const lookUp =
   };
 
 /** An attempt stored without its form is compared with what it sent. */
-function isEditedSince({ typed, write }: Attempt, form: FormValues = {}): boolean {
+function isEditedSince({ typed, write }: OpenAttempt, form: FormValues = {}): boolean {
   const sent: Record<string, unknown> = typed ?? write.body;
   const text = (value: unknown) => String(value ?? '').trim();
   return Object.entries(form).some(([field, value]) => text(value) !== text(sent[field]));
@@ -30,7 +31,7 @@ function isEditedSince({ typed, write }: Attempt, form: FormValues = {}): boolea
 
 /** Records an outcome and announces it. A draft goes only if it is exactly what went through. */
 export const conclude =
-  (attempt: Attempt, learnt: Outcome, watched = false): Thunk<Outcome> =>
+  (attempt: OpenAttempt, learnt: Outcome, watched = false): Thunk<Outcome> =>
   (dispatch, getState) => {
     const { write } = attempt;
     const slot = slotOf(write);
@@ -38,40 +39,41 @@ export const conclude =
     const outcome: Outcome = overtaken ? { ...learnt, kind: 'earlier' } : learnt;
 
     if (outcome.kind === 'done') dispatch(drafts.actions.discarded(slot));
-    else if (outcome.kind === 'unconfirmed') dispatch(outbox.actions.stopped({ slot }));
+    else if (outcome.kind === 'earlier') dispatch(outbox.actions.overtaken(slot));
     // What refused an action on an application would refuse a late try at it too.
-    else if (outcome.kind === 'refused' && write.type !== 'submit') dispatch(outbox.actions.settled(slot));
-    else dispatch(outbox.actions.stopped({ slot, answer: outcome.kind }));
+    else if (outcome.kind === 'refused' && isAction(write)) dispatch(outbox.actions.settled(slot));
+    else dispatch(outbox.actions.stopped({ slot, state: outcome.kind }));
     dispatch(writeEnded({ write, outcome, watched }));
     return outcome;
   };
 
-function outcomeOf(failure: Failure, inDoubt: boolean): Outcome {
+function outcomeOf(failure: Failure, earlierUnconfirmed: boolean): Outcome {
   const refusal = refusalIn(failure);
   if (refusal?.code === 'key-reused') return { kind: 'earlier', application: refusal.first };
   // These come before the key is looked up, so they say nothing of earlier tries.
   const unheard = refusal?.code === 'session-expired' || refusal?.code === 'slow-down';
-  return { kind: !refusal || (unheard && inDoubt) ? 'unconfirmed' : 'refused', failure };
+  return { kind: !refusal || (unheard && earlierUnconfirmed) ? 'unconfirmed' : 'refused', failure };
 }
 
 /** Sends an attempt's latest try, which is on the device before it leaves. */
 export const sendAttempt =
-  (attempt: Attempt, isWatched = () => false): Thunk<Promise<Outcome | undefined>> =>
+  (attempt: OpenAttempt, isWatched = () => false): Thunk<Promise<Outcome | undefined>> =>
   async (dispatch, getState, extra) => {
     const { activeSession } = extra;
     if (!activeSession) return undefined;
     const { write, key } = attempt;
     const earlier = getState().drafts.attempts[slotOf(write)];
     const repeat = earlier?.key === key;
-    dispatch(outbox.actions.attempted({ ...attempt, sending: true }));
+    dispatch(outbox.actions.attempted({ ...attempt, state: 'sending' }));
     await activeSession.persistence.save();
 
     const { data, error } = await activeSession.account.call({ ...callFor(write), idempotencyKey: key });
     // The reply to a repeat may be the first one again, however much has happened since.
-    const application = repeat && data ? await dispatch(lookUp(write, data.id)) : data;
+    const application =
+      repeat && data && write.type !== 'report' ? await dispatch(lookUp(write, data.id)) : data;
     if (extra.activeSession !== activeSession) return undefined;
     const outcome: Outcome = error
-      ? outcomeOf(error, repeat && !earlier.answer)
+      ? outcomeOf(error, repeat && earlier.state !== 'refused')
       : { kind: 'done', application };
     return dispatch(conclude(attempt, outcome, isWatched()));
   };
@@ -85,13 +87,13 @@ export const sendWrite =
   async (dispatch, getState) => {
     const { forms, attempts } = getState().drafts;
     const held = attempts[slotOf(write)];
-    if (held?.sending) return undefined;
-    const earlier = held?.answer === 'earlier' ? undefined : held;
-    const attempt: Attempt = {
+    if (held?.state === 'sending') return undefined;
+    const earlier = held?.state === 'overtaken' ? undefined : held;
+    const attempt: OpenAttempt = {
+      state: 'sending',
       write,
       key: earlier?.key ?? randomKey(),
       startedAt: Date.now(),
-      sending: true,
       typed: forms[slotOf(write)],
       revised: earlier && (earlier.revised || JSON.stringify(earlier.write) !== JSON.stringify(write)),
       inFeed: earlier?.inFeed,

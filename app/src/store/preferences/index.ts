@@ -1,18 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { settings } from '../../services/device/storage';
 import { type Language, LANGUAGES } from '../../strings/language';
 import type { Thunk } from '..';
+import { preferences } from './slice';
 
 const STORED_AS = 'language';
-
-/** Choices that belong to the device, whoever is signed in. A `null` language follows the phone's. */
-export const preferences = createSlice({
-  name: 'preferences',
-  initialState: { language: null as Language | null },
-  reducers: {
-    languageChosen: (_, { payload: language }: PayloadAction<Language>) => ({ language }),
-  },
-});
 
 export const restorePreferences: Thunk<Promise<void>> = async (dispatch) => {
   const stored = await settings.get(STORED_AS).catch(() => null);

@@ -1,18 +1,15 @@
-import type { IsoDate, Me } from '@employee-records/core';
-import { getMe } from '../../services/account';
+import type { IsoDate } from '@employee-records/core';
 import type { Result } from '../../services/failure';
 import type { Thunk } from '..';
-import { api } from '../api';
-import { load, useKeptSource } from '../source';
+import { freshen, keptRead, useKept } from '../topics';
+import { me } from './me';
 
-export const { me } = api.injectEndpoints({
-  endpoints: (build) => ({ me: build.query<Me, undefined>({ query: getMe }) }),
-}).endpoints;
+export const profileTopic = keptRead(me, undefined);
 
-export const useMe = () => useKeptSource(me.useQuery(undefined), me);
+export const useMe = () => useKept(profileTopic);
 
 /** The server's date at this moment. */
 export const fetchToday: Thunk<Promise<Result<IsoDate | undefined>>> = async (dispatch, getState) => {
-  const error = await dispatch(load(me, undefined));
+  const error = await dispatch(freshen(profileTopic));
   return error ? { error } : { data: getState().sync.today };
 };

@@ -12,7 +12,7 @@ import { hasVault, openVault } from '../../services/device/vault';
 import { type Failure, type Result, sessionExpired } from '../../services/failure';
 import type { Thunk } from '..';
 import { forgetReplies } from '../api';
-import { resumeInterrupted } from '../outbox/doubts';
+import { resumeInterrupted } from '../outbox/unconfirmedWrites';
 import { restore } from '../persistence';
 import { createSync } from '../sync/rounds';
 import { session } from './slice';

@@ -4,10 +4,10 @@ import type { State } from '..';
 import { selectApplications } from '../applications';
 import { selectPendingTotal } from '../approvals';
 import { useAppSelector } from '../hooks';
-import { me } from '../session/profile';
+import { selectMe } from '../session/me';
 
 function selectCounts(state: State): Me['counts'] | undefined {
-  const told = me.select(undefined)(state).data?.counts;
+  const told = selectMe(state)?.counts;
   if (!told) return undefined;
   const own = (kind: Kind) =>
     selectApplications(state, kind)?.filter(({ status }) => status === 'pending').length;

@@ -34,7 +34,10 @@ export function useReachability(): void {
     () =>
       watchReachability(
         (reachable) => dispatch(network.actions.reachable(reachable)),
-        () => setNetworksJoined((count) => count + 1),
+        (connected) => {
+          dispatch(network.actions.connected(connected));
+          if (connected) setNetworksJoined((count) => count + 1);
+        },
       ),
     [dispatch],
   );

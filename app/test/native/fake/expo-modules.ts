@@ -61,7 +61,11 @@ function notifications({ device, timers }: Host, launchedBy: Notification | unde
       getPermissionsAsync: permission,
       requestPermissionsAsync: permission,
     },
-    ExpoNotificationPresenter: { dismissAllNotificationsAsync: async () => (device.tray = []) },
+    ExpoNotificationPresenter: {
+      dismissAllNotificationsAsync: async () => (device.tray = []),
+      dismissNotificationAsync: async (id: string) =>
+        (device.tray = device.tray.filter(({ request }) => request.identifier !== id)),
+    },
     NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
 
     // The package loads these, and the app must not use them.
