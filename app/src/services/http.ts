@@ -18,7 +18,7 @@ export interface Call<Data> {
   ifNoneMatch?: string;
   timeoutMs?: number;
   /** Reads a successful reply, and throws if it is not ours. */
-  read(reply: { status: number; text: string; etag?: string }): Data;
+  read(reply: { status: number; text: string; etag?: string; fileLength?: string }): Data;
 }
 
 export const json =
@@ -56,7 +56,8 @@ function interpret<Data>(
   // 511 is a Wi-Fi login page saying what it is.
   if (status >= 500 && status !== 511) return { error: { kind: 'server' } };
   try {
-    if (status < 300 || status === 304) return { data: read({ status, text, etag: headers.etag }) };
+    if (status < 300 || status === 304)
+      return { data: read({ status, text, etag: headers.etag, fileLength: headers['file-length'] }) };
     const refusal = problem.parse(JSON.parse(text));
     if (!(refusal.code in REFUSAL_STATUS)) return { error: { kind: 'server' } };
     return { error: { kind: 'refused', refusal: refusal as unknown as Refusal } };

@@ -20,6 +20,7 @@ import { selectMe } from '../session/me';
 import { type Source, sourceOf, synchronise, useSyncOnOpening } from '../source';
 import { keptRead, selectCheckedAt, useKept } from '../topics';
 
+type ApprovalsReply = ReturnType<ReturnType<typeof getApprovals>['read']>;
 type ListKey = { kind: Kind; status: Status };
 
 const lists = api.injectEndpoints({
@@ -34,10 +35,9 @@ const { approvals } = lists.endpoints;
 
 const live = liveApi.injectEndpoints({
   endpoints: (build) => ({
-    /** `null` when it is no longer this officer's to see. */
-    review: build.query<Approval | null, { kind: Kind; id: string }>({
+    /** Has no item when the application is no longer this officer's to see. */
+    review: build.query<ApprovalsReply, { kind: Kind; id: string }>({
       query: getApprovals,
-      transformResponse: ({ items }: Page<Approval>) => items[0] ?? null,
       providesTags: ['Approval'],
     }),
     away: build.query<Approval[], IsoDate>({
@@ -83,18 +83,17 @@ export const selectListedApproval = (state: State, id: string) =>
     .at(0);
 
 export const selectApproval = (state: State, key: { kind: Kind; id: string }) =>
-  review.select(key)(state).data ?? selectListedApproval(state, key.id);
+  review.select(key)(state).data?.items[0] ?? selectListedApproval(state, key.id);
 
 /** Shows the server's word on a decision at once. `null` is withdrawn. */
 export const updateCachedApproval =
   (kind: Kind, id: string, application: Application | null): Thunk =>
   (dispatch, getState) => {
     dispatch(
-      live.util.updateQueryData(
-        'review',
-        { kind, id },
-        (held) => held && application && { ...held, application },
-      ),
+      live.util.updateQueryData('review', { kind, id }, (held) => ({
+        ...held,
+        items: application ? held.items.map((item) => ({ ...item, application })) : [],
+      })),
     );
     // One that was forwarded is still pending, but with another officer.
     if (application?.status === 'pending' && application.approverId === selectMe(getState())?.employee.id)
@@ -132,23 +131,25 @@ function useHeldMeanwhile<Data>(fresh: Source<Data | undefined>, held: Data | un
   return { ...fresh, ...(standsIn && { data: held, checkedAt }) };
 }
 
-/** `null` when it is no longer there to review. */
-export function useReview(kind: Kind, id: string): Source<Approval | null> {
+/** `null` when it is no longer there to review, and the live `reply` then says why. */
+export function useReview(kind: Kind, id: string): Source<Approval | null> & { reply?: ApprovalsReply } {
   const query = review.useQuery({ kind, id }, { refetchOnMountOrArgChange: true });
   const listed = useAppSelector((state) => selectListedApproval(state, id));
   const dispatch = useAppDispatch();
-  const listsAreBehind = query.isSuccess && query.data?.application.version !== listed?.application.version;
+  const fresh = sourceOf(query);
+  const data = fresh.data && (fresh.data.items[0] ?? null);
+  const listsAreBehind = query.isSuccess && data?.application.version !== listed?.application.version;
   useEffect(() => void (listsAreBehind && dispatch(synchronise('feed'))), [dispatch, listsAreBehind]);
-  return useHeldMeanwhile(sourceOf(query), listed);
+  return { ...useHeldMeanwhile({ ...fresh, data }, listed), reply: fresh.data };
 }
 
 /** Only lists that are held to their end can say that nobody else is away. */
 function heldAway(state: State, date: IsoDate): Approval[] | undefined {
   const keys = LISTS.filter(({ status }) => status !== 'rejected');
   if (!keys.every((key) => pagesOf(state, key)?.at(-1)?.nextCursor === null)) return undefined;
-  return heldIn(state, keys).filter(({ application }) => {
+  return heldIn(state, keys).filter(({ application, applicant }) => {
     const blocks = blockedDates(application);
-    return blocks && blocks.fromDate <= date && date <= blocks.toDate;
+    return applicant.active && blocks && blocks.fromDate <= date && date <= blocks.toDate;
   });
 }
 
