@@ -15,7 +15,7 @@ test('drafts of format 1 open whole', async () => {
     forms: { leave: { reason: 'बहन की शादी', halfDay: true } },
     attempts: {
       tour: {
-        state: 'sending',
+        state: 'unconfirmed',
         key: 'k1',
         write: { type: 'submit', kind: 'tour', body: { destination: 'Rohru' } },
       },
