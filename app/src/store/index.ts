@@ -11,11 +11,12 @@ import { drafts } from './drafts/slice';
 import { outbox } from './outbox/slice';
 import { preferences } from './preferences/slice';
 import { bookSeen } from './service-book/seen';
+import { codesNotice } from './session/codesNotice';
 import { session } from './session/slice';
 import { network } from './sync/network';
 import { sync } from './sync/slice';
 
-const combined = combineSlices(session, preferences, network, sync, bookSeen, api, liveApi, {
+const combined = combineSlices(session, preferences, network, sync, bookSeen, codesNotice, api, liveApi, {
   drafts: combineReducers({ forms: drafts.reducer, attempts: outbox.reducer }),
 });
 
