@@ -18,7 +18,7 @@ export type Routes = {
   /** `follows` is the id of an application to extend, or to make again. */
   NewLeave: { type?: string; follows?: string } | undefined;
   NewTour: { follows?: string } | undefined;
-  Approvals: { kind?: Kind; status?: Status } | undefined;
+  Approvals: { kind?: Kind; status?: Status; list?: 'forwarded' } | undefined;
   Review: { kind: Kind; id: string };
   Away: { date?: IsoDate } | undefined;
   News: undefined;
