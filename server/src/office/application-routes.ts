@@ -11,30 +11,47 @@ export function applicationRoutes(api: Api, context: Context): void {
     forClerks(
       'Record leave sanctioned on paper',
       { headers, params, body: wire.recordRequest },
-      wire.deskApplication,
+      wire.leaveOutcome,
       201,
     ),
     async (request, reply) =>
-      reply
-        .code(201)
-        .send(await writeOnce(context, request, (desk) => record(desk, request.params.id, request.body))),
+      reply.code(request.body.dryRun ? 200 : 201).send(
+        await writeOnce(
+          context,
+          request,
+          (desk) => record(desk, request.params.id, request.body),
+          () => !request.body.dryRun,
+        ),
+      ),
   );
   api.post(
     '/office/applications/:id/correct',
     forClerks(
       'Cancel an approved application from a date',
       { headers, params, body: wire.correctionRequest },
-      wire.deskApplication,
+      wire.leaveOutcome,
     ),
-    (request) => writeOnce(context, request, (desk) => correct(desk, request.params.id, request.body)),
+    (request) =>
+      writeOnce(
+        context,
+        request,
+        (desk) => correct(desk, request.params.id, request.body),
+        () => !request.body.dryRun,
+      ),
   );
   api.post(
     '/office/applications/:id/change-kind',
     forClerks(
       'Record the dates of a leave as another type',
       { headers, params, body: wire.changeKindRequest },
-      wire.deskApplication,
+      wire.leaveOutcome,
     ),
-    (request) => writeOnce(context, request, (desk) => changeKind(desk, request.params.id, request.body)),
+    (request) =>
+      writeOnce(
+        context,
+        request,
+        (desk) => changeKind(desk, request.params.id, request.body),
+        () => !request.body.dryRun,
+      ),
   );
 }

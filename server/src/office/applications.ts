@@ -1,16 +1,21 @@
-import type { Application } from '@employee-records/core';
+import type { Application, Balance } from '@employee-records/core';
 import {
   deskApplication,
   type changeKindRequest,
   type correctionRequest,
   type DeskApplication,
+  type LeaveOutcome,
   type LogEntry,
   type recordRequest,
 } from '@employee-records/core/office';
 import type * as z from 'zod';
 import { changeLeaveKind, correctApplication, recordLeave } from '../applications/office.js';
 import { applicationColumns, toApplication, type ApplicationRow } from '../applications/rows.js';
+import type { ClerkAtWork } from '../applications/write.js';
 import type { Queryable } from '../database/database.js';
+import { lockFor } from '../database/locks.js';
+import { balancesOf, yearAt } from '../leave-account/balances.js';
+import { readPolicy, typeOf } from '../leave-account/policy.js';
 import { Refused } from '../refused.js';
 import type { Clerk } from './clerks.js';
 import { addToLog } from '../personnel/log.js';
@@ -52,17 +57,14 @@ export async function applicationsOf(database: Queryable, clerk: Clerk, employee
   );
 }
 
-/** Takes one step of the cycle and logs it. Neither its reply nor its refusal tells more than a clerk may see. */
-async function step(
-  desk: Desk,
-  action: LogEntry['action'],
-  take: (office: Parameters<typeof recordLeave>[0]) => Promise<Application>,
+/** Neither a step's reply nor its refusal tells more than a clerk may see. */
+async function seenOrRefused(
+  { transaction, clerk }: Desk,
+  taken: Promise<Application>,
 ): Promise<DeskApplication> {
-  const { transaction, clerk, now } = desk;
   const seen = async (application: Application) =>
     (await asSeenBy(transaction, clerk, [application]))[0] as DeskApplication;
-
-  const application = await take({ transaction, clerkId: clerk.id, now }).catch(async (error: unknown) => {
+  return taken.then(seen, async (error: unknown) => {
     const refusal = error instanceof Refused ? error.refusal : undefined;
     if (refusal?.code === 'changed' && refusal.current)
       throw new Refused({ ...refusal, current: (await seen(refusal.current)) as Application });
@@ -70,27 +72,64 @@ async function step(
       throw new Refused({ ...refusal, conflict: { ...refusal.conflict, label: '…', labelHi: null } });
     throw error;
   });
-
-  const { number, restoredFrom, fromDate, toDate } = application;
-  const { leaveTypeCode, orderNumber } = application.kind === 'leave' ? application : {};
-  const details = { number, leaveTypeCode, fromDate: restoredFrom ?? fromDate, toDate };
-  await addToLog(desk, { action, orderNumber, details }, [application.employeeId]);
-  return seen(application);
 }
 
-async function ofOtherInScope({ transaction, clerk }: Desk, applicationId: string): Promise<string> {
+function changedBalances(before: Balance[], after: Balance[]): LeaveOutcome['balances'] {
+  return after.flatMap(({ leaveTypeCode, year, available }) => {
+    const earlier = before.find((other) => other.leaveTypeCode === leaveTypeCode && other.year === year);
+    return earlier && earlier.available !== available
+      ? [{ leaveTypeCode, year, before: earlier.available, after: available }]
+      : [];
+  });
+}
+
+interface Step {
+  action: LogEntry['action'];
+  employeeId: string;
+  dryRun: boolean;
+  take(office: ClerkAtWork): Promise<Application>;
+}
+
+/** Takes one step of the cycle and logs it. A dry run takes it too and then undoes it, so its figures are the real ones. */
+async function step(desk: Desk, { action, employeeId, dryRun, take }: Step): Promise<LeaveOutcome> {
+  const { transaction, clerk, now } = desk;
+  const readBalances = async () =>
+    (await balancesOf(transaction, [employeeId], yearAt(now))).get(employeeId) ?? [];
+  await transaction.query(`select ${lockFor('applicant', '$1::uuid')}`, [employeeId]);
+  const before = await readBalances();
+  await transaction.script('savepoint step');
+  const application = await seenOrRefused(desk, take({ transaction, clerkId: clerk.id, now, dryRun }));
+  const balances = changedBalances(before, await readBalances());
+
+  const { number, restoredFrom, fromDate, toDate, days } = application;
+  const { leaveTypeCode, orderNumber } = application.kind === 'leave' ? application : {};
+  const details = { number, leaveTypeCode, fromDate: restoredFrom ?? fromDate, toDate };
+  await (dryRun
+    ? transaction.script('rollback to step')
+    : addToLog(desk, { action, orderNumber, details }, [employeeId]));
+
+  const type = typeOf(await readPolicy(transaction), leaveTypeCode ?? null);
+  const maximum = (action !== 'correct' && type?.maxDaysPerApplication) || Infinity;
+  return { ...application, balances, maximumPassed: days > maximum ? maximum : null };
+}
+
+async function ofOtherInScope({ transaction, clerk }: Desk, applicationId: string) {
   const id = knownId(applicationId);
   const [row] = await transaction.query<{ employee_id: string }>(
     'select employee_id from applications where id = $1',
     [id],
   );
-  await findOther(transaction, clerk, row?.employee_id ?? '');
-  return id;
+  return { id, employeeId: (await findOther(transaction, clerk, row?.employee_id ?? '')).id };
 }
 
 export async function record(desk: Desk, employeeId: string, leave: z.output<typeof recordRequest>) {
   const { id } = await findOther(desk.transaction, desk.clerk, employeeId);
-  return step(desk, 'record', (office) => recordLeave(office, id, leave));
+  return step(desk, {
+    action: 'record',
+    employeeId: id,
+    dryRun: leave.dryRun,
+    take: (office) => recordLeave(office, id, leave),
+  });
 }
 
 export async function correct(
@@ -98,8 +137,13 @@ export async function correct(
   applicationId: string,
   correction: z.output<typeof correctionRequest>,
 ) {
-  const id = await ofOtherInScope(desk, applicationId);
-  return step(desk, 'correct', (office) => correctApplication(office, id, correction));
+  const { id, employeeId } = await ofOtherInScope(desk, applicationId);
+  return step(desk, {
+    action: 'correct',
+    employeeId,
+    dryRun: correction.dryRun,
+    take: (office) => correctApplication(office, id, correction),
+  });
 }
 
 export async function changeKind(
@@ -107,6 +151,11 @@ export async function changeKind(
   applicationId: string,
   change: z.output<typeof changeKindRequest>,
 ) {
-  const id = await ofOtherInScope(desk, applicationId);
-  return step(desk, 'change-kind', (office) => changeLeaveKind(office, id, change));
+  const { id, employeeId } = await ofOtherInScope(desk, applicationId);
+  return step(desk, {
+    action: 'change-kind',
+    employeeId,
+    dryRun: change.dryRun,
+    take: (office) => changeLeaveKind(office, id, change),
+  });
 }

@@ -1,3 +1,4 @@
+import { lengthOf, partOf, toDays } from '@employee-records/core';
 import type { DeskApplication } from '@employee-records/core/office';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -5,7 +6,7 @@ import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
-import { figureText, leaveTypeText, rangeText } from '../../strings/format';
+import { daysText, figureText, leaveTypeText, rangeText } from '../../strings/format';
 import { Wrap } from '../parts/arrangement';
 import { type Column, Table } from '../parts/Table';
 import { t } from '../strings';
@@ -19,10 +20,22 @@ function standingOf(application: DeskApplication): string | null {
   return taken ? t('person.taken', { dates: rangeText(taken) }) : null;
 }
 
+/** Leave that was cancelled after it began was still taken in part. */
+function shortenedText(application: DeskApplication): string | null {
+  const taken = application.status === 'cancelled' && datesTaken(application);
+  if (!taken) return null;
+  const days = toDays(lengthOf(partOf(application, taken)));
+  return t('paperLeave.shortened', { taken: figureText(days), days: daysText(application.days) });
+}
+
 export function Applications({ file: { applications }, mayChange, ask }: SectionProps) {
   const status = (application: DeskApplication) => (
     <View style={layout.spread}>
-      <StatusChip status={application.status} />
+      {shortenedText(application) ? (
+        <Text variant="strong">{shortenedText(application)}</Text>
+      ) : (
+        <StatusChip status={application.status} />
+      )}
       <Text variant="small" style={layout.shrink}>
         {standingOf(application)}
       </Text>

@@ -1,4 +1,4 @@
-import { blockedDates, lengthOf, partOf, toDays } from '@employee-records/core';
+import { blockedDates } from '@employee-records/core';
 import {
   changeKindRequest,
   correctionRequest,
@@ -21,6 +21,7 @@ import {
 } from '../parts/fields';
 import { t } from '../strings';
 import type { DialogProps } from './dialog';
+import { LeaveOutcome } from './LeaveOutcome';
 
 /** The dates of an approved application that have not been given back, if any. */
 export const datesTaken = (application: DeskApplication) =>
@@ -29,6 +30,13 @@ export const datesTaken = (application: DeskApplication) =>
 const recorded = (leave: DeskApplication) =>
   t('record.done', { number: leave.number, dates: rangeText(leave), days: daysText(leave.days) });
 
+const toRecordRequest = (typed: Typed) => ({
+  ...typed,
+  fromDate: readDate(typed.fromDate),
+  toDate: readDate(typed.toDate),
+  halfDay: Boolean(typed.halfDay),
+});
+
 export function RecordDialog({ file, id, onClose }: DialogProps) {
   const typeName = useLeaveTypeName();
   return (
@@ -36,12 +44,7 @@ export function RecordDialog({ file, id, onClose }: DialogProps) {
       title={t('record.title')}
       blank={{ leaveTypeCode: '', fromDate: '', toDate: '', halfDay: '', orderNumber: '' }}
       schema={recordRequest}
-      toRequest={(typed) => ({
-        ...typed,
-        fromDate: readDate(typed.fromDate),
-        toDate: readDate(typed.toDate),
-        halfDay: Boolean(typed.halfDay),
-      })}
+      toRequest={toRecordRequest}
       fields={(control) => (
         <>
           <LeaveTypeField control={control} />
@@ -51,6 +54,12 @@ export function RecordDialog({ file, id, onClose }: DialogProps) {
           </Wrap>
           <TickField control={control} name="halfDay" label={t('translation:units.halfDay')} />
           <TextField control={control} name="orderNumber" label={t('fields.orderNumber')} />
+          <LeaveOutcome
+            control={control}
+            schema={recordRequest}
+            toRequest={toRecordRequest}
+            path={`people/${id}/leave`}
+          />
         </>
       )}
       promise={(leave) =>
@@ -85,8 +94,7 @@ function correctionOf({ file, id, onClose }: DialogProps) {
     titled: (title: string) => `${title}: ${application.number}, ${rangeText(application)}`,
     restored(fromDate: string) {
       if (fromDate < taken.fromDate || fromDate > taken.toDate) return undefined;
-      const span = partOf(application, { fromDate, toDate: taken.toDate });
-      return { dates: rangeText(span), days: daysText(toDays(lengthOf(span))) };
+      return { dates: rangeText({ fromDate, toDate: taken.toDate }) };
     },
   };
 }
@@ -103,6 +111,12 @@ export function CorrectDialog(props: DialogProps) {
         <>
           <DateField control={control} name="restoreFrom" label={t('correct.from')} />
           <TextField control={control} name="reason" label={t('correct.reason')} />
+          <LeaveOutcome
+            control={control}
+            schema={correctionRequest}
+            toRequest={shared.toRequest}
+            path={`applications/${application.id}/correct`}
+          />
         </>
       )}
       promise={({ restoreFrom }) => {
@@ -133,6 +147,12 @@ export function ChangeKindDialog(props: DialogProps) {
           <DateField control={control} name="restoreFrom" label={t('changeKind.from')} />
           <TextField control={control} name="orderNumber" label={t('fields.orderNumber')} />
           <TextField control={control} name="reason" label={t('correct.reason')} />
+          <LeaveOutcome
+            control={control}
+            schema={changeKindRequest}
+            toRequest={shared.toRequest}
+            path={`applications/${application.id}/change-kind`}
+          />
         </>
       )}
       promise={({ restoreFrom, leaveTypeCode }) => {

@@ -3,16 +3,17 @@ import { LIMITS } from '../../vocabulary';
 import { isoDate, requiredText } from '../fields';
 import { leaveApplication, tourApplication } from '../replies';
 import { cancelRequest, leaveSubmission } from '../requests';
-import { orderNumber, personInScope } from './common';
+import { days, text } from '../replies/common';
+import { flag, orderNumber, personInScope } from './common';
 
 export const recordRequest = z
   .object(leaveSubmission.shape)
   .pick({ leaveTypeCode: true, fromDate: true, toDate: true, halfDay: true })
-  .extend({ orderNumber });
+  .extend({ orderNumber, dryRun: flag });
 
 export const correctionRequest = cancelRequest
   .pick({ version: true })
-  .extend({ restoreFrom: isoDate, reason: requiredText(LIMITS.longText) });
+  .extend({ restoreFrom: isoDate, reason: requiredText(LIMITS.longText), dryRun: flag });
 
 export const changeKindRequest = correctionRequest.extend({
   leaveTypeCode: requiredText(LIMITS.code),
@@ -57,4 +58,18 @@ export const deskApplication = z.discriminatedUnion('kind', [
   tourApplication.pick(seenByClerk).extend(officers),
 ]);
 
+/** The application as recording or correcting leaves it, and what that does. With `dryRun`, what it would. */
+export const leaveOutcome = z.intersection(
+  deskApplication,
+  z.object({
+    balances: z
+      .array(z.object({ leaveTypeCode: text, year: z.int(), before: days, after: days }))
+      .describe('The available days of each balance that changes'),
+    maximumPassed: days
+      .nullable()
+      .describe("The type's most days in one application, if this leave has more"),
+  }),
+);
+
+export type LeaveOutcome = z.infer<typeof leaveOutcome>;
 export type DeskApplication = z.infer<typeof deskApplication>;

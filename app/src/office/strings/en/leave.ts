@@ -1,4 +1,10 @@
 export const leave = {
+  paperLeave: {
+    available: '{{type}} {{year}}, available',
+    maximumPassed: 'This is more than the {{days}} that this type allows at a time. Check the order.',
+    shortened: 'Shortened: {{taken}} of {{days}}',
+    overlap: 'This person already has {{what}} on these dates ({{dates}}).',
+  },
   record: {
     title: 'Record paper leave',
     from: 'First day',
@@ -11,7 +17,7 @@ export const leave = {
     from: 'First day that was not taken',
     reason: 'Reason, which the employee will see',
     promise: {
-      leave: 'The leave will be cancelled for {{dates}}, which gives back {{days}}.',
+      leave: 'The leave will be cancelled for {{dates}}.',
       tour: 'The tour will be cancelled for {{dates}}.',
     },
     done: 'Corrected. The dates taken are now {{dates}}.',
@@ -21,6 +27,6 @@ export const leave = {
     title: 'Change type',
     type: 'New leave type',
     from: 'First day of the new type',
-    promise: '{{dates}} will become {{type}}, and the old type gets back {{days}}.',
+    promise: '{{dates}} will become {{type}}.',
   },
 } as const;

@@ -2,6 +2,12 @@ import type { Translation } from '../../../strings/translation';
 import type { leave as english } from '../en/leave';
 
 export const leave: Translation<typeof english> = {
+  paperLeave: {
+    available: '{{type}} {{year}}, उपलब्ध',
+    maximumPassed: 'इस प्रकार में एक बार में अधिकतम {{days}} मिलते हैं, और यह उससे अधिक है। आदेश जाँच लें।',
+    shortened: 'घटाया गया: {{days}} में से {{taken}}',
+    overlap: 'इन तारीखों पर इस कर्मचारी का {{what}} पहले से दर्ज है ({{dates}})।',
+  },
   record: {
     title: 'कागज़ पर स्वीकृत अवकाश दर्ज करें',
     from: 'पहला दिन',
@@ -13,7 +19,7 @@ export const leave: Translation<typeof english> = {
     title: 'संशोधन',
     from: 'पहला दिन जो नहीं लिया गया',
     reason: 'कारण, जो कर्मचारी को दिखेगा',
-    promise: { leave: '{{dates}} का अवकाश रद्द होगा। वापसी: {{days}}।', tour: '{{dates}} का दौरा रद्द होगा।' },
+    promise: { leave: '{{dates}} का अवकाश रद्द होगा।', tour: '{{dates}} का दौरा रद्द होगा।' },
     done: 'संशोधन हो गया। अब ली गई तारीखें: {{dates}}।',
     doneWhole: 'संशोधन हो गया। इसका कोई दिन नहीं लिया गया।',
   },
@@ -21,6 +27,6 @@ export const leave: Translation<typeof english> = {
     title: 'प्रकार बदलें',
     type: 'अवकाश का नया प्रकार',
     from: 'नए प्रकार का पहला दिन',
-    promise: '{{dates}} का अवकाश {{type}} में बदलेगा। पुराने प्रकार में वापसी: {{days}}।',
+    promise: '{{dates}} का अवकाश {{type}} में बदलेगा।',
   },
 };
