@@ -1,6 +1,7 @@
 import {
   mdiAccountSearch,
   mdiCalendarPlus,
+  mdiCalendarStar,
   mdiClipboardCheckOutline,
   mdiFileChartOutline,
   mdiFileUploadOutline,
@@ -19,6 +20,7 @@ import { Touchable } from '../components/Touchable';
 import { useStack } from '../screens/routes';
 import { useAppDispatch } from '../store/hooks';
 import { colour, radius, space } from '../theme';
+import { HolidaysPage } from './holidays/HolidaysPage';
 import { CreditPage } from './pages/CreditPage';
 import { LogPage } from './pages/LogPage';
 import { PeoplePage } from './pages/PeoplePage';
@@ -37,6 +39,7 @@ const CONTENTS = {
   people: { icon: mdiAccountSearch, Content: PeoplePage },
   slips: { icon: mdiKeyOutline, Content: SlipsPage },
   credit: { icon: mdiCalendarPlus, Content: CreditPage },
+  holidays: { icon: mdiCalendarStar, Content: HolidaysPage },
   upload: { icon: mdiFileUploadOutline, Content: UploadPage },
   reports: { icon: mdiFileChartOutline, Content: ReportsPage },
   log: { icon: mdiHistory, Content: LogPage },

@@ -21,7 +21,7 @@ export async function readOverview({ database }: Context, clerk: Clerk): Promise
        array(select distinct designation from posts order by 1) as designations`,
     [clerk.underId],
   );
-  return { ...(overview as Overview), leaveTypes: (await readPolicy(database)).types };
+  return { ...(overview as Overview), books: clerk.books, leaveTypes: (await readPolicy(database)).types };
 }
 
 const NAME = 'lower(e.name collate "C")';

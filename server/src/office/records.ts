@@ -20,7 +20,6 @@ export async function changeAtDesk(desk: Desk, rows: Supply, options: LoadOption
     now,
     clerk: {
       ...clerk,
-      clerks: 'select employee_id from clerks',
       scope: underId === null ? null : (employees) => scopeSql(underId, employees),
     },
     onProgress: (phase, share) => desk.reportProgress(percentOf(phase, share)),
@@ -33,7 +32,7 @@ export async function changeAtDesk(desk: Desk, rows: Supply, options: LoadOption
 
 /** The same for a form, whose faults refuse the request. The refusal has them in its `report`. */
 export async function submitForm(desk: Desk, rows: Supply, options: LoadOptions): Promise<ImportReport> {
-  const report = await changeAtDesk(desk, rows, options);
+  const report = await changeAtDesk(desk, rows, { ...options, byForm: true });
   if (report.faultCount === 0) return report;
   const faults = Object.fromEntries(
     report.faults.map(({ column }) => [wireName(column ?? 'row'), { code: 'not-valid' as const }]),

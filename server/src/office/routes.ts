@@ -8,6 +8,7 @@ import { bookRoutes } from './book-routes.js';
 import { codeRoutes } from './code-routes.js';
 import { creditRoutes } from './credit-routes.js';
 import { handoverRoutes } from './handover-routes.js';
+import { holidayRoutes } from './holidays.js';
 import { reportRoutes } from './report-routes.js';
 import { uploadRoutes } from './upload-routes.js';
 import { forClerks, headers, params } from './route.js';
@@ -89,6 +90,7 @@ export async function officeRoutes(api: Api, context: Context): Promise<void> {
     codeRoutes,
     creditRoutes,
     handoverRoutes,
+    holidayRoutes,
     reportRoutes,
     uploadRoutes,
   ])

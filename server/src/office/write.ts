@@ -2,6 +2,7 @@ import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto
 import { prepared, type Transaction } from '../database/database.js';
 import { lockFor } from '../database/locks.js';
 import type { Context } from '../context.js';
+import { MB } from '../personnel/limits.js';
 import { Refused } from '../refused.js';
 import type { Clerk } from './clerks.js';
 
@@ -52,6 +53,27 @@ const storedProgress = prepared('select percent from office_progress where clerk
 export async function readProgress({ database }: Context, clerk: Clerk, key: string) {
   const [row] = await database.query<{ percent: number }>(storedProgress, [clerk.id, keyHashOf(clerk, key)]);
   return row ?? { percent: 0 };
+}
+
+declare module '../context.js' {
+  interface Cache {
+    largeUploads?: Promise<unknown>;
+  }
+}
+
+/** A large upload holds one of the few connections for long, so each process reads one at a time. */
+export function inTurnIfLarge<Reply>(
+  { cache = {} }: Context,
+  bytes: number,
+  work: () => Promise<Reply>,
+): Promise<Reply> {
+  if (bytes < MB) return work();
+  const turn = Promise.allSettled([cache.largeUploads]).then(work);
+  cache.largeUploads = turn.then(
+    () => undefined,
+    () => undefined,
+  );
+  return turn;
 }
 
 /**

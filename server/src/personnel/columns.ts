@@ -8,6 +8,8 @@ export interface Column {
   /** Its type while staged. Null there means that the rows have no such column, or a fault in the cell. */
   type?: 'date' | 'integer' | 'numeric';
   optional?: boolean;
+  /** Only a new record needs it, so the rows may lack the column if all of them are stored. */
+  neededForNew?: boolean;
   /** What an empty cell is staged as. Without this, an empty cell is a fault. */
   whenEmpty?: string | null;
   /** Cells whose reading the report shows. */

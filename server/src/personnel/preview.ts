@@ -9,14 +9,23 @@ export const createPreview = `
     fields json, effect json
   ) on commit drop`;
 
-/** SQL for a line's `fields`: those that differ, given each one's expressions before and after. */
-export function changedFields(fields: Record<string, [before: string, after: string]>): string {
-  const items = Object.entries(fields).map(
-    ([field, [before, after]]) => `case when (${before})::text is distinct from (${after})::text
-      then jsonb_build_object('field', '${field}', 'before', (${before})::text, 'after', (${after})::text) end`,
-  );
-  return `to_json(array_remove(array[${items.join(', ')}], null))`;
+/**
+ * SQL for a line's `fields`: those that differ, given each one's expressions before and after. A field that holds
+ * an employee's code also has that person's name before and after.
+ */
+export function changedFields(
+  fields: Record<string, [before: string, after: string, ...names: [] | [string, string]]>,
+): string {
+  const items = Object.entries(fields).map(([field, [before, after, beforeName, afterName]]) => {
+    const names = beforeName ? `, 'beforeName', ${beforeName}, 'afterName', ${afterName}` : '';
+    return `case when (${before})::text is distinct from (${after})::text
+      then json_build_object('field', '${field}', 'before', (${before})::text, 'after', (${after})::text${names}) end`;
+  });
+  return `('[' || concat_ws(',', ${items.join(', ')}) || ']')::json`;
 }
+
+/** Whatever takes something away comes first, and what is merely new comes last. */
+export const LINE_ORDER = `effect is null, change <> 'removed', change = 'added', place, employee_code, record`;
 
 /** SQL for a `Change`, from a row of `previewed_changes` or of the log. */
 export const changeJson = (row: string): string => `json_build_object(
@@ -39,8 +48,7 @@ export async function readPreview(load: Load): Promise<{ changes: Change[]; chan
   const rows = await load.transaction.query<{ change: Change }>(
     `select ${changeJson('line')} as change from (
        select * from previewed_changes
-       order by effect is null, change <> 'removed', change = 'added', place, employee_code, record
-       limit ${LIMITS.previewed}) line`,
+       order by ${LINE_ORDER} limit ${LIMITS.previewed}) line`,
   );
   return {
     changes: rows.map(({ change }) => change),

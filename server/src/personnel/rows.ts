@@ -28,6 +28,8 @@ export interface GivenRows {
   headings?: { heading: string; readAs: string }[];
   /** Text of unstated encoding, where question marks may stand for letters lost in saving. */
   mayHaveLostLetters?: boolean;
+  /** Employees who may be added, but not changed. A file's rows for stored people are passed over, and a form's refused. */
+  onlyNew?: boolean;
   /** Openings as an export gives them, with credits and days brought forward in them. */
   wholeOpenings?: boolean;
 }

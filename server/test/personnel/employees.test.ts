@@ -27,17 +27,18 @@ describeOnPostgres('changing who is who', (context) => {
         cause(/Meera, who has left.*--overwrite/, { row: 2 }),
       ]);
       expect(await people('active', newcomer, { overwrite: true })).toMatchObject({ changed: 1 });
-      await people('active', [row('meera', 'Nisha Rana', 'yes')]);
+      await people('active', [row('meera', 'Nisha Rana', 'yes')], { overwrite: true });
       expect((await login()).status).toBe(401);
     },
   );
 
   test('a leaver who returns, and someone whose name changes in service, keep their passwords', async () => {
     await office.setActive('meera', false);
-    const { notes } = await people('active', [
-      row('meera', 'MEERA.', 'yes'),
-      row('ravi', 'Ravi Kumar', 'yes'),
-    ]);
+    const { notes } = await people(
+      'active',
+      [row('meera', 'MEERA.', 'yes'), row('ravi', 'Ravi Kumar', 'yes')],
+      { overwrite: true },
+    );
     expect([await opens('meera'), await opens('ravi')]).toEqual(['MEERA.', 'Ravi Kumar']);
     expect(notes).toEqual([expect.stringMatching(/change name.*: ravi Ravi → Ravi Kumar\.$/)]);
   });

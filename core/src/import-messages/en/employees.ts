@@ -1,6 +1,15 @@
 /** Employees. */
 export const employees = {
   faults: {
+    'new-people-lack':
+      'Nobody [[records]] has these codes, and a new person needs the column "{{column}}": {{people}}. [[set]]',
+    'code-in-use': 'This code already belongs to {{name}}. A new person needs a code of their own.',
+    'left-before-joining': 'The last day of service would be before the first.',
+    'line-loops': 'This officer is below this person, so the reporting line would go round in a circle.',
+    'loop-widens-scope':
+      "This officer is below this person. The reporting line would go round in a circle, which puts more people in a clerk's charge. If that is meant: [[overwrite]]",
+    'own-officer': 'Nobody can be their own reporting officer. Choose another, or none.',
+    'officer-has-left': 'This officer has left. Choose someone who is in service.',
     'unknown-employee': 'Unknown employee: no employee has this code, in these files or [[records]].',
     'unknown-officer':
       "Unknown officer: no employee has this code, in these files or [[records]]. Write the officer's employee code.",
@@ -19,6 +28,23 @@ export const employees = {
       'This code already belongs to {{name}}, so nobody else can be renumbered to it. If that is this person, empty previous_code.',
   },
   notes: {
+    'loses-access': '{{name}} can no longer sign in or apply.',
+    'loses-password':
+      'The password of {{name}} becomes void. The service book and balances stay with this code.',
+    'cannot-apply': '{{name}} cannot apply without a reporting officer who is in service.',
+    'needs-new-code': '{{name}} is signed out, and needs a new sign-in code.',
+    'service-will-end':
+      '{{name}} cannot apply for any date after the last day, or sign in once it has passed.',
+    'leave-after-leaving':
+      'These people have leave or a tour after their last day. It is left out of registers and books, and should be corrected: {{people}}.',
+    'former-codes':
+      'Somebody was renumbered from these codes, so their rows were left out: {{people}}. If the rows are right: [[overwrite]]',
+    'leaver-kept':
+      'These people have left, and were not made active: {{people}}. If they are back: [[overwrite]]',
+    'officer-not-removed':
+      'No officer is given for these people, so they keep the one they have: {{people}}. To remove the officer: [[overwrite]]',
+    'desk-edit-kept':
+      'The desk has since changed a value that is given for these people, so it was left as it is: {{people}}. To put it back: [[overwrite]]',
     'unequal-codes':
       'Employee codes are of unequal length, which suggests that a spreadsheet dropped leading zeros. One of each length: {{codes}}.',
     renamed:
@@ -44,6 +70,8 @@ export const employees = {
     reporting_officer_code: 'Reporting officer',
     active: 'Active',
     auth_subject: 'Account',
+    joined_on: 'First day of service',
+    left_on: 'Last day of service',
   },
   remedies: {
     records: 'among your people',

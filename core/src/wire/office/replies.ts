@@ -7,6 +7,7 @@ import { personInScope } from './common';
 
 export const overview = z.object({
   under: person.nullable().describe("The head of the clerk's scope, or null when that is everyone"),
+  books: z.boolean().describe('Whether the clerk keeps service books'),
   leaveTypes: z.array(leaveType),
   offices: z.array(text),
   designations: z.array(text),

@@ -1,84 +1,76 @@
-import { dateInIndia } from '@employee-records/core';
-import type { ChangedEmployee, EmployeeColumn, EmployeeValue } from '@employee-records/core/import-messages';
-import { LIMITS } from '../limits.js';
+import type { NoteCode } from '@employee-records/core/import-messages';
 import { countRows, named, notePeople, withIndexLookups, type Load } from '../load.js';
-import { employeesAfter } from './known.js';
+import { changedEmployees, employeesAfter, inScope } from './known.js';
+import { isLive } from './reporting-lines.js';
 
-const changed = 'planned_employees p join reachable_employees e using (id)';
-const leavers = `(select p.* from ${changed} where e.active and not p.active) leaver`;
+const LEAVES = 'e.active and not p.active';
+const LOSES_OFFICER = 'p.active and p.reporting_officer_id is null and e.reporting_officer_id is not null';
+const OWN_OFFICER = 'p.active and p.reporting_officer_id = p.id';
 
-async function noteLiveApplications(load: Load): Promise<void> {
-  const today = dateInIndia(load.options.now);
-  const isLive = `(a.status = 'pending' or (a.status = 'approved' and a.to_date >= '${today}'))`;
+/** What a planned row `p` takes from the stored person `e`, the gravest first. */
+export const EFFECTS: Partial<Record<NoteCode, string>> = {
+  'loses-access': LEAVES,
+  'loses-password': 'not (e.active and p.active) and not same_name(e.name, p.name)',
+  'cannot-apply': `${LOSES_OFFICER} or ${OWN_OFFICER}
+    or p.active and p.reporting_officer_id in (select id from ${employeesAfter} officer where not active)`,
+  'needs-new-code':
+    'upper(e.auth_subject) <> upper(p.auth_subject) and (upper(e.auth_subject), upper(p.auth_subject)) <> (upper(e.employee_code), upper(p.employee_code))',
+  'service-will-end': `p.active and p.left_on < coalesce(e.left_on, 'infinity')`,
+};
+
+/** The same, by kind, for a reader who has no time for every line. */
+const SUMMARIES = [
+  ['renamed', `${named('e')} || ' → ' || p.name`, 'e.active and p.active and not same_name(e.name, p.name)'],
+  ['renumbered', `e.employee_code || ' → ' || ${named('p')}`, 'e.employee_code <> p.employee_code'],
+  ['leavers', named('p'), LEAVES],
+  ['reports-to-self', named('p'), OWN_OFFICER],
+  ['officer-cleared', named('p'), LOSES_OFFICER],
+] as const;
+
+const leavers = `(select p.* from ${changedEmployees} where ${LEAVES}) leaver`;
+const leaving = `(select p.* from ${changedEmployees} where p.active and p.left_on is distinct from e.left_on) leaver`;
+
+/** Names those whose applications the change leaves open. */
+async function noteApplications(load: Load): Promise<void> {
   await notePeople(
     load,
     'leavers-applications',
-    `select ${named('leaver')} from ${leavers} join applications a on a.employee_id = leaver.id and ${isLive}`,
+    `select ${named('leaver')} from ${leavers} join applications a on a.employee_id = leaver.id and ${isLive(load)}`,
+  );
+  await notePeople(
+    load,
+    'leave-after-leaving',
+    `select ${named('leaver')} from ${leaving} join applications a on a.employee_id = leaver.id
+     where a.blocked_until > leaver.left_on`,
   );
   await notePeople(
     load,
     'waiting-with-leaver',
-    `select ${named('e')} from ${leavers} join applications a on a.approver_id = leaver.id and ${isLive}
-     join reachable_employees e on e.id = a.employee_id`,
+    `select ${named('staff')} from ${leavers} join applications a on a.approver_id = leaver.id and ${isLive(load)}
+     join employees staff on staff.id = a.employee_id where ${inScope(load, 'staff.id')}`,
   );
 }
 
 /** Says who changes name or code, who can no longer apply, and whose applications are left open. */
 export async function noteConsequences(load: Load): Promise<void> {
-  await notePeople(
-    load,
-    'renamed',
-    `select ${named('e')} || ' → ' || p.name from ${changed} where e.active and p.active and not same_name(e.name, p.name)`,
-  );
-  await notePeople(
-    load,
-    'renumbered',
-    `select e.employee_code || ' → ' || ${named('p')} from ${changed} where e.employee_code <> p.employee_code`,
-  );
-  await notePeople(load, 'leavers', `select ${named('leaver')} from ${leavers}`);
-  await notePeople(
-    load,
-    'reports-to-self',
-    `select ${named('p')} from planned_employees p where active and reporting_officer_id = id`,
-  );
-  await notePeople(
-    load,
-    'officer-cleared',
-    `select ${named('p')} from ${changed}
-     where p.active and p.reporting_officer_id is null and e.reporting_officer_id is not null`,
-  );
+  for (const [code, person, condition] of SUMMARIES) {
+    await notePeople(
+      load,
+      code,
+      `select ${person} from planned_employees p left join reachable_employees e using (id) where ${condition}`,
+    );
+  }
   await notePeople(
     load,
     'officer-left',
-    `select ${named('staff')} from ${employeesAfter} staff join ${employeesAfter} officer on officer.id = staff.reporting_officer_id
-     where staff.active and not officer.active and coalesce(staff.place, officer.place) is not null`,
+    `select ${named('staff')} from planned_employees staff
+     join ${employeesAfter} officer on officer.id = staff.reporting_officer_id where staff.active and not officer.active
+     union all
+     select ${named('staff')} from ${leavers} join employees staff on staff.reporting_officer_id = leaver.id
+     where staff.active and not exists (select from planned_employees p where p.id = staff.id) and ${inScope(load, 'staff.id')}`,
   );
-  if ((await countRows(load, leavers)) > 0) await withIndexLookups(load, () => noteLiveApplications(load));
-}
-
-type Fields = Record<EmployeeColumn, EmployeeValue>;
-
-const fieldsOf = (row: string) => `json_build_object(
-  ${['employee_code', 'name', 'designation', 'office', 'department'].map((field) => `'${field}', ${row}.${field}`)},
-  'reporting_officer_code', ${row}_officer.employee_code, 'active', ${row}.active,
-  'auth_subject', nullif(${row}.auth_subject, ${row}.employee_code))`;
-
-export async function listChangedEmployees(load: Load): Promise<ChangedEmployee[]> {
-  const rows = await load.transaction.query<{ isNew: boolean; before: Fields; after: Fields }>(
-    `select p.is_new as "isNew", ${fieldsOf('e')} as before, ${fieldsOf('p')} as after
-     from (select * from planned_employees order by is_new, place limit ${LIMITS.listed}) p
-     left join reachable_employees e using (id)
-     left join known_employees e_officer on e_officer.id = e.reporting_officer_id
-     left join known_employees p_officer on p_officer.id = p.reporting_officer_id
-     order by p.is_new, p.place`,
-  );
-  return rows.map(({ isNew, before, after }) => {
-    const { employee_code, name } = after;
-    const goesWithoutSaying = isNew ? { ...before, employee_code, name, active: true } : before;
-    const columns = (Object.keys(after) as EmployeeColumn[]).filter(
-      (column) => after[column] !== goesWithoutSaying[column],
-    );
-    const changes = columns.map((column) => ({ column, before: before[column], after: after[column] }));
-    return { employeeCode: String(employee_code), name: String(name), isNew, changes };
-  });
+  if (
+    (await countRows(load, 'planned_employees where not is_new and (not active or left_on is not null)')) > 0
+  )
+    await withIndexLookups(load, () => noteApplications(load));
 }

@@ -1,9 +1,52 @@
 import { message } from '@employee-records/core/import-messages';
-import { firstFewOf, createTempTable, note, reportRows, type Load } from '../load.js';
+import { idLiteral, scopesHolding } from '../../accounts/scope.js';
+import { firstFewOf, createTempTable, hasRows, note, reportRows, type Load } from '../load.js';
 
 export const withoutZeros = (code: string) => `ltrim(${code}, '0')`;
 
+const NAMED_CODES = [
+  ...['employee_code', 'reporting_officer_code', 'previous_code', 'auth_subject'].map(
+    (column) => `select ${column} from staged_employees`,
+  ),
+  ...['openings', 'credits', 'entries'].map((table) => `select distinct employee_code from staged_${table}`),
+].join(' union ');
+
+/**
+ * Makes `named_employees`: the clerk, the stored people whom the rows may mean, and everyone above those, which
+ * is all it takes to tell a scope or a loop. `reachable_employees` has those of them who are in scope. Later steps
+ * read it in place of `employees`, so that someone outside the scope is the same as a code that nobody has.
+ */
+export async function findNamedEmployees(load: Load): Promise<void> {
+  const { clerk } = load.options;
+  await createTempTable(load, 'named_codes', `select upper(code) as key from (${NAMED_CODES}) given (code)`);
+  await createTempTable(
+    load,
+    'named_employees',
+    `with recursive above (id) as (
+       (select id from employees where ${withoutZeros('upper(employee_code)')} in (select ${withoutZeros('key')} from named_codes)
+        union select id from employees where upper(auth_subject) in (table named_codes)
+        ${clerk ? `union select ${idLiteral(clerk.id)}` : ''})
+       union
+       select reporting_officer_id from above join employees using (id))
+     select e.* from above join employees e using (id)`,
+  );
+  await createTempTable(
+    load,
+    'reachable_employees',
+    `select * from named_employees ${clerk?.scope ? `where id in (${clerk.scope('named_employees')})` : ''}`,
+  );
+}
+
+/** SQL that holds for the id of a stored person in scope, for the few whom the rows do not name. */
+export const inScope = ({ options: { clerk } }: Load, id: string): string =>
+  clerk?.scope
+    ? `(select under_id from clerks where employee_id = ${idLiteral(clerk.id)}) = any(${scopesHolding(id)})`
+    : 'true';
+
 const AFTER = 'id, employee_code, name, reporting_officer_id, active, auth_subject';
+
+/** The planned rows `p` of people who are stored, as `e`. */
+export const changedEmployees = 'planned_employees p join reachable_employees e using (id)';
 
 /** Everyone within reach, as `planned_employees` would leave them. `place` is null for those it does not change. */
 export const employeesAfter = `(
@@ -17,13 +60,14 @@ export async function listKnownEmployees(load: Load): Promise<void> {
     load,
     'known_employees',
     `with stored as (
-       select id, coalesce(r.employee_code, e.employee_code) as employee_code
+       select id, coalesce(r.employee_code, e.employee_code) as employee_code, e.name
        from reachable_employees e left join renumberings r using (id))
-     select upper(employee_code) as key, id, employee_code, false as is_new from stored
+     select upper(employee_code) as key, id, employee_code, name, false as is_new from stored
      union all
-     select key_code, gen_random_uuid(), employee_code, true from merged_employees m
+     select key_code, gen_random_uuid(), employee_code, name, true from merged_employees m
      where not exists (select from stored where upper(employee_code) = m.key_code)`,
   );
+  if (!hasRows(load, 'employees')) return;
   await reportRows<{ code: string }>(
     load,
     'employee_code',

@@ -1,21 +1,27 @@
 import { message } from '@employee-records/core/import-messages';
 import { createTempTable, mayOverwrite, reportRows, type Load } from '../load.js';
+import { inScope } from './known.js';
 
 /**
  * Makes `renumberings`, the new code of each person whom `previous_code` moves. A file may be loaded again
  * after its old codes have gone to others, so a row whose new code already has its name has been done.
+ * Without names that cannot be told, so such a row never takes a code that is in use.
  */
 export async function planRenumberings(load: Load): Promise<void> {
+  const { transaction, sheets, options } = load;
+  if (!sheets.some(({ columns }) => 'previous_code' in columns))
+    return createTempTable(load, 'renumberings', 'select id, employee_code from reachable_employees limit 0');
   await createTempTable(
     load,
     'asked_renumberings',
-    `select m.place, m.employee_code, m.previous_code, m.name, previous.id, previous.name as previous_name,
+    `select m.place, m.employee_code, m.previous_code, nullif(m.name, '') as name, previous.id, previous.name as previous_name,
        holder.id as holder_id, holder.name as holder_name
      from merged_employees m
      left join reachable_employees previous on upper(previous.employee_code) = upper(m.previous_code)
      left join reachable_employees holder on upper(holder.employee_code) = m.key_code
      where upper(m.previous_code) <> m.key_code
-       and (same_name(holder.name, m.name) is not true or same_name(previous.name, m.name))`,
+       and (${Boolean(options.byForm)} or holder.id is null or same_name(previous.name, m.name)
+         or not coalesce(same_name(holder.name, nullif(m.name, '')), previous.id is null))`,
   );
   await createTempTable(
     load,
@@ -35,7 +41,7 @@ export async function planRenumberings(load: Load): Promise<void> {
     load,
     'employee_code',
     `select place, employee_code as value, holder_name as name from asked_renumberings a
-     where same_name(holder_name, a.name)
+     where same_name(holder_name, coalesce(a.name, holder_name))
        or (holder_id is not null and holder_id not in (select id from renumberings))`,
     ({ name }) => message('code-taken', { name }),
   );
@@ -48,15 +54,15 @@ export async function planRenumberings(load: Load): Promise<void> {
     () => message('previous-code-twice'),
   );
   // Two people under one code would only give further faults that say the same.
-  if (load.faults.count > faultsBefore) return load.transaction.script('delete from renumberings');
+  if (load.faults.count > faultsBefore) return transaction.script('delete from renumberings');
 
   if (mayOverwrite(load)) return;
   await reportRows<{ name: string; code: string }>(
     load,
     'previous_code',
     `select a.place, a.previous_code as value, a.previous_name as name, min(e.employee_code) as code
-     from asked_renumberings a join reachable_employees e on lower(e.name) = lower(a.name)
-     where not same_name(a.previous_name, a.name) group by 1, 2, 3`,
+     from asked_renumberings a join employees e on lower(e.name) = lower(a.name)
+     where not same_name(a.previous_name, a.name) and ${inScope(load, 'e.id')} group by 1, 2, 3`,
     ({ name, code }) => message('previous-code-of-another', { name, code }),
   );
 }
