@@ -1,4 +1,5 @@
 import type { CodesReply } from '@employee-records/core/office';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -6,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { NotYet } from '../../components/Placeholder';
 import { PrintButton } from '../../components/PrintButton';
 import { Text } from '../../components/Text';
+import { refusalIn } from '../../services/failure';
 import { issueCodes } from '../calls';
 import { slipsPaper } from '../papers';
 import { Wrap } from '../parts/arrangement';
@@ -22,6 +24,13 @@ export function SlipsPage() {
   const request = { new: true, office: watch('office') || undefined, unused: Boolean(watch('unused')) };
   const preview = useRead(issueCodes({ ...request, dryRun: true }));
   const sender = useSender<CodesReply>({ writes: true });
+  // After a lost reply the slips may have been issued, so nobody is waiting. Only the same request gets them.
+  const [unanswered, setUnanswered] = useState<object>();
+
+  async function issue(asked: object) {
+    const { error } = await sender.send(issueCodes(asked));
+    setUnanswered(error && !refusalIn(error) ? asked : undefined);
+  }
 
   if (sender.data) {
     const { items, remaining } = sender.data;
@@ -32,6 +41,21 @@ export function SlipsPage() {
         <Wrap>
           <PrintButton look="primary" label={t('slips.print')} paper={() => slipsPaper(items)} />
           <Button look="outline" label={t('translation:common.done')} onPress={sender.clear} />
+        </Wrap>
+      </Card>
+    );
+  }
+
+  if (unanswered) {
+    return (
+      <Card>
+        <SendingStatus sender={sender} />
+        <Wrap>
+          <Button
+            label={t('translation:common.retry')}
+            busy={sender.sending}
+            onPress={() => issue(unanswered)}
+          />
         </Wrap>
       </Card>
     );
@@ -62,7 +86,7 @@ export function SlipsPage() {
           <Button
             label={t('slips.issue', counted(limit))}
             busy={sender.sending}
-            onPress={() => sender.send(issueCodes({ ...request, limit }))}
+            onPress={() => issue({ ...request, limit })}
           />
         )}
       </Wrap>

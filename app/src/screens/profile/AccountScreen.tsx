@@ -15,13 +15,14 @@ import { chooseLanguage } from '../../store/preferences';
 import { useMe } from '../../store/session/profile';
 import { signOut } from '../../store/session/signIn';
 import type { ScreenProps } from '../routes';
+import { SignInCodes } from './SignInCodes';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const me = useMe();
   const [leaving, setLeaving] = useState(false);
-  const { employee, reportingOfficer } = me.data ?? {};
+  const { employee, reportingOfficer, signInCodes = [] } = me.data ?? {};
 
   return (
     <Screen title={t('profile.title')} sources={[me]}>
@@ -59,6 +60,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           label={t('profile.signOut')}
           onPress={() => setLeaving(true)}
         />
+        <SignInCodes codes={signInCodes} />
       </Page>
       {leaving && (
         <Dialog

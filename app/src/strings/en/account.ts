@@ -27,6 +27,16 @@ export const account = {
       'We could not confirm that your new password was saved. Save the same one again to find out.',
     saved: 'Password saved. Your other devices have been signed out.',
   },
+  signInCodes: {
+    title: 'Sign-in codes for your account',
+    help: 'Whoever uses a code can sign in as you. If one was used and not by you, tell your reporting officer.',
+    issuedBy: 'Issued by',
+    operator: 'The server’s operator',
+    issued: 'Issued',
+    used: 'Used',
+    notUsed: 'Not used',
+    seen: 'I have checked these',
+  },
   profile: {
     title: 'Profile',
     employeeCode: 'Employee code',
