@@ -83,6 +83,29 @@ describeOnBoth('reporting lines', (context) => {
     expect((await omkar.call('POST', `handovers/${handover.id}/back`)).status).toBe(422);
   });
 
+  test('a stand-in from lower down makes no loop', async () => {
+    await hire('peon', 'meera');
+    const before = await lines();
+    const handover = await handOver('anil', 'peon');
+    expect(await lines()).toMatchObject({ ravi: 'peon', peon: 'meera', meera: 'kavita' });
+    await handBack(handover);
+    expect(await lines()).toEqual(before);
+  });
+
+  test('the log counts and names the staff, and neither officer among them', async () => {
+    await handBack(await handOver('anil', 'sunita'));
+    const { items } = await omkar.get('log');
+    expect(items).toMatchObject([
+      { action: 'hand-back', peopleTotal: 3, officer: { name: 'Anil' }, details: { fromId: ids.sunita } },
+      { action: 'hand-over', peopleTotal: 3, officer: { name: 'Sunita' }, details: { fromId: ids.anil } },
+    ]);
+    expect(items[1].people.map(({ employeeCode }: any) => employeeCode).sort()).toEqual([
+      'asha',
+      'meera',
+      'ravi',
+    ]);
+  });
+
   test('a scope whose lines loop has an end', async () => {
     await office.setOfficer('anil', 'meera');
     await appointClerk(context.database, 'asha', 'meera');
