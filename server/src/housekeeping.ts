@@ -2,6 +2,7 @@ import { FAILURE_MEMORY } from './accounts/throttle.js';
 import { after, DAY, HOUR, MINUTE } from './durations.js';
 import { logFailure } from './log.js';
 import { reviewWatchedBalances } from './office/deficits.js';
+import { advanceDay } from './personnel/employees/service-day.js';
 import type { Context } from './context.js';
 
 const BATCH = 5000;
@@ -55,6 +56,7 @@ function repeat(interval: number, job: (stopping: AbortSignal) => Promise<unknow
 export function startHousekeeping(context: Context): () => Promise<unknown> {
   const stops = [
     repeat(HOUR, () => clearSpentRows(context)),
+    repeat(HOUR, () => advanceDay(context.database, context.now())),
     repeat(MINUTE, (stopping) => reviewWatchedBalances(context, stopping)),
   ];
   return () => Promise.all(stops.map((stop) => stop()));

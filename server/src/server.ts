@@ -15,6 +15,7 @@ import { guardRoutes } from './http/access.js';
 import { idOf } from './accounts/caller.js';
 import { noteActivity } from './accounts/shared-devices.js';
 import { requireClerk } from './office/clerks.js';
+import { passDays } from './personnel/employees/service-day.js';
 import { officeRoutes } from './office/routes.js';
 import { describeRoutes } from './http/openapi.js';
 import { readBodiesAsJson, useWireSchemas } from './http/parsing.js';
@@ -44,6 +45,7 @@ async function apiRoutes(api: Api, services: Services): Promise<void> {
     reply.header('content-security-policy', "default-src 'none'; frame-ancestors 'none'");
     done();
   });
+  api.addHook('onRequest', () => passDays(services));
   guardRoutes(api, services.now, {
     arrival: (request) => noteActivity(services, request),
     employee: (request) => idOf(services.database, request.caller),

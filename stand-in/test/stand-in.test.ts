@@ -104,6 +104,14 @@ describe('the stand-in', () => {
     }
   });
 
+  it('appoints a clerk', async () => {
+    const appoint = (employeeCode: string) =>
+      call('/stand-in/clerk', { employeeCode, under: '100002', books: true });
+    expect((await call('/office/overview')).status).toBe(403);
+    expect([(await appoint('nobody')).status, (await appoint('100001')).status]).toEqual([404, 200]);
+    expect((await call('/office/overview')).body.under.employeeCode).toBe('100002');
+  });
+
   it('imports more files, and refuses with their faults', async () => {
     const path = mkdtempSync(join(tmpdir(), 'employee-records-stand-in-'));
     onTestFinished(() => rmSync(path, { recursive: true }));

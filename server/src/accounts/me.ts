@@ -8,6 +8,12 @@ import { applicantsTag, personnelTag } from './personnel-tag.js';
 const countPending = (role: string, kind: string) =>
   `(select count(*) from applications where ${role} = caller.id and kind = '${kind}' and status = 'pending')`;
 
+/** Whether Approvals has anything to show, also for someone who no longer has staff. */
+const hasApprovals = `(
+  exists (select from applications where approver_id = caller.id and status <> 'deleted')
+  or exists (select from applications where decided_by = caller.id and decided_by <> approver_id and order_number is null)
+  or exists (select from forwards where by_id = caller.id))`;
+
 const CODES_SHOWN = 10;
 
 const signInCodes = `array_to_json(array(
@@ -21,7 +27,7 @@ const signInCodes = `array_to_json(array(
 const readProfile = callerRead<MeRow>(`
   select ${employeeJson('caller')} as employee, ${reportingOfficerOf('caller')} as "reportingOfficer",
     exists (select from employees where reporting_officer_id = caller.id and active and id <> caller.id)
-      as "hasSubordinates",
+      as "hasSubordinates", ${hasApprovals} as "hasApprovals",
     exists (select from clerks where employee_id = caller.id) as "isClerk", ${signInCodes} as "signInCodes",
     ${personnelTag} as "personnelTag", ${applicantsTag} as "applicantsTag",
     ${countPending('employee_id', 'leave')} as "pendingLeave",

@@ -12,12 +12,14 @@ import { idLiteral } from './scope.js';
 export type Act = 'records' | 'officer' | 'account';
 
 /**
- * SQL for the clerk and everyone who could come to decide the clerk's leave: whoever holds a live application,
- * and all above either of them, now or before a handover. `union` ends the walk where lines loop.
+ * SQL for the clerk and everyone who could come to decide the clerk's leave: whoever holds or has forwarded a live
+ * application, and all above any of these, now or before a handover. `union` ends the walk where lines loop.
  */
 const clerkAndDeciders = (clerk: string, now: Date) => `
   with recursive line (id) as (
-    (select ${clerk} union select approver_id from applications
+    (select ${clerk}
+     union
+     select unnest(approver_id || array(select by_id from forwards where application_id = a.id)) from applications a
      where employee_id = ${clerk} and (status = 'pending' or status = 'approved' and to_date >= '${dateInIndia(now)}'))
     union
     select unnest(array(

@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Command } from 'commander';
 import { stringify } from 'csv-stringify';
 import { issueCodes, issueCodesToNew, recipientsByCode } from '../accounts/codes.js';
+import { advanceDay } from '../personnel/employees/service-day.js';
 import { withDatabase } from './with-database.js';
 
 const columns = ['employee_code', 'one_time_code', 'expires_at', 'name', 'office'];
@@ -19,6 +20,7 @@ async function codes(given: string[], options: { new?: boolean }, command: Comma
 
   await withDatabase(async (database) => {
     const context = { database, now: () => new Date() };
+    await advanceDay(database, context.now());
     if (options.new) return issueCodesToNew(context, printCsv);
     const recipients = await recipientsByCode(context, employeeCodes);
     await issueCodes(context, recipients, printCsv);

@@ -4,6 +4,7 @@ import { migrate } from '../database/migrate.js';
 import { openPostgres } from '../database/postgres.js';
 import { requireOwnSchema, requireWholeSchema } from '../database/schema-checks.js';
 import { DATABASE_URL_ADVICE, fromEnvironment } from '../environment.js';
+import { advanceDay } from '../personnel/employees/service-day.js';
 import { printable } from '../text.js';
 
 export function databaseUrl(): string {
@@ -37,7 +38,12 @@ export const withUpgradedDatabase = preparedBy(async (database) => {
 export const withDatabase = preparedBy((database) => migrate(database, { onlyIfEmpty: true }));
 
 /** Leaves an empty database empty, since a schema would block a restore into it. */
-export const withExistingDatabase = preparedBy();
+export const withExistingDatabase = <Result>(work: Work<Result>): Promise<Result> =>
+  preparedBy()(async (database) => {
+    // Someone's last day may have passed while no server was running.
+    await advanceDay(database, new Date());
+    return work(database);
+  });
 
-/** The same, and also refuses one whose restore stopped part of the way. */
+/** For commands that only read. Refuses a database that is empty, or whose restore stopped part of the way. */
 export const withWholeDatabase = preparedBy(requireWholeSchema);

@@ -21,7 +21,8 @@ function reportDepartmentWide(load: Load): void {
 /** The line from the head of a scope upwards, like that of someone handed over, is not this clerk's to change. */
 export async function keepLinesOutOfScope(load: Load): Promise<void> {
   if (!load.options.clerk?.scope) return;
-  const heads = `known_employees k join employees e using (id) left join employees officer on officer.id = e.reporting_officer_id
+  const heads = `known_employees k join reachable_employees e using (id)
+    left join named_employees officer on officer.id = e.reporting_officer_id
     where k.key = s.key_code and not exists (select from reachable_employees inside where inside.id = officer.id)`;
   await notePeople(
     load,
@@ -34,23 +35,8 @@ export async function keepLinesOutOfScope(load: Load): Promise<void> {
     update staged_employees set reporting_officer_code = null where upper(employee_code) in (table kept)`);
 }
 
-/**
- * Makes `reachable_employees`, which every later step reads in place of `employees`, so that someone outside
- * the scope is the same as a code that nobody has.
- */
-export async function limitToScope(load: Load): Promise<void> {
-  const { transaction } = load;
-  const { clerk } = load.options;
-  await transaction.query(`select set_config('employee_records.clerk_id', $1, true)`, [clerk?.id ?? '']);
-  await transaction.script(`create temp table if not exists reachable_employees on commit drop as
-    select * from employees ${clerk?.scope ? `where id in (${clerk.scope('employees')})` : ''}; analyze reachable_employees`);
-  if (!clerk) return;
-  if (clerk.scope) {
-    reportDepartmentWide(load);
-    await transaction.script(`
-      delete from staged_leave_types; delete from staged_holidays;
-      update staged_employees set auth_subject = null where auth_subject is not null`);
-  }
+/** Leaves out of the staged rows a renumbering of someone whose account is beyond the clerk's reach. */
+async function keepGuardedCodes(load: Load): Promise<void> {
   const renumbers = `upper(e.employee_code) = upper(s.previous_code)
     and upper(s.employee_code) <> upper(s.previous_code) and e.id in (${beyond(load, 'account')})`;
   await notePeople(
@@ -58,7 +44,26 @@ export async function limitToScope(load: Load): Promise<void> {
     'clerks-kept',
     `select ${named('e')} from staged_employees s, reachable_employees e where ${renumbers}`,
   );
-  await transaction.script(`delete from staged_employees s using reachable_employees e where ${renumbers}`);
+  await load.transaction.script(
+    `delete from staged_employees s using reachable_employees e where ${renumbers}`,
+  );
+}
+
+/** Tells the database who is writing, and takes out of the staged rows what is not this clerk's to give. */
+export async function limitToScope(load: Load): Promise<void> {
+  const { transaction } = load;
+  const { clerk } = load.options;
+  await transaction.query(`select set_config('employee_records.clerk_id', $id, true)`, {
+    id: clerk?.id ?? '',
+  });
+  if (!clerk) return;
+  if (clerk.scope) {
+    reportDepartmentWide(load);
+    await transaction.script(`
+      delete from staged_leave_types; delete from staged_holidays;
+      update staged_employees set auth_subject = null where auth_subject is not null`);
+  }
+  if (load.sheets.some(({ columns }) => 'previous_code' in columns)) await keepGuardedCodes(load);
 }
 
 /** Removes the rows that would change the clerk's own records, and says so. */
@@ -72,25 +77,34 @@ export async function leaveOutOwnRows(
   note(load, message('own-rows', { table }));
 }
 
-const GUARDED_FIELDS = [
-  { act: 'account', fields: ['active', 'auth_subject'], code: 'clerks-kept' },
-  { act: 'officer', fields: ['reporting_officer_id'], code: 'line-above-kept' },
+/** For each act, the columns of `planned_employees` that it covers, with SQL for their unchanged values. */
+const GUARDED_COLUMNS = [
+  {
+    act: 'account',
+    unchanged: { active: 'e.active', auth_subject: 'e.auth_subject', left_on: 'e.left_on' },
+    code: 'clerks-kept',
+  },
+  {
+    act: 'officer',
+    unchanged: { reporting_officer_id: 'e.reporting_officer_id', ends_loan: 'false' },
+    code: 'line-above-kept',
+  },
 ] as const;
 
 /** Puts back in `planned_employees` what the clerk may not change of others. The clerk's own row goes whole, later. */
 export async function protectClerks(load: Load): Promise<void> {
   if (!load.options.clerk) return;
-  for (const { act, fields, code } of GUARDED_FIELDS) {
-    const of = (row: string) => `row(${fields.map((field) => `${row}.${field}`)})`;
+  for (const { act, unchanged, code } of GUARDED_COLUMNS) {
+    const [columns, values] = [Object.keys(unchanged), Object.values(unchanged)];
     const changes = `e.id = p.id and e.id <> ${CLERK_ID} and e.id in (${beyond(load, act)})
-      and ${of('p')} is distinct from ${of('e')}`;
+      and (${columns.map((column) => `p.${column}`)}) is distinct from (${values})`;
     await notePeople(
       load,
       code,
-      `select ${named('e')} from planned_employees p, employees e where ${changes}`,
+      `select ${named('e')} from planned_employees p, reachable_employees e where ${changes}`,
     );
     await load.transaction.script(
-      `update planned_employees p set (${fields}) = ${of('e')} from employees e where ${changes}`,
+      `update planned_employees p set (${columns}) = (${values}) from reachable_employees e where ${changes}`,
     );
   }
 }
@@ -128,14 +142,14 @@ export async function reportRowsOutOfScope(load: Load): Promise<void> {
   await reportRows(
     load,
     'employee_code',
-    `with outsiders as (select * from employees e where not exists (select from reachable_employees r where r.id = e.id)),
+    `with outsiders as (select * from named_employees e where not exists (select from reachable_employees r where r.id = e.id)),
      placed as (
        select p.* from planned_employees p join merged_employees m using (place)
        where p.officer_key is not null or coalesce(m.reporting_officer_code, '') = '')
      select place, employee_code as value from placed p
      where not exists (select from (${scope('lines_after')}) inside (id) where inside.id = p.id)
      union
-     select p.place, p.employee_code from placed p left join employees e using (id)
+     select p.place, p.employee_code from placed p left join reachable_employees e using (id)
      where p.employee_code is distinct from e.employee_code and ${withoutZeros('upper(p.employee_code)')} in (
        select ${withoutZeros('upper(unnest(array[employee_code, auth_subject]))')} from outsiders)`,
     () => message('outside-scope'),

@@ -41,7 +41,7 @@ describeOnBoth('codes for those who are new', (context) => {
     const ids = (await office.sql(`select id from employees where name <> 'Tenzin'`)).map(({ id }) => id);
     const ask = () =>
       context.database.transaction((transaction) =>
-        issueCodesTo(transaction, office.records().now(), ids, { onlyNew: true }),
+        issueCodesTo(transaction, ids, { now: office.records().now(), issuerId: null, onlyNew: true }),
       );
     const slips = (await Promise.all([ask(), ask()])).flat();
     expect(slips.map(({ name }) => name)).toEqual(['Meera', 'Ravi']);

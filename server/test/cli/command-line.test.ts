@@ -33,6 +33,7 @@ describe('the command line', () => {
     'serve --workers 0',
     'codes',
     'codes 100001 --new',
+    'demo --clerk 100001',
     'demo --from files --host 0.0.0.0',
   ])('ends with status 2 for "%s"', async (line) => {
     expect(await run(line.split(' ').filter(Boolean))).toMatchObject({ status: 2, stdout: '' });

@@ -22,7 +22,31 @@ describeOnPostgres('the clerk command', (context) => {
     expect((await as('ravi').call('GET', 'people')).status).toBe(403);
   });
 
+  test('lists the clerks, and logs each appointment and removal', async () => {
+    await clerk('ravi --under sunita --books');
+    await clerk('tenzin --remove');
+    expect((await clerk('--list')).stdout.split('\n')).toEqual([
+      'asha asha, Rohru: for anil Anil and everyone below, with their service books',
+      'omkar omkar, Rohru: for everyone, with their service books',
+      'ravi Ravi, Theog: for sunita Sunita and everyone below, with their service books',
+      '',
+    ]);
+    expect((await as('omkar').get('log')).items).toMatchObject([
+      { action: 'clerk-removed', clerk: null, people: [{ name: 'Tenzin' }] },
+      {
+        action: 'clerk-appointed',
+        officer: { name: 'Sunita' },
+        details: { books: true },
+        people: [{ name: 'Ravi' }],
+      },
+    ]);
+  });
+
   test.each([
+    ['ravi --books', 2],
+    ['ravi --remove --books', 2],
+    ['ravi --list', 2],
+    ['--all', 2],
     ['ravi', 2],
     ['ravi --all --remove', 2],
     ['nobody --all', 1],

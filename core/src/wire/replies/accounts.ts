@@ -31,6 +31,7 @@ export const me = z.object({
   employee,
   reportingOfficer: person.nullable(),
   isOfficer: z.boolean(),
+  hasApprovals: z.boolean().optional().meta({ description: 'Holds, decided or forwarded any application' }),
   isClerk: z.boolean(),
   personnelTag: text.meta({ description: 'Changes with the personnel data that lists and ledgers show' }),
   applicantsTag: text.meta({ description: "The same, for the applicants in an officer's pending lists" }),
