@@ -137,3 +137,18 @@ export function shortfallOf(span: Span, balances: readonly Balance[], givenBack?
     .reduce((sum, { charged }) => sum + charged, 0);
   return { year: short.year, half: short.half, tenths: given + short.usable };
 }
+
+/** How many of the days that a leave gives back would lapse at once, and so add nothing to this year or a later one. */
+export function lapsingIfGivenBack(span: Span, balances: readonly Balance[], thisYear: number): Tenths {
+  let periods = periodsOf(balances, thisYear);
+  let lapsing = 0;
+  for (const { year, half, tenths } of chargesByHalfYear(span)) {
+    const [before, index] = [periods, indexOf(periods, year, half)];
+    // A phone holds no year before last, and cannot tell what such a year would carry.
+    if (index === -1 && balances[0]?.leaveType.carriesForward) continue;
+    periods = changed(before, index, tenths);
+    const present = indexOf(periods, Math.max(year, thisYear), 2);
+    lapsing += tenths - ((periods[present]?.available ?? 0) - (before[present]?.available ?? 0));
+  }
+  return lapsing;
+}

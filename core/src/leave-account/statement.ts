@@ -22,7 +22,7 @@ interface Line {
   details?: Details;
 }
 
-function startOfYear({ year, stated, lateChange }: AccountYear, carried: Tenths, asOn?: IsoDate): Line[] {
+function startOfYear({ year, stated, asOn, lateChange }: AccountYear, carried: Tenths): Line[] {
   if (stated === null) return [];
   const date = `${year}-01-01`;
   const lines: Line[] = [
@@ -75,12 +75,11 @@ export function statementOf(type: LeaveType, account: AccountInFull, thisYear: n
     ...account.openings.map(({ year }) => year),
     ...entries.map(({ date }) => yearOf(date)),
   );
-  const asOn = (year: number) => account.openings.find((opening) => opening.year === year)?.asOn;
   const isSplit = (year: number) => years.some((candidate) => candidate.year === year && candidate.firstHalf);
 
   let balance = 0;
   return [
-    ...years.flatMap((year, index) => startOfYear(year, years[index - 1]?.carried ?? 0, asOn(year.year))),
+    ...years.flatMap((year, index) => startOfYear(year, years[index - 1]?.carried ?? 0)),
     ...entries,
     ...years.flatMap((year) => lapses(type, year, year.year < lastYear)),
   ]

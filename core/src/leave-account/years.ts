@@ -1,5 +1,5 @@
 import { halfOf } from '../charges';
-import { yearOf } from '../dates';
+import { type IsoDate, yearOf } from '../dates';
 import { type Tenths, toTenths } from '../days';
 import type { LeaveType } from '../wire/replies';
 import type { Approved, LeaveAccount, Opening, Usage } from './account';
@@ -10,6 +10,7 @@ export type Settings = Pick<LeaveType, 'carriesForward' | 'carryLimit' | 'credit
 export interface AccountYear {
   year: number;
   stated: Tenths | null;
+  asOn: IsoDate | null;
   broughtForward: Tenths;
   /** What leave in earlier years has done to a stated figure, beyond the leave that it allowed for. */
   lateChange: Tenths;
@@ -110,6 +111,7 @@ function runYears(
     return {
       year,
       stated,
+      asOn: figure?.asOn ?? null,
       broughtForward,
       lateChange,
       credited,
