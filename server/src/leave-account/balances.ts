@@ -13,7 +13,6 @@ import { heldPolicy, holidaysAt, policyUnless, type LeavePolicy } from './policy
 import { accountOfType, accountsWhere, type StoredAccounts } from './stored.js';
 
 export { accountOf, accountsOf, type StoredAccounts } from './stored.js';
-export type Account = StoredAccounts;
 
 export const yearAt = (now: Date): number => yearOf(dateInIndia(now));
 

@@ -1,14 +1,30 @@
 import * as wire from '@employee-records/core/office';
+import { callerWithId } from '../accounts/caller.js';
 import type { Context } from '../context.js';
 import type { Api } from '../http/api.js';
-import { pageOf } from '@employee-records/core/replies';
+import { sendWhole } from '../http/downloads.js';
+import { readStatement } from '../leave-account/statement.js';
+import { pageOf, statement } from '@employee-records/core/replies';
 import * as z from 'zod';
 import { EXPORT_FILES, streamExport } from '../reports/export.js';
 import { readRegister } from '../reports/register.js';
 import { reportScope } from './reports.js';
-import { asDownload, csv, forClerks } from './route.js';
+import { csv, forClerks, params } from './route.js';
+import { findPerson } from './scope.js';
 
 export function reportRoutes(api: Api, context: Context): void {
+  api.get(
+    '/office/people/:id/statement/:type',
+    forClerks(
+      "A person's whole leave account of one type",
+      { params: params.extend({ type: z.string() }) },
+      statement,
+    ),
+    async ({ clerk, params: { id, type } }) => {
+      const person = await findPerson(context.database, clerk, id);
+      return readStatement(context, callerWithId(person.id), type);
+    },
+  );
   api.get(
     '/office/register',
     forClerks(
@@ -27,7 +43,7 @@ export function reportRoutes(api: Api, context: Context): void {
     ),
     ({ clerk, params: { file }, query }, reply) => {
       const rows = streamExport(context, file, { ...query, scope: reportScope(clerk), forClerk: true });
-      return asDownload(reply, file).send(rows);
+      return sendWhole(reply, file, rows);
     },
   );
 }

@@ -13,10 +13,11 @@ interface Holder {
 }
 
 /** The mid-year lapse is counted among the late changes too, so that the first four parts add up to the opening. */
-function partsOf({ stated, broughtForward, credited, lateChange, firstHalf }: AccountYear) {
+function partsOf({ stated, asOn, broughtForward, credited, lateChange, firstHalf }: AccountYear) {
   const lapsed = firstHalf?.lapsed ?? 0;
   return {
     statedOpening: stated === null ? null : toDays(stated),
+    asOn,
     broughtForward: toDays(broughtForward),
     credited: toDays(credited),
     lateChanges: toDays(lateChange - lapsed),

@@ -5,7 +5,6 @@ import { pipeline } from 'node:stream/promises';
 import { stringify, type Options } from 'csv-stringify';
 import { CommandError } from '../command-error.js';
 import type { Context } from '../context.js';
-import { MINUTE } from '../durations.js';
 import { TABLES, type ExportOptions, type Table } from './files.js';
 import { inSnapshot, type Snapshot } from './snapshot.js';
 
@@ -13,7 +12,7 @@ export type ExportFile = keyof typeof TABLES;
 export const EXPORT_FILES = Object.keys(TABLES) as [ExportFile, ...ExportFile[]];
 
 /** The mark makes a spreadsheet read Hindi as Hindi. A negative number is no formula, and stays a number. */
-const CSV: Options = {
+export const CSV: Options = {
   header: true,
   bom: true,
   escape_formulas: true,
@@ -33,16 +32,6 @@ async function writeCsv(snapshot: Snapshot, { columns, rows }: Table, to: Writab
 export function streamExport({ database, now }: Context, file: ExportFile, options: ExportOptions): Readable {
   const table = TABLES[file](now(), options);
   const download = new PassThrough();
-  // A reader who has stalled would otherwise keep one of the few connections for long work.
-  let stalled: NodeJS.Timeout | undefined;
-  const goOn = () => clearTimeout(stalled);
-  download
-    .on('resume', goOn)
-    .on('close', goOn)
-    .on('pause', () => {
-      goOn();
-      stalled = setTimeout(() => download.destroy(), MINUTE).unref();
-    });
   inSnapshot(database, (snapshot) => writeCsv(snapshot, table, download)).catch((error: Error) =>
     download.destroy(error),
   );

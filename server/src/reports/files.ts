@@ -4,7 +4,7 @@ import { ENTRY_DETAILS, finishedEntries } from './book-entries.js';
 import { REGISTER_ORDER, registerOf } from './register.js';
 import { inScope, type Scope } from './scope.js';
 import type { Snapshot } from './snapshot.js';
-import { daysTaken, isTaken } from '../leave-account/taken.js';
+import { daysBetween, isTakenInService, lastInService } from '../leave-account/taken.js';
 
 export interface ExportOptions {
   scope?: Scope;
@@ -44,9 +44,9 @@ const applicationsOf =
       application_number: numberOf('a'),
       name: 'e.name',
       office: 'e.office',
-      taken_from: `case when ${isTaken} then a.from_date end`,
-      taken_to: `case when ${isTaken} then a.blocked_until end`,
-      days_taken: daysTaken,
+      taken_from: `case when ${isTakenInService} then a.from_date end`,
+      taken_to: `case when ${isTakenInService} then ${lastInService} end`,
+      days_taken: `case when ${isTakenInService} then ${daysBetween('a.from_date', lastInService)} else 0 end`,
       decided_by_code: codeOf('a.decided_by'),
       cancelled_by_code: codeOf('a.cancelled_by'),
       free_dates: `array_to_string(a.free_dates, ' ')`,
@@ -63,7 +63,7 @@ const applicationsOf =
   };
 
 const BALANCE_HEADINGS = words(`employee_code leave_type_code year opening used pending available
-  stated_opening brought_forward credited late_changes usable carried_forward lapsed name office lapsed_mid_year`);
+  stated_opening brought_forward credited late_changes usable carried_forward lapsed name office lapsed_mid_year as_on`);
 
 const REGISTER_HEADINGS = words(`employee_code name designation office kind leave_type_code leave_type_name
   from_date to_date days application_number`);

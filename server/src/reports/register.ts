@@ -5,7 +5,7 @@ import type { Context } from '../context.js';
 import { Refused } from '../refused.js';
 import { inScope, type Scope } from './scope.js';
 import { inSnapshot } from './snapshot.js';
-import { daysBetween, isTaken } from '../leave-account/taken.js';
+import { daysBetween, isTakenInService, lastInService } from '../leave-account/taken.js';
 
 /** A spell of leave or tour that was taken, cut to the month. */
 export interface RegisterRow extends DateRange {
@@ -23,7 +23,7 @@ export interface RegisterRow extends DateRange {
 
 export const isMonth = (text: string): boolean => isIsoDate(`${text}-01`);
 
-export const REGISTER_ORDER = 'office, "employeeCode", "fromDate"';
+export const REGISTER_ORDER = 'office_key(office), "employeeCode", "fromDate"';
 
 /** SQL for a month's `RegisterRow`s, each with its application's `id`. */
 export function registerOf(month: string, scope?: Scope): string {
@@ -37,9 +37,9 @@ export function registerOf(month: string, scope?: Scope): string {
     from applications a
     join employees e on e.id = a.employee_id
     left join leave_types t on t.code = a.leave_type_code
-    cross join lateral (select greatest(a.from_date, ${first}), least(a.blocked_until, ${last})) spell (first, last)
+    cross join lateral (select greatest(a.from_date, ${first}), least(${lastInService}, ${last})) spell (first, last)
     cross join lateral (select ${daysBetween('spell.first', 'spell.last')} offset 0) counted (days)
-    where ${isTaken} and daterange(a.from_date, a.blocked_until, '[]') && daterange(${first}, ${last}, '[]')
+    where ${isTakenInService} and daterange(a.from_date, a.blocked_until, '[]') && daterange(${first}, ${last}, '[]')
       and counted.days > 0 and ${inScope('a.employee_id', scope)}`;
 }
 
@@ -65,7 +65,7 @@ export async function readRegister(
     from (
       select * from spells
       where ${$cursor} is null or id <> ${$cursor} and (${REGISTER_ORDER}) > (
-        select e.office, e.employee_code, a.from_date
+        select office_key(e.office), e.employee_code, a.from_date
         from applications a join employees e on e.id = a.employee_id where a.id = ${$cursor})
       order by ${REGISTER_ORDER} limit ${$limit}
     ) page`;

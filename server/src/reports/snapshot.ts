@@ -2,9 +2,19 @@ import type { Database, Transaction } from '../database/database.js';
 
 const BATCH = 2000;
 
+/** Gives the rows of a query without holding more than a batch of them. One scan ends before the next begins. */
+export async function* scanRows<Row>(transaction: Transaction, query: string, values?: unknown[]) {
+  await transaction.query(`declare scan no scroll cursor for ${query}`, values);
+  let rows: Row[];
+  do {
+    rows = await transaction.query<Row>(`fetch ${BATCH} from scan`);
+    yield* rows;
+  } while (rows.length === BATCH);
+  await transaction.script('close scan');
+}
+
 /** One moment of the database. */
 export interface Snapshot extends Transaction {
-  /** Gives the rows of a query without holding more than a batch of them. */
   scan<Row>(query: string, values?: unknown[]): AsyncGenerator<Row>;
 }
 
@@ -18,15 +28,6 @@ export function inSnapshot<Result>(
       set transaction isolation level repeatable read, read only;
       set local statement_timeout = 0; set local cursor_tuple_fraction = 1; set local work_mem = '64MB';
       set local jit = off`);
-    async function* scan<Row>(query: string, values?: unknown[]) {
-      await transaction.query(`declare scan no scroll cursor for ${query}`, values);
-      let rows: Row[];
-      do {
-        rows = await transaction.query<Row>(`fetch ${BATCH} from scan`);
-        yield* rows;
-      } while (rows.length === BATCH);
-      await transaction.script('close scan');
-    }
-    return work({ ...transaction, scan });
+    return work({ ...transaction, scan: (query, values) => scanRows(transaction, query, values) });
   });
 }

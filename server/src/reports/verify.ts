@@ -1,4 +1,3 @@
-import { LEDGER_EFFECT } from '@employee-records/core';
 import {
   describeApplication,
   namedApplication,
@@ -6,44 +5,10 @@ import {
 } from '../applications/reassign-from.js';
 import type { Database } from '../database/database.js';
 import { scanBalances } from './balances.js';
+import { DIFFERENCES, DIFFERENCES_OF_APPLICATIONS } from './differences.js';
 import { inSnapshot } from './snapshot.js';
-import { applicationsWithLedger, differencesOf, type Recorded } from './verify-application.js';
 
 export type Finding = { level: 'difference' | 'warning'; text: string };
-
-const replayOf = (figure: 'used' | 'pending') => {
-  const kinds = Object.entries(LEDGER_EFFECT).filter(([, effect]) => effect.figure === figure);
-  return `-coalesce(sum(change) filter (where kind in (${kinds.map(([kind]) => `'${kind}'`).join(', ')})), 0)`;
-};
-
-const codeOf = (id: string) =>
-  `coalesce((select employee_code from employees where id = ${id}), ${id}::text)`;
-
-const balanceName = (row: string) =>
-  `concat_ws(' ', ${codeOf(`${row}.employee_id`)}, ${row}.leave_type_code, ${row}.year)`;
-
-const balancesUnlikeTheirLedger = `
-  select format('%s: %s is %s, but the ledger gives %s.', ${balanceName('balance')}, figure,
-    trim_scale(stored), trim_scale(replayed))
-  from leave_usage u
-  full join (
-    select employee_id, leave_type_code, year, ${replayOf('used')} as used, ${replayOf('pending')} as pending
-    from balance_ledger group by 1, 2, 3
-  ) ledger using (employee_id, leave_type_code, year) as balance
-  cross join lateral (values
-    ('used', coalesce(u.used, 0), coalesce(ledger.used, 0)),
-    ('pending', coalesce(u.pending, 0), coalesce(ledger.pending, 0))
-  ) compared (figure, stored, replayed)
-  where stored <> replayed`;
-
-/** The next write for such a person would fail, or their app would never hear of it. */
-const feedsBehindTheirEvents = `
-  select format('%s: the change feed ends at event %s, but %s.', ${codeOf('recipient_id')}, coalesce(head.position, 0),
-    coalesce('event ' || latest || ' is stored', 'there are applications to tell of'))
-  from (select recipient_id, max(position) as latest from changes group by 1) events
-  full join (select distinct employee_id as recipient_id from applications) applicants using (recipient_id)
-  left join feed_heads head using (recipient_id)
-  where coalesce(head.position, 0) < coalesce(latest, 1)`;
 
 /** Nothing but the office's own changes takes a balance below zero, and the database notes whose they touch. */
 const mayBeOverdrawn = { select: 'select employee_id from watched_balances', values: [] };
@@ -63,15 +28,12 @@ export function verifyRecords(
   const warn = (text: string) => tell({ level: 'warning', text });
   return inSnapshot(database, async (snapshot) => {
     const { scan } = snapshot;
-    for (const query of [balancesUnlikeTheirLedger, feedsBehindTheirEvents]) {
-      for await (const { format } of scan<{ format: string }>(`${query} order by 1`)) differ(format);
+    for (const query of DIFFERENCES) {
+      for await (const { text } of scan<{ text: string }>(`${query} order by text`)) differ(text);
     }
-    let checked = 0;
-    for await (const application of scan<Recorded>(applicationsWithLedger)) {
-      checked += 1;
-      for (const text of differencesOf(application)) {
-        differ(`${describeApplication(application)} (${application.id}): ${text}.`);
-      }
+    for (const query of DIFFERENCES_OF_APPLICATIONS) {
+      for await (const found of scan<NamedApplication & { text: string }>(query))
+        differ(`${describeApplication(found)} (${found.id}): ${found.text}.`);
     }
     for await (const balance of scanBalances(snapshot, now, mayBeOverdrawn)) {
       const { employeeCode, leaveTypeCode, year, available, broughtForward } = balance;
@@ -86,6 +48,7 @@ export function verifyRecords(
         `${describeApplication(stranded)}: pending with ${stranded.officer}, who is inactive. Run "reassign ${stranded.officer}".`,
       );
     }
-    return checked;
+    const [checked] = await snapshot.query<{ count: number }>('select count(*) from applications');
+    return checked?.count ?? 0;
   });
 }

@@ -41,7 +41,7 @@ describe.skipIf(!hasPostgres)('races over leave that carries forward', () => {
     expect(await balanceOf(applicant, 2028)).toMatchObject({ available: 5 });
   });
 
-  it('passes no more than the limit into a stated year, however many rejections come at once', async () => {
+  it('leaves a stated year at its figure, however many rejections come at once', async () => {
     const { applicant, officer } = await hireTwo();
     await carry(10);
     const pending = await Promise.all(
@@ -49,7 +49,63 @@ describe.skipIf(!hasPostgres)('races over leave that carries forward', () => {
     );
     await personnel().setOpening(applicant, 'EL', 2028, 35);
     expect(tally(await race(pending.map((one) => actions.reject(officer, one))))).toEqual({ 200: 3 });
-    expect(await balanceOf(applicant, 2028)).toMatchObject({ opening: 40 });
+    expect(await balanceOf(applicant, 2028)).toMatchObject({ opening: 35 });
+  });
+
+  it('gives the same days to June or to July, and not to both', async () => {
+    const { applicant } = await hireTwo();
+    await carry(null);
+    await pair.database.query(`update leave_types set credited = 'half-yearly' where code = 'EL'`);
+    await pair.database.query(`update opening_balances set as_on = '2027-01-01' where year = 2027`);
+    await personnel().credit({ ...creditOf(applicant, '7/2027'), date: '2027-07-01' });
+    const replies = await race([
+      applyForLeave(applicant, '2027-06-01', '2027-06-15'),
+      applyForLeave(applicant, '2027-07-01', '2027-07-25'),
+    ]);
+    expect(tally(replies)).toEqual({ 201: 1, '422 insufficient-balance': 1 });
+    const { available, firstHalf } = await balanceOf(applicant);
+    expect([
+      [20, 5],
+      [10, 20],
+    ]).toContainEqual([available, firstHalf.available]);
+  });
+
+  it('takes off leave that is approved while a figure is being stated, and not leave approved before', async () => {
+    const { applicant, officer } = await hireTwo();
+    await carry(null);
+    const [before, meanwhile] = [
+      await done(applyForLeave(applicant, '2027-11-01', '2027-11-02')),
+      await done(applyForLeave(applicant, '2027-12-01', '2027-12-05')),
+    ];
+    await done(actions.approve(officer, before));
+    await pair.database.transaction(async (transaction) => {
+      await transaction.query(`insert into opening_balances values ($1, 'EL', 2028, 33)`, [applicant.id]);
+      await done(actions.approve(officer, meanwhile));
+    });
+    expect(await balanceOf(applicant, 2028)).toMatchObject({ available: 28 });
+  });
+
+  it('counts an approval as before every figure of one statement, or after them all', async () => {
+    await carry(null);
+    for (let round = 0; round < 4; round++) {
+      const { applicant, officer } = await hireTwo();
+      const pending = await done(applyForLeave(applicant, '2027-12-01', '2027-12-05'));
+      await behindLock(pair.database, 'lock table leave_usage, opening_balances in exclusive mode', () =>
+        Promise.all([
+          done(actions.approve(officer, pending)),
+          pair.database.query(
+            `insert into opening_balances select $1, 'EL', year, 40 from generate_series(2028, 2029) year,
+               lateral pg_sleep(0.02 + 0 * year)`,
+            [applicant.id],
+          ),
+        ]),
+      );
+      const years = [await balanceOf(applicant, 2028), await balanceOf(applicant, 2029)];
+      expect([
+        [40, 40],
+        [35, 35],
+      ]).toContainEqual(years.map(({ available }) => available));
+    }
   });
 
   it('counts an order once when two clerks, an import and plain SQL all enter it', async () => {

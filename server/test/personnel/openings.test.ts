@@ -136,11 +136,56 @@ describeOnPostgres('importing the leave account', (context) => {
 
   test('a higher figure that would wipe out days released late takes --overwrite', async () => {
     await carry();
-    const application = await office.meera.submit(leave('2027-12-01', '2027-12-10'));
+    const application = await office.anil.approve(
+      await office.meera.submit(leave('2027-12-01', '2027-12-10')),
+    );
     await load([OPENINGS, 'meera,EL,2028,35']);
-    await office.meera.remove(application);
+    await office.meera.cancel(application);
     expect(await load([OPENINGS, 'meera,EL,2028,35'])).toMatchObject({ unchanged: 1 });
     expect(await faultsOf([OPENINGS, 'meera,EL,2028,36'])).toMatchObject([cause('from 45 to 36')]);
+  });
+
+  test('as_on is the day of loading, kept within its year, and a corrected figure keeps it', async () => {
+    const asOn = async () =>
+      (
+        await office.sql(`select as_on from opening_balances where leave_type_code = 'HPL' order by year`)
+      ).map((row) => row.as_on);
+    await load([OPENINGS, 'meera,HPL,2026,5', 'meera,HPL,2027,5', 'meera,HPL,2028,5']);
+    office.setTime('2027-09-06T10:00:00+05:30');
+    await load([`${OPENINGS},as_on`, 'meera,HPL,2027,6,']);
+    expect(await asOn()).toEqual(['2026-12-31', '2027-03-10', '2028-01-01']);
+    expect(await load([`${OPENINGS},as_on`, 'meera,HPL,2027,6,02/01/2027'])).toMatchObject({
+      changed: 1,
+      changes: [
+        { record: 'HPL 2027', fields: [{ field: 'as_on', before: '2027-03-10', after: '2027-01-02' }, {}] },
+      ],
+    });
+    expect(await faultsOf([`${OPENINGS},as_on`, 'meera,HPL,2027,6,31/12/2026'])).toMatchObject([
+      { code: 'as-on-other-year', column: 'as_on' },
+    ]);
+  });
+
+  test('a figure is previewed with pending days held on top of it, and the report names whose they are', async () => {
+    await carry();
+    await office.anil.approve(await office.meera.submit(leave('2027-04-01', '2027-04-04')));
+    await office.meera.submit(leave('2027-12-01', '2027-12-05'));
+    const report = await load([OPENINGS, 'meera,EL,2028,41', 'ravi,EL,2028,45']);
+    expect(report.noteDetails).toContainEqual(
+      expect.objectContaining({ code: 'pending-on-top', values: { balances: ['meera EL 2028'] } }),
+    );
+    expect(report.changes[0].fields.at(-1)).toEqual({ field: 'available', before: '21', after: '36' });
+    expect(await opening(2028)).toBe(36);
+  });
+
+  test('a deduction that takes a year, or a later one, below zero takes --overwrite', async () => {
+    await carry();
+    await office.meera.submit(leave('2028-01-01', '2028-01-25'));
+    await load([CREDITS, 'meera,EL,2027-04-01,-5,7/2027']);
+    const deduction = [CREDITS, 'meera,EL,2027-04-01,-1,8/2027'];
+    expect(await faultsOf(deduction)).toMatchObject([
+      { code: 'deduction-below-zero', values: { year: 2028, before: 0, after: -1 } },
+    ]);
+    expect(await load(deduction, OVERWRITE)).toMatchObject({ changes: [{ effect: { code: 'takes-days' } }] });
   });
 
   test('an opening or a credit more than five years ahead is refused', async () => {

@@ -53,6 +53,14 @@ describeOnBoth("a month's register", (context) => {
     expect([first.total, second.total, second.nextCursor]).toEqual([3, 2, null]);
   });
 
+  test('leaves out leave approved for dates after someone has left, as the export does', async () => {
+    await approved(ravi, leave('2027-03-18', '2027-03-22'));
+    await approved(ravi, leave('2027-03-25'));
+    await office.sql(`update employees set left_on = '2027-03-20' where employee_code = 'ravi'`);
+    expect(await spellsOf('2027-03')).toEqual(['ravi,EL,2027-03-18,2027-03-20,3']);
+    expect(cellsOf((await exported()).leave, 'days taken_to days_taken')).toEqual(['5,2027-03-20,3', '1,,0']);
+  });
+
   test.each([{ month: '2027-13' }, { month: `2027-03'` }, { cursor: 'next' }])(
     'refuses %o',
     async (query) => {
