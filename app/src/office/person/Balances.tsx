@@ -1,4 +1,4 @@
-import { type Balance, yearOf } from '@employee-records/core';
+import { type Balance, type LeaveType, yearOf } from '@employee-records/core';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
@@ -12,7 +12,22 @@ import { type Column, Table } from '../parts/Table';
 import { usePlace } from '../places';
 import { useToday } from '../store';
 import { t } from '../strings';
+import { AccountDialog } from './BalancesAccount';
 import type { SectionProps } from './dialog';
+
+function available({ available, carriedForward, lapsed, leaveType }: Balance) {
+  if (carriedForward === null) {
+    return (
+      <Text variant="strong" colour={available < 0 ? colour.danger : undefined}>
+        {figureText(available)}
+      </Text>
+    );
+  }
+  const days = figureText(lapsed ?? 0);
+  return leaveType.carryingSaid
+    ? t('person.yearEnded', { carried: figureText(carriedForward), lapsed: days })
+    : t('balances.unused', { days });
+}
 
 export function Balances({ file, mayChange }: SectionProps) {
   const { open } = usePlace();
@@ -23,14 +38,7 @@ export function Balances({ file, mayChange }: SectionProps) {
     .filter((value) => value >= thisYear - 1)
     .map((value) => ({ value, label: String(value) }));
   const balances = file.balances.filter((balance) => balance.year === year);
-  const available = ({ available, carriedForward, lapsed }: Balance) =>
-    carriedForward === null ? (
-      <Text variant="strong" colour={available < 0 ? colour.danger : undefined}>
-        {figureText(available)}
-      </Text>
-    ) : (
-      t('person.yearEnded', { carried: figureText(carriedForward), lapsed: figureText(lapsed ?? 0) })
-    );
+  const [opened, openAccount] = useState<LeaveType>();
   const columns: Column<Balance>[] = [
     [t('fields.leaveType'), 2, ({ leaveType }) => leaveTypeText(leaveType)],
     ...(['opening', 'used', 'pending'] as const).map((figure): Column<Balance> => [
@@ -39,6 +47,13 @@ export function Balances({ file, mayChange }: SectionProps) {
       (balance) => figureText(balance[figure]),
     ]),
     [t('person.available'), 2, available],
+    [
+      t('balances.title'),
+      2,
+      ({ leaveType }) => (
+        <Button look="link" label={t('balances.open')} onPress={() => openAccount(leaveType)} />
+      ),
+    ],
   ];
   return (
     <Card title={t('person.balances')}>
@@ -59,6 +74,13 @@ export function Balances({ file, mayChange }: SectionProps) {
           />
         )}
       </Wrap>
+      {opened && (
+        <AccountDialog
+          employeeId={file.employee.id}
+          type={{ code: opened.code, name: leaveTypeText(opened) }}
+          onClose={() => openAccount(undefined)}
+        />
+      )}
     </Card>
   );
 }

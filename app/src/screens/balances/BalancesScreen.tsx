@@ -12,6 +12,7 @@ import { useSyncOnOpening } from '../../store/source';
 import { BalanceCard, TypeCard } from './BalanceCard';
 import { notesOn, termsOfType } from './explain';
 import { holdingsIn } from './holdings';
+import { PrintAccount } from './PrintAccount';
 
 export function BalancesScreen() {
   const { t } = useTranslation();
@@ -49,7 +50,7 @@ export function BalancesScreen() {
         )}
         {holdings.map(({ type, balance }) =>
           balance ? (
-            <BalanceCard key={type.code} balance={balance} notes={notesOn(balance, leaveTypes, thisYear)} />
+            <BalanceCard key={type.code} balance={balance} notes={notesOn(balance, leaveTypes, today)} />
           ) : (
             <TypeCard key={type.code} type={type} notes={[t('home.notRecorded', { year })]} />
           ),
@@ -57,6 +58,7 @@ export function BalancesScreen() {
         {others.map((type) => (
           <TypeCard key={type.code} type={type} notes={termsOfType(type, balances)} />
         ))}
+        <PrintAccount types={holdings.map(({ type }) => type)} />
       </Page>
     </Screen>
   );

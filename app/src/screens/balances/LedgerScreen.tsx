@@ -19,15 +19,18 @@ import { Lines } from './Lines';
 const availableBy = ({ opening, items }: Ledger) =>
   toDays(items.reduce((sum, { change }) => sum + toTenths(change), toTenths(opening)));
 
-function Row({ date, title, notes, days }: LedgerLine) {
+function Row({ date, title, notes, days, withdrawn }: LedgerLine) {
+  const struck = withdrawn && styles.withdrawn;
   return (
     <View accessible style={[layout.row, styles.row]}>
       <View style={layout.fill}>
         {date !== null && <Text variant="caption">{date}</Text>}
-        <Text variant="smallStrong">{title}</Text>
+        <Text variant="smallStrong" style={struck}>
+          {title}
+        </Text>
         <Lines lines={notes} />
       </View>
-      <Text variant="strong" colour={days > 0 ? colour.success : colour.body}>
+      <Text variant="strong" colour={days > 0 && !withdrawn ? colour.success : colour.body} style={struck}>
         {days > 0 ? `+${days}` : figureText(days)}
       </Text>
     </View>
@@ -89,6 +92,7 @@ export function LedgerScreen({ route }: ScreenProps<'Ledger'>) {
 const styles = StyleSheet.create({
   sheet: { backgroundColor: colour.card },
   row: { paddingHorizontal: space.gap },
+  withdrawn: { textDecorationLine: 'line-through' },
   foot: {
     paddingHorizontal: space.page,
     paddingVertical: space.gap,

@@ -1,4 +1,11 @@
-import { type Balance, type LeaveType, toDays, toTenths } from '@employee-records/core';
+import {
+  type Balance,
+  datesOfHalf,
+  daysBetween,
+  type IsoDate,
+  type LeaveType,
+  yearOf,
+} from '@employee-records/core';
 import { t } from 'i18next';
 import { helpContact } from '../../strings/department';
 import { figureText, leaveTypeText } from '../../strings/format';
@@ -6,19 +13,19 @@ import { figureText, leaveTypeText } from '../../strings/format';
 export const present = (lines: (string | false | null | undefined)[]) =>
   lines.filter((line) => typeof line === 'string');
 
-export const daysBetween = (more: number, less: number) => toDays(toTenths(more) - toTenths(less));
-
 export const hasEnded = (balance: Balance) => balance.carriedForward !== null;
 
 /** What a balance comes to: days in hand, or what became of them when its year ended. */
-export function outcomeOf({ year, available, carriedForward, lapsed }: Balance): string[] {
+export function outcomeOf({ year, available, carriedForward, lapsed, leaveType }: Balance): string[] {
   if (carriedForward === null)
     return [t('balances.daysAvailable', { count: available, figure: figureText(available) })];
   const carried = { count: Math.abs(carriedForward), next: year + 1 };
   const lines = present([
     carriedForward > 0 && t('balances.carried', carried),
     carriedForward < 0 && t('balances.shortfall', carried),
-    lapsed !== null && lapsed > 0 && t('balances.lapsed', { count: lapsed }),
+    lapsed !== null &&
+      lapsed > 0 &&
+      t(leaveType.carryingSaid ? 'balances.lapsed' : 'balances.unused', { count: lapsed }),
   ]);
   return lines.length > 0 ? lines : [t('balances.nothingLeft')];
 }
@@ -40,11 +47,27 @@ function carryingOf(balance: Balance, thisYear: number): string | undefined {
   return t(limit === null ? 'balances.carries' : 'balances.carriesUpTo', { next: year + 1, limit });
 }
 
+/** What 30 June does to a year that is kept as two halves. */
+function halvesOf({ year, firstHalf, available, leaveType }: Balance, today: IsoDate): string | undefined {
+  if (!firstHalf) return undefined;
+  const isOver = today > datesOfHalf(year, 1).toDate;
+  const limit = leaveType.carryLimit;
+  if (firstHalf.lapsed > 0) {
+    const values = { count: firstHalf.lapsed, limit, had: firstHalf.available };
+    return t(isOver ? 'balances.lapsedInJune' : 'balances.lapsesInJune', values);
+  }
+  if (year < yearOf(today)) return undefined;
+  if (limit !== null && firstHalf.available > limit) return t('balances.limitInJune', { limit });
+  if (isOver || firstHalf.available >= available) return undefined;
+  return t('balances.untilJune', { figure: figureText(firstHalf.available) });
+}
+
 /** What else moves a balance. */
-export function notesOn(balance: Balance, offered: readonly LeaveType[], thisYear: number): string[] {
+export function notesOn(balance: Balance, offered: readonly LeaveType[], today: IsoDate): string[] {
   return present([
     !balance.leaveType.offered && t('balances.retired'),
-    carryingOf(balance, thisYear),
+    halvesOf(balance, today),
+    carryingOf(balance, yearOf(today)),
     ...offered
       .filter(({ chargedTo }) => chargedTo === balance.leaveTypeCode && !hasEnded(balance))
       .map((type) => t('balances.alsoCharged', { type: leaveTypeText(type), count: type.chargeRate })),

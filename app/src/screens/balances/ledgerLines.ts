@@ -1,13 +1,14 @@
-import type { Balance, LedgerItem, OpeningPart } from '@employee-records/core';
+import { type Balance, daysBetween, type LedgerItem, type OpeningPart } from '@employee-records/core';
 import { t } from 'i18next';
 import { dateText, dayText, leaveTypeText, rangeText } from '../../strings/format';
-import { daysBetween, present } from './explain';
+import { present } from './explain';
 
 export interface LedgerLine {
   date: string | null;
   title: string;
   notes: string[];
   days: number;
+  withdrawn?: boolean;
 }
 
 const authorityOf = ({ orderNumber, by }: LedgerItem | OpeningPart) => [
@@ -27,7 +28,8 @@ export function openingLines(
 
   function nameOf(part: OpeningPart) {
     if (part.kind === 'stated' && part !== firstStated) return 'restated';
-    return part.kind === 'credit' && part.days < 0 ? 'deduction' : part.kind;
+    if (part.lapsedMidYear) return 'lapsedMidYear';
+    return part.kind === 'credit' && (part.withdrawn ?? part.days) < 0 ? 'deduction' : part.kind;
   }
 
   /** Says where last year's days went, when they are not all on this line. */
@@ -45,20 +47,28 @@ export function openingLines(
 
   return parts.map((part) => ({
     date: part.date && dateText(part.date),
-    title: t(`ledger.${nameOf(part)}`, { last }),
-    notes: present([lastYearsDays(part), part.note, ...authorityOf(part)]),
-    days: part.days,
+    title: t(`ledger.${nameOf(part)}`, { last, limit: balances[0]?.leaveType.carryLimit }),
+    notes: present([
+      lastYearsDays(part),
+      part.withdrawn === null ? part.note : t('ledger.withdrawn', { reason: part.note }),
+      ...authorityOf(part),
+    ]),
+    days: part.withdrawn ?? part.days,
+    withdrawn: part.withdrawn !== null,
   }));
 }
 
+function itemTitle({ kind, event, by, recount }: LedgerItem): string {
+  if (recount) return t('ledger.recount');
+  if (kind === 'release') return t('ledger.release', { context: event });
+  return t(`ledger.${kind === 'restore' && by ? 'corrected' : kind}`);
+}
+
 export function itemLine(item: LedgerItem): LedgerLine {
-  const { kind, event, by, takenAs } = item;
+  const { takenAs } = item;
   return {
     date: dayText(item.at),
-    title:
-      kind === 'release'
-        ? t('ledger.release', { context: event })
-        : t(`ledger.${kind === 'restore' && by ? 'corrected' : kind}`),
+    title: itemTitle(item),
     notes: present([
       t('ledger.forDates', { dates: rangeText(item) }),
       takenAs && t('ledger.takenAs', { type: leaveTypeText(takenAs), count: takenAs.chargeRate }),

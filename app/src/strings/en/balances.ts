@@ -15,6 +15,18 @@ export const balances = {
     shortfall_other: 'A shortfall of {{count}} days carried forward to {{next}}',
     lapsed_one: '{{count}} day lapsed',
     lapsed_other: '{{count}} days lapsed',
+    unused_one: '{{count}} day unused',
+    unused_other: '{{count}} days unused',
+    lapsedInJune_one:
+      'On 30 June you had {{had}} days. {{count}} day above the limit of {{limit}} lapsed, and then July’s credit was added.',
+    lapsedInJune_other:
+      'On 30 June you had {{had}} days. The {{count}} above the limit of {{limit}} lapsed, and then July’s credit was added.',
+    lapsesInJune_one:
+      '{{count}} day is above the limit of {{limit}}, and lapses unless you take it by 30 June. These figures already leave it out, and include July’s credit.',
+    lapsesInJune_other:
+      '{{count}} days are above the limit of {{limit}}, and lapse unless you take them by 30 June. These figures already leave them out, and include July’s credit.',
+    limitInJune: 'Days above {{limit}} on 30 June lapse when July’s credit is added.',
+    untilJune: 'Up to 30 June you have {{figure}}. July’s credit is for leave from 1 July.',
     nothingLeft: 'No days were left',
     neededLater_one:
       'You can apply for {{usable}} of these in {{year}}. {{count}} day is already taken up in a later year.',
@@ -49,6 +61,9 @@ export const balances = {
     credit: 'Credited',
     deduction: 'Deducted',
     late_change: "Change to an earlier year's leave",
+    lapsedMidYear: 'Lapsed: above the limit of {{limit}}',
+    withdrawn: 'Withdrawn by the office: {{reason}}',
+    recount: 'Recounted: a holiday changed',
     order: 'Order {{number}}',
     by: 'Entered by {{name}}',
     opening: 'Opening balance',
@@ -64,5 +79,37 @@ export const balances = {
     forDates: 'Leave of {{dates}}',
     takenAs_one: '{{type}}: each day takes {{count}} day',
     takenAs_other: '{{type}}: each day takes {{count}} days',
+  },
+  leaveAccount: {
+    title: 'Leave account',
+    titled: 'Leave account: {{type}}',
+    help: 'Every credit and leave, with a running balance, for audit, transfer or pension.',
+    offline: 'Connect to the internet to print it.',
+    print: 'Print leave account',
+    columns: {
+      date: 'Date',
+      entry: 'Entry',
+      reference: 'Order or application',
+      added: 'Added',
+      taken: 'Taken off',
+      balance: 'Balance',
+    },
+    broughtForward: 'Brought forward',
+    stated: 'Set by the office at {{figure}}, as on {{date}}',
+    replaces: 'In place of the {{figure}} brought forward',
+    lapsed: {
+      aboveLimit: 'Lapsed: above the limit of {{limit}}',
+      atYearEnd: 'Lapsed at the end of the year',
+    },
+    willLapse: {
+      aboveLimit: 'Will lapse: above the limit of {{limit}}',
+      atYearEnd: 'Will lapse if not taken',
+    },
+    unused: 'Unused at the end of the year',
+    not_carried: 'Shortfall, not carried forward',
+    pending: 'Pending leave, not counted above',
+    available: 'Days available in {{year}}: {{figure}}',
+    availableAfterPending: 'Days available in {{year}}, with pending leave counted: {{figure}}',
+    asRecorded: 'As the department’s records stood on {{date}}.',
   },
 } as const;

@@ -1,1 +1,3 @@
-export const balances = { balances: { title: 'Leave account' } } as const;
+export const balances = {
+  balances: { title: 'Leave account', open: 'Account', close: 'Close', unused: '{{days}} unused' },
+} as const;

@@ -1,4 +1,6 @@
 import type { Translation } from '../../../strings/translation';
 import type { balances as english } from '../en/balances';
 
-export const balances: Translation<typeof english> = { balances: { title: 'अवकाश खाता' } };
+export const balances: Translation<typeof english> = {
+  balances: { title: 'अवकाश लेखा', open: 'लेखा देखें', close: 'बंद करें', unused: '{{days}} नहीं लिए गए' },
+};
