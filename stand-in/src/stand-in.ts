@@ -78,7 +78,7 @@ export async function buildStandIn(options: StandInOptions = {}): Promise<Fastif
 
   app.post('/stand-in/import', { schema: { body: importRequest } }, async ({ body }, reply) => {
     const { path, ...flags } = body;
-    const report = await importFiles(database, [path], flags);
+    const report = await importFiles(database, [path], { ...flags, now: now() });
     if (report.faults.length === 0) return report;
     const problem = toProblem({ code: 'invalid', faults: { path: { code: 'not-valid' } } });
     return reply

@@ -93,12 +93,15 @@ function asTransaction(client: pg.PoolClient): Transaction {
   };
 }
 
+/** Writers have their own pool, so that those waiting for a lock never keep a read waiting. */
+export const POOL_SIZES = { quick: 4, writes: 5, bulk: 8 };
+
 /** Connects on first use, and again after any loss of the connection. */
 export function openPostgres(url: string): Database {
-  // Writers have their own pool, so that those waiting for a lock never keep a read waiting.
-  const quick = createPool(url, preparedSettings, { max: 4, min: 4, query_timeout });
-  const writes = createPool(url, preparedSettings, { max: 5, min: 5, pipeline: true, query_timeout });
-  const bulk = createPool(url, '', { max: 8 });
+  const keptOpen = (size: number) => ({ max: size, min: size, query_timeout });
+  const quick = createPool(url, preparedSettings, keptOpen(POOL_SIZES.quick));
+  const writes = createPool(url, preparedSettings, { ...keptOpen(POOL_SIZES.writes), pipeline: true });
+  const bulk = createPool(url, '', { max: POOL_SIZES.bulk });
 
   return {
     query: (statement, values) => run(typeof statement === 'string' ? bulk : quick, statement, values),
