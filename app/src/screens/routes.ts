@@ -24,6 +24,7 @@ export type Routes = {
   News: undefined;
   Book: NavigatorScreenParams<BookTabs> | undefined;
   BookSearch: undefined;
+  BookQueries: undefined;
   Office: { page?: string; id?: string; q?: string } | undefined;
 };
 
