@@ -29,14 +29,16 @@ async function writeCsv(snapshot: Snapshot, { columns, rows }: Table, to: Writab
 }
 
 /** One file, for a download. It reads the database as fast as it is read itself, and stops when destroyed. */
-export function streamExport({ database, now }: Context, file: ExportFile, options: ExportOptions): Readable {
-  const table = TABLES[file](now(), options);
+export function streamTable({ database }: Context, table: Table): Readable {
   const download = new PassThrough();
   inSnapshot(database, (snapshot) => writeCsv(snapshot, table, download)).catch((error: Error) =>
     download.destroy(error),
   );
   return download;
 }
+
+export const streamExport = (context: Context, file: ExportFile, options: ExportOptions): Readable =>
+  streamTable(context, TABLES[file](context.now(), options));
 
 const remove = (draft: string) => rmSync(draft, { recursive: true, force: true, maxRetries: 2 });
 
