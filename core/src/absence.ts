@@ -1,3 +1,4 @@
+import type { Booking } from './bookings';
 import { type DateRange, type IsoDate, laterOf, plusDays, rangesOverlap } from './dates';
 import { isDayOff } from './holidays';
 import type { Absence, Brief, Holiday, LeaveApplication } from './wire/replies';
@@ -64,6 +65,22 @@ export function wholeAbsence(
   absence.adjoining.sort((a, b) => (a.fromDate < b.fromDate ? -1 : 1));
   absence.daysBetween.sort();
   return absence.adjoining.length > 0 ? absence : null;
+}
+
+/** The first date after `date` that is not booked. With `holidays`, it is not a day off either. */
+export function firstFreeDate(
+  date: IsoDate,
+  bookings: readonly Booking[],
+  holidays?: readonly Holiday[],
+): IsoDate | undefined {
+  let next = plusDays(date, 1);
+  for (let daysOff = 0; daysOff < MOST_DAYS_OFF;) {
+    const booked = bookings.find(({ blocks }) => blocks.fromDate <= next && next <= blocks.toDate);
+    if (!booked && !(holidays && isDayOff(next, holidays))) return next;
+    if (!booked) daysOff++;
+    next = plusDays(booked?.blocks.toDate ?? next, 1);
+  }
+  return undefined;
 }
 
 /** The first of some dates that the most of `others` cover, and how many do. */

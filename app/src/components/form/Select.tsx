@@ -55,6 +55,12 @@ const styles = StyleSheet.create({
     web: { paddingLeft: space.tight, paddingRight: space.gap },
     default: { paddingLeft: 0 },
   }),
-  picker: { minHeight: TARGET, borderWidth: 0, backgroundColor: 'transparent' },
+  picker: {
+    minHeight: TARGET,
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+    // A browser would keep the choice to one line, and cut it off in large text.
+    ...Platform.select({ web: { whiteSpace: 'normal' } }),
+  },
   wheel: { ...typeScale.body, color: colour.primary, height: 132 },
 });

@@ -23,6 +23,7 @@ import { type Dated, DatesCard } from './DatesCard';
 import { DiscardDraft, DraftChoice } from './DiscardDraft';
 import { EarlierTryDialog } from './EarlierTryDialog';
 import { explain } from './explain';
+import { useExtended } from './FollowUp';
 import { useApplicant } from './useApplicant';
 
 type Submission = Extract<Write, { type: 'submit' }>;
@@ -45,7 +46,7 @@ const gistOf = (values: Dated, leave: LeaveFacts | undefined) =>
 export function ApplicationForm<Values extends FormValues & Dated, Body extends Submission['body']>(
   props: Props<Values, Body>,
 ) {
-  const { kind, draft, leave } = props;
+  const { kind, draft } = props;
   const { t } = useTranslation();
   const navigation = useStack();
   const applicant = useApplicant();
@@ -56,6 +57,13 @@ export function ApplicationForm<Values extends FormValues & Dated, Body extends 
   const { failure, clearFailure, done, overtaken } = writer;
   const focused = useIsFocused();
   const [postponed, setPostponed] = useState(false);
+  const extended = useExtended(kind, watch());
+
+  // Once a try has left, the cached balances may already be net of it. Counting from them would take its days twice.
+  const sent = writer.sending || writer.unconfirmed || done;
+  const [balancesBefore, setBalancesBefore] = useState(props.leave?.balances);
+  if (!sent && balancesBefore !== props.leave?.balances) setBalancesBefore(props.leave?.balances);
+  const leave = props.leave && { ...props.leave, balances: balancesBefore ?? props.leave.balances };
 
   useEffect(() => void showBesideFields(failure, setError), [failure, setError]);
   useEffect(() => watch((_, { name }) => name && clearFailure()).unsubscribe, [watch, clearFailure]);
@@ -86,7 +94,6 @@ export function ApplicationForm<Values extends FormValues & Dated, Body extends 
   const { reportingOfficer } = me.data;
   const context = { today, leave, navigation };
   const refusal = refusalIn(failure);
-  const sent = writer.sending || writer.unconfirmed || done;
   const faulty = formState.isSubmitted && !failure && Object.keys(formState.errors).length > 0;
   const choose = { label: t('earlier.choose'), onPress: () => setPostponed(false) };
 
@@ -110,7 +117,7 @@ export function ApplicationForm<Values extends FormValues & Dated, Body extends 
           form={form}
           applicant={applicant}
           leave={leave}
-          sent={sent}
+          extended={extended}
           quiet={sent || overtaken || refusal !== undefined}
         >
           {props.withDates}

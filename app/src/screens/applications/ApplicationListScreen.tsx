@@ -1,4 +1,12 @@
-import { type Application, type Kind, type Status, STATUSES, toDays, toTenths } from '@employee-records/core';
+import {
+  type Application,
+  type Balance,
+  type Kind,
+  type Status,
+  STATUSES,
+  toDays,
+  toTenths,
+} from '@employee-records/core';
 import { t as translate } from 'i18next';
 import { useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,36 +21,34 @@ import { Screen } from '../../components/Screen';
 import { List } from '../../components/scrolling';
 import { Text } from '../../components/Text';
 import { useApplications } from '../../store/applications';
+import { useBalances } from '../../store/balances';
 import { useAttempt, useOnWritten } from '../../store/outbox/hooks';
 import { isUnsettled } from '../../store/outbox/slice';
-import { dayText } from '../../strings/format';
+import { cancelledText, takesOwnBalance } from '../../strings/days';
 import { colour, space } from '../../theme';
 import { FORM_ROUTE, type ScreenProps, useStack } from '../routes';
 import { DatesLine } from './DatesLine';
 import { reasonOf } from './facts';
-import { heldSince } from './StatusHistory';
+import { waitingText } from './StatusHistory';
 import { TitleLine } from './TitleLine';
 import { UnsettledMark, UnsettledNotices } from './Unsettled';
 
 /** The line that matters most for each status. */
-function gistOf(application: Application): string {
-  const { status, approver, remarks, cancelReason } = application;
-  if (status === 'pending')
-    return translate('application.with', { name: approver.name, date: dayText(heldSince(application)) });
+function gistOf(application: Application, balances: readonly Balance[]): string {
+  const { status, remarks, cancelReason } = application;
+  if (status === 'pending') return waitingText(application);
   if (status === 'rejected' && remarks) return remarks;
   if (application.kind === 'tour' || application.daysRestored === null)
     return cancelReason ?? reasonOf(application);
   const { days, daysRestored: restored } = application;
-  if (restored === days) return translate('application.allRestored', { count: days });
-  return translate('application.takenAndRestored', {
-    taken: toDays(toTenths(days) - toTenths(restored)),
-    restored,
-  });
+  if (restored === days || !takesOwnBalance(application)) return cancelledText(application, balances);
+  return translate('days.takenAndRestored', { taken: toDays(toTenths(days) - toTenths(restored)), restored });
 }
 
 function Row({ application }: { application: Application }) {
   useTranslation();
   const navigation = useStack();
+  const balances = useBalances().data ?? [];
   const { kind, id, number } = application;
   return (
     <Card onPress={() => navigation.navigate('Application', { kind, id })} style={styles.row}>
@@ -50,7 +56,7 @@ function Row({ application }: { application: Application }) {
       <DatesLine application={application} />
       <View style={layout.spread}>
         <Text variant="small" numberOfLines={2} style={styles.gist}>
-          {gistOf(application)}
+          {gistOf(application, balances)}
         </Text>
         <Text variant="caption">{number}</Text>
       </View>

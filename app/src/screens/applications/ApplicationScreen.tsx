@@ -75,7 +75,7 @@ export function ApplicationScreen({
 
   return (
     <Screen title={t(`${kind}.detail`)} sources={[source]}>
-      <ChangedNotice writer={writer} />
+      <ChangedNotice writer={writer} gone={application === null} />
       {application && (
         <View style={writer.unconfirmed && styles.doubt}>
           <DoubtNotice application={application} writer={writer} />

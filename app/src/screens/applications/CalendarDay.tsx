@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { dateText } from '../../strings/format';
 import { colour, TARGET } from '../../theme';
+import { holidayName } from './facts';
 
 export interface CalendarFacts {
   today: IsoDate;
@@ -43,7 +44,7 @@ export function CalendarDay({ date }: { date?: DateData }) {
   const sunday = weekdayOf(text) === 0;
   const ink = disabled ? colour.rail : holiday || sunday ? colour.danger : colour.primary;
   const named = holiday
-    ? t('calendar.holidayDay', { date: dateText(text), name: holiday.name })
+    ? t('calendar.holidayDay', { date: dateText(text), name: holidayName(holiday) })
     : dateText(text);
   return (
     <Touchable

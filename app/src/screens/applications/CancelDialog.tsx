@@ -72,11 +72,11 @@ export function CancelDialog({
       }}
     >
       <View style={layout.tinted}>
-        {!date && <Text variant="smallStrong">{t('returned.checkingDate')}</Text>}
-        {restored && <DaysReturned dated span={restored} />}
+        {!date && <Text variant="smallStrong">{t('application.checkingDate')}</Text>}
+        {restored && application.kind === 'leave' && <DaysReturned leave={application} givenUp={restored} />}
         {taken > 0 && (
           <Text variant="small" colour={colour.body}>
-            {t('returned.staysUsed', { count: taken })}
+            {t('days.staysUsed', { count: taken })}
           </Text>
         )}
         <Text variant="small" colour={colour.body}>
@@ -91,7 +91,7 @@ export function CancelDialog({
         disabled={isSubmitting || writer.sending}
         multiline
       />
-      {dateMoved && <Notice tone="warning" text={t('returned.dateMoved')} />}
+      {dateMoved && <Notice tone="warning" text={t('application.dateMoved')} />}
       {date?.error ? (
         <>
           <Notice text={failureText(date.error)} />

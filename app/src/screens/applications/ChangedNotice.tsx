@@ -9,26 +9,31 @@ import { space } from '../../theme';
 /**
  * Goes above a record, however far that is scrolled, when it did not end as the person last asked: somebody
  * else changed it, or an earlier try went through. Its form is then gone, so this shows what was typed.
+ * `gone` is true when the application has been deleted, or has moved to another officer.
  */
-export function ChangedNotice({ writer }: { writer: Writer }) {
+export function ChangedNotice({ writer, gone = false }: { writer: Writer; gone?: boolean }) {
   const { t } = useTranslation();
   const draft = useDraft(writer.slot);
-  const refusal = refusalIn(writer.failure);
-  const changed = refusal?.code === 'changed' ? refusal : undefined;
-  if (!changed && !writer.overtaken) return null;
+  const changed = refusalIn(writer.failure)?.code === 'changed';
+  const inDoubt = writer.sending || writer.unconfirmed || writer.overtaken;
+  const undecided = !inDoubt && draft?.decision !== undefined && (changed || gone);
+  if (!changed && !undecided && !writer.overtaken) return null;
 
   const typed = draft?.remarks || draft?.cancelReason;
-  const detail = [
-    changed?.current !== null && t('application.nowStands'),
+  const [text = '', ...detail] = [
+    changed && t('rules.changed'),
+    writer.overtaken && t('earlier.notSent'),
+    undecided && t('approvals.notRecorded'),
+    !gone && t('application.nowStands'),
     typed && t('earlier.typed', { text: typed }),
-  ];
+  ].filter((line): line is string => Boolean(line));
   return (
     <ScrollView style={styles.place} contentContainerStyle={styles.margins}>
       <Notice
         tone="warning"
-        text={t(changed ? 'rules.changed' : 'earlier.notSent')}
-        detail={detail.filter(Boolean).join('\n') || undefined}
-        action={changed ? undefined : { label: t('earlier.drop'), onPress: writer.discard }}
+        text={text}
+        detail={detail.join('\n') || undefined}
+        action={writer.overtaken ? { label: t('earlier.drop'), onPress: writer.discard } : undefined}
       />
     </ScrollView>
   );

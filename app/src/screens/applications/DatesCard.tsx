@@ -1,4 +1,6 @@
 import {
+  allowedDates,
+  type Application,
   checkSubmission,
   type DateRange,
   type LeaveFacts,
@@ -12,30 +14,38 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { errorText } from '../../components/form/rules';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { useLeaveAccount } from '../../store/balances';
-import { daysText, refusalText } from '../../strings/format';
+import { applicationTitle, daysText, rangeText, refusalText } from '../../strings/format';
 import { useStack } from '../routes';
 import { DatesField } from './DatesField';
 import { DayCount } from './DayCount';
 import { explain } from './explain';
 import type { Applicant } from './useApplicant';
 
-export type Dated = { fromDate: string; toDate: string; halfDay?: boolean };
+export type Dated = { fromDate: string; toDate: string; halfDay?: boolean; extends?: string };
 
 interface Props {
   form: UseFormReturn<Dated>;
   applicant: Applicant;
   /** Absent for a tour, and for leave until its type is chosen. */
   leave: LeaveFacts | undefined;
-  /** Once sent, the cache may hold this very application: it is no conflict, and its days are not taken twice. */
-  sent: boolean;
-  /** The server has spoken, or may yet, so the cache's opinion is kept back. */
+  /** The application that this one would extend. */
+  extended: Application | undefined;
+  /** Hides the form's own warning while the server's answer is shown or awaited, since the two could disagree. */
   quiet: boolean;
   children?: ReactNode;
 }
 
 /** The dates, and what they would cost. It warns from the cache; only the server refuses. */
-export function DatesCard({ form, applicant: { today, bookings }, leave, sent, quiet, children }: Props) {
+export function DatesCard({
+  form,
+  applicant: { me, today, bookings },
+  leave,
+  extended,
+  quiet,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useStack();
   const holidays = useLeaveAccount().data?.holidays;
@@ -57,13 +67,17 @@ export function DatesCard({ form, applicant: { today, bookings }, leave, sent, q
   }
 
   const span = values.fromDate && values.toDate ? spanOf(values) : undefined;
-  const warning = span && !quiet && checkSubmission(span, { today, hasOfficer: true, bookings, leave });
+  const service = me.data?.employee;
+  const warning =
+    span && !quiet && checkSubmission(span, { today, service, hasOfficer: true, bookings, leave });
   const { fromDate, toDate, halfDay } = formState.errors;
   return (
     <Card>
       <DatesField
         today={today}
         range={span}
+        allowed={allowedDates(today, service)}
+        extending={extended !== undefined}
         bookings={bookings}
         holidays={holidays}
         lengthText={lengthText}
@@ -71,8 +85,13 @@ export function DatesCard({ form, applicant: { today, bookings }, leave, sent, q
         error={errorText(fromDate ?? toDate ?? halfDay)}
         onChange={setDates}
       />
+      {extended && (
+        <Text variant="smallStrong">
+          {t('form.extends', { title: applicationTitle(extended), dates: rangeText(extended) })}
+        </Text>
+      )}
       {children}
-      <DayCount span={span} leave={leave} sent={sent} today={today} />
+      <DayCount span={span} leave={leave} today={today} />
       {warning && (
         <Notice
           tone="warning"

@@ -9,11 +9,14 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { daysText, rangeText } from '../../strings/format';
 import { colour, space } from '../../theme';
-import { type CalendarProps, RangeCalendar } from './RangeCalendar';
+import type { CalendarFacts } from './CalendarDay';
+import { RangeCalendar } from './RangeCalendar';
 
-interface Props extends Omit<CalendarProps, 'onPick'> {
+interface Props extends Omit<CalendarFacts, 'onPick'> {
   error: string | undefined;
   disabled?: boolean;
+  /** The first day is given, so a tap on a later date sets only the last. */
+  extending?: boolean;
   /** How long some dates would be, where that is not simply their number. */
   lengthText?(range: DateRange): string;
   onChange(range: DateRange): void;
@@ -22,6 +25,7 @@ interface Props extends Omit<CalendarProps, 'onPick'> {
 function RangeDialog({
   range: initial,
   lengthText = (dates) => daysText(countDates(dates)),
+  extending,
   onChange,
   onClose,
   ...calendar
@@ -29,8 +33,12 @@ function RangeDialog({
   const { t } = useTranslation();
   const [range, setRange] = useState(initial);
   const [firstTap, setFirstTap] = useState<IsoDate>();
+  const givenStart =
+    extending && !firstTap && range?.fromDate === initial?.fromDate ? range?.fromDate : undefined;
+  const hint = firstTap ? 'pickLast' : givenStart ? 'pickNewLast' : range ? 'pickAgain' : 'thenLast';
 
   function pick(date: IsoDate) {
+    if (givenStart && date >= givenStart) return setRange({ fromDate: givenStart, toDate: date });
     setRange({ fromDate: earlierOf(date, firstTap ?? date), toDate: laterOf(date, firstTap ?? date) });
     setFirstTap(firstTap ? undefined : date);
   }
@@ -54,7 +62,7 @@ function RangeDialog({
             : t('calendar.pickFirst')}
         </Text>
         <Text variant="small" colour={colour.body}>
-          {t(firstTap ? 'calendar.pickLast' : range ? 'calendar.pickAgain' : 'calendar.thenLast')}
+          {t(`calendar.${hint}`)}
         </Text>
       </View>
       <RangeCalendar {...calendar} range={range} onPick={pick} />

@@ -14,20 +14,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type Figure, Figures } from '../../components/Figures';
 import { Text } from '../../components/Text';
+import { takesText, usableText } from '../../strings/days';
 import { daysText, figureText } from '../../strings/format';
 import { colour } from '../../theme';
-import { takesText, usableText } from './charging';
 
 interface Props {
   span: Span | undefined;
   leave: LeaveFacts | undefined;
-  sent: boolean;
   today: IsoDate;
 }
 
-function figuresOf(span: Span, { leave, sent, today }: Props): Figure[] {
+function figuresOf(span: Span, { leave, today }: Props): Figure[] {
   const days = toDays(lengthOf(span));
-  const years = leave && !sent ? balancesAfter(span, leave) : [];
+  const years = leave ? balancesAfter(span, leave) : [];
   const thisYearOnly = years.every(({ year }) => year === yearOf(today));
   return [
     { value: String(days), caption: t('units.dayWord', { count: days }) },
@@ -49,18 +48,15 @@ function holidaysText({ span, leave }: Props): string {
     : t('form.holidaysDoNotCount');
 }
 
-function balanceTexts({ span, leave, sent, today }: Props): (string | undefined)[] {
+function balanceTexts({ span, leave, today }: Props): (string | undefined)[] {
   if (!leave?.type) return [];
   const { needsBalance, chargedTo, maxDaysPerApplication: count } = leave.type;
   if (!needsBalance)
-    return [t('leave.noBalanceTaken'), count === null ? undefined : t('leave.atMost', { count })];
+    return [t('days.needsNoBalance'), count === null ? undefined : t('leave.atMost', { count })];
   const balances = balancesCharged(leave);
   const { fromDate, toDate } = span ?? { fromDate: today, toDate: today };
-  const touched = sent
-    ? []
-    : balances.filter(({ year }) => year >= yearOf(fromDate) && year <= yearOf(toDate));
-  const other = chargedTo === null ? undefined : balances[0]?.leaveType;
-  return [span && other && takesText(span, other), ...touched.map(usableText)];
+  const touched = balances.filter(({ year }) => year >= yearOf(fromDate) && year <= yearOf(toDate));
+  return [span && chargedTo !== null ? takesText(span, balances) : undefined, ...touched.map(usableText)];
 }
 
 /** The day count, how it comes about and, for leave, what it would leave of each year's balance. */

@@ -1,28 +1,23 @@
-import { chargesByYear, type Span, toDays } from '@employee-records/core';
+import { type LeaveApplication, type Span, yearOf } from '@employee-records/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useBalances } from '../../store/balances';
-import { daysText, leaveTypeText, rangeText } from '../../strings/format';
+import { useToday } from '../../store/hooks';
+import { givingUpLines } from '../../strings/days';
 import { colour } from '../../theme';
 
-/** What giving up a leave, or the rest of one, returns: in all, and to each year of the balance that gave it. */
-export function DaysReturned({ span, dated = false }: { span: Span; dated?: boolean }) {
-  const { t } = useTranslation();
-  const type = useBalances().data?.find(({ leaveTypeCode }) => leaveTypeCode === span.chargedTo)?.leaveType;
-  const charges = chargesByYear(span);
-  if (charges.length === 0) return <Text variant="smallStrong">{t('returned.none')}</Text>;
-
-  const count = toDays(charges.reduce((sum, { tenths }) => sum + tenths, 0));
-  const name = type ? leaveTypeText(type) : span.chargedTo;
+/** What deleting a leave, or cancelling the dates `givenUp`, will return. */
+export function DaysReturned({ leave, givenUp = leave }: { leave: LeaveApplication; givenUp?: Span }) {
+  useTranslation();
+  const [balances, today] = [useBalances().data ?? [], useToday() ?? leave.fromDate];
+  const [promise, ...lines] = givingUpLines(leave, givenUp, balances, yearOf(today));
   return (
     <View>
-      <Text variant="smallStrong">
-        {t(dated ? 'returned.dated' : 'returned.all', { count, dates: rangeText(span) })}
-      </Text>
-      {charges.map(({ year, tenths }) => (
-        <Text key={year} variant="small" colour={colour.body}>
-          {t('returned.toYear', { name, year, days: daysText(toDays(tenths)) })}
+      <Text variant="smallStrong">{promise}</Text>
+      {lines.map((line) => (
+        <Text key={line} variant="small" colour={colour.body}>
+          {line}
         </Text>
       ))}
     </View>

@@ -28,7 +28,7 @@ export function DeleteDialog({ application, writer, onClose }: ActionDialogProps
       <Text variant="strong">
         {t('common.pair', { first: applicationTitle(application), second: rangeText(application) })}
       </Text>
-      {kind === 'leave' && <DaysReturned span={application} />}
+      {application.kind === 'leave' && <DaysReturned leave={application} />}
       <WriteStatus writer={writer} dismissible={false} />
     </Dialog>
   );

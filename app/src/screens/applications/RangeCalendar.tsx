@@ -1,13 +1,4 @@
-import {
-  allowedDates,
-  type DateRange,
-  type Holiday,
-  holidayOn,
-  type IsoDate,
-  isIsoDate,
-  laterOf,
-  plusDays,
-} from '@employee-records/core';
+import { type Holiday, holidayOn, type IsoDate, isIsoDate, laterOf, plusDays } from '@employee-records/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,19 +9,21 @@ import { Text } from '../../components/Text';
 import { monthText, weekdayInitials } from '../../strings/format';
 import { colour, space, typeScale } from '../../theme';
 import { CalendarContext, CalendarDay, type CalendarFacts, marks } from './CalendarDay';
+import { holidayName } from './facts';
 
 /** Each holiday of a month by name, with the days on which it falls. */
 function holidaysIn(month: IsoDate, holidays: readonly Holiday[]): [name: string, days: number[]][] {
   const named = new Map<string, number[]>();
   for (let day = 1; day <= 31; day++) {
     const date = month.slice(0, 8) + String(day).padStart(2, '0');
-    const name = isIsoDate(date) && holidayOn(date, holidays)?.name;
+    const holiday = isIsoDate(date) && holidayOn(date, holidays);
+    const name = holiday && holidayName(holiday);
     if (name) named.set(name, [...(named.get(name) ?? []), day]);
   }
   return [...named];
 }
 
-function Legend({ month, bookings, holidays = [] }: CalendarProps & { month: IsoDate }) {
+function Legend({ month, bookings, holidays = [] }: CalendarFacts & { month: IsoDate }) {
   const { t } = useTranslation();
   const entries = [
     ...(bookings ? [{ mark: marks.booked, text: t('calendar.booked') }] : []),
@@ -53,18 +46,13 @@ function Legend({ month, bookings, holidays = [] }: CalendarProps & { month: Iso
   );
 }
 
-export interface CalendarProps extends Omit<CalendarFacts, 'allowed'> {
-  /** The dates that can be applied for, unless given. */
-  allowed?: DateRange;
-}
-
-export function RangeCalendar(props: CalendarProps) {
+export function RangeCalendar(props: CalendarFacts) {
   const { t } = useTranslation();
-  const { today, range, allowed = allowedDates(today) } = props;
+  const { today, range, allowed } = props;
   const [month, setMonth] = useState(midMonth(laterOf(range?.fromDate ?? today, allowed.fromDate)));
   const turn = (months: number) => setMonth(midMonth(plusDays(month, 30 * months)));
   return (
-    <CalendarContext value={{ ...props, allowed }}>
+    <CalendarContext value={props}>
       <View style={styles.bleed}>
         <View style={layout.row}>
           <IconButton

@@ -1,4 +1,4 @@
-import { type Application, cancelledOnceStarted } from '@employee-records/core';
+import { type Application, cancelledOnceStarted, laterOf } from '@employee-records/core';
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,39 +27,45 @@ export function unusualCancellation(application: Application): string | undefine
 }
 
 /** When it came to its present officer. */
-export const heldSince = ({ reassignedAt, createdAt }: Application) => reassignedAt ?? createdAt;
+const heldSince = ({ createdAt, reassignedAt, forwards }: Application) =>
+  laterOf(reassignedAt ?? createdAt, forwards.at(-1)?.at ?? createdAt);
+
+export const waitingText = (application: Application): string =>
+  t('application.with', { name: application.approver.name, date: dayText(heldSince(application)) });
+
+/** Who approved, rejected or recorded it, once somebody has. */
+export function decidedText(application: Application): string | null {
+  const { status, decidedBy } = application;
+  const deed = orderOf(application) !== null ? 'recorded' : status === 'rejected' ? status : 'approved';
+  return decidedBy && t(`application.${deed}`, { name: decidedBy.name });
+}
+
+const remarksText = (text: string | null) => text && t('application.remarks', { text });
 
 function stopsOf(application: Application): Stop[] {
-  const {
-    status,
-    approver,
-    createdAt,
-    decidedAt,
-    reassignedAt,
-    reassignedBy,
-    cancelledAt,
-    remarks,
-    cancelReason,
-  } = application;
-  const { name } = application.decidedBy ?? approver;
-  const stops: Stop[] = [];
-  if (orderOf(application) !== null) {
-    const title = t('application.recorded', { name });
-    stops.push({ title, at: createdAt, dot: colour.success, note: reasonOf(application) });
-  } else {
-    stops.push({ title: t('application.submitted'), at: createdAt, dot: colour.primary });
-    if (decidedAt) {
-      stops.push({
-        title: t(status === 'rejected' ? 'application.rejected' : 'application.approved', { name }),
-        at: decidedAt,
-        dot: status === 'rejected' ? colour.danger : colour.success,
-        note: remarks && t('application.remarks', { text: remarks }),
-      });
-    }
+  const { status, approver, forwards, remarks, cancelReason } = application;
+  const { createdAt, decidedAt, reassignedAt, reassignedBy, cancelledAt } = application;
+  const recorded = orderOf(application) !== null;
+  const stops: Stop[] = recorded
+    ? []
+    : [{ title: t('application.submitted'), at: createdAt, dot: colour.primary }];
+  for (const { by, to, remarks: said, at } of forwards) {
+    const title = t('application.forwarded', { name: by.name, to: to.name });
+    stops.push({ title, at, dot: colour.primary, note: remarksText(said) });
+  }
+  const decided = decidedText(application);
+  if (decided && decidedAt) {
+    stops.push({
+      title: decided,
+      at: decidedAt,
+      dot: status === 'rejected' ? colour.danger : colour.success,
+      note: recorded ? reasonOf(application) : remarksText(remarks),
+    });
   }
   if (reassignedAt) {
+    const { name } = forwards.find(({ at }) => at > reassignedAt)?.by ?? approver;
     stops.push({
-      title: t('application.reassigned', { name: approver.name }),
+      title: t('application.reassigned', { name }),
       at: reassignedAt,
       dot: colour.primary,
       note: reassignedBy && t('application.doneBy', { name: reassignedBy.name }),
@@ -74,7 +80,7 @@ function stopsOf(application: Application): Stop[] {
     });
   }
   if (status === 'pending') {
-    const title = t('application.waiting', { name });
+    const title = t('application.waiting', { name: approver.name });
     stops.push({ title, at: heldSince(application), dot: colour.warning, ongoing: true });
   }
   return stops.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));

@@ -1,6 +1,7 @@
 import { balancesCharged, type IsoDate, type LeaveFacts, type Refusal, yearOf } from '@employee-records/core';
 import { t } from 'i18next';
 import { helpContact } from '../../strings/department';
+import { daysText, leaveTypeText } from '../../strings/format';
 import type { useStack } from '../routes';
 
 interface Context {
@@ -13,11 +14,18 @@ interface Context {
 export function explain(refusal: Refusal | undefined, { today, leave, navigation }: Context) {
   switch (refusal?.code) {
     case 'insufficient-balance': {
-      const { year } = refusal;
+      const { year, available, inBalance, untilJune } = refusal;
       const balance = leave && balancesCharged(leave).find((held) => held.year === year);
       if (!balance) return { detail: t('balances.noneForYear', { year }) };
-      if (balance.usable < balance.available) return { detail: t('leave.neededLater', { year }) };
-      return year === yearOf(today) ? {} : { detail: t('leave.shortYear', { year }) };
+      const covers = { count: inBalance, type: leaveTypeText(balance.leaveType), days: daysText(available) };
+      const neededLater = balance.usable < balance.available;
+      const lines = [
+        inBalance !== undefined && t('days.covers', covers),
+        untilJune && t('leave.shortUntilJune'),
+        neededLater && t('leave.neededLater', { year }),
+        !neededLater && year !== yearOf(today) && t('leave.shortYear', { year }),
+      ];
+      return { detail: lines.filter(Boolean).join(' ') || undefined };
     }
     case 'no-reporting-officer':
       return { detail: t('form.noOfficerHelp', { contact: helpContact() }) };

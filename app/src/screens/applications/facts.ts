@@ -1,13 +1,28 @@
 import {
   type Application,
   blockedDates,
+  type Brief,
   type DateRange,
   formatDayAndMonth,
+  type Holiday,
+  type IsoDate,
   restoredDates,
 } from '@employee-records/core';
 import { t } from 'i18next';
 import type { Fact } from '../../components/Facts';
+import { takesOwnBalance } from '../../strings/days';
 import { dateLocale, lengthText, rangeText, rupeesText } from '../../strings/format';
+import { inLanguage } from '../../strings/language';
+
+export const holidayName = ({ name, nameHi }: Holiday): string => inLanguage(name, nameHi);
+
+/** `13 Mar, 14 Mar`, or `null` for no dates. */
+export const dateList = (dates: readonly IsoDate[] = []): string | null =>
+  dates.map((date) => formatDayAndMonth(date, dateLocale())).join(', ') || null;
+
+/** A cancelled application is listed only for the dates that were taken. */
+export const briefDates = (brief: Brief): string =>
+  brief.status === 'cancelled' ? t(`${brief.kind}.taken`, { dates: rangeText(brief) }) : rangeText(brief);
 
 /** `null` unless it was cut short. */
 export const takenBeforeCancelling = (application: Application): DateRange | null =>
@@ -27,12 +42,12 @@ function datesNotCharged(application: Application): Fact[] {
   const leave = application.kind === 'leave' ? application : undefined;
   const taken = takenBeforeCancelling(application);
   const restored = taken && restoredDates(application);
-  const free = leave?.freeDates.map((date) => formatDayAndMonth(date, dateLocale()));
+  const fate = leave && takesOwnBalance(leave) ? 'Restored' : 'Cancelled';
   return [
-    [t('application.freeDates'), free?.join(', ') || null],
+    [t('application.freeDates'), dateList(leave?.freeDates)],
     [t('application.datesTaken'), taken && rangeText(taken)],
-    [t(`${application.kind}.datesRestored`), restored && rangeText(restored)],
-    [t('application.daysRestored'), leave?.daysRestored?.toString() ?? null],
+    [t(`application.dates${fate}`), restored && rangeText(restored)],
+    [t(`application.days${fate}`), leave?.daysRestored?.toString() ?? null],
   ];
 }
 

@@ -9,8 +9,8 @@ import {
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
+import { takesOwnBalance, takesText, usableText } from '../../strings/days';
 import { leaveTypeText } from '../../strings/format';
-import { takesText, usableText } from '../applications/charging';
 import { LabelledFigure } from '../balances/LabelledFigure';
 
 /** Says what the figure is already net of: this application, other pending ones, both or neither. */
@@ -38,10 +38,13 @@ export function ApplicantBalance({
       />
     );
 
-  const other = balances.find(({ leaveTypeCode }) => leaveTypeCode !== application.leaveTypeCode)?.leaveType;
+  const fromAnother =
+    balances.length > 0 &&
+    !takesOwnBalance(application) &&
+    ['pending', 'approved'].includes(application.status);
   return (
     <>
-      {other && <Text variant="smallStrong">{takesText(application, other)}</Text>}
+      {fromAnother && <Text variant="smallStrong">{takesText(application, balances)}</Text>}
       {balances.map((balance) => (
         <LabelledFigure key={balance.year} label={labelOf(balance, application)} days={balance.available} />
       ))}

@@ -1,4 +1,4 @@
-import type { Approval, IsoDate } from '@employee-records/core';
+import { type Approval, type IsoDate, officeKey } from '@employee-records/core';
 import { t as translate } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +32,7 @@ function tallyOf(approvals: readonly Approval[]): string {
 function rowsByOffice(approvals: readonly Approval[]): { approval: Approval; office?: Approval[] }[] {
   const offices = new Map<string, Approval[]>();
   for (const approval of [...approvals.filter((one) => !isPending(one)), ...approvals.filter(isPending)]) {
-    const name = approval.applicant.office.toLowerCase();
+    const name = officeKey(approval.applicant.office);
     offices.set(name, [...(offices.get(name) ?? []), approval]);
   }
   return [...offices]
@@ -91,11 +91,7 @@ function Away({ navigation, route, today }: ScreenProps<'Away'> & { today: IsoDa
           ) : null
         }
         ListEmptyComponent={
-          away.data ? (
-            <Placeholder icon="check" title={t('away.nobody')} help={t('away.nobodyHelp')} />
-          ) : (
-            <NotYet source={away} />
-          )
+          away.data ? <Placeholder icon="check" title={t('away.nobody')} /> : <NotYet source={away} />
         }
         renderItem={({ item }) => <Row {...item} />}
       />

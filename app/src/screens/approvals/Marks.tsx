@@ -6,14 +6,15 @@ import { useToday } from '../../store/hooks';
 import { radius, space, tone } from '../../theme';
 import { unusualCancellation } from '../applications/StatusHistory';
 
-/** What an officer should not overlook: that it cannot wait, that the applicant has left, or how it ended. */
-export function Marks({ approval: { application, applicant } }: { approval: Approval }) {
+/** What an officer should not overlook: that it cannot wait or adjoins other leave, that the applicant has left, or how it ended. */
+export function Marks({ approval: { application, applicant, absence } }: { approval: Approval }) {
   const { t } = useTranslation();
   const today = useToday() ?? '';
   const { status, fromDate } = application;
   const marks = [
     status === 'pending' && fromDate === today && t('approvals.startsToday'),
     status === 'pending' && fromDate < today && t('approvals.started'),
+    absence && t('absence.mark'),
     !applicant.active && t('approvals.hasLeft'),
     unusualCancellation(application),
   ].filter((mark) => typeof mark === 'string');

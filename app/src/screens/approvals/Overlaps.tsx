@@ -1,4 +1,4 @@
-import type { Approval, Brief } from '@employee-records/core';
+import { type Approval, type Brief, isSameOffice } from '@employee-records/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,25 +6,13 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
 import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { briefTitle, rangeText } from '../../strings/format';
+import { briefTitle } from '../../strings/format';
 import { colour } from '../../theme';
+import { briefDates } from '../applications/facts';
 import { useStack } from '../routes';
-
-/** How many of the applicant's own office are away on the same dates, or have asked to be. */
-export function OwnOfficeNotice({ approval }: { approval: Approval }) {
-  const { t } = useTranslation();
-  const { approved, pending } = approval.sameOffice;
-  if (approved > 0) {
-    const detail = pending > 0 ? t('approvals.moreAsking', { count: pending }) : undefined;
-    return <Notice tone="warning" text={t('approvals.officeAway', { count: approved })} detail={detail} />;
-  }
-  if (pending > 0) return <Notice tone="warning" text={t('approvals.officeAsking', { count: pending })} />;
-  return <Notice tone="plain" text={t('approvals.officeClear')} />;
-}
 
 function Overlap({ other }: { other: Brief }) {
   const { t } = useTranslation();
@@ -38,13 +26,7 @@ function Overlap({ other }: { other: Brief }) {
       </View>
       <Text variant="small">{t('common.pair', { first: other.applicantCode, second: other.office })}</Text>
       <Text variant="small" colour={colour.body}>
-        {t('common.pair', {
-          first: briefTitle(other),
-          second:
-            other.status === 'cancelled'
-              ? t(`${other.kind}.taken`, { dates: rangeText(other) })
-              : rangeText(other),
-        })}
+        {t('common.pair', { first: briefTitle(other), second: briefDates(other) })}
       </Text>
     </View>
   );
@@ -59,7 +41,7 @@ export function Overlaps({
   const { t } = useTranslation();
   const navigation = useStack();
   const [unfolded, setUnfolded] = useState(false);
-  const own = overlaps.filter(({ office }) => office.toLowerCase() === applicant.office.toLowerCase());
+  const own = overlaps.filter(({ office }) => isSameOffice(office, applicant.office));
   const rest = overlaps.filter((other) => !own.includes(other));
   const unlisted = overlapTotal - overlaps.length;
   const row = (other: Brief) => <Overlap key={other.id} other={other} />;

@@ -20,9 +20,10 @@ import { useCounts } from '../../store/sync/counts';
 import { colour, radius, space } from '../../theme';
 import { UnsettledNotices } from '../applications/Unsettled';
 import { holdingsIn } from '../balances/holdings';
+import { SignInCodesNotice } from '../profile/SignInCodes';
 import type { ScreenProps } from '../routes';
 import { Grid } from './Grid';
-import { DraftTile, NextLeaveTile } from './reminders';
+import { DraftTile, NewsTile, NextLeaveTile } from './reminders';
 import { ApprovalsTile, HoldingTile, LinkTile, WideTile } from './tiles';
 
 const OVERLAP = 48;
@@ -60,7 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const [me, balances, today] = [useMe(), useBalances(), useToday()];
   const leave = useHeldApplications('leave');
   const counts = useCounts();
-  const { employee, isOfficer, isClerk } = me.data ?? {};
+  const { employee, isOfficer, hasApprovals, isClerk } = me.data ?? {};
   const pending = (count: number | undefined) =>
     count === undefined ? undefined : count > 0 ? t('home.ownPending', { count }) : t('home.nonePending');
 
@@ -91,7 +92,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         <View style={[layout.page, styles.cards]}>
           <Holdings />
           <UnsettledNotices />
-          {isOfficer && counts && <ApprovalsTile counts={counts} />}
+          <SignInCodesNotice />
+          {(isOfficer || hasApprovals) && counts && <ApprovalsTile counts={counts} />}
           {isClerk && OfficeScreen && (
             <WideTile
               mark={<Icon name={{ path: mdiOfficeBuilding }} />}
@@ -104,6 +106,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             <DraftTile key={kind} kind={kind} />
           ))}
           <NextLeaveTile />
+          <NewsTile />
           <Grid>
             <LinkTile
               icon="leave"

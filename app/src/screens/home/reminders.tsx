@@ -1,13 +1,13 @@
 import type { Kind } from '@employee-records/core';
-import { mdiPencilOutline } from '@mdi/js';
+import { mdiBellOutline, mdiPencilOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { useHeldApplications } from '../../store/applications';
 import { useDraft } from '../../store/drafts';
-import { useToday } from '../../store/hooks';
+import { useAppSelector, useToday } from '../../store/hooks';
 import { useAttempt } from '../../store/outbox/hooks';
 import { isUnsettled } from '../../store/outbox/slice';
-import { applicationTitle, rangeText } from '../../strings/format';
+import { applicationTitle, momentText, rangeText } from '../../strings/format';
 import { KindIcon } from '../applications/KindIcon';
 import { FORM_ROUTE, useStack } from '../routes';
 import { WideTile } from './tiles';
@@ -45,6 +45,22 @@ export function DraftTile({ kind }: { kind: Kind }) {
       title={t(`${kind}.draft`)}
       caption={t('home.draftHelp')}
       onPress={() => navigation.navigate(FORM_ROUTE[kind])}
+    />
+  );
+}
+
+/** The way back to what the alerts told, once they have gone. */
+export function NewsTile() {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const latest = useAppSelector((state) => state.sync.news[0]);
+  if (!latest) return null;
+  return (
+    <WideTile
+      mark={<Icon name={{ path: mdiBellOutline }} />}
+      title={t('alerts.list')}
+      caption={momentText(latest.at)}
+      onPress={() => navigation.navigate('News')}
     />
   );
 }

@@ -40,15 +40,13 @@ const blank = {
   reason: '',
   leaveAddress: '',
   contact: '',
+  extends: '',
 };
 
-function valuesFrom(earlier: LeaveApplication): typeof blank {
-  const { leaveTypeCode, fromDate, toDate } = earlier;
+function valuesFrom(earlier: LeaveApplication): Partial<typeof blank> {
   const halfDay = earlier.halfDay && earlier.status === 'rejected';
   return {
-    leaveTypeCode,
-    fromDate,
-    toDate,
+    leaveTypeCode: earlier.leaveTypeCode,
     halfDay,
     half: (halfDay && earlier.half) || '',
     reason: earlier.orderNumber === null ? earlier.reason : '',
@@ -81,7 +79,7 @@ function LeaveForm({
   const draft = useDraftForm({
     slot: 'leave',
     blank,
-    preset: followed ? valuesFrom(followed) : tapped,
+    preset: followed ? { ...valuesFrom(followed.earlier), ...followed.start } : tapped,
     onPresetUsed: () => navigation.setParams({ type: undefined, follows: undefined }),
     // A draft may name a type that has since been retired. The form then shows none, so it sends none.
     parse: (values) =>

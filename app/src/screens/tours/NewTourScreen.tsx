@@ -4,6 +4,7 @@ import {
   type TourApplication,
   tourSubmission,
   TRAVEL_MODES,
+  withLatinDigits,
 } from '@employee-records/core';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -14,20 +15,28 @@ import { ApplicationForm } from '../applications/ApplicationForm';
 import { useFollowed } from '../applications/FollowUp';
 import type { ScreenProps } from '../routes';
 
-const blank = { destination: '', purpose: '', fromDate: '', toDate: '', mode: '', estimatedCost: '' };
+const blank = {
+  destination: '',
+  purpose: '',
+  fromDate: '',
+  toDate: '',
+  mode: '',
+  estimatedCost: '',
+  extends: '',
+};
 
 /** Blank is no estimate. Commas may group the digits; anything else is a number that the schema refuses. */
 function rupeesIn(typed: string): number | null {
-  const text = typed.trim();
+  const text = withLatinDigits(typed.trim());
   if (text === '') return null;
   return /^(\d+|\d{1,3}(,\d{2,3})*,\d{3})$/.test(text) ? Number(text.replaceAll(',', '')) : -1;
 }
 
-function valuesFrom(earlier: TourApplication): typeof blank {
-  const { destination, purpose, fromDate, toDate, mode } = earlier;
+function valuesFrom(earlier: TourApplication): Partial<typeof blank> {
+  const { destination, purpose, mode } = earlier;
   // The cost of a tour that is being extended has been approved already.
   const cost = earlier.status === 'rejected' ? earlier.estimatedCost : null;
-  return { destination, purpose, fromDate, toDate, mode, estimatedCost: cost?.toString() ?? '' };
+  return { destination, purpose, mode, estimatedCost: cost?.toString() ?? '' };
 }
 
 export function NewTourScreen({ navigation, route: { params } }: ScreenProps<'NewTour'>) {
@@ -36,7 +45,7 @@ export function NewTourScreen({ navigation, route: { params } }: ScreenProps<'Ne
   const draft = useDraftForm({
     slot: 'tour',
     blank,
-    preset: followed && valuesFrom(followed),
+    preset: followed && { ...valuesFrom(followed.earlier), ...followed.start },
     onPresetUsed: () => navigation.setParams({ follows: undefined }),
     parse: (values) =>
       parseFields(tourSubmission, { ...values, estimatedCost: rupeesIn(values.estimatedCost) }),

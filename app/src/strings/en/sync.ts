@@ -19,6 +19,8 @@ export const sync = {
     safeToRetry: 'If you try again, it will not be done twice.',
     dismiss: 'Do not try again',
     storage: 'This device could not save your sign-in. Free some space, then try again.',
+    blocked:
+      'This browser does not let the app store anything. Allow cookies and site data for this site in its settings, then try again.',
     notSaved: 'Your draft could not be saved on this phone. Free some space.',
   },
   writes: {
@@ -61,10 +63,9 @@ export const sync = {
   },
   outcome: {
     submitted: 'Sent to {{name}}: {{subject}}.',
+    leaveCancelled: 'Leave cancelled. {{days}}.',
+    forwarded: 'Forwarded to {{name}}: {{subject}}.',
     tourCancelled: 'Tour cancelled.',
-    leaveCancelled: 'Leave cancelled.',
-    restored_one: 'Leave cancelled. {{count}} day restored.',
-    restored_other: 'Leave cancelled. {{count}} days restored.',
     approved: 'Approved: {{subject}}. {{name}} will be told.',
     rejected: 'Rejected: {{subject}}. {{name}} will be told.',
     applicant: 'The applicant',
@@ -89,18 +90,6 @@ export const sync = {
     goOn: 'Go on with draft',
     startAnew: 'Start anew',
   },
-  returned: {
-    all_one: '{{count}} day returns to your balance.',
-    all_other: '{{count}} days return to your balance.',
-    dated_one: '{{count}} day returns to your balance ({{dates}}).',
-    dated_other: '{{count}} days return to your balance ({{dates}}).',
-    toYear: '{{name}} for {{year}} gets {{days}}.',
-    none: 'No days return, since none were charged for these dates.',
-    staysUsed_one: '{{count}} day already taken stays used.',
-    staysUsed_other: '{{count}} days already taken stay used.',
-    checkingDate: 'Checking today’s date…',
-    dateMoved: 'The date has just changed, so nothing was sent. Read this again before you confirm.',
-  },
   alerts: {
     channel: 'Applications',
     leave: {
@@ -119,7 +108,10 @@ export const sync = {
       cancelledByApplicant: '{{name}} cancelled tour',
       changedByOffice: 'The office corrected a tour for {{name}}',
     },
+    forwarded: 'Your application was forwarded to {{officer}}',
+    moved: 'The application of {{name}} is now with {{officer}}',
     counted: {
+      moved: '{{count}} now with {{officer}}',
       pending_one: '{{count}} new',
       pending_other: '{{count}} new',
       approved: '{{count}} approved',

@@ -21,6 +21,8 @@ export const sync: Translation<typeof english> = {
     safeToRetry: 'फिर कोशिश करने पर यह दो बार दर्ज नहीं होगा।',
     dismiss: 'फिर कोशिश न करें',
     storage: 'इस डिवाइस पर आपका साइन इन सहेजा नहीं जा सका। कुछ जगह खाली करके फिर कोशिश करें।',
+    blocked:
+      'यह ब्राउज़र ऐप को कुछ भी सहेजने नहीं दे रहा। इसकी सेटिंग में इस साइट के लिए कुकी और साइट डेटा की अनुमति दें, फिर दोबारा कोशिश करें।',
     notSaved: 'आपका मसौदा इस फ़ोन पर सहेजा नहीं जा सका। कुछ जगह खाली करें।',
   },
   writes: {
@@ -63,10 +65,9 @@ export const sync: Translation<typeof english> = {
   },
   outcome: {
     submitted: '{{name}} को भेजा गया: {{subject}}।',
+    leaveCancelled: 'अवकाश रद्द हो गया। {{days}}।',
+    forwarded: '{{name}} को अग्रेषित: {{subject}}।',
     tourCancelled: 'दौरा रद्द हो गया।',
-    leaveCancelled: 'अवकाश रद्द हो गया।',
-    restored_one: 'अवकाश रद्द हो गया। {{count}} दिन वापस जुड़ा।',
-    restored_other: 'अवकाश रद्द हो गया। {{count}} दिन वापस जुड़े।',
     approved: 'स्वीकृत: {{subject}}। {{name}} को सूचना दी जाएगी।',
     rejected: 'अस्वीकृत: {{subject}}। {{name}} को सूचना दी जाएगी।',
     applicant: 'आवेदक',
@@ -91,18 +92,6 @@ export const sync: Translation<typeof english> = {
     goOn: 'मसौदा जारी रखें',
     startAnew: 'नया शुरू करें',
   },
-  returned: {
-    all_one: 'आपके शेष में {{count}} दिन वापस जुड़ेगा।',
-    all_other: 'आपके शेष में {{count}} दिन वापस जुड़ेंगे।',
-    dated_one: 'आपके शेष में {{count}} दिन वापस जुड़ेगा ({{dates}})।',
-    dated_other: 'आपके शेष में {{count}} दिन वापस जुड़ेंगे ({{dates}})।',
-    toYear: '{{year}} के {{name}} में {{days}} की वापसी होगी।',
-    none: 'इन तारीखों के लिए कोई दिन नहीं कटा था, इसलिए कोई दिन वापस नहीं जुड़ेगा।',
-    staysUsed_one: 'लिया जा चुका {{count}} दिन वापस नहीं जुड़ेगा।',
-    staysUsed_other: 'लिए जा चुके {{count}} दिन वापस नहीं जुड़ेंगे।',
-    checkingDate: 'आज की तारीख जाँची जा रही है…',
-    dateMoved: 'तारीख अभी बदली है, इसलिए कुछ नहीं भेजा गया। पुष्टि करने से पहले इसे फिर पढ़ें।',
-  },
   alerts: {
     channel: 'आवेदन',
     leave: {
@@ -121,7 +110,10 @@ export const sync: Translation<typeof english> = {
       cancelledByApplicant: '{{name}} ने दौरा रद्द किया',
       changedByOffice: 'कार्यालय ने {{name}} के दौरे में संशोधन किया',
     },
+    forwarded: 'आपका आवेदन {{officer}} को अग्रेषित हुआ',
+    moved: '{{name}} का आवेदन अब {{officer}} के पास है',
     counted: {
+      moved: '{{count}} अब {{officer}} के पास',
       pending_one: '{{count}} नया',
       pending_other: '{{count}} नए',
       approved: '{{count}} स्वीकृत',
