@@ -1,25 +1,15 @@
-import type { Section, ServiceBookEntry } from '@employee-records/core';
-import { callerQuery, readAsCaller } from '../accounts/caller.js';
-import type { Context } from '../context.js';
-import { isoInstant, selectList } from '../database/json.js';
+import type { Section } from '@employee-records/core';
+import { type Caller, callerRead } from '../accounts/caller.js';
+import type { Queryable } from '../database/database.js';
+import { selectList } from '../database/json.js';
 import { version } from '../package.js';
 import { Refused } from '../refused.js';
+import { entryFields } from './entry.js';
+import { historyDigest, historyPage, type Reader } from './history.js';
+import { hasBookClerk, ownQueries, queriesDigest } from './queries.js';
 import { entryBytes, LARGEST_BOOK_BYTES } from './size.js';
 
-const fields = selectList({
-  id: 'b.id',
-  employeeId: 'b.employee_id',
-  section: 'b.section',
-  title: 'b.title',
-  fromDate: 'b.from_date',
-  fromPrecision: 'b.from_precision',
-  toDate: 'b.to_date',
-  toPrecision: 'b.to_precision',
-  details: 'b.details',
-  updatedAt: isoInstant('b.updated_at'),
-} satisfies Record<keyof ServiceBookEntry, string>);
-
-const askedFor = 'b.employee_id = caller.id and ($3::text is null or b.section = $3)';
+const askedFor = 'b.employee_id = caller.id and ($section::text is null or b.section = $section)';
 
 /** A running total stops at the limit, however far past it the book goes. */
 const tooLarge = `exists (
@@ -33,39 +23,56 @@ const tooLarge = `exists (
  * move integer-like keys to the front and respell numbers.
  */
 const items = `array_to_json(array(
-  select entry from service_book_entries b cross join lateral (select ${fields}) entry
+  select entry from service_book_entries b cross join lateral (select ${selectList(entryFields('b'))}) entry
   where ${askedFor}
   order by coalesce(b.from_date, b.to_date) desc nulls last, b.updated_at desc, b.write_order))::text`;
 
-/** The tag names the release, since another may word the same entries differently. */
-const bookStatement = callerQuery(`
-  select tag, unchanged, case when unchanged then null when ${tooLarge} then null else ${items} end as items
-  from caller
-  cross join lateral (
-    select '"' || concat_ws('-', '${version}', $3::text, to_hex(bit_xor(b.digest))) || '"' as tag
-    from service_book_entries b where b.employee_id = caller.id
-  ) book
-  cross join lateral (select $4::text = '*' or strpos($4, tag) > 0 as unchanged) held`);
+const canReport = hasBookClerk('caller.id');
 
-interface Book {
-  etag: string;
-  /** The entries as a JSON array, or `null` when the caller's copy is still right. */
-  items: string | null;
+/** Names the release, since another may word the same entries differently. */
+const tag = `'"' || concat_ws('-', '${version}', $section::text, to_hex(hashtextextended(row(
+  (select bit_xor(digest) from service_book_entries where employee_id = caller.id),
+  ${historyDigest}, ${queriesDigest}, ${canReport})::text, 0))) || '"'`;
+
+const readTag = callerRead<{ tag: string }>(`select ${tag} as tag from caller`);
+
+const contents = (reader: Reader) =>
+  callerRead<{ tag: string; items: string | null; rest: string | null }>(`
+    select ${tag} as tag, case when not ${tooLarge} then ${items} end as items,
+      case when $section is null then
+        format(',"history":%s,"queries":%s,"canReport":%s',
+          (select items from (${historyPage(reader)}) page), ${ownQueries}, ${canReport}::text)
+      end as rest
+    from caller`);
+
+const readContents = { owner: contents('owner'), clerk: contents('clerk') };
+
+interface Request {
+  reader: Reader;
+  section?: Section;
+  ifNoneMatch?: string;
 }
 
+interface Book {
+  /** Weak, because compression changes the bytes. */
+  etag: string;
+  /** The reply as JSON text, or `null` when the reader's copy is still right. */
+  json: string | null;
+}
+
+/** The whole book comes with its history and its owner's reports, so that one call keeps a phone up to date. */
 export async function readBook(
-  context: Context,
-  accessToken: string,
-  section: Section | undefined,
-  ifNoneMatch = '',
+  database: Queryable,
+  caller: Caller,
+  { reader, section, ifNoneMatch }: Request,
 ): Promise<Book> {
-  const [book] = await readAsCaller<{ tag: string; unchanged: boolean; items: string | null }>(
-    context,
-    accessToken,
-    bookStatement,
-    [section ?? null, ifNoneMatch],
-  );
-  if (book.items === null && !book.unchanged) throw new Refused({ code: 'book-too-large' });
-  // Weak, because compression changes the bytes.
-  return { etag: `W/${book.tag}`, items: book.items };
+  const values = { section: section ?? null };
+  if (ifNoneMatch) {
+    const [present] = await readTag(database, caller, values);
+    if (ifNoneMatch === '*' || ifNoneMatch.includes(present.tag))
+      return { etag: `W/${present.tag}`, json: null };
+  }
+  const [book] = await readContents[reader](database, caller, values);
+  if (book.items === null) throw new Refused({ code: 'book-too-large' });
+  return { etag: `W/${book.tag}`, json: `{"items":${book.items}${book.rest ?? ''}}` };
 }

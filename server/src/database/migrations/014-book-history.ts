@@ -56,6 +56,7 @@ create table service_book_queries (
   check (num_nulls(outcome, closed_by, closed_at) in (0, 3))
 );
 create index service_book_queries_open on service_book_queries (write_order) where outcome is null;
+create index clerks_of_books on clerks (under_id) where books;
 
 -- Details, whatever their order and spacing. A direct writer can store JSON that jsonb cannot hold (a NUL, half a
 -- surrogate pair, a vast exponent), and that is compared as text.
