@@ -66,6 +66,72 @@ describeOnBoth('service-book rows', (context) => {
     ).toEqual([{ day: '2027-01-01' }, { day: '2027-02-01' }]);
   });
 
+  test('a correction changes the details that it gives, whatever their case, and keeps the rest as stored', async () => {
+    await sql(
+      `update service_book_entries set details = '{"Pay": 100.50, "2019": [1], "Office": "Almora"}' where title = 'Clerk'`,
+    );
+    const row = (cells: string) => ({
+      'a.csv': lines(`${BOOK},OFFICE,Pay,Order`, `007,service,Clerk,2016-07-18,,${cells}`),
+    });
+    expect(await load(row('Almora,100.50,'))).toMatchObject({ changed: 0, unchanged: 1 });
+    expect(await load(row('Ranikhet,,4/2016'), { overwrite: true })).toMatchObject({ changed: 1 });
+    expect((await entries())[0]).toEqual([
+      'Clerk',
+      '2021-08-31',
+      '{"Pay":100.50,"2019":[1],"Office":"Ranikhet","Order":"4/2016"}',
+    ]);
+    await load({ ...row('Ranikhet,,'), ...book(ASSISTANT) }, { replace: true });
+    expect((await entries())[0]).toEqual(['Clerk', null, '{"OFFICE":"Ranikhet"}']);
+  });
+
+  test('a second daughter stops the import, and --add-entries adds her once', async () => {
+    await load(book('007,family,Daughter,,,Asha,'));
+    const second = book('007,family,Daughter,,,Usha,');
+    expect(await refuse(second)).toMatchObject([cause(/--overwrite.*--add-entries/)]);
+    expect(await load(second, { addEntries: true, overwrite: true })).toMatchObject({ added: 1, changed: 0 });
+    expect(await load(second, { addEntries: true })).toMatchObject({ added: 0, unchanged: 1 });
+    expect(await sql('select from service_book_history')).toEqual([]);
+  });
+
+  test('each row corrects the entry that it is most like, in whatever order', async () => {
+    await load(book('007,family,Daughter,,,Asha,1', '007,family,Daughter,,,Usha,2'));
+    const rows = book(
+      '007,family,Daughter,,,Nisha,5',
+      '007,family,Daughter,,,Usha,4',
+      '007,family,Daughter,,,Asha,3',
+    );
+    expect(await load(rows, { overwrite: true })).toMatchObject({ added: 1, changed: 2 });
+    expect((await entries()).slice(0, 3).map((entry) => entry[2])).toEqual([
+      '{"Office":"Asha","Pay":"3"}',
+      '{"Office":"Usha","Pay":"4"}',
+      '{"Office":"Nisha","Pay":"5"}',
+    ]);
+  });
+
+  test("a row with a stored entry's order number, and its title or its date, is added and named", async () => {
+    const orders = (...rows: string[]) => ({
+      'a.csv': lines(`${BOOK},Order No.`, ...rows.map((row) => `007,joining,${row}`)),
+    });
+    await load(
+      orders(
+        'Transfer,2012-04-01,,E/1/2012',
+        'Joined,2016-07-18,,E/2/2016',
+        'Confirmed,2018-07-18,,E/3/2018',
+      ),
+    );
+    const report = await load(
+      orders(
+        'Transfer,2012-04-11,,e/1/2012',
+        'Joining,2016-07-18,,E/2/2016',
+        'Pay fixed,2018-08-01,,E/3/2018',
+      ),
+    );
+    expect(report.added).toBe(3);
+    expect(report.noteDetails).toMatchObject([
+      { code: 'alike-entries', values: { rows: ['007 Joining', '007 Transfer'] } },
+    ]);
+  });
+
   test('a row is no correction when the files also repeat the stored entry', async () => {
     expect(await load(book(CLERK, CLERK.replace('100', '150')))).toMatchObject({
       added: 1,
@@ -102,7 +168,7 @@ describeOnBoth('service-book rows', (context) => {
       '007,service,Clerk,2016-07-18,Ranikhet',
     );
     await load({ 'a.csv': withoutEnd }, { overwrite: true });
-    expect((await entries())[0]).toEqual(['Clerk', '2021-08-31', '{"Office":"Ranikhet"}']);
+    expect((await entries())[0]).toEqual(['Clerk', '2021-08-31', '{"Office":"Ranikhet","Pay":"100"}']);
   });
 
   test("--replace makes the named sections equal to the files, and leaves others' and other sections", async () => {

@@ -64,6 +64,26 @@ describeOnBoth('finished leave and tours', (context) => {
       expect(cellsOf(await book(), 'fromDate')).toEqual(['2027-02-01', '2027-01-04']);
     });
 
+    test('leave out casual leave, unless its type says otherwise', async () => {
+      await record('meera', leave('2027-01-04', '2027-01-05', { leaveTypeCode: 'CL' }));
+      await record('meera', leave('2027-02-01'));
+      await sql(`update leave_types set counts_holidays = false, enters_book = true where code = 'EL'`);
+      await expectToEnter({ added: 1 });
+      await sql(`update leave_types set enters_book = true where code = 'CL'`);
+      await expectToEnter({ added: 1 });
+      expect(cellsOf(await book(), 'title')).toEqual(['Earned Leave', 'Casual Leave']);
+    });
+
+    test('stop at the last day of service', async () => {
+      await record('meera', leave('2027-01-04', '2027-01-13'));
+      await record('meera', leave('2027-02-01'));
+      await sql(`update employees set left_on = '2027-01-06' where employee_code = 'meera'`);
+      expect(await enter()).toMatchObject({ added: 1 });
+      expect(await sql(`select to_date, details ->> 'Days' as days from service_book_entries`)).toEqual([
+        { to_date: '2027-01-06', days: '3' },
+      ]);
+    });
+
     test('follow later corrections', async () => {
       const recorded = await record('meera', leave('2027-01-04', '2027-01-13'));
       await expectToEnter({ added: 1 });

@@ -10,7 +10,8 @@ export function measureBooks(load: Load): Promise<void> {
   return createTempTable(
     load,
     'named_books',
-    `select k.key, k.id, k.employee_code, named.place, named.given, named.given_bytes, book.*
+    `select k.key, k.id, k.employee_code, named.place, named.given, named.given_bytes, book.*,
+       exists (select from service_book_history where employee_id = k.id and changed_by is not null) as changed_by_clerk
      from (
        select upper(employee_code) as key, min(place) as place, count(*) as given, sum(${entryBytes('s')}) as given_bytes
        from staged_entries s group by 1
@@ -54,8 +55,8 @@ export async function reportOversizedBooks(load: Load): Promise<void> {
     `select k.place, k.employee_code, k.stored + sum(change.entries), k.stored_bytes + sum(change.bytes)
      from named_books k join (
        select upper(employee_code), 1, ${entryBytes('s')} from ${newRows}
-       union all select employee_code, 0, octet_length(details) - octet_length(stored_details) from corrections
-       union all select employee_code, -1, -bytes from removals
+       union all select employee_code, 0, growth from corrections
+       union all select employee_code, -1, -${entryBytes('r')} from removals r
      ) change (key, entries, bytes) using (key)
      where ${mayBe} group by 1, 2, k.stored, k.stored_bytes
      having sum(change.entries) > 0 or sum(change.bytes) > 0`,

@@ -1,56 +1,52 @@
-import { APPLICATION_NUMBER } from './columns.js';
-import { countRows, createTempTable, ROWS_PER_PART, type Load } from '../load.js';
+// Finds the staged rows that change nothing, and the stored entries that they stand for.
+import { message } from '@employee-records/core/import-messages';
+import { countRows, createTempTable, firstFewOf, type Load, note, ROWS_PER_PART } from '../load.js';
+import { detailValues } from './details.js';
+import { replacesBooks } from './options.js';
 
-/** A clerk cannot see a book, and so never removes anything from one. */
-export const replacesBooks = ({ options }: Load): boolean => Boolean(options.replace && !options.clerk);
+const titleOf = (row: string) => `upper(${row}.employee_code), ${row}.section, ${row}.title`;
 
-/** Joins and groups need plain equality, which null would fail. */
-const dateOf = (column: string) => `coalesce(${column}, 'infinity')`;
+/** What a correction shares with the entry that it corrects. Joins need plain equality, which null would fail. */
+export const keyOf = (row: string): string => `${titleOf(row)}, coalesce(${row}.from_date, 'infinity')`;
 
-/** What a correction shares with the entry that it corrects, in a staged or a stored row. */
-const keyOf = (row: string) =>
-  `upper(${row}.employee_code), ${row}.section, ${row}.title, ${dateOf(`${row}.from_date`)}`;
+export const isEntry = (one: string, other: string): string =>
+  `(${one}.employee_id, ${one}.write_order) = (${other}.employee_id, ${other}.write_order)`;
 
-/** A direct writer can store JSON that `jsonb` cannot hold: a NUL, half a surrogate pair, a vast exponent. */
-const BEYOND_JSONB = String.raw`\\u(0000|d[89a-f])|\de[+-]?\d{4}`;
-
-/** Details, whatever their order and spacing. */
-const meaningOf = (row: string) =>
-  `case when ${row}.details ~* '${BEYOND_JSONB}' then to_jsonb(${row}.details) else ${row}.details::jsonb end`;
-
-/** Read as text, for the same reason. Null for an entry that no export made. */
-export const applicationNumberOf = (row: string): string =>
-  `substring(${row}.details from '"${APPLICATION_NUMBER}" ?: ?"([^"]*)"')`;
-
-/** Leave that was withdrawn and then recorded again from the same date is two entries. */
-const mayBeOneApplication = (one: string, other: string) =>
-  `(${applicationNumberOf(one)} <> ${applicationNumberOf(other)}) is not true`;
-
-const sameKey = `(${keyOf('s')}) = (${keyOf('b')})`;
-const sameTitle = `(upper(s.employee_code), s.section, s.title) = (upper(b.employee_code), b.section, b.title)`;
-
-/** SQL that is true for a staged row whose file has no such column. */
-function lacksColumn(load: Load, row: string, name: string): string {
-  const parts = load.sheets
-    .filter(({ table, columns }) => table === 'entries' && !(name in columns))
-    .map(({ part }) => part);
-  return parts.length === 0 ? 'false' : `${row}.place / ${ROWS_PER_PART} in (${parts.join(', ')})`;
-}
+/** The columns of `stored_entries`, from a book `k` and its entry `b`. */
+export const STORED_COLUMNS = `b.employee_id, b.write_order, b.id, b.digest, k.key as employee_code, b.section, b.title,
+  b.from_date, b.to_date, b.from_precision, b.to_precision, b.details::text`;
 
 /** Staged rows that are neither a stored entry nor a repeat of an earlier row. */
-export const freshRows = `(
+const freshRows = `(
   select * from staged_entries s
   where not exists (select from repeated_rows r where r.place = s.place)
     and not exists (select from matched_entries m where m.place = s.place))`;
 
 /** Fresh rows that correct nothing, as `s`. */
-export const newRows = `${freshRows} s where not exists (select from corrections c where c.place = s.place)`;
+export const newRows = `${freshRows} s
+  where not exists (select from likenesses l where l.place = s.place and l.answer is distinct from 'another')`;
 
 /** Stored entries that the files do not repeat. */
 export const unmatchedEntries = `(
-  select * from stored_entries b
-  where not exists (
-    select from matched_entries m where (m.employee_id, m.write_order) = (b.employee_id, b.write_order)))`;
+  select * from stored_entries b where not exists (select from matched_entries m where ${isEntry('m', 'b')}))`;
+
+/** SQL that is true for a staged row `s` whose file has no such column. */
+function lacksColumn(load: Load, name: string): string {
+  const parts = load.sheets.flatMap(({ table, columns, part }) =>
+    table === 'entries' && !(name in columns) ? [part] : [],
+  );
+  return parts.length === 0 ? 'false' : `s.place / ${ROWS_PER_PART} in (${parts.join(', ')})`;
+}
+
+/** SQL that is true for a staged row `s` that leaves the end date as it is. An empty cell clears it only outright. */
+export function keepsEndDate(load: Load): string {
+  return replacesBooks(load) || load.options.entryForm?.entry
+    ? lacksColumn(load, 'to_date')
+    : 's.to_date is null';
+}
+
+const sameDates = (load: Load) => `(${lacksColumn(load, 'from_date')} or s.from_precision = b.from_precision)
+  and (${keepsEndDate(load)} or (s.to_date, s.to_precision) is not distinct from (b.to_date, b.to_precision))`;
 
 /** Makes `repeated_rows`. Details are only parsed for the few rows that share a key. */
 export function findRepeatedRows(load: Load): Promise<void> {
@@ -59,76 +55,94 @@ export function findRepeatedRows(load: Load): Promise<void> {
     load,
     'repeated_rows',
     `select place from (
-       select place,
-         row_number() over (partition by ${keyOf('s')}, s.to_date, s.from_precision, s.to_precision, ${meaningOf('s')} order by place) as turn
+       select place, row_number() over (
+         partition by ${keyOf('s')}, s.to_date, s.from_precision, s.to_precision, meaning_of_details(s.details)
+         order by place) as turn
        from staged_entries s
        where ${digest('s')} in (select ${digest('t')} from staged_entries t group by 1 having count(*) > 1)
      ) numbered where turn > 1`,
   );
 }
 
-/** Makes `matched_entries`, which pairs staged rows with the stored entries that are identical to them. */
+/** Equal to the files means one copy of each row, so `replace` leaves any other copies unmatched. */
+const matches = (load: Load, pairs: string) =>
+  replacesBooks(load)
+    ? `select distinct on (s.place, b.from_date, b.to_date) s.place, b.employee_id, b.write_order from ${pairs}
+       order by s.place, b.from_date, b.to_date, b.write_order`
+    : `select s.place, b.employee_id, b.write_order from ${pairs}`;
+
+/** SQL for the matches of `unmatched_rows` with entries that already say all that they say, or with `replace` just that. */
+function rowsSaidBy(load: Load, entries: string): string {
+  const said = (row: string) =>
+    replacesBooks(load) ? `meaning_of_details(${row}.details)` : detailValues(`${row}.details`);
+  const saysIt = `b.said ${replacesBooks(load) ? '=' : '@>'} s.said`;
+  const sharing = (key: (row: string) => string, rows: string) => `(
+    with s as materialized (
+      select *, ${said('s')} as said from unmatched_rows s where ${rows} and (${key('s')}) in (select ${key('b')} from ${entries} b)),
+    b as materialized (select *, ${said('b')} as said from ${entries} b where (${key('b')}) in (select ${key('s')} from s))
+    ${matches(load, `s join b on (${key('s')}) = (${key('b')}) and ${sameDates(load)} and ${saysIt}`)})`;
+  const undated = lacksColumn(load, 'from_date');
+  return `${sharing(keyOf, `not ${undated}`)} union all ${sharing(titleOf, undated)}`;
+}
+
+function settle(load: Load, found: string): Promise<void> {
+  return load.transaction.script(`
+    with found as (insert into matched_entries ${found} returning place)
+    delete from unmatched_rows where place in (table found);
+    analyze matched_entries, unmatched_rows`);
+}
+
+/** An old file must not undo a clerk's work. Its row stands for the entry as she left it, if she left one. */
+async function passOverWhatClerksChanged(load: Load): Promise<void> {
+  await createTempTable(
+    load,
+    'superseded_entries',
+    `select h.employee_id, b.write_order, k.key as employee_code, h.section, h.title, h.from_date, h.to_date,
+       h.from_precision, h.to_precision, h.details::text
+     from named_books k join service_book_history h on h.employee_id = k.id and h.changed_by is not null
+     left join lateral (
+       select write_order from service_book_entries where (employee_id, id) = (h.employee_id, h.entry_id) limit 1) b on true
+     where k.changed_by_clerk`,
+  );
+  await createTempTable(load, 'superseded_rows', rowsSaidBy(load, 'superseded_entries'));
+  const rows = await nameRows(load, 'superseded_rows');
+  if (rows.length === 0) return;
+  note(load, message('superseded-entries', { rows }));
+  await settle(load, 'table superseded_rows');
+}
+
+/** The first few staged rows with a place in a relation, by their own code and title. */
+export const nameRows = (load: Load, places: string): Promise<string[]> =>
+  firstFewOf(
+    load,
+    `select employee_code || ' ' || title from staged_entries where place in (select place from ${places})`,
+  );
+
+/**
+ * Makes `matched_entries`, which pairs the rows that change nothing with their entries, and `unmatched_rows`, which
+ * are the others for books that hold or held anything.
+ */
 export async function matchStoredEntries(load: Load): Promise<void> {
+  const { entryForm } = load.options;
+  // The cheap comparison of text settles nearly every row.
+  const sameText = `staged_entries s join stored_entries b
+    on ${!entryForm?.entry} and exists (select from stored_entries)
+      and (${keyOf('s')}) = (${keyOf('b')}) and s.details = b.details and ${sameDates(load)}`;
   await createTempTable(
     load,
     'matched_entries',
-    `select 0::bigint as place, employee_id, write_order from stored_entries limit 0`,
+    `(${matches(load, sameText)}) union all
+     select place, employee_id, entered_as from finished_rows where as_exported and entered_as is not null and not corrected`,
   );
-  if ((await countRows(load, 'stored_entries')) === 0) return;
-
-  const sameDates = `(${lacksColumn(load, 's', 'from_date')} or s.from_precision = b.from_precision)
-    and (${lacksColumn(load, 's', 'to_date')} or (s.to_date, s.to_precision) is not distinct from (b.to_date, b.to_precision))`;
-  const sameMeaning = `${meaningOf('s')} = ${meaningOf('b')}`;
-  // The cheap comparison of text settles nearly every row, and leaves few for the other two.
-  const passes = [
-    `staged_entries s join stored_entries b on ${sameKey} and s.details = b.details`,
-    `${freshRows} s join stored_entries b on ${sameKey} and ${sameMeaning}`,
-    `${freshRows} s join stored_entries b on ${lacksColumn(load, 's', 'from_date')} and ${sameTitle} and ${sameMeaning}`,
-  ];
-  // Equal to the files means one copy of each row, so `replace` leaves any other copies unmatched.
-  const oneCopy = replacesBooks(load) ? 'distinct on (s.place, b.from_date, b.to_date)' : '';
-  const firstCopy = oneCopy && 'order by s.place, b.from_date, b.to_date, b.write_order';
-  for (const pairs of passes) {
-    await load.transaction.script(`
-      insert into matched_entries
-      select ${oneCopy} s.place, b.employee_id, b.write_order from ${pairs} and ${sameDates} ${firstCopy};
-      analyze matched_entries`);
-  }
-}
-
-/** Makes `rows_with_stored_keys`: the staged rows that could repeat or correct an entry, whatever their details. */
-export function findRowsWithStoredKeys(load: Load): Promise<void> {
-  const rowsWhere = (condition: string) =>
-    `select place from staged_entries s
-     where exists (select from stored_entries b where ${condition} and ${mayBeOneApplication('s', 'b')})`;
-  return createTempTable(
+  const anyToCompare = (await countRows(load, 'named_books where stored > 0 or changed_by_clerk')) > 0;
+  await createTempTable(
     load,
-    'rows_with_stored_keys',
-    `${rowsWhere(sameKey)} union ${rowsWhere(sameTitle)} and ${lacksColumn(load, 's', 'from_date')}`,
+    'unmatched_rows',
+    `select * from ${freshRows} s
+     where ${anyToCompare} and upper(employee_code) in (select key from named_books where stored > 0 or changed_by_clerk)
+       and not exists (select from finished_rows f where f.place = s.place and as_exported)`,
   );
-}
-
-/**
- * Makes `corrections`, which pairs each fresh row with an unmatched entry of the same key, in the order
- * written. `unclear` marks a key that has more such entries than rows.
- */
-export function findCorrections(load: Load): Promise<void> {
-  const numbered = (rows: string, others: string, order: string) => `(
-    select *, row_number() over (partition by ${keyOf('x')} order by ${applicationNumberOf('x')}, ${order}) as turn,
-      count(*) over (partition by ${keyOf('x')}) as sharing
-    from ${rows} x
-    where exists (select from ${others} y where (${keyOf('x')}) = (${keyOf('y')}) and ${mayBeOneApplication('x', 'y')}))`;
-  const lacksEnd = lacksColumn(load, 's', 'to_date');
-  return createTempTable(
-    load,
-    'corrections',
-    `select s.place, b.employee_id, b.employee_code, b.write_order, s.title, s.from_precision, s.details,
-       case when ${lacksEnd} then b.to_date else s.to_date end as to_date,
-       case when ${lacksEnd} then b.to_precision else s.to_precision end as to_precision,
-       b.details as stored_details, b.sharing > s.sharing as unclear, s.from_precision <> b.from_precision as from_differs,
-       not ${lacksEnd} and (s.to_date, s.to_precision) is distinct from (b.to_date, b.to_precision) as to_differs
-     from ${numbered(freshRows, unmatchedEntries, 'place')} s
-     join ${numbered(unmatchedEntries, freshRows, 'write_order')} b on ${sameKey} and s.turn = b.turn
-     where exists (select from ${unmatchedEntries} any_left)`,
-  );
+  if (entryForm?.entry || (await countRows(load, 'unmatched_rows')) === 0) return;
+  await settle(load, rowsSaidBy(load, 'stored_entries'));
+  if (!entryForm) await passOverWhatClerksChanged(load);
 }

@@ -1,62 +1,95 @@
 import { message } from '@employee-records/core/import-messages';
-import { numberOf } from '../../applications/rows.js';
+import { Refused } from '../../refused.js';
 import { entryBytes } from '../../service-book/size.js';
-import { measureBooks, reportOversizedBooks, reportOversizedRows } from './limits.js';
 import { CLERK_ID, leaveOutOwnRows } from '../clerk-limits.js';
+import { reportUnknownEmployees } from '../employees/known.js';
 import {
   countRows,
   createTempTable,
-  mayOverwrite,
-  note,
+  type Load,
+  type Plan,
   reportRows,
   ROWS_PER_PART,
   withIndexLookups,
-  type Load,
-  type Plan,
 } from '../load.js';
+import { attributeChanges } from './attribute.js';
+import { mergedDetails } from './details.js';
+import { settleFinishedRows } from './finished-rows.js';
+import { findLikenesses } from './likeness.js';
+import { measureBooks, reportOversizedBooks, reportOversizedRows } from './limits.js';
 import {
-  applicationNumberOf,
-  findCorrections,
   findRepeatedRows,
-  findRowsWithStoredKeys,
+  isEntry,
+  keepsEndDate,
   matchStoredEntries,
   newRows,
-  replacesBooks,
+  STORED_COLUMNS,
   unmatchedEntries,
 } from './matching.js';
-import { reportUnknownEmployees } from '../employees/known.js';
+import { keepsBooks, type NamedEntry, replacesBooks } from './options.js';
+import { previewLines, readBookReport } from './preview.js';
 
-interface Correction {
-  details: string;
-  stored_details: string;
-  from_differs: boolean;
-  to_differs: boolean;
-  unclear: boolean;
-}
-
-/** Names the columns only, which keeps pay and family details out of the report. */
-function differingColumns({ details, stored_details, from_differs, to_differs }: Correction): string[] {
-  const given = new Map(Object.entries(JSON.parse(details)));
-  const stored = new Map(Object.entries(JSON.parse(stored_details) ?? {}));
-  const labels = [...new Set([...given.keys(), ...stored.keys()])].filter(
-    (label) => given.get(label) !== stored.get(label),
-  );
-  return [...(from_differs ? ['from_date'] : []), ...(to_differs ? ['to_date'] : []), ...labels].slice(0, 5);
-}
-
-/** An exported leave that has since been cut short needs no confirming, while an older export of it does. */
-const followsItsApplication = `c.to_differs and exists (
-  select from applications a
-  where a.employee_id = c.employee_id and a.status = 'cancelled' and ${numberOf('a')} = ${applicationNumberOf('c')}
-    and a.blocked_until is not distinct from c.to_date)`;
-
-async function reportCorrections(load: Load): Promise<void> {
-  await reportRows<Correction>(
+/** Makes `stored_entries`: those that the files could repeat, correct or, with `replace`, remove. */
+function fetchStoredEntries(load: Load): Promise<void> {
+  const named = replacesBooks(load) ? ['section'] : ['section', 'title'];
+  const columnsOf = (row: string) => named.map((column) => `${row}.${column}`).join(', ');
+  return createTempTable(
     load,
-    'title',
-    `select *, title as value from corrections c where unclear or not (${mayOverwrite(load)} or ${followsItsApplication})`,
-    (row) =>
-      row.unclear ? message('unclear-correction') : message('correction', { columns: differingColumns(row) }),
+    'stored_entries',
+    `select ${STORED_COLUMNS} from named_books k join service_book_entries b on b.employee_id = k.id
+     where k.stored > 0 and (k.key, ${columnsOf('b')}) in (select upper(s.employee_code), ${columnsOf('s')} from staged_entries s)`,
+  );
+}
+
+/** Makes `stored_entries` of the one entry that a form is about, which must be as the clerk saw it. */
+async function fetchNamedEntry(load: Load, { employeeId, id, updatedAt }: NamedEntry): Promise<void> {
+  await load.transaction.query(
+    `create temp table stored_entries on commit drop as
+     select ${STORED_COLUMNS} from named_books k join service_book_entries b on b.employee_id = k.id
+     where (b.employee_id, b.id, b.updated_at) = ($employeeId::uuid, $id::uuid, $updatedAt::timestamptz)
+     order by write_order limit 1 ${load.options.dryRun ? '' : 'for update of b'}`,
+    { employeeId, id, updatedAt },
+  );
+  if ((await countRows(load, 'stored_entries')) === 0) throw new Refused({ code: 'entry-changed' });
+}
+
+/** The row of a form that strikes out only says whose entry it is. */
+async function dropFormRow({ transaction, sheets }: Load): Promise<void> {
+  await transaction.script('truncate staged_entries');
+  for (const sheet of sheets) sheet.rows = 0;
+}
+
+/** Makes `corrections`: each corrected entry as it will be. A row changes only what it gives. */
+async function planCorrections(load: Load): Promise<void> {
+  const entry = load.options.entryForm?.entry;
+  const chosen = (keep: string, end: string) =>
+    [`${end}_date`, `${end}_precision`].map(
+      (column) => `case when ${keep} then b.${column} else s.${column} end as ${column}`,
+    );
+  // Leave that was cancelled altogether has no end date, and its row says so.
+  const keepsEnd = `${keepsEndDate(load)} and l.alike_in is not null`;
+  const details = replacesBooks(load) ? 's.details' : mergedDetails('b.details', 's.details', 'removed');
+  const said = (row: string) =>
+    `(${row}.section, ${row}.title, ${row}.from_date, ${row}.from_precision, ${row}.to_date, ${row}.to_precision,
+      meaning_of_details(${row}.details))`;
+  await load.transaction.query(
+    `create temp table corrections on commit drop as
+     select l.place, b.employee_id, b.employee_code, b.write_order, b.digest, l.answer = 'misfiled' as misfiled,
+       c.*, ${entryBytes('c')} - ${entryBytes('b')} as growth
+     from likenesses l join staged_entries s using (place) join stored_entries b on ${isEntry('l', 'b')},
+       (select $removed::text[] as removed) form,
+       lateral (
+         select s.section, s.title, ${chosen(`${!entry} and s.from_date is null`, 'from')}, ${chosen(keepsEnd, 'to')},
+           ${details} as details) c
+     where l.answer <> 'another' and ${said('c')} is distinct from ${said('b')}`,
+    { removed: entry?.removeDetails ?? [] },
+  );
+  await load.transaction.script('analyze corrections');
+  await reportRows(
+    load,
+    'from_date',
+    'select place, from_date::text as value from corrections where to_date < from_date',
+    () => message('starts-after-end'),
   );
 }
 
@@ -82,109 +115,81 @@ async function reportEntriesStoredUndated(load: Load): Promise<void> {
   );
 }
 
-/** Makes `stored_entries`: those that the files could repeat, correct or, with `replace`, remove. */
-function fetchStoredEntries(load: Load): Promise<void> {
-  const named = replacesBooks(load) ? ['section'] : ['section', 'title'];
-  const columnsOf = (row: string) => named.map((column) => `${row}.${column}`).join(', ');
-  return createTempTable(
-    load,
-    'stored_entries',
-    `select b.employee_id, b.write_order, k.key as employee_code, b.section, b.title, b.from_date, b.to_date,
-       b.from_precision, b.to_precision, b.details::text
-     from named_books k join service_book_entries b on b.employee_id = k.id
-     where k.stored > 0 and (k.key, ${columnsOf('b')}) in (select upper(s.employee_code), ${columnsOf('s')} from staged_entries s)`,
-  );
-}
-
-/**
- * A clerk could learn someone's pay by uploading guesses until one counted as unchanged. So all rows whose key
- * is stored are treated alike, whatever their details: left out, or with `overwrite` counted as changed.
- */
-async function hideWhatIsStored(load: Load): Promise<void> {
-  await findRowsWithStoredKeys(load);
-  const count = await countRows(load, 'rows_with_stored_keys');
-  if (count === 0 || mayOverwrite(load)) return;
-  note(load, message('entries-kept', { count }));
-  await load.transaction.script(`
-    delete from staged_entries where place in (select place from rows_with_stored_keys); truncate rows_with_stored_keys`);
-}
-
 async function applyEntries(load: Load): Promise<void> {
   const { transaction, options } = load;
-  const now = options.now.toISOString();
-  const sameEntry = '(b.employee_id, b.write_order) = (x.employee_id, x.write_order)';
+  const { clerk, now, book, entryForm } = options;
+  const reason = (entryForm?.entry ?? book)?.reason;
+  const attribute = (misfiled = false) =>
+    attributeChanges(transaction, { clerkId: clerk?.id, now, reason, misfiled });
   await withIndexLookups(load, async () => {
-    await transaction.query(`delete from service_book_entries b using removals x where ${sameEntry}`);
-    await transaction.query(
-      `update service_book_entries b
-       set (to_date, from_precision, to_precision, details, updated_at) =
-         (x.to_date, x.from_precision, x.to_precision, x.details::json, $1)
-       from corrections x where ${sameEntry}`,
-      [now],
-    );
+    await attribute(entryForm?.entry?.misfiled);
+    await transaction.query(`delete from service_book_entries b using removals x where ${isEntry('b', 'x')}`);
+    for (const misfiled of [false, true]) {
+      await attribute(misfiled);
+      // A form knows an entry's version by its date, so that moves on even within one millisecond.
+      await transaction.query(
+        `update service_book_entries b
+         set (section, title, from_date, to_date, from_precision, to_precision, details, updated_at) =
+           (x.section, x.title, x.from_date, x.to_date, x.from_precision, x.to_precision, x.details::json,
+            greatest($now, b.updated_at + interval '1 millisecond'))
+         from corrections x where ${isEntry('b', 'x')} and x.misfiled = $misfiled`,
+        { now: now.toISOString(), misfiled },
+      );
+    }
   });
   // In the order of the index, which also keeps each book together on disk.
   await transaction.query(
     `insert into service_book_entries
        (employee_id, section, title, from_date, to_date, from_precision, to_precision, details, updated_at)
-     select k.id, s.section, s.title, s.from_date, s.to_date, s.from_precision, s.to_precision, s.details::json, $1
+     select k.id, s.section, s.title, s.from_date, s.to_date, s.from_precision, s.to_precision, s.details::json, $now
      from (select * from ${newRows}) s join named_books k on k.key = upper(s.employee_code)
      order by k.id, s.place`,
-    [now],
+    { now: now.toISOString() },
   );
 }
 
 const ownersOf = (rows: string) =>
   `select id as employee_id from named_books where key in (select upper(employee_code) from ${rows})`;
 
-const unrepeated = 'staged_entries s where not exists (select from repeated_rows r where r.place = s.place)';
-const hasStoredKey = 'exists (select from rows_with_stored_keys x where x.place = s.place)';
-
-const AS_A_CLERK_SEES_IT = {
-  added: `${unrepeated} and not ${hasStoredKey}`,
-  changed: `${unrepeated} and ${hasStoredKey}`,
-  touched: `(${ownersOf('staged_entries')})`,
-};
-
 export async function planEntries(load: Load): Promise<Plan> {
+  const { clerk, entryForm } = load.options;
+  const named = entryForm?.entry;
   await reportUnknownEmployees(load, 'staged_entries');
   await leaveOutOwnRows(
     load,
     'entries',
     `staged_entries where upper(employee_code) = (select key from known_employees where id = ${CLERK_ID})`,
   );
+  await settleFinishedRows(load);
   await measureBooks(load);
   await reportOversizedRows(load);
-  await withIndexLookups(load, () => fetchStoredEntries(load));
-  if (load.options.clerk) await hideWhatIsStored(load);
+  await withIndexLookups(load, () => (named ? fetchNamedEntry(load, named) : fetchStoredEntries(load)));
+  if (named?.strike) await dropFormRow(load);
   await findRepeatedRows(load);
   await matchStoredEntries(load);
-  await findCorrections(load);
-  if (!replacesBooks(load)) {
-    await reportCorrections(load);
-    await reportEntriesStoredUndated(load);
-  }
+  await findLikenesses(load);
+  await planCorrections(load);
+  if (!replacesBooks(load) && !entryForm) await reportEntriesStoredUndated(load);
   await createTempTable(
     load,
     'removals',
-    `select employee_id, write_order, employee_code, ${entryBytes('b')} as bytes from ${unmatchedEntries} b
-     where ${replacesBooks(load)}
-       and not exists (select from corrections c where (c.employee_id, c.write_order) = (b.employee_id, b.write_order))`,
+    `select * from ${unmatchedEntries} b
+     where ${replacesBooks(load) || Boolean(named)} and not exists (select from likenesses l where ${isEntry('l', 'b')})`,
   );
   await reportOversizedBooks(load);
+  if (clerk?.books) load.report.book = await readBookReport(load);
 
-  const plan = {
+  return {
     added: newRows,
     changed: 'corrections',
     removed: 'removals',
+    changes: previewLines,
     touched: `(${[newRows, 'corrections', 'removals'].map(ownersOf).join(' union ')})`,
-    ...(load.options.clerk && AS_A_CLERK_SEES_IT),
-  };
-  return {
-    ...plan,
     previewed: `(
-      select s::text from staged_entries s
-      union all select place::text from ${plan.added} union all select r::text from removals r)`,
+      select ${keepsBooks(load) ? 's' : '(place, employee_code, to_date)'}::text from staged_entries s
+      union all select place::text from ${newRows}
+      union all select (place, digest, misfiled)::text from corrections
+      union all select digest::text from removals)`,
     apply: () => applyEntries(load),
   };
 }
