@@ -8,7 +8,11 @@ import type { Desk } from './write.js';
 export async function enterFinished(desk: Desk, { dryRun }: { dryRun: boolean }): Promise<BookEntriesReply> {
   const { transaction, clerk, now } = desk;
   const enter = (select: string, preview: boolean) =>
-    enterInServiceBooks(transaction, now, { scope: { select, values: [clerk.id] }, dryRun: preview });
+    enterInServiceBooks(transaction, now, {
+      scope: { select, values: [clerk.id] },
+      dryRun: preview,
+      clerkId: clerk.id,
+    });
 
   const everyone = reportScope(clerk)?.select ?? 'select id from employees';
   const {
