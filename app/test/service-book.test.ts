@@ -9,7 +9,7 @@ startStrings('en');
 const entry = (title, details) =>
   `{"id":"${title}","employeeId":"e","section":"salary","title":"${title}","fromDate":null,"fromPrecision":"day","toDate":null,"toPrecision":"day","details":${details},"updatedAt":"2027-01-01T00:00:00.000Z"}`;
 const read = (...entries) => wholeBook.read({ status: 200, text: `{"items":[${entries.join()}]}` });
-const detailsOf = (json) => read(entry('Entry', json))[0].details;
+const detailsOf = (json) => read(entry('Entry', json)).entries[0].details;
 
 test('details keep their order and their spelling', () => {
   expect(

@@ -1,4 +1,4 @@
-import type { BookQuery, BookQueryRequest, ServiceBookEntry } from '@employee-records/core';
+import type { BookChange, BookQuery, BookQueryRequest, ServiceBookEntry } from '@employee-records/core';
 import { bookQuery, serviceBook } from '@employee-records/core/replies';
 import { type Node, parseTree } from 'jsonc-parser';
 import { type Call, json } from './http';
@@ -6,7 +6,22 @@ import { type Call, json } from './http';
 /** A label is `null` when `details` was a bare value, and a value is `null` when it was null or empty. */
 export type Detail = [label: string | null, value: string | null];
 
-export type BookEntry = Omit<ServiceBookEntry, 'details' | 'employeeId'> & { details: Detail[] };
+/** What an entry says. */
+export type EntryText = Omit<ServiceBookEntry, 'id' | 'employeeId' | 'details' | 'updatedAt'> & {
+  details: Detail[];
+};
+
+/** `mark` stands for what it says, and outlasts a rewriting of the book, as its id does not. */
+export type BookEntry = EntryText & Pick<ServiceBookEntry, 'id' | 'updatedAt'> & { mark: string };
+
+export type PastEntry = Omit<BookChange, 'before'> & { before: BookEntry };
+
+export interface Book {
+  entries: BookEntry[];
+  history: PastEntry[];
+  queries: BookQuery[];
+  canReport: boolean;
+}
 
 const childrenOf = (node: Node | undefined) => node?.children ?? [];
 const member = (object: Node | undefined, name: string) =>
@@ -41,19 +56,42 @@ function valueText(node: Node | undefined, source: string): string | null {
   );
 }
 
+export const readDetails = (source: string): Detail[] => detailsOf(parseTree(source), source);
+
+function checksum(text: string): string {
+  let sum = 0;
+  for (let index = 0; index < text.length; index++) sum = (Math.imul(sum, 31) + text.charCodeAt(index)) | 0;
+  return sum.toString(36);
+}
+
+function entryOf(
+  { id, employeeId, updatedAt, ...said }: ServiceBookEntry,
+  node: Node | undefined,
+  source: string,
+) {
+  const text = { ...said, details: detailsOf(member(node, 'details'), source) };
+  return { ...text, id, updatedAt, mark: `${said.section}/${checksum(JSON.stringify(text))}` };
+}
+
 /**
  * Details are read from the reply's text. `JSON.parse` would move labels such as "2019" to the front,
  * turn 1.50 into 1.5, and round a long account number.
  */
-export const wholeBook: Call<BookEntry[]> = {
+export const wholeBook: Call<Book> = {
   url: '/service-book',
   read(reply) {
-    const { items } = json(serviceBook)(reply);
-    const nodes = childrenOf(member(parseTree(reply.text), 'items'));
-    return items.map(({ employeeId, ...entry }, index) => ({
-      ...entry,
-      details: detailsOf(member(nodes[index], 'details'), reply.text),
-    }));
+    const { items, history = [], queries = [], canReport = false } = json(serviceBook)(reply);
+    const tree = parseTree(reply.text);
+    const [itemNodes, changeNodes] = [childrenOf(member(tree, 'items')), childrenOf(member(tree, 'history'))];
+    return {
+      entries: items.map((entry, index) => entryOf(entry, itemNodes[index], reply.text)),
+      history: history.map((change, index) => ({
+        ...change,
+        before: entryOf(change.before, member(changeNodes[index], 'before'), reply.text),
+      })),
+      queries,
+      canReport,
+    };
   },
 };
 

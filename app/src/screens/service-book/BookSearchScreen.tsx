@@ -9,13 +9,13 @@ import { Screen } from '../../components/Screen';
 import { List } from '../../components/scrolling';
 import { Searchbar } from '../../components/Searchbar';
 import { Text } from '../../components/Text';
-import { type BookEntry, useBook } from '../../store/service-book';
+import type { BookEntry } from '../../store/service-book';
 import { colour, space } from '../../theme';
 import { useStack } from '../routes';
 import { datesOf, factOf } from './entryText';
 import { indexBook, type IndexedEntry, matchingDetails, search } from './search';
 import { type Term, termsIn } from './search/terms';
-import { SECTION_LOOK } from './sections';
+import { SECTION_LOOK, useShownBook } from './sections';
 
 const DETAILS_SHOWN = 2;
 const LONGEST_QUERY = 200;
@@ -54,11 +54,11 @@ const Found = memo(function Found({ indexed, terms }: { indexed: IndexedEntry; t
 
 export function BookSearchScreen() {
   const { t } = useTranslation();
-  const book = useBook();
+  const book = useShownBook();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   // Deferred, so that the screen and its keyboard open before the index is built.
-  const entries = useDeferredValue(book.data, NO_ENTRIES);
+  const entries = useDeferredValue(book.data?.entries, NO_ENTRIES);
   const index = useMemo(() => indexBook(entries ?? []), [entries]);
   const terms = useMemo(() => termsIn(query), [query]);
   const { found, dateOnly } = useMemo(() => search(index, terms), [index, terms]);

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -7,21 +7,29 @@ import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { TimelineStop } from '../../components/Timeline';
-import type { BookEntry } from '../../store/service-book';
+import type { EntryText } from '../../store/service-book';
 import { colour, radius, space } from '../../theme';
 import { datesOf, factOf, yearIn } from './entryText';
 import { SECTION_LOOK } from './sections';
 
-function EntryCard({ entry, found }: { entry: BookEntry; found: boolean }) {
-  const { t } = useTranslation();
+interface CardProps {
+  entry: EntryText;
+  /** Why it is picked out from the others. */
+  singledOut?: string;
+  /** Beside the title. */
+  corner?: ReactNode;
+  children?: ReactNode;
+}
+
+export function EntryCard({ entry, singledOut, corner, children }: CardProps) {
   const { icon, layout: look } = SECTION_LOOK[entry.section];
   const dates = datesOf(entry);
   const facts = entry.details.map(factOf);
   return (
-    <Card style={found && styles.found}>
-      {found && (
+    <Card style={singledOut !== undefined && styles.singledOut}>
+      {singledOut !== undefined && (
         <Text variant="caption" colour={colour.warning}>
-          {t('book.foundEntry')}
+          {singledOut}
         </Text>
       )}
       <View style={layout.row}>
@@ -40,25 +48,26 @@ function EntryCard({ entry, found }: { entry: BookEntry; found: boolean }) {
             </Text>
           )}
         </View>
+        {corner}
       </View>
       {facts.length > 0 && <Facts facts={facts} />}
+      {children}
     </Card>
   );
 }
 
-interface Props {
-  entry: BookEntry;
+interface Props extends CardProps {
   /** The entry above it in the list, if any. */
-  previous: BookEntry | undefined;
+  previous: EntryText | undefined;
   newest: boolean;
-  found: boolean;
 }
 
 /** An entry in its section's layout, under a year heading if it is the first of its year. */
-export const EntryRow = memo(function EntryRow({ entry, previous, newest, found }: Props) {
+export function EntryRow({ previous, newest, ...props }: Props) {
+  const { entry } = props;
   const { t } = useTranslation();
   const look = SECTION_LOOK[entry.section].layout;
-  const card = <EntryCard entry={entry} found={found} />;
+  const card = <EntryCard {...props} />;
   const startsYear = !previous || yearIn(previous) !== yearIn(entry);
   const heading = startsYear && (
     <Text variant={look === 'years' ? 'heading' : 'strong'} level={3}>
@@ -79,11 +88,11 @@ export const EntryRow = memo(function EntryRow({ entry, previous, newest, found 
       {card}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { gap: 4, paddingBottom: space.gap },
-  found: { borderWidth: 2, borderColor: colour.accent },
+  singledOut: { borderWidth: 2, borderColor: colour.accent },
   emblem: {
     width: 40,
     height: 40,

@@ -7,8 +7,9 @@ import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colour, space, TARGET } from '../../theme';
-import { SECTION_LOOK, useSections } from './sections';
+import { isAbout, useUnseen } from '../../store/service-book/unseen';
+import { colour, radius, space, TARGET, tone } from '../../theme';
+import { SECTION_LOOK, useShownBook } from './sections';
 
 const CLEAR = 'rgba(255, 255, 255, 0)';
 
@@ -31,7 +32,8 @@ function More({ side, onPress }: { side: 'left' | 'right'; onPress(): void }) {
 
 export function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
-  const sections = useSections().data;
+  const sections = useShownBook().data?.sections;
+  const unseen = useUnseen();
   const scroller = useRef<ScrollView>(null);
   const scrolled = useRef(0);
   const [width, setWidth] = useState(0);
@@ -84,6 +86,11 @@ export function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
                   <Text variant="smallStrong" colour={ink} style={styles.label}>
                     {count === undefined ? name : t('common.counted', { label: name, count })}
                   </Text>
+                  {unseen.some(isAbout(section)) && (
+                    <Text variant="caption" colour={tone.pending.ink} style={styles.news}>
+                      {t('book.marks.tab')}
+                    </Text>
+                  )}
                 </Touchable>
               );
             })}
@@ -108,6 +115,14 @@ const styles = StyleSheet.create({
   },
   chosen: { borderTopColor: colour.accent },
   label: { fontSize: 12 },
+  news: {
+    position: 'absolute',
+    top: 2,
+    right: 0,
+    paddingHorizontal: 6,
+    borderRadius: radius.chip,
+    backgroundColor: tone.pending.ground,
+  },
   more: { position: 'absolute', top: 3, bottom: 0, justifyContent: 'center' },
   left: { left: 0, alignItems: 'flex-start' },
   right: { right: 0, alignItems: 'flex-end' },

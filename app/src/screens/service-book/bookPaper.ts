@@ -51,15 +51,17 @@ interface Copy {
   book: Sections;
   sections: readonly Section[];
   checkedAt: string;
+  /** Whose copy it is, if not the employee's. */
+  copy?: string;
 }
 
-export function bookPaper({ employee, book, sections, checkedAt }: Copy): Paper {
+export function bookPaper({ employee, book, sections, checkedAt, copy = t('book.ownCopy') }: Copy): Paper {
   const { name, employeeCode, designation, office, department } = employee;
   const cover = html`<div class="cover">
     <h1>${t('book.title')}</h1>
     <p>${designation} · ${office}</p>
     <p>${department}</p>
-    <p class="muted">${t('book.ownCopy')}</p>
+    <p class="muted">${copy}</p>
   </div>`;
   return {
     title: `${t('book.title')} ${employeeCode}`,

@@ -1,6 +1,6 @@
 import { type DatePrecision, formatDateAs, type IsoDate } from '@employee-records/core';
 import { t } from 'i18next';
-import type { BookEntry, Detail } from '../../store/service-book';
+import type { BookEntry, Detail, EntryText } from '../../store/service-book';
 import { dateLocale, dateText, rangeText } from '../../strings/format';
 
 const asKnown = (date: IsoDate, precision: DatePrecision) =>
@@ -15,7 +15,7 @@ export function datesOf({
   fromPrecision,
   toDate,
   toPrecision,
-}: BookEntry): string | undefined {
+}: EntryText): string | undefined {
   if (fromDate && toDate && fromPrecision === 'day' && toPrecision === 'day')
     return rangeText({ fromDate, toDate });
   const from = fromDate && asKnown(fromDate, fromPrecision);
@@ -26,7 +26,19 @@ export function datesOf({
 }
 
 /** The year that an entry is listed under. */
-export const yearIn = ({ fromDate, toDate }: BookEntry) => (fromDate ?? toDate)?.slice(0, 4);
+export const yearIn = ({ fromDate, toDate }: EntryText) => (fromDate ?? toDate)?.slice(0, 4);
 
 export const factOf = ([label, value]: Detail) =>
   [label ?? t('book.details'), value ?? t('book.blank')] as const;
+
+/**
+ * A section as it is listed from one of its entries. Rows differ in height, so scrolling there would mean drawing
+ * all above it. No entry is newer than one without a date, which is moved to the top and hides nothing.
+ */
+export function startingAt(entries: BookEntry[], id: string | undefined): BookEntry[] {
+  const first = entries.find((entry) => entry.id === id);
+  if (!first) return entries;
+  return yearIn(first)
+    ? entries.slice(entries.indexOf(first))
+    : [first, ...entries.filter((entry) => entry !== first)];
+}

@@ -8,6 +8,7 @@ import {
 import { t } from 'i18next';
 import type { BookEntry, Detail } from '../../../store/service-book';
 import { LANGUAGES } from '../../../strings/language';
+import type { ShownEntry } from '../translated';
 import { datesInForce, keyDetail, type Standing, standingsIn } from './inForce';
 import { MONTH_NAMES, type Period } from './periods';
 import type { Term } from './terms';
@@ -48,7 +49,7 @@ function dateWords(date: IsoDate | null, precision: DatePrecision): string | nul
 /** Closed up, so that a search for pay puts these kinds of leave last. */
 const NOT_ABOUT_PAY = /(half|without|अर्ध|अर्द्ध)[ -](?=pay|वेतन)/i;
 
-export function indexBook(entries: readonly BookEntry[]): IndexedEntry[] {
+export function indexBook(entries: readonly ShownEntry[]): IndexedEntry[] {
   const sectionWords = new Map(
     SECTIONS.map((section) => [section, LANGUAGES.map((lng) => t(`book.sections.${section}`, { lng }))]),
   );
@@ -60,7 +61,9 @@ export function indexBook(entries: readonly BookEntry[]): IndexedEntry[] {
     entry,
     standing: standings.get(entry),
     inForce: inForce(entry),
-    title: searchable([entry.title.replace(NOT_ABOUT_PAY, '$1')]),
+    title: searchable(
+      [entry.title, entry.asWritten ?? ''].map((title) => title.replace(NOT_ABOUT_PAY, '$1')),
+    ),
     rest: searchable([
       ...(sectionWords.get(entry.section) ?? []),
       isPosting(entry) ? 'posting' : null,
