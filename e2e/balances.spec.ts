@@ -154,17 +154,17 @@ test("a past year's days are carried forward or lapsed, and never available", as
   await phone.reads('300 days carried forward to 2027 10 days lapsed At year end 310');
 });
 
-test("a rejection of December's leave reaches an opening that the office has already set", async ({
+test("cancelling December's leave reaches an opening that the office has already set", async ({
   office,
   phone,
 }) => {
   await office.setClock('2027-12-20T10:00:00+05:30');
   await office.load([PRIVILEGE]);
   const { employee } = await office.team({ 'PL 2027': 30 });
-  const december = await office.leave(employee, '2027-12-21', '2027-12-30', onPrivilege);
+  const december = await office.approve(office.leave(employee, '2027-12-21', '2027-12-30', onPrivilege));
   await office.setOpenings(employee, { 'PL 2028': 33 });
   await office.setOpenings(employee, { 'PL 2028': 35 });
-  await office.decide(december, 'reject', 'Year-end accounts');
+  await office.cancel(december);
   await phone.signIn(employee);
   await phone.tap(/^Leave Balance/, phone.tab('2028'), /^Privilege Leave/);
   await phone.reads('Set by the office This figure includes any days from 2027. +33');

@@ -1,1 +1,0 @@
-export * from '../leave-account/taken.js';
