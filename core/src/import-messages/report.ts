@@ -138,3 +138,7 @@ export type ImportReport = z.infer<typeof changeReport>;
 /** A column's name as a form's field, such as `employeeCode` for `employee_code`. */
 export const wireName = (column: string): string =>
   column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+
+/** The field of a form that a fault belongs to. */
+export const fieldAtFault = ({ heading, column }: ImportFault): string =>
+  wireName(heading ?? column ?? 'row');

@@ -1,6 +1,6 @@
 import { invalid, type Page } from '@employee-records/core';
 import type { PageQuery } from '@employee-records/core/office';
-import type { Database } from '../database/database.js';
+import type { Database, Values } from '../database/database.js';
 import { Refused } from '../refused.js';
 
 /** These reads may go through a whole state's employees: in memory, on several cores, and too fast to compile. */
@@ -8,7 +8,7 @@ const SCAN_SETTINGS = `
   set local work_mem = '64MB'; set local random_page_cost = 1.1; set local parallel_tuple_cost = 0.001;
   set local jit = off`;
 
-export const scan = <Row>(database: Database, statement: string, values?: unknown[]): Promise<Row[]> =>
+export const scan = <Row>(database: Database, statement: string, values?: Values): Promise<Row[]> =>
   database.transaction(async (transaction) => {
     await transaction.script(SCAN_SETTINGS);
     return transaction.query<Row>(statement, values);
@@ -24,7 +24,7 @@ export interface Listing {
   found: string;
   /** SQL for one item as JSON, given its `found.id`. */
   item: string;
-  values?: unknown[];
+  values?: Values;
 }
 
 /** One page of a listing, by rank. A cursor is the number of items before the page. */

@@ -9,16 +9,17 @@ import { applicationsOf } from './applications.js';
 import type { Clerk } from './clerks.js';
 import { readPage, scan } from './lists.js';
 import { inOtherScript } from './other-script.js';
-import { findPerson, personInScope, scopeFilter } from './scope.js';
+import { findPerson, personInScope, reachOver, scopeFilter } from './scope.js';
 
 /** What the desk's forms offer to choose from. */
 export async function readOverview({ database }: Context, clerk: Clerk): Promise<Overview> {
   const [overview] = await scan<Overview>(
     database,
-    `with posts as (select distinct office, designation from employees e where ${await scopeFilter(database, clerk)})
+    `with posts as (select distinct office, designation, department from employees e where ${await scopeFilter(database, clerk)})
      select ${personInScope(clerk, '$1::uuid')} as under,
-       array(select distinct office from posts order by 1) as offices,
-       array(select distinct designation from posts order by 1) as designations`,
+       array(select min(office) from (select distinct office from posts) spelt group by office_key(office) order by 1) as offices,
+       array(select distinct designation from posts order by 1) as designations,
+       array(select distinct department from posts order by 1) as departments`,
     [clerk.underId],
   );
   return { ...(overview as Overview), books: clerk.books, leaveTypes: (await readPolicy(database)).types };
@@ -26,6 +27,11 @@ export async function readOverview({ database }: Context, clerk: Clerk): Promise
 
 const NAME = 'lower(e.name collate "C")';
 const SEARCHED = `lower((e.employee_code || ' ' || e.name || ' ' || e.office) collate "C")`;
+
+/** Of the office `$2`. Each name is compared once, which is far quicker than once for each of its people. */
+const SPELLINGS_OF_OFFICE = `array(
+  with offices as materialized (select distinct office from employees)
+  select office from offices where office_key(office) = office_key($2))`;
 
 /** Those whose code, name or office has every word. An exact code comes first, then a name as typed. */
 export async function searchPeople(
@@ -44,7 +50,7 @@ export async function searchPeople(
       when lower(e.employee_code collate "C") = $1 then '0' when strpos(${NAME}, $1) > 0 then '1' else '2'
     end || ${NAME} as rank
     from employees e
-    where ($2::text is null or e.office = $2) and ${await scopeFilter(database, clerk)} ${matches.join(' ')}`;
+    where ($2::text is null or e.office = any(${SPELLINGS_OF_OFFICE})) and ${await scopeFilter(database, clerk)} ${matches.join(' ')}`;
   const item = `select ${employeeJson('e')} from employees e where e.id = found.id`;
   return readPage(database, { found, item, values }, query);
 }
@@ -72,6 +78,7 @@ export async function readPersonFile(
   return {
     ...(facts as PersonFile),
     employee,
+    reach: await reachOver(database, clerk, employee.id, now()),
     balances: (await balancesOf(database, [employee.id], yearAt(now()))).get(employee.id) ?? [],
     applications: await applicationsOf(database, clerk, employee.id),
   };

@@ -1,15 +1,17 @@
-import { wireName, type ImportReport } from '@employee-records/core/import-messages';
+import { fieldAtFault, type ImportReport } from '@employee-records/core/import-messages';
+import { scopeSql } from '../accounts/scope.js';
 import { changeRecords } from '../personnel/change-records.js';
 import type { LoadOptions } from '../personnel/load.js';
 import { percentOf } from '../personnel/progress.js';
 import type { Supply } from '../personnel/rows.js';
 import { Refused } from '../refused.js';
 import { clerkOf } from './clerks.js';
-import { scopeSql } from './scope.js';
 import type { Desk } from './write.js';
 
 export const wasSaved = ({ dryRun, stale, faultCount }: ImportReport): boolean =>
   !dryRun && !stale && faultCount === 0;
+
+export const formWasSaved = ({ report }: { report: ImportReport }): boolean => wasSaved(report);
 
 /** Previews or saves a clerk's rows, from an upload or a form, within the clerk's scope. */
 export async function changeAtDesk(desk: Desk, rows: Supply, options: LoadOptions): Promise<ImportReport> {
@@ -30,12 +32,16 @@ export async function changeAtDesk(desk: Desk, rows: Supply, options: LoadOption
   return report;
 }
 
-/** The same for a form, whose faults refuse the request. The refusal has them in its `report`. */
+/** A form's faults refuse the request. The refusal has their sentences in its `report`. */
+export function refusalOf(report: ImportReport): Refused {
+  const faults = Object.fromEntries(
+    report.faults.map((fault) => [fieldAtFault(fault), { code: 'not-valid' as const }]),
+  );
+  return new Refused(Object.assign({ code: 'invalid' as const, faults }, { report }));
+}
+
 export async function submitForm(desk: Desk, rows: Supply, options: LoadOptions): Promise<ImportReport> {
   const report = await changeAtDesk(desk, rows, { ...options, byForm: true });
-  if (report.faultCount === 0) return report;
-  const faults = Object.fromEntries(
-    report.faults.map(({ column }) => [wireName(column ?? 'row'), { code: 'not-valid' as const }]),
-  );
-  throw new Refused(Object.assign({ code: 'invalid' as const, faults }, { report }));
+  if (report.faultCount > 0) throw refusalOf(report);
+  return report;
 }

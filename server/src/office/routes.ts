@@ -1,8 +1,10 @@
+import { changeLine } from '@employee-records/core/import-messages';
 import * as wire from '@employee-records/core/office';
-import { employee, pageOf } from '@employee-records/core/replies';
+import { pageOf } from '@employee-records/core/replies';
 import * as z from 'zod';
 import type { Context } from '../context.js';
 import type { Api } from '../http/api.js';
+import { sendWhole } from '../http/downloads.js';
 import { applicationRoutes } from './application-routes.js';
 import { bookRoutes } from './book-routes.js';
 import { codeRoutes } from './code-routes.js';
@@ -12,9 +14,9 @@ import { holidayRoutes } from './holidays.js';
 import { reportRoutes } from './report-routes.js';
 import { uploadRoutes } from './upload-routes.js';
 import { forClerks, headers, params } from './route.js';
-import { readLog } from './log.js';
-import { readOverview, readPersonFile, searchPeople } from './people.js';
-import { changeOfficer, sendToPresentOfficer } from './reporting-lines.js';
+import { readLog, readLoggedChanges } from './log.js';
+import { readOverview } from './people.js';
+import { peopleRoutes } from './people-routes.js';
 import { readToDo, readToDoList } from './to-do.js';
 import { readProgress, writeOnce } from './write.js';
 
@@ -39,23 +41,18 @@ function reads(api: Api, context: Context): void {
     (request) => readToDoList(context, request.clerk, request.params.list, request.query),
   );
   api.get(
-    '/office/people',
-    forClerks(
-      'People, by part of a name, code or office',
-      { querystring: wire.peopleQuery },
-      pageOf(employee),
-    ),
-    ({ clerk, query }) => searchPeople(context, clerk, query),
-  );
-  api.get(
-    '/office/people/:id',
-    forClerks("A person's balances and applications", { params }, wire.personFile),
-    (request) => readPersonFile(context, request.clerk, request.params.id),
-  );
-  api.get(
     '/office/log',
     forClerks('What clerks have done, newest first', { querystring: wire.logQuery }, pageOf(wire.logEntry)),
     ({ clerk, query }) => readLog(context, clerk, query),
+  );
+  api.get(
+    '/office/log/:id/changes',
+    forClerks(
+      'What one entry of the log changed',
+      { params, querystring: wire.logQuery },
+      pageOf(changeLine),
+    ),
+    (request) => readLoggedChanges(context, request.clerk, request.params.id, request.query),
   );
   api.get(
     '/office/progress',
@@ -64,35 +61,30 @@ function reads(api: Api, context: Context): void {
   );
 }
 
-function writes(api: Api, context: Context): void {
-  api.post(
-    '/office/people/:id/officer',
-    forClerks(
-      'Change the reporting officer',
-      { headers, params, body: wire.officerRequest },
-      wire.movedReply,
-    ),
-    (request) => writeOnce(context, request, (desk) => changeOfficer(desk, request.params.id, request.body)),
-  );
-  api.post(
-    '/office/people/:id/reassign',
-    forClerks('Send live applications to the present officer', { headers, params }, wire.movedReply),
-    (request) => writeOnce(context, request, (desk) => sendToPresentOfficer(desk, request.params.id)),
-  );
+/** Any preview is answered as a file for a spreadsheet, with all its lines, if `?sheet=` names a language. */
+function offerPreviewsAsSheets(api: Api): void {
+  api.addHook('onRequest', (request, reply, done) => {
+    const language = wire.sheetQuery.safeParse(request.query).data?.sheet;
+    if (language) request.sendPreview = { language, send: (csv) => sendWhole(reply, 'preview.csv', csv) };
+    done();
+  });
 }
 
-export async function officeRoutes(api: Api, context: Context): Promise<void> {
-  for (const routes of [
-    reads,
-    writes,
-    applicationRoutes,
-    bookRoutes,
-    codeRoutes,
-    creditRoutes,
-    handoverRoutes,
-    holidayRoutes,
-    reportRoutes,
-    uploadRoutes,
-  ])
-    await routes(api, context);
+export async function officeRoutes(server: Api, context: Context): Promise<void> {
+  await server.register(async (api: Api) => {
+    offerPreviewsAsSheets(api);
+    for (const routes of [
+      reads,
+      peopleRoutes,
+      applicationRoutes,
+      bookRoutes,
+      codeRoutes,
+      creditRoutes,
+      handoverRoutes,
+      holidayRoutes,
+      reportRoutes,
+      uploadRoutes,
+    ])
+      await routes(api, context);
+  });
 }

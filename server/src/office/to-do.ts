@@ -1,4 +1,4 @@
-import { dateInIndia, type Page } from '@employee-records/core';
+import { dateInIndia, hasOwnBalance, type Page } from '@employee-records/core';
 import {
   TO_DO_LISTS,
   type PageQuery,
@@ -10,6 +10,7 @@ import { personJson } from '../accounts/employee.js';
 import { neverSignedIn } from '../accounts/links.js';
 import { numberOf } from '../applications/rows.js';
 import { yearAt } from '../leave-account/balances.js';
+import { readPolicy } from '../leave-account/policy.js';
 import type { Context } from '../context.js';
 import { after, DAY } from '../durations.js';
 import type { Clerk } from './clerks.js';
@@ -20,61 +21,102 @@ import { personInScope, scopeFilter } from './scope.js';
 const SHOWN_AT_FIRST = 5;
 
 const LEFT = '(select id from employees where not active)';
-const CARRIES = 'leave_type_code = any(array(select code from leave_types where carries_forward))';
-const noRowIn = (table: string, condition: string) =>
-  `not exists (select from ${table} where employee_id = e.id and ${condition})`;
 
-function listings(clerk: Clerk, inScope: string, now: Date, inDeficit: string[]): Record<ToDoList, Listing> {
-  const today = dateInIndia(now);
-  const people = (condition: string, ...values: unknown[]) => ({
-    found: `select e.id, e.employee_code collate "C" as rank from employees e where e.active and ${inScope} and ${condition}`,
-    item: `select json_build_object('person', ${personJson('e')}) from employees e where e.id = found.id`,
-    values,
-  });
-  const applications = (condition: string, ...values: unknown[]) => ({
-    found: `select a.id, a.created_at as rank from applications a join employees e on e.id = a.employee_id
-      where ${inScope} and ${condition}`,
-    item: `select json_build_object('person', ${personJson('e')}, 'officer', ${personInScope(clerk, 'a.approver_id')},
-        'application', json_build_object(
-          'number', ${numberOf('a')}, 'fromDate', a.from_date, 'toDate', a.to_date, 'createdAt', a.created_at))
-      from applications a join employees e on e.id = a.employee_id where a.id = found.id`,
-    values,
-  });
+/** What a list is made from. `inScope` is SQL that holds for an employee `e`. */
+interface Asking {
+  context: Context;
+  clerk: Clerk;
+  inScope: string;
+}
 
+const people = ({ inScope }: Asking, condition: string, ...values: unknown[]): Listing => ({
+  found: `select e.id, e.employee_code collate "C" as rank from employees e where e.active and ${inScope} and ${condition}`,
+  item: `select json_build_object('person', ${personJson('e')}) from employees e where e.id = found.id`,
+  values,
+});
+
+/** The applications `a` that meet any of the conditions. */
+const applications = ({ clerk, inScope }: Asking, conditions: string[], ...values: unknown[]): Listing => ({
+  found: conditions
+    .map(
+      (
+        condition,
+      ) => `select a.id, a.created_at as rank from applications a join employees e on e.id = a.employee_id
+        where ${inScope} and ${condition}`,
+    )
+    .join(' union '),
+  item: `select json_build_object('person', ${personJson('e')}, 'officer', ${personInScope(clerk, 'a.approver_id')},
+      'application', json_build_object(
+        'number', ${numberOf('a')}, 'fromDate', a.from_date, 'toDate', a.to_date, 'createdAt', a.created_at))
+    from applications a join employees e on e.id = a.employee_id where a.id = found.id`,
+  values,
+});
+
+/** Those who lack a balance of some type that they are offered. An opening of 0 is a balance. */
+async function withoutBalance({ context, inScope }: Asking): Promise<Listing> {
+  const year = yearAt(context.now());
+  const types = (await readPolicy(context.database)).types.filter(
+    (type) => type.offered && hasOwnBalance(type),
+  );
+  const lacking = types.map(({ carriesForward }, index) => {
+    const [type, since] = [`$${index + 1}::text`, carriesForward ? 1900 : year];
+    return `select e.id, e.employee_code, ${type} as code from employees e where e.active and ${inScope}
+      and not exists (select from opening_balances
+        where employee_id = e.id and leave_type_code = ${type} and year between ${since} and ${year})
+      and not exists (select from counted_credits
+        where employee_id = e.id and leave_type_code = ${type} and date between '${since}-01-01' and '${year}-12-31')`;
+  });
+  const nobody = 'select id, employee_code, null::text as code from employees where false';
   return {
-    waiting: applications(`a.status = 'pending' and a.created_at < $1`, after(now, -7 * DAY)),
-    'officer-away': applications(
-      `a.status = 'pending' and a.approver_id in (
-         ${LEFT} union
-         select employee_id from applications where status <> 'pending' and blocked_until >= $1 and from_date <= $1)`,
-      today,
-    ),
-    'no-officer': people(
-      `(coalesce(e.reporting_officer_id, e.id) = e.id or e.reporting_officer_id in ${LEFT})`,
-    ),
-    leavers: applications(
-      `not e.active and (a.status = 'pending' or a.status = 'approved' and a.to_date >= $1)`,
-      today,
-    ),
-    negative: people('e.id = any($1::uuid[])', inDeficit),
-    'no-balance': people(
-      [
-        noRowIn('opening_balances', 'year = $1'),
-        noRowIn('leave_credits', 'date between make_date($1, 1, 1) and make_date($1, 12, 31)'),
-        noRowIn('opening_balances', `year < $1 and ${CARRIES}`),
-        noRowIn('leave_credits', `date < make_date($1, 1, 1) and ${CARRIES}`),
-      ].join(' and '),
-      yearAt(now),
-    ),
-    'never-signed-in': people(neverSignedIn('e')),
+    found: `select id, min(employee_code collate "C") as rank, array_agg(code) as codes
+      from (${[nobody, ...lacking].join(' union all ')}) lacking group by id`,
+    item: `select json_build_object('person', ${personJson('e')}, 'leaveTypeCodes', array(select unnest(codes) order by 1))
+      from employees e where e.id = found.id`,
+    values: types.map(({ code }) => code),
   };
 }
 
-async function readList(context: Context, clerk: Clerk, inScope: string, list: ToDoList, query: PageQuery) {
-  const { deficits, unchecked } = list === 'negative' ? await findDeficits(context, inScope) : {};
-  const listing = listings(clerk, inScope, context.now(), [...(deficits?.keys() ?? [])])[list];
+const today = ({ context }: Asking) => dateInIndia(context.now());
+
+const LISTINGS: Record<Exclude<ToDoList, 'negative'>, (asking: Asking) => Listing | Promise<Listing>> = {
+  waiting: (asking) =>
+    applications(
+      asking,
+      [`a.status = 'pending' and a.created_at < $1`],
+      after(asking.context.now(), -7 * DAY),
+    ),
+  'officer-away': (asking) =>
+    applications(
+      asking,
+      [
+        `a.status = 'pending' and a.approver_id in (
+           ${LEFT} union
+           select employee_id from applications where status <> 'pending' and blocked_until >= $1 and from_date <= $1)`,
+      ],
+      today(asking),
+    ),
+  'no-officer': (asking) =>
+    people(asking, `(coalesce(e.reporting_officer_id, e.id) = e.id or e.reporting_officer_id in ${LEFT})`),
+  leavers: (asking) =>
+    applications(
+      asking,
+      [
+        `not e.active and (a.status = 'pending' or a.status = 'approved' and a.to_date >= $1)`,
+        'e.left_on is not null and a.blocked_until > e.left_on',
+      ],
+      today(asking),
+    ),
+  'no-balance': withoutBalance,
+  'never-signed-in': (asking) => people(asking, neverSignedIn('e')),
+};
+
+async function readList(asking: Asking, list: ToDoList, query: PageQuery): Promise<ToDo[ToDoList]> {
+  const { context, inScope } = asking;
+  if (list !== 'negative') return readPage(context.database, await LISTINGS[list](asking), query);
+  const { deficits, unchecked } = await findDeficits(context, inScope);
+  const listing = people(asking, 'e.id = any($1::uuid[])', [...deficits.keys()]);
   const page = await readPage<ToDoItem>(context.database, listing, query);
-  const items = page.items.map((item) => ({ ...item, deficits: deficits?.get(item.person.id) }));
+  const items = page.items.map((item) => ({ ...item, deficits: deficits.get(item.person.id) }));
   return { ...page, items, unchecked };
 }
 
@@ -84,7 +126,7 @@ export async function readToDoList(
   list: ToDoList,
   query: PageQuery,
 ): Promise<Page<ToDoItem>> {
-  return readList(context, clerk, await scopeFilter(context.database, clerk), list, query);
+  return readList({ context, clerk, inScope: await scopeFilter(context.database, clerk) }, list, query);
 }
 
 /** The first few of each list, with its total. */
@@ -92,7 +134,7 @@ export async function readToDo(context: Context, clerk: Clerk): Promise<ToDo> {
   const inScope = await scopeFilter(context.database, clerk);
   const pages = TO_DO_LISTS.map(async (list) => [
     list,
-    await readList(context, clerk, inScope, list, { limit: SHOWN_AT_FIRST }),
+    await readList({ context, clerk, inScope }, list, { limit: SHOWN_AT_FIRST }),
   ]);
   return Object.fromEntries(await Promise.all(pages)) as ToDo;
 }

@@ -1,10 +1,12 @@
 import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto';
+import { PassThrough, type Readable } from 'node:stream';
 import { prepared, type Transaction } from '../database/database.js';
 import { lockFor } from '../database/locks.js';
 import type { Context } from '../context.js';
 import { MB } from '../personnel/limits.js';
 import { Refused } from '../refused.js';
 import type { Clerk } from './clerks.js';
+import { writePreview } from './sheets.js';
 
 /** One write of a clerk's. Its effects, its log entry and its receipt commit together. */
 export interface Desk {
@@ -19,6 +21,19 @@ export interface WriteRequest {
   url: string;
   headers: { 'idempotency-key'?: string };
   body: unknown;
+  sendPreview?: PreviewSender;
+}
+
+/** Answers a request with its preview's lines, in place of the usual reply. */
+interface PreviewSender {
+  language: 'en' | 'hi';
+  send(csv: Readable): Promise<unknown>;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    sendPreview?: PreviewSender;
+  }
 }
 
 const keyHashOf = (clerk: Clerk, key: string) => hash('sha256', `name ${clerk.id} ${key}`);
@@ -80,9 +95,9 @@ export function inTurnIfLarge<Reply>(
  * Runs a write in one transaction. A repeat under the same `Idempotency-Key` does nothing, and gets the first
  * reply again. One that wrote nothing, such as a preview, leaves its key free.
  */
-export function writeOnce<Reply>(
+export async function writeOnce<Reply>(
   { database, now }: Context,
-  { clerk, url, body, headers: { 'idempotency-key': key } }: WriteRequest,
+  { clerk, url, body, sendPreview, headers: { 'idempotency-key': key } }: WriteRequest,
   work: (desk: Desk) => Promise<Reply>,
   wrote: (reply: Reply) => boolean = () => true,
 ): Promise<Reply> {
@@ -94,9 +109,25 @@ export function writeOnce<Reply>(
     database.query(storeProgress, [clerk.id, keyHashOf(clerk, key), reported]).catch(() => undefined);
   }
 
-  return database.transaction(async (transaction) => {
+  let sending: Promise<unknown> | undefined;
+  async function previewAsSheet(desk: Desk, { language, send }: PreviewSender): Promise<Reply> {
+    const reply = await work(desk);
+    const [lines] = await desk.transaction.query<{ exist: boolean }>(
+      `select to_regclass('previewed_changes') is not null as exist`,
+    );
+    if (wrote(reply) || !lines?.exist) throw new Refused({ code: 'malformed' });
+    const sheet = new PassThrough();
+    sending = send(sheet);
+    // Its failure is also that of the writing, or else is met below.
+    sending.catch(() => undefined);
+    await writePreview(desk.transaction, language, sheet);
+    return reply;
+  }
+
+  const outcome = await database.transaction(async (transaction) => {
     await transaction.script(`set local lock_timeout = '10s'; set local jit = off`);
     const desk = { transaction, clerk, now: now(), reportProgress };
+    if (sendPreview) return previewAsSheet(desk, sendPreview);
     if (key === undefined) return work(desk);
 
     const keyHash = keyHashOf(clerk, key);
@@ -117,4 +148,6 @@ export function writeOnce<Reply>(
     }
     return reply;
   });
+  await sending;
+  return outcome;
 }

@@ -52,6 +52,7 @@ export function rowEncoder(
     const value = text && typeof text === 'string' ? column.parse(text, exact, thisYear) : text;
     if (typeof value !== 'string') return refuse(row, column.name, value);
     if (value === '') {
+      if (given.columns[column.name]?.emptyIsAbsent) return null;
       if (column.whenEmpty === undefined) return refuse(row, column.name, message('empty-cell'));
       if (shown) notes.add('empty-words', row.number, quoted(shown));
       return column.whenEmpty;

@@ -35,7 +35,7 @@ export const changeJson = (row: string): string => `json_build_object(
 export type PreviewLine = Change & { place: number | null; employeeId: string | null };
 
 /** For lines that are worked out in code rather than by a plan's SQL. */
-export async function addToPreview(load: Load, lines: PreviewLine[]): Promise<void> {
+export async function addToPreview(load: Pick<Load, 'transaction'>, lines: PreviewLine[]): Promise<void> {
   await load.transaction.query(
     `insert into previewed_changes select * from json_to_recordset($1::text::json) line (
        "table" text, place bigint, change text, "employeeId" uuid, "employeeCode" text, name text, record text,

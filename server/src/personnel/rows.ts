@@ -15,11 +15,18 @@ export interface GivenRow extends Row {
   headings?: Record<string, string>;
 }
 
+interface GivenColumn {
+  index: number;
+  heading: string;
+  /** An empty cell says nothing, as if its row had no such column. */
+  emptyIsAbsent?: boolean;
+}
+
 /** Rows of one kind of record, from a sheet, a form or a program. */
 export interface GivenRows {
   table: ImportTable;
   /** The columns that the rows have: each one's place among the cells, and what its giver calls it. */
-  columns: Record<string, { index: number; heading: string }>;
+  columns: Record<string, GivenColumn>;
   /** The cells that are the details of a book's entry. */
   details?: { index: number; label: string }[];
   /** May throw `Unreadable`. */

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { dayText, figureText, leaveTypeText, rangeText } from '../../strings/format';
 import { getToDo, getToDoList } from '../calls';
 import { Wrap } from '../parts/arrangement';
+import { useLeaveTypeName } from '../parts/fields';
 import { PersonRow } from '../parts/PersonRow';
 import { Pages } from '../parts/Table';
 import { type PageName, usePlace } from '../places';
@@ -21,7 +22,9 @@ const FIXES: Partial<Record<ToDoList, PageName[]>> = {
   'never-signed-in': ['slips'],
 };
 
-function remarkOn({ application, officer, deficits }: ToDoItem): string | undefined {
+function remarkOn(item: ToDoItem, typeName: (code: string) => string): string | undefined {
+  const { application, officer, deficits, leaveTypeCodes } = item;
+  if (leaveTypeCodes) return leaveTypeCodes.map(typeName).join(', ');
   if (!application)
     return deficits
       ?.map(
@@ -37,12 +40,13 @@ function remarkOn({ application, officer, deficits }: ToDoItem): string | undefi
 
 function ListCard({ list, items, total }: { list: ToDoList; items: ToDoItem[]; total: number }) {
   const { id, open } = usePlace();
+  const typeName = useLeaveTypeName();
   return (
     <Card title={`${t(`toDo.${list}.title`)} (${countText(total)})`}>
       <Text variant="small">{t(`toDo.${list}.help`)}</Text>
       <View>
         {items.map((item, index) => (
-          <PersonRow key={index} person={item.person} remark={remarkOn(item)} />
+          <PersonRow key={index} person={item.person} remark={remarkOn(item, typeName)} />
         ))}
       </View>
       <Wrap>

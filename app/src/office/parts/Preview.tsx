@@ -3,23 +3,31 @@ import { type Change, type ImportReport, importWords } from '@employee-records/c
 import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import type { Call } from '../../services/http';
 import { dateText } from '../../strings/format';
 import { currentLanguage } from '../../strings/language';
 import { colour } from '../../theme';
+import { asSheet } from '../calls';
 import { counted, t } from '../strings';
+import { Wrap } from './arrangement';
+import { DownloadButton } from './sending';
 import { type Column, PagedTable } from './Table';
 
 export const deskWords = () => importWords(currentLanguage(), 'desk');
 
-const valueText = (value: string | null) =>
-  value && isIsoDate(value) ? dateText(value) : deskWords().value(value);
-
-function fieldText(change: Change['change'], { field, before, after }: Change['fields'][number]): string {
-  const values = { added: [after], changed: [before, after], removed: [before] }[change];
-  return `${deskWords().field(field)}: ${values.map(valueText).join(' → ')}`;
+function valueText(value: string | null, name?: string | null): string {
+  if (value && isIsoDate(value)) return dateText(value);
+  return deskWords().value(value, name);
 }
 
-function WhatChanges({ change, fields, effect }: Change) {
+function fieldText(change: Change['change'], item: Change['fields'][number]): string {
+  const text = (value: string | null, name?: string | null) =>
+    item.field === 'reporting_officer_code' && value === '' ? t('outsideOfficer') : valueText(value, name);
+  const [before, after] = [text(item.before, item.beforeName), text(item.after, item.afterName)];
+  return `${deskWords().field(item.field)}: ${{ added: after, changed: `${before} → ${after}`, removed: before }[change]}`;
+}
+
+export function WhatChanges({ change, fields, effect }: Change) {
   return (
     <View>
       {change !== 'changed' && <Text variant="strong">{t(`changes.${change}`)}</Text>}
@@ -31,23 +39,52 @@ function WhatChanges({ change, fields, effect }: Change) {
   );
 }
 
-function subjectOf({ name, employeeCode, record }: Change): string {
+export function subjectOf({ name, employeeCode, record }: Change): string {
   return [employeeCode ? `${name} (${employeeCode})` : name, record && valueText(record)]
     .filter(Boolean)
     .join(' · ');
 }
 
+const changeColumns = (heading: string): Column<Change>[] => [
+  [t('changes.who'), 2, subjectOf],
+  [heading, 3, (change) => <WhatChanges {...change} />],
+];
+
 /** Changes by name, each with its values before and after. */
-export function ChangeTable({ changes }: { changes: Change[] }) {
-  const columns: Column<Change>[] = [
-    [t('changes.who'), 2, subjectOf],
-    [t('changes.title'), 3, (change) => <WhatChanges {...change} />],
-  ];
-  return <PagedTable label={t('changes.title')} columns={columns} rows={changes} />;
+export function ChangeTable({
+  changes,
+  heading = t('changes.title'),
+}: {
+  changes: Change[];
+  heading?: string;
+}) {
+  return <PagedTable label={heading} columns={changeColumns(heading)} rows={changes} />;
+}
+
+/** Saves every line of a preview, given the call that makes it. */
+export const SavePreviewButton = ({ call }: { call: Call<unknown> }) => (
+  <Wrap>
+    <DownloadButton
+      label={t('changes.saveAll')}
+      call={asSheet(call, currentLanguage())}
+      saveAs="preview.csv"
+    />
+  </Wrap>
+);
+
+/** These notes sum up for the command line what the lines say of each person. */
+const SAID_BY_LINES = ['renumbered', 'leavers', 'reports-to-self', 'officer-cleared'];
+const FITS_A_GLANCE = 10;
+
+interface PreviewProps {
+  report: ImportReport;
+  /** The call that gave it, with which a long one can be saved whole. */
+  call?: Call<unknown>;
 }
 
 /** What a form or an upload would change. */
-export function Preview({ report: { changes, changeCount, noteDetails, stale } }: { report: ImportReport }) {
+export function Preview({ report: { changes, changeCount, noteDetails, stale }, call }: PreviewProps) {
+  const notes = noteDetails.filter(({ code }) => !SAID_BY_LINES.includes(code));
   return (
     <>
       {stale && <Notice tone="warning" text={t('upload.stale')} />}
@@ -59,7 +96,8 @@ export function Preview({ report: { changes, changeCount, noteDetails, stale } }
       {changeCount > changes.length && (
         <Text>{t('changes.more', counted(changeCount - changes.length))}</Text>
       )}
-      {noteDetails.map((note, index) => (
+      {call && changeCount > FITS_A_GLANCE && <SavePreviewButton call={call} />}
+      {notes.map((note, index) => (
         <Text key={index} variant="small">
           {note.file ? deskWords().note(note) : deskWords().say(note)}
         </Text>

@@ -1,8 +1,9 @@
-import { type ImportReport, wireName } from '@employee-records/core/import-messages';
-import { type ReactNode, useState } from 'react';
+import { fieldAtFault, type ImportReport } from '@employee-records/core/import-messages';
+import { type ReactNode, useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { type Failure, refusalIn } from '../../services/failure';
 import type { Call } from '../../services/http';
 import { faultText } from '../../strings/format';
@@ -32,7 +33,7 @@ function faultsIn(failure: Failure | undefined): [field: string, sentence: strin
   if (refusal?.code !== 'invalid') return [];
   const { report } = refusal as { report?: ImportReport };
   if (!report) return Object.entries(refusal.faults).map(([field, fault]) => [field, faultText(fault)]);
-  return report.faults.map((fault) => [wireName(fault.column ?? ''), deskWords().say(fault)]);
+  return report.faults.map((fault) => [fieldAtFault(fault), deskWords().say(fault)]);
 }
 
 /** A form for personnel records: fill in, preview, confirm. The rules are the server's, as for a file. */
@@ -42,6 +43,8 @@ export function RecordDialog<Reply extends { report: ImportReport }>(props: Prop
   const [previewing, saving] = [useSender<Reply>({ writes: false }), useSender<Reply>({ writes: true })];
   const [preview, setPreview] = useState<Reply>();
   const [unplaced, setUnplaced] = useState<string[]>([]);
+  const [closing, setClosing] = useState(false);
+  const { isDirty } = form.formState;
   const sender = preview ? saving : previewing;
 
   async function send() {
@@ -49,10 +52,15 @@ export function RecordDialog<Reply extends { report: ImportReport }>(props: Prop
     form.clearErrors();
     const { data, error } = await sender.send(call(form.getValues(), step));
     const faults = faultsIn(error);
-    for (const [field, message] of faults) if (fields && field in blank) form.setError(field, { message });
+    for (const [field, message] of [...faults].reverse())
+      if (fields && field in blank) form.setError(field, { message }, { shouldFocus: true });
     setUnplaced(faults.flatMap(([field, sentence]) => (fields && field in blank ? [] : [sentence])));
     if (data || faults.length > 0) setPreview(data);
   }
+
+  // With nothing to fill in, the preview is the first thing to show.
+  // eslint-disable-next-line react-hooks/exhaustive-deps
+  useEffect(() => void (fields || send()), []);
 
   if (saving.data && !saving.data.report.stale) {
     return (
@@ -62,19 +70,31 @@ export function RecordDialog<Reply extends { report: ImportReport }>(props: Prop
       </Dialog>
     );
   }
-  const back =
+  if (closing) {
+    return (
+      <Dialog
+        title={t('changes.discardTitle')}
+        dismiss={{ label: t('changes.edit'), onPress: () => setClosing(false) }}
+        confirm={{ label: t('changes.discard'), onPress: onClose }}
+      >
+        <Text>{t('changes.discardText')}</Text>
+      </Dialog>
+    );
+  }
+  const close = () => (isDirty ? setClosing(true) : onClose());
+  const [way, leave] =
     preview && fields
-      ? { label: t('changes.edit'), onPress: () => sender.sending || setPreview(undefined) }
-      : undefined;
+      ? [t('changes.edit'), () => setPreview(undefined)]
+      : [t('translation:common.close'), close];
   return (
     <Dialog
       title={title}
-      dismiss={back ?? { label: t('translation:common.close'), onPress: () => sender.sending || onClose() }}
+      dismiss={{ label: way, onPress: () => sender.sending || leave() }}
       confirm={{ label: t(preview ? 'confirm' : 'preview'), busy: sender.sending, onPress: send }}
     >
       {preview ? (
         <>
-          <Preview report={preview.report} />
+          <Preview report={preview.report} call={call(form.getValues(), { dryRun: true })} />
           {offers?.(preview, form.control)}
         </>
       ) : (

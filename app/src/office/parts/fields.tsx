@@ -1,4 +1,5 @@
 import { formatDateAs, isIsoDate, type IsoDate, type LeaveType, type Person } from '@employee-records/core';
+import { parseDay, parseDays, type Parser } from '@employee-records/core/typed-values';
 import { useEffect, useState } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -28,10 +29,20 @@ interface Props<Output> {
 
 export const typedDate = (date: IsoDate) => formatDateAs(date, 'dd/MM/yyyy');
 
+/** What is typed is read as a file's cell is. Text that cannot be read is passed on, to be refused. */
+function readWith(parse: Parser, typed: string): string {
+  const text = typed.trim();
+  const value = text && parse(text, undefined, new Date().getFullYear());
+  return typeof value === 'string' ? value : text;
+}
+
 /** Day first, as offices write it. A browser's own date box would put the month first on many computers. */
-export function readDate(typed = ''): string {
-  const [, day, month = '', year] = /^(\d\d?)[/.-](\d\d?)[/.-](\d{4})$/.exec(typed.trim()) ?? [];
-  return day ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}` : typed.trim();
+export const readDate = (typed = ''): string => readWith(parseDay, typed);
+
+/** Days as a number, or else the text, for the form's schema to refuse. */
+export function readDays(typed = ''): number | string {
+  const days = readWith(parseDays, typed);
+  return /^-?\d+\.\d$/.test(days) ? Number(days) : days;
 }
 
 export function DateField<Output>(props: Props<Output>) {

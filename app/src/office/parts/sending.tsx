@@ -6,6 +6,8 @@ import { failureText } from '../../components/failureText';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { refusalIn } from '../../services/failure';
+import type { Call } from '../../services/http';
+import { briefTitle, rangeText } from '../../strings/format';
 import { colour } from '../../theme';
 import { getFile } from '../calls';
 import { type Sender, useSender } from '../store';
@@ -18,7 +20,13 @@ export function SendingStatus({
   sender: Pick<Sender<unknown>, 'percent' | 'error'>;
 }) {
   if (error) {
-    const code = refusalIn(error)?.code;
+    const refusal = refusalIn(error);
+    const code = refusal?.code;
+    if (refusal?.code === 'overlap') {
+      const { conflict } = refusal;
+      const what = conflict.kind === 'tour' ? t('onTour') : briefTitle(conflict);
+      return <Notice text={t('paperLeave.overlap', { what, dates: rangeText(conflict) })} />;
+    }
     if (code === 'key-reused') return <Notice tone="warning" text={t('sending.earlierTry')} />;
     if (code === 'not-allowed') return <Notice text={t('sending.notAllowed')} />;
     return <Notice text={failureText(error)} detail={code ? undefined : t('sending.safeToRepeat')} />;
@@ -46,16 +54,14 @@ export const LeftOut = ({ people }: { people: Person[] }) =>
     />
   );
 
-interface DownloadProps extends Pick<ButtonProps, 'label'> {
-  path: string;
-  params?: object;
-  saveAs: string;
-}
+type DownloadProps = Pick<ButtonProps, 'label'> & { saveAs: string } & (
+    { path: string; params?: object } | { call: Call<Blob> }
+  );
 
-export function DownloadButton({ label, path, params, saveAs }: DownloadProps) {
+export function DownloadButton({ label, saveAs, ...source }: DownloadProps) {
   const sender = useSender<Blob>({ writes: false });
   async function download() {
-    const { data } = await sender.send(getFile(path, params));
+    const { data } = await sender.send('call' in source ? source.call : getFile(source.path, source.params));
     if (!data) return;
     const href = URL.createObjectURL(data);
     Object.assign(document.createElement('a'), { href, download: saveAs }).click();

@@ -6,14 +6,14 @@ import { Notice } from '../../components/Notice';
 import { PersonLine } from '../../components/PersonLine';
 import { NotYet } from '../../components/Placeholder';
 import { Text } from '../../components/Text';
-import { useMe } from '../../store/session/profile';
-import { dayText } from '../../strings/format';
+import { dateText, dayText } from '../../strings/format';
 import { getPerson } from '../calls';
 import { Wrap } from '../parts/arrangement';
 import { PersonRow } from '../parts/PersonRow';
 import { SendingStatus } from '../parts/sending';
+import { EditDetailsDialog, LeavingDialog, ReturningDialog } from '../people/detailDialogs';
 import { usePlace } from '../places';
-import { useOverview, useRead, useToday } from '../store';
+import { useRead, useToday } from '../store';
 import { counted, countText, t } from '../strings';
 import { CodeDialog } from './CodeDialog';
 import type { DialogProps, SectionProps } from './dialog';
@@ -21,25 +21,36 @@ import { HandBackDialog, HandOverDialog, OfficerDialog, ReassignDialog } from '.
 import { Applications } from './Applications';
 import { Balances } from './Balances';
 
-function Identity({ file: { employee, isClerk, neverSignedIn }, mayChange, ask }: SectionProps) {
+function Identity({ file: { employee, isClerk, neverSignedIn, reach }, mayChange, ask }: SectionProps) {
   const { open } = usePlace();
+  const { joinedOn, leftOn, active } = employee;
+  const facts: [string, string | null | undefined][] = [
+    [t('fields.code'), employee.employeeCode],
+    [t('fields.office'), employee.office],
+    [t('fields.department'), employee.department],
+    [t('person.joinedOn'), joinedOn && dateText(joinedOn)],
+    [t('person.leftOn'), leftOn && dateText(leftOn)],
+    [
+      t('person.account'),
+      t(!active ? 'person.left' : neverSignedIn ? 'person.neverSignedIn' : 'person.signedIn'),
+    ],
+  ];
+  const limit = !mayChange ? 'person.own' : isClerk ? 'person.clerk' : !reach.account && 'person.above';
   return (
     <Card style={{ flexGrow: 1 }}>
       <PersonLine name={employee.name} below={employee.designation} />
-      <Facts
-        facts={[
-          [t('fields.code'), employee.employeeCode],
-          [t('fields.office'), employee.office],
-          [
-            t('person.account'),
-            t(!employee.active ? 'person.left' : neverSignedIn ? 'person.neverSignedIn' : 'person.signedIn'),
-          ],
-        ]}
-      />
-      {isClerk && <Notice tone="plain" text={t(mayChange ? 'person.clerk' : 'person.own')} />}
+      <Facts facts={facts.filter((fact): fact is [string, string] => Boolean(fact[1]))} />
+      {limit && <Notice tone="plain" text={t(limit)} />}
       <Wrap>
-        {employee.active && !isClerk && (
-          <Button icon="key" label={t('code.title')} onPress={ask(CodeDialog)} />
+        {mayChange && <Button label={t('edit.title')} onPress={ask(EditDetailsDialog)} />}
+        {active && mayChange && (
+          <Button look="outline" icon="key" label={t('code.title')} onPress={ask(CodeDialog)} />
+        )}
+        {reach.account && active && (
+          <Button look="outline" label={t('leaving.title')} onPress={ask(LeavingDialog)} />
+        )}
+        {reach.account && !active && (
+          <Button look="outline" label={t('returning.title')} onPress={ask(ReturningDialog)} />
         )}
         <Button look="outline" label={t('person.log')} onPress={() => open('log', employee.id)} />
       </Wrap>
@@ -48,12 +59,11 @@ function Identity({ file: { employee, isClerk, neverSignedIn }, mayChange, ask }
 }
 
 function Reporting({
-  file: { employee, officer, staff, handovers, applications },
+  file: { employee, officer, staff, handovers, applications, reach },
   mayChange,
   ask,
 }: SectionProps) {
   const today = useToday();
-  const headsScope = useOverview().data?.under?.id === employee.id;
   const elsewhere = applications.some(
     (application) =>
       application.approverId !== (employee.reportingOfficerId ?? application.approverId) &&
@@ -83,9 +93,7 @@ function Reporting({
         />
       ))}
       <Wrap>
-        {mayChange && !headsScope && (
-          <Button look="outline" label={t('officer.title')} onPress={ask(OfficerDialog)} />
-        )}
+        {reach.officer && <Button look="outline" label={t('officer.title')} onPress={ask(OfficerDialog)} />}
         {mayChange && elsewhere && (
           <Button look="outline" label={t('reassign.title')} onPress={ask(ReassignDialog)} />
         )}
@@ -97,14 +105,13 @@ function Reporting({
 
 export function PersonPage() {
   const source = useRead(getPerson(usePlace().id ?? ''));
-  const clerkId = useMe().data?.employee.id;
   const [asked, setAsked] = useState<{ Dialog: ComponentType<DialogProps>; id: string }>();
   const file = source.data;
   if (!file) return <NotYet source={source} />;
 
   const section: SectionProps = {
     file,
-    mayChange: file.employee.id !== clerkId,
+    mayChange: file.reach.records,
     ask:
       (Dialog, id = file.employee.id) =>
       () =>

@@ -1,39 +1,50 @@
-import type { Person } from '@employee-records/core';
-import { handoverRequest, type MovedReply, officerRequest } from '@employee-records/core/office';
+import { handoverRequest, type MovedReply } from '@employee-records/core/office';
 import * as z from 'zod';
-import { useMe } from '../../store/session/profile';
+import { Text } from '../../components/Text';
 import { changeOfficer, handBack, handOver, reassign } from '../calls';
 import { ActionDialog } from '../parts/ActionDialog';
 import { PersonField, TickField } from '../parts/fields';
-import { personText, t } from '../strings';
+import { RecordDialog } from '../parts/RecordDialog';
+import { NO_OFFICER, useCandidates, useNoOfficerChoice } from '../people/officers';
+import { counted, personText, t } from '../strings';
 import type { DialogProps } from './dialog';
 
 const moved = (reply: MovedReply) => t('moved', reply);
 const noFields = { blank: {}, schema: z.object({}), toRequest: () => ({}) };
 
-/** Who can be chosen as an officer for, or in place of, this person. */
-function useCandidates(id: string) {
-  const clerkId = useMe().data?.employee.id;
-  return (person: Person) => person.active && person.id !== id && person.id !== clerkId;
-}
-
 export function OfficerDialog({ file, id, onClose }: DialogProps) {
   const only = useCandidates(id);
+  const noOfficer = useNoOfficerChoice();
   return (
-    <ActionDialog
+    <RecordDialog
       title={t('officer.title')}
       blank={{ officerId: '', reassign: 'yes' }}
-      schema={officerRequest}
-      toRequest={(typed) => ({ ...typed, reassign: Boolean(typed.reassign) })}
       fields={(control) => (
-        <>
-          <PersonField control={control} name="officerId" label={t('officer.new')} only={only} />
-          <TickField control={control} name="reassign" label={t('officer.reassign')} />
-        </>
+        <PersonField
+          control={control}
+          name="officerId"
+          label={t('officer.new')}
+          only={only}
+          suggested={file.employee.reportingOfficerId ? noOfficer : []}
+        />
       )}
-      promise={() => t('officer.promise', file.employee)}
-      call={changeOfficer(id)}
-      outcome={(reply) => t('officer.done', reply)}
+      call={({ officerId, reassign }, step) =>
+        changeOfficer(id)({
+          officerId: officerId === NO_OFFICER ? null : officerId,
+          reassign: Boolean(reassign),
+          ...step,
+        })
+      }
+      offers={({ report }, control) =>
+        report.movableApplications > 0 && (
+          <TickField
+            control={control}
+            name="reassign"
+            label={t('officer.reassign', counted(report.movableApplications))}
+          />
+        )
+      }
+      outcome={(reply) => <Text>{t('reassign.done', reply)}</Text>}
       onClose={onClose}
     />
   );

@@ -5,6 +5,7 @@ export * from './credits';
 export * from './handovers';
 export * from './holidays';
 export * from './leave-types';
+export * from './people';
 export * from './replies';
 export * from './report';
 export * from './requests';

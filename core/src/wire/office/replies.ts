@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { changeLine } from '../../import-messages/report';
 import { KINDS } from '../../vocabulary';
 import { balance, employee, leaveType, pageOf, person } from '../replies';
 import { count, date, days, id, text, timestamp } from '../replies/common';
@@ -11,12 +12,16 @@ export const overview = z.object({
   leaveTypes: z.array(leaveType),
   offices: z.array(text),
   designations: z.array(text),
+  departments: z.array(text),
 });
 
 export const personFile = z.object({
   employee,
   officer: personInScope,
   isClerk: z.boolean(),
+  reach: z
+    .object({ records: z.boolean(), officer: z.boolean(), account: z.boolean() })
+    .describe('What this clerk may change of the person'),
   neverSignedIn: z.boolean(),
   staff: count,
   handovers: z.array(z.object({ id, to: personInScope, at: timestamp, people: count })),
@@ -39,6 +44,7 @@ export const toDoItem = z.object({
   application: z.object({ number: text, fromDate: date, toDate: date, createdAt: timestamp }).optional(),
   officer: personInScope.optional(),
   deficits: z.array(balance).optional(),
+  leaveTypeCodes: z.array(text).optional().describe('The types of which the person has no balance'),
 });
 export const toDo = z.record(
   z.enum(TO_DO_LISTS),
@@ -79,6 +85,8 @@ const logDetails = z
   })
   .partial();
 
+export const LOG_LINES_SHOWN = 4;
+
 export const logEntry = z.object({
   id: count,
   at: timestamp,
@@ -116,6 +124,10 @@ export const logEntry = z.object({
   details: logDetails,
   people: z.array(person).describe('The first few of those in scope for whom it was done'),
   peopleTotal: count,
+  from: personInScope.describe('The officer whose staff were handed over or back'),
+  changes: z
+    .array(changeLine)
+    .describe(`Some of its lines. If there are more than ${LOG_LINES_SHOWN}, others may follow`),
 });
 
 export type Overview = z.infer<typeof overview>;

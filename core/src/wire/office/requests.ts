@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { isoDate, optionalText } from '../fields';
 import { applicationsQuery } from '../requests';
-import { givenId, name, flag } from './common';
+import { formRequest, givenId, name, flag } from './common';
 
 export const pageQuery = applicationsQuery.pick({ limit: true, cursor: true });
 export const peopleQuery = pageQuery.extend({ q: optionalText(100), office: name.optional() });
@@ -11,8 +11,10 @@ const month = z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/);
 export const registerQuery = pageQuery.extend({ month });
 export const exportQuery = z.object({ month: month.optional() });
 
-export const officerRequest = z.object({
-  officerId: givenId,
+export const sheetQuery = z.object({ sheet: z.enum(['en', 'hi']) });
+
+export const officerRequest = formRequest.extend({
+  officerId: givenId.nullable().describe('Null for no officer'),
   reassign: flag.describe("Also sends the person's live applications to the new officer"),
 });
 export type PageQuery = z.output<typeof pageQuery>;

@@ -68,6 +68,11 @@ export const personnelChanges = `
 ${datesOfService}${replacedValues}${ownersRights}
 alter table holidays add name_hi text;
 
+-- To do asks who has no balance, one leave type at a time.
+drop index openings_of_year, credits_of_date;
+create index openings_of_type on opening_balances (leave_type_code, year) include (employee_id);
+create index credits_of_type on leave_credits (leave_type_code, date) include (employee_id, order_number);
+
 -- How a clerk last had a sheet with these headings read.
 create table sheet_choices (
   clerk_id uuid not null,
@@ -92,7 +97,7 @@ create table office_log_changes (
   fields json not null,
   effect json
 );
-create index office_log_changes_of_entry on office_log_changes (log_id);
+create index office_log_changes_of_entry on office_log_changes (log_id, employee_id);
 create trigger log_is_append_only before update or delete or truncate on office_log_changes
   for each statement execute function refuse_log_change();
 `;

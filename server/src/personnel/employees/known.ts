@@ -27,7 +27,9 @@ export async function findNamedEmployees(load: Load): Promise<void> {
         union select id from employees where upper(auth_subject) in (table named_codes)
         ${clerk ? `union select ${idLiteral(clerk.id)}` : ''})
        union
-       select reporting_officer_id from above join employees using (id))
+       select officer_id from above join (
+         select id, reporting_officer_id from employees union all select employee_id, officer_before from handover_lines
+       ) line (id, officer_id) using (id))
      select e.* from above join employees e using (id)`,
   );
   await createTempTable(

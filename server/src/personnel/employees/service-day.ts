@@ -16,7 +16,9 @@ const ENDED = 'from employees where left_on < $1 and active';
  */
 export async function advanceDay(database: Queryable, now: Date): Promise<boolean> {
   const [ended] = await database.query<{ all: boolean }>(
-    `with day as (update service_day set today = $1 where today <> $1),
+    `with day as (
+       insert into service_day (today) select $1 where not exists (select from service_day where today = $1::date)
+       on conflict (only_row) do update set today = excluded.today),
      leavers as (
        update employees set active = false where id = any(array(select id ${ENDED} for no key update skip locked))
        returning id)

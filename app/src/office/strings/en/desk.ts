@@ -27,6 +27,7 @@ export const desk = {
     name: 'Name',
     office: 'Office',
     designation: 'Designation',
+    department: 'Department',
     every: { office: 'Every office', designation: 'Everyone' },
     leaveType: 'Leave type',
     kind: 'Kind',
@@ -46,6 +47,10 @@ export const desk = {
     more: 'And {{n}} more.',
     saved: 'Saved.',
     edit: 'Go back and edit',
+    saveAll: 'Save the whole preview for Excel',
+    discardTitle: 'Close without saving?',
+    discardText: 'What you have typed will be lost.',
+    discard: 'Close without saving',
     operator: 'Whoever runs the server',
   },
   sending: {
@@ -79,8 +84,8 @@ export const desk = {
       help: 'They cannot apply. Open each and choose an officer. For a head of office, record the leave yourself.',
     },
     leavers: {
-      title: 'Have left, with leave or a tour still open',
-      help: 'Open each and correct what was approved. Ask the officer to reject what is pending.',
+      title: 'Leave or a tour still open after leaving',
+      help: 'Open each, and correct what was approved for dates after their last day. Ask the officer to reject what is pending.',
     },
     negative: {
       title: 'Balance below zero',
@@ -88,7 +93,7 @@ export const desk = {
     },
     'no-balance': {
       title: 'No leave balance for this year',
-      help: 'Credit this year’s days, or upload opening balances.',
+      help: 'Credit this year’s days of the types named, or upload opening balances. For someone who gets none of a type, give an opening of 0.',
     },
     'never-signed-in': {
       title: 'Never signed in',
@@ -120,7 +125,12 @@ export const desk = {
     who: 'Clerk',
     what: 'What',
     forWhom: 'For whom',
-    many: '{{n}} people',
+    andMore: '{{names}} and {{n}} more',
+    changes: 'What changed',
+    showChanges: 'Show what changed',
+    fromOfficer: 'from {{name}}',
+    under: 'under {{name}}',
+    withBooks: 'with service books',
     toOfficer: 'to {{name}}',
     actions: {
       codes: 'Issued sign-in codes',

@@ -1,16 +1,38 @@
 export const people = {
   people: {
     search: 'Name, code or office',
+    download: 'Save the staff list for Excel',
     example: 'Asha, 1042',
     none: 'Nobody in your charge matches.',
   },
+  add: {
+    title: 'Add person',
+    openings: 'Opening balances for {{year}}',
+    openingsHelp: 'Days in hand, with the credits already due. Leave a type blank to give it later.',
+    asOn: 'These balances are as on',
+    open: 'Open their page',
+  },
+  edit: { title: 'Edit details' },
+  leaving: {
+    title: 'Mark as left',
+    help: 'The last day may be in the future. Until it has passed, {{name}} can still sign in and apply.',
+    staff: 'People who still report to {{name}}: {{n}}. Use Hand over staff on this page.',
+  },
+  returning: { title: 'Back in service' },
   person: {
+    code: 'Employee code',
+    joinedOn: 'First day of service',
+    leftOn: 'Last day of service',
+    optional: '{{label}} (optional)',
+    above:
+      'This person may decide your own leave. Another clerk, or whoever runs the server, changes their officer, code or last day.',
     left: 'Has left',
     account: 'Account',
     signedIn: 'Has signed in',
     neverSignedIn: 'Never signed in',
     own: 'This is your own record. Only another clerk can change it.',
-    clerk: 'This person is a clerk. Their sign-in code comes from whoever runs the server.',
+    clerk:
+      'This person is a clerk. Only whoever runs the server changes their code or last day, or issues their sign-in code.',
     log: 'See in the log',
     officer: 'Reporting officer',
     noOfficer: 'None',
@@ -34,9 +56,8 @@ export const people = {
   officer: {
     title: 'Change officer',
     new: 'New reporting officer',
-    reassign: 'Also move applications that are pending or not yet over',
-    promise: 'From now on, {{name}} will apply to the officer whom you have chosen.',
-    done: 'The officer is changed. Applications moved: {{applications}}.',
+    none: 'No officer',
+    reassign: 'Also move the applications that are pending or not yet over ({{n}})',
   },
   reassign: {
     title: 'Move applications to this officer',
