@@ -28,7 +28,7 @@ test('at the ceiling, she reads why 315 stayed 315, and prints the account that 
   expect(paper).toMatchObject({ title: `Leave account: Earned Leave ${employee}`, pages: 1 });
   expect(paper.text).toContain(
     [
-      '1 Jan 2027 Set by the office at 315, as on 1 Jan 2027 315 315',
+      '1 Jan 2027 Set by the office at 315 As on 1 Jan 2027 315 315',
       `26 Jun 2027 Leave of 26–30 Jun 2027 ${taken.number} 5 310`,
       '30 Jun 2027 Lapsed: above the limit of 300 10 300',
       '1 Jul – 31 Dec 2027 Brought forward 300',
@@ -44,7 +44,7 @@ test('at the ceiling, she reads why 315 stayed 315, and prints the account that 
   await desk.signIn('100007');
   await desk.tap(/^Office desk/);
   await desk.openPerson(employee);
-  await desk.tap('Account');
+  await desk.tap('See and print');
   await desk.reads('30 Jun 2027 Lapsed: above the limit of 300 10 300');
   expect((await printed(desk.page, () => desk.tap('Print leave account'))).text).toBe(paper.text);
 });

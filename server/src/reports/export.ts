@@ -1,10 +1,11 @@
 import { createWriteStream, mkdirSync, mkdtempSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { PassThrough, Readable, type Writable } from 'node:stream';
+import { PassThrough, type Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { stringify, type Options } from 'csv-stringify';
+import type { Options } from 'csv-stringify';
 import { CommandError } from '../command-error.js';
 import type { Context } from '../context.js';
+import { csvOf } from './csv.js';
 import { TABLES, type ExportOptions, type Table } from './files.js';
 import { inSnapshot, type Snapshot } from './snapshot.js';
 
@@ -23,8 +24,13 @@ export const CSV: Options = {
 /** Gives the number of rows. */
 async function writeCsv(snapshot: Snapshot, { columns, rows }: Table, to: Writable): Promise<number> {
   let count = 0;
-  const counted = Readable.from(rows(snapshot)).map((row) => (count++, row));
-  await pipeline(counted, stringify({ ...CSV, columns }), to);
+  async function* counted() {
+    for await (const row of rows(snapshot)) {
+      count += 1;
+      yield row;
+    }
+  }
+  await pipeline(csvOf(columns, counted()), to);
   return count;
 }
 

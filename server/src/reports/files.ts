@@ -1,6 +1,8 @@
 import { numberOf } from '../applications/rows.js';
+import { isoInstant } from '../database/json.js';
 import { scanBalances } from './balances.js';
 import { ENTRY_DETAILS, finishedEntries } from './book-entries.js';
+import type { CsvColumn } from './csv.js';
 import { REGISTER_ORDER, registerOf } from './register.js';
 import { inScope, type Scope } from './scope.js';
 import type { Snapshot } from './snapshot.js';
@@ -15,8 +17,7 @@ export interface ExportOptions {
 }
 
 export interface Table {
-  /** Each column's heading, and the key of its value in a row. */
-  columns: { header: string; key: string }[];
+  columns: CsvColumn[];
   rows(snapshot: Snapshot): AsyncIterable<object>;
 }
 
@@ -41,6 +42,9 @@ const applicationsOf =
     const derived: Record<string, string> = {
       employee_code: 'e.employee_code',
       approver_code: codeOf('a.approver_id'),
+      created_at: isoInstant('a.created_at'),
+      decided_at: isoInstant('a.decided_at'),
+      cancelled_at: isoInstant('a.cancelled_at'),
       application_number: numberOf('a'),
       name: 'e.name',
       office: 'e.office',

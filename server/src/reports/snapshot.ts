@@ -1,15 +1,19 @@
 import type { Database, Transaction } from '../database/database.js';
 
-const BATCH = 2000;
+const BATCH = 250;
 
-/** Gives the rows of a query without holding more than a batch of them. One scan ends before the next begins. */
+/** Gives the rows of a query without holding more than two batches of them. One scan ends before the next begins. */
 export async function* scanRows<Row>(transaction: Transaction, query: string, values?: unknown[]) {
   await transaction.query(`declare scan no scroll cursor for ${query}`, values);
-  let rows: Row[];
-  do {
-    rows = await transaction.query<Row>(`fetch ${BATCH} from scan`);
+  const fetch = () => transaction.query<Row>(`fetch ${BATCH} from scan`);
+  let rows = await fetch();
+  while (rows.length > 0) {
+    // The database makes the next batch while this one is worked on. If the work fails, that is the error to tell.
+    const next = fetch();
+    next.catch(() => undefined);
     yield* rows;
-  } while (rows.length === BATCH);
+    rows = await next;
+  }
   await transaction.script('close scan');
 }
 

@@ -12,7 +12,7 @@ import { type Column, Table } from '../parts/Table';
 import { usePlace } from '../places';
 import { useToday } from '../store';
 import { t } from '../strings';
-import { AccountDialog } from './BalancesAccount';
+import { LeaveAccount } from './BalancesAccount';
 import type { SectionProps } from './dialog';
 
 function available({ available, carriedForward, lapsed, leaveType }: Balance) {
@@ -75,11 +75,7 @@ export function Balances({ file, mayChange }: SectionProps) {
         )}
       </Wrap>
       {opened && (
-        <AccountDialog
-          employeeId={file.employee.id}
-          type={{ code: opened.code, name: leaveTypeText(opened) }}
-          onClose={() => openAccount(undefined)}
-        />
+        <LeaveAccount employeeId={file.employee.id} type={opened} onClose={() => openAccount(undefined)} />
       )}
     </Card>
   );

@@ -1,13 +1,16 @@
+import type { LeaveType } from '@employee-records/core';
 import { statement } from '@employee-records/core/replies';
 import { StyleSheet, View } from 'react-native';
-import { Dialog } from '../../components/Dialog';
+import { Button } from '../../components/Button';
 import { NotYet } from '../../components/Placeholder';
 import { PrintButton } from '../../components/PrintButton';
 import { Text } from '../../components/Text';
 import { type AccountLine, closingLines, pendingLines, periodsOf } from '../../screens/balances/accountLines';
 import { accountPaper } from '../../screens/balances/accountPaper';
 import { Lines } from '../../screens/balances/Lines';
+import { leaveTypeText } from '../../strings/format';
 import { get } from '../calls';
+import { Wrap } from '../parts/arrangement';
 import { type Column, Table } from '../parts/Table';
 import { useRead } from '../store';
 import { t } from '../strings';
@@ -39,35 +42,31 @@ const columns = (): Column<AccountLine>[] => [
 
 interface Props {
   employeeId: string;
-  type: { code: string; name: string };
+  type: LeaveType;
   onClose(): void;
 }
 
 /** A person's whole account of one type, as it would be printed. */
-export function AccountDialog({ employeeId, type, onClose }: Props) {
+export function LeaveAccount({ employeeId, type, onClose }: Props) {
   const source = useRead(get(`people/${employeeId}/statement/${encodeURIComponent(type.code)}`, statement));
   const account = source.data;
-  const title = t('translation:leaveAccount.titled', { type: type.name });
+  if (!account) return <NotYet source={source} />;
+  const title = t('translation:leaveAccount.titled', { type: leaveTypeText(type) });
+  const pending = pendingLines(account).map((leave) => `${leave.reference}, ${leave.title}: ${leave.days}`);
   return (
-    <Dialog wide title={title} dismiss={{ label: t('balances.close'), onPress: onClose }}>
-      {account ? (
-        <>
-          <PrintButton label={t('translation:leaveAccount.print')} paper={() => accountPaper(account)} />
-          <Table label={title} columns={columns()} rows={periodsOf(account).flatMap(({ lines }) => lines)} />
-          {account.pending.length > 0 && (
-            <Text variant="strong">{t('translation:leaveAccount.pending')}</Text>
-          )}
-          <Lines
-            lines={pendingLines(account).map(
-              ({ reference, title, days }) => `${reference}, ${title}: ${days}`,
-            )}
-          />
-          <Text variant="strong">{closingLines(account).join('\n')}</Text>
-        </>
-      ) : (
-        <NotYet source={source} />
-      )}
-    </Dialog>
+    <>
+      <Text variant="strong" level={3}>
+        {title}
+      </Text>
+      <Lines lines={closingLines(account)} />
+      <Wrap>
+        <PrintButton label={t('translation:leaveAccount.print')} paper={() => accountPaper(account)} />
+        <Button look="outline" label={t('balances.close')} onPress={onClose} />
+      </Wrap>
+      <Table label={title} columns={columns()} rows={periodsOf(account).flatMap(({ lines }) => lines)} />
+      {pending.length > 0 && <Text variant="smallStrong">{t('translation:leaveAccount.pending')}</Text>}
+      <Lines lines={pending} />
+    </>
   );
 }
 

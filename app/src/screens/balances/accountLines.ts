@@ -26,10 +26,10 @@ const takenAsText = ({ takenAs }: Pick<StatementItem, 'takenAs'>) =>
   takenAs && t('ledger.takenAs', { type: leaveTypeText(takenAs), count: takenAs.chargeRate });
 
 function titleOf(item: StatementItem, { today, leaveType }: Statement): string {
-  const { kind, date, days, figure, asOn, toDate } = item;
+  const { kind, date, days, figure, toDate } = item;
   switch (kind) {
     case 'stated':
-      return t('leaveAccount.stated', { figure: figureText(figure ?? 0), date: dateText(asOn ?? date) });
+      return t('leaveAccount.stated', { figure: figureText(figure ?? 0) });
     case 'credit':
     case 'withdrawn':
       return t((figure ?? days) < 0 ? 'ledger.deduction' : 'ledger.credit');
@@ -49,7 +49,7 @@ function titleOf(item: StatementItem, { today, leaveType }: Statement): string {
 }
 
 function lineOf(item: StatementItem, statement: Statement): AccountLine {
-  const { kind, date, days, balance, figure, number, orderNumber, note } = item;
+  const { kind, date, days, balance, figure, asOn, number, orderNumber, note } = item;
   const withdrawn = kind === 'withdrawn';
   const shown = withdrawn ? (figure ?? 0) : days;
   const replaced = kind === 'stated' ? daysBetween(balance, days) : 0;
@@ -57,6 +57,7 @@ function lineOf(item: StatementItem, statement: Statement): AccountLine {
     date: dateText(date),
     title: titleOf(item, statement),
     notes: present([
+      asOn && t('leaveAccount.asOn', { date: dateText(asOn) }),
       replaced !== 0 && t('leaveAccount.replaces', { figure: figureText(replaced) }),
       takenAsText(item),
       withdrawn ? t('ledger.withdrawn', { reason: note }) : note,

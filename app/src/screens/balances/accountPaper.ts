@@ -13,7 +13,7 @@ const css = `
   .ruled .days { width: 10%; padding: 3pt 0 3pt 4pt; text-align: right; }
   .date { width: 17%; }
   .reference { width: 20%; }
-  .period th, .period td { padding-top: 10pt; }
+  .ruled .period > * { padding-top: 10pt; }
   .period { break-after: avoid; }
   .withdrawn { text-decoration: line-through; }
   .note { font-size: 9pt; }

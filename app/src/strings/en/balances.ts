@@ -95,7 +95,8 @@ export const balances = {
       balance: 'Balance',
     },
     broughtForward: 'Brought forward',
-    stated: 'Set by the office at {{figure}}, as on {{date}}',
+    stated: 'Set by the office at {{figure}}',
+    asOn: 'As on {{date}}',
     replaces: 'In place of the {{figure}} brought forward',
     lapsed: {
       aboveLimit: 'Lapsed: above the limit of {{limit}}',

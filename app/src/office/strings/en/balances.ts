@@ -1,3 +1,3 @@
 export const balances = {
-  balances: { title: 'Leave account', open: 'Account', close: 'Close', unused: '{{days}} unused' },
+  balances: { title: 'Leave account', open: 'See and print', close: 'Close', unused: '{{days}} unused' },
 } as const;
