@@ -1,8 +1,10 @@
-// Holds what a phone or a browser must download to its size, and keeps the office desk out of it.
+// Holds what a phone or a browser must download to its size and syntax, and keeps the office desk out of it.
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync, statSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
+import { transformSync } from 'esbuild';
 import { filesIn, scratchFolder } from './lib/files.js';
+import { offlineFilesIn, OLDEST_BROWSER } from './lib/finish-web.js';
 import { exportForPhones } from './lib/phone-export.js';
 import { fail, installed, root } from './lib/programs.js';
 import { buildWeb } from './lib/targets.js';
@@ -34,16 +36,26 @@ function checkSize(name, files, most) {
   if (bytes > most) fail(`${name} is too large.`);
 }
 
+/** esbuild would rewrite whatever the oldest browser cannot read. It also distrusts `?.`, which Chrome 80 has. */
+function checkSyntax(file) {
+  const rewritten = (target) =>
+    transformSync(readFileSync(file), { target, supported: { 'optional-chain': true } }).code;
+  if (rewritten(OLDEST_BROWSER) !== rewritten('esnext'))
+    fail(`${file} has syntax that ${OLDEST_BROWSER} cannot read.`);
+}
+
 function checkBrowser() {
   buildWeb();
-  const page = join(root, 'dist/web/index.html');
-  const files = filesIn(join(root, 'dist/web'));
+  const web = join(root, 'dist/web');
+  const files = filesIn(web);
   if (marksIn(files).length < MARKS_OF_THE_DESK.length) fail('The desk has changed: update its marks here.');
-  const named = files.filter((file) => readFileSync(page).includes(basename(file)));
-  const fonts = files.filter((file) => file.endsWith('.woff2'));
+  files.filter((file) => file.endsWith('.js')).forEach(checkSyntax);
+  const first = [...offlineFilesIn(web), join(web, 'worker.js')].filter(
+    (file) => !file.includes('polyfills-'),
+  );
   const asSent = (file) => (existsSync(`${file}.br`) ? `${file}.br` : file);
-  checkNoDesk('The first load in a browser', named);
-  checkSize('The first load in a browser', [page, ...named, ...fonts].map(asSent), MOST_FOR_A_BROWSER);
+  checkNoDesk('The first load in a browser', first);
+  checkSize('The first load in a browser', first.map(asSent), MOST_FOR_A_BROWSER);
 }
 
 /** With the options of a release build, which keeps debugging information in a separate map. */

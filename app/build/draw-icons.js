@@ -1,4 +1,4 @@
-// Draws every picture in app/assets from mark.svg. Run `npm run icons -w app` after changing the mark.
+// Draws every picture in app/assets and app/public from mark.svg. Run `npm run icons -w app` after changing the mark.
 const { readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 const { Resvg } = require('@resvg/resvg-js');
@@ -15,6 +15,9 @@ const PICTURES = {
   'notification-icon': { pixels: 96, share: 92 },
   splash: { pixels: 512, share: 100 },
   favicon: { pixels: 64, share: 78, corners: 20 },
+  // For the web app's manifest. A launcher may cut these to a circle 80% as wide.
+  '../public/icon-192': { pixels: 192, share: 58, corners: 0 },
+  '../public/icon-512': { pixels: 512, share: 58, corners: 0 },
 };
 
 for (const [name, { pixels, share, corners }] of Object.entries(PICTURES)) {

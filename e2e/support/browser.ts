@@ -10,4 +10,10 @@ export const launchOptions = {
   args: ['--disable-gpu', '--disable-quic'],
 };
 
-export const PHONE = { viewport: { width: 360, height: 780 }, locale: 'en-IN', timezoneId: 'Asia/Kolkata' };
+export const PHONE = {
+  viewport: { width: 360, height: 780 },
+  locale: 'en-IN',
+  timezoneId: 'Asia/Kolkata',
+  // Its installing would slow every test. Those that are about it allow it.
+  serviceWorkers: 'block' as const,
+};

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { join } from 'node:path';
 import { filesIn, scratchFolder } from './files.js';
+import { finishWeb } from './finish-web.js';
 import { precompress } from './precompress.js';
 import { expo, installed, mustRun, root } from './programs.js';
 
@@ -46,7 +47,7 @@ export const appSources = [...appSettings, 'index.ts', 'src', 'build', 'assets',
 );
 
 export function buildWeb() {
-  build('web', appSources, (folder) => {
+  build('web', [...appSources, 'app/browser', 'scripts/lib/finish-web.js'], (folder) => {
     console.error('Building the web app. This takes a minute or two the first time.');
     mustRun('match the Hindi to the English', [
       installed('typescript/bin/tsc'),
@@ -54,6 +55,7 @@ export function buildWeb() {
       'app/tsconfig.translations.json',
     ]);
     expo('build the web app', ['export', '--platform', 'web', '--output-dir', folder]);
+    finishWeb(folder);
     precompress(folder);
   });
 }

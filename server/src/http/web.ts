@@ -45,8 +45,14 @@ export async function webRoutes(web: FastifyInstance, settings: Settings): Promi
   for (const path of ['/', '/app']) web.get(path, (_, reply) => reply.redirect('/app/'));
 
   web.get('/app/settings.js', (_, reply) =>
-    reply.type('text/javascript; charset=utf-8').send(`globalThis.appSettings = ${settingsJson};\n`),
+    reply
+      .type('text/javascript; charset=utf-8')
+      .header('cache-control', 'no-cache')
+      .send(`globalThis.appSettings = ${settingsJson};\n`),
   );
+
+  // The service worker also answers for the bare address, which is the one that people type.
+  web.get('/app/worker.js', (_, reply) => reply.header('service-worker-allowed', '/').sendFile('worker.js'));
 
   web.get<{ Params: { '*': string } }>('/app/*', ({ params: { '*': path }, headers }, reply) => {
     if (namesAFile.test(path) && !headers.accept?.includes('text/html')) return reply.sendFile(path);
