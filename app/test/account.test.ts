@@ -69,7 +69,7 @@ test('a login page is not mistaken for a deletion', async () => {
 test('a refresh that lands after signing out stores nothing and returns nothing', async () => {
   const { account, call } = accountWhereRefreshGives([200, { accessToken: 'new', refreshToken: 'next' }]);
   const late = call();
-  await account.close({ tellServer: false });
+  await account.close('expired');
   expect((await late).error.refusal.code).toBe('session-expired');
   expect(require('expo-secure-store').keychain.size).toBe(0);
 });

@@ -110,8 +110,9 @@ export class Phone {
   }
 
   /** Ends on a filled Home. */
-  async signIn(code: string) {
+  async signIn(code: string, { ownPhone = false } = {}) {
     if (!this.page.url().startsWith(this.origin)) await this.open();
+    if (ownPhone) await this.checkbox('This is my own phone').check();
     await this.enterCredentials(code);
     await expect(this.button(/^My Leave .*pending/)).toBeVisible();
     await this.settled();

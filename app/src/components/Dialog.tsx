@@ -4,13 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colour, COLUMN_WIDTH, radius, space } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
+import { useBrowserBack } from './useBrowserBack';
 
 const LARGE_SCREEN = 700;
 
 interface Props {
   title: string;
   children: ReactNode;
-  /** The way out, which Android's back button and Escape also take. */
+  /** The way out, which Android's back button, the browser's Back and Escape also take. */
   dismiss: Pick<ButtonProps, 'label' | 'onPress'>;
   confirm?: ButtonProps;
   /** As wide as the screen, for a calendar's 48-point days. */
@@ -24,6 +25,7 @@ interface Props {
 export function Dialog({ title, children, dismiss, confirm, wide }: Props) {
   const insets = useSafeAreaInsets();
   const large = useWindowDimensions().width > LARGE_SCREEN;
+  useBrowserBack(() => dismiss.onPress());
   return (
     <Modal
       transparent

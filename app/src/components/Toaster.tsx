@@ -1,14 +1,19 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { carryToastToNextScreen, hideToast, useToast } from '../services/device/toast';
+import { useInForeground } from '../store/hooks';
 import { colour, space } from '../theme';
 import { IconButton } from './Button';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnounce } from './useAnnounce';
+
+/** Long enough for a slow reader. */
+const SHOWN_FOR_MS = 12_000;
 
 /** The latest message, in a strip of its own under the header, where it covers nothing and no keyboard covers it. */
 export function Toaster() {
@@ -18,6 +23,12 @@ export function Toaster() {
   const text = typeof toast?.text === 'function' ? toast.text() : toast?.text;
   useFocusEffect(carryToastToNextScreen);
   useAnnounce(focused ? text : undefined);
+  const inForeground = useInForeground();
+  useEffect(() => {
+    if (!toast || toast.stays || !focused || !inForeground) return;
+    const timer = setTimeout(hideToast, SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [toast, focused, inForeground]);
   if (!toast || !focused) return null;
 
   const { detail, onPress } = toast;

@@ -46,6 +46,7 @@ export const linking: LinkingOptions<Routes> = {
       News: 'news',
       Book: { path: 'service-book', screens: tabs },
       BookSearch: 'search',
+      BookQueries: 'book-reports',
       Office: 'office/:page?/:id?',
     },
   },

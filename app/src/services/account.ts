@@ -2,13 +2,13 @@ import type { LoginRequest, PasswordRequest } from '@employee-records/core';
 import { loginReply, me, tokens } from '@employee-records/core/replies';
 import * as z from 'zod';
 import { randomKey } from './device/random';
-import { secrets } from './device/storage';
+import { chooseStorage, secrets, signInSecrets } from './device/storage';
+import { SESSION } from './device/storedNames';
 import { type Failure, refusalIn, type Result, sessionExpired } from './failure';
 import { type Call, json, noContent, send } from './http';
 
 export const getMe = () => ({ url: '/me', read: json(me) });
 
-const STORED_AS = 'session';
 const SIGN_IN_KEY = 'sign-in-key';
 
 const credentials = tokens.extend({
@@ -18,16 +18,17 @@ const credentials = tokens.extend({
 });
 export type Credentials = z.infer<typeof credentials>;
 
-export async function storedCredentials(): Promise<Credentials | undefined> {
-  return credentials.safeParse(JSON.parse((await secrets.get(STORED_AS)) ?? 'null')).data;
-}
+export const credentialsIn = (stored: string | null): Credentials | undefined =>
+  credentials.safeParse(JSON.parse(stored ?? 'null')).data;
 
-const store = (value: Credentials) => secrets.set(STORED_AS, JSON.stringify(value));
+export const storedCredentials = async () => credentialsIn(await secrets.get(SESSION));
+
+const store = (value: Credentials) => secrets.set(SESSION, JSON.stringify(value));
 
 /** Kept until a sign-in succeeds, so that a one-time code whose reply was lost still works on this device. */
 async function signInKey(): Promise<string> {
-  const key = (await secrets.get(SIGN_IN_KEY)) ?? randomKey();
-  await secrets.set(SIGN_IN_KEY, key);
+  const key = (await signInSecrets.get(SIGN_IN_KEY)) ?? randomKey();
+  await signInSecrets.set(SIGN_IN_KEY, key);
   return key;
 }
 
@@ -42,17 +43,23 @@ export async function requestCredentials(request: LoginRequest): Promise<Result<
   if (error) return { error };
   const { employee, ...rest } = data;
   const granted = { ...rest, employeeId: employee.id, employeeCode: employee.employeeCode };
+  chooseStorage({ shared: request.sharedDevice ?? false, employeeId: employee.id });
   await store(granted);
-  await secrets.remove(SIGN_IN_KEY);
+  await signInSecrets.remove(SIGN_IN_KEY);
   return { data: granted };
 }
+
+/** When a session has ended in another tab, that tab has seen to the server and to what is stored. */
+export type Ending = 'signed-out' | 'expired' | 'in-another-tab';
 
 /** One person's signed-in calls. A reply that comes after `close` is never given to the next person. */
 export interface Account {
   call<Data>(call: Call<Data>): Promise<Result<Data>>;
   changePassword(request: PasswordRequest): Promise<Result<null>>;
-  /** Forgets the tokens at once, and tells the server if asked to and if it can be reached. */
-  close(options: { tellServer: boolean }): Promise<void>;
+  /** Takes up the tokens that another tab has stored, unless they are someone else's. */
+  adopt(stored: Credentials): boolean;
+  /** Forgets the tokens at once. Signing out also tells the server, if it can be reached. */
+  close(ending: Ending): Promise<void>;
 }
 
 const isExpired = ({ error }: Result<unknown>) => refusalIn(error)?.code === 'session-expired';
@@ -111,10 +118,14 @@ export function openAccount(initial: Credentials, onExpired: () => void): Accoun
       if (!result.error || passwordAlreadyChosen(result.error)) await update({ mustSetPassword: false });
       return result;
     },
-    async close({ tellServer }) {
+    adopt(stored) {
+      if (stored.employeeId === current.employeeId) current = stored;
+      return current === stored;
+    },
+    async close(ending) {
       closed = true;
-      if (tellServer) void authorised({ method: 'POST', url: '/auth/logout', read: noContent });
-      await secrets.remove(STORED_AS);
+      if (ending === 'signed-out') void authorised({ method: 'POST', url: '/auth/logout', read: noContent });
+      if (ending !== 'in-another-tab') await secrets.remove(SESSION);
     },
   };
 }

@@ -2,7 +2,7 @@ import type { Refusal } from '@employee-records/core';
 
 /** Why a call gave no result. Only `refused` is the server's own word that nothing was done. */
 export type Failure =
-  | { kind: 'offline' | 'timeout' | 'server' | 'unreadable' | 'storage' }
+  | { kind: 'offline' | 'timeout' | 'server' | 'unreadable' | 'storage' | 'blocked' }
   | { kind: 'refused'; refusal: Refusal };
 
 export type Result<Data> = { data: Data; error?: undefined } | { data?: undefined; error: Failure };

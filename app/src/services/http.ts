@@ -4,12 +4,13 @@ import axios, { type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
 import { config } from '../config';
 import type { Result } from './failure';
+import { isIdle } from './device/activity';
 import { reportReachable } from './device/reachability';
 
 const TIMEOUT_MS = 15_000;
 
 export interface Call<Data> {
-  method?: 'GET' | 'POST' | 'DELETE';
+  method?: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   url: string;
   params?: object;
   data?: object;
@@ -75,6 +76,8 @@ export async function send<Data>(
     Authorization: accessToken && `Bearer ${accessToken}`,
     'Idempotency-Key': idempotencyKey,
     'If-None-Match': ifNoneMatch,
+    // Such a call does not keep a shared computer's session alive.
+    'X-Background': isIdle() ? '1' : undefined,
   };
   // Android reports its own timeout as a dropped line, so the time is kept here.
   const deadline = new AbortController();

@@ -13,6 +13,8 @@ export interface Persistence {
   save(): Promise<void>;
   /** Loads, once, what the first screen did not wait for. */
   restoreLate(): Promise<void>;
+  /** Takes in what another tab has stored under a name. True if that was the drafts. */
+  changedElsewhere(name: string): Promise<boolean>;
   forgetCache(): Promise<void>;
   forgetEverything(): Promise<void>;
 }

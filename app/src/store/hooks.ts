@@ -1,4 +1,5 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import type { AppDispatch, State } from '.';
 
@@ -7,6 +8,17 @@ export const useAppSelector = useSelector.withTypes<State>();
 
 export const useOnline = () => useAppSelector((state) => state.network.online);
 export const useToday = () => useAppSelector((state) => state.sync.today);
+
+export function useInForeground(): boolean {
+  const [inForeground, setInForeground] = useState(AppState.currentState !== 'background');
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setInForeground(state !== 'background'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return inForeground;
+}
 
 /** For asking, after a wait, whether the screen or dialog that began it is still there. */
 export function useIsOpen(): () => boolean {

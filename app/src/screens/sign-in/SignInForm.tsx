@@ -2,10 +2,11 @@ import { loginRequest, parseFields } from '@employee-records/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { failureText } from '../../components/failureText';
+import { Checkbox } from '../../components/form/Checkbox';
 import { checkedBy } from '../../components/form/rules';
 import { PasswordField, TextField } from '../../components/form/TextField';
 import { LanguageSwitch } from '../../components/LanguageSwitch';
@@ -27,6 +28,7 @@ export function SignInForm({ cramped }: { cramped: boolean }) {
   );
   const [credential, setCredential] = useState<'password' | 'oneTimeCode'>('password');
   const [failure, setFailure] = useState<Failure>();
+  const [ownPhone, setOwnPhone] = useState(Platform.OS !== 'web');
   const blank = { employeeCode: expiredCode ?? '', password: '', oneTimeCode: '' };
   const { control, handleSubmit, setFocus, clearErrors, formState } = useForm({
     defaultValues: blank,
@@ -37,7 +39,7 @@ export function SignInForm({ cramped }: { cramped: boolean }) {
 
   const submit = handleSubmit(async (request) => {
     setFailure(undefined);
-    setFailure(await dispatch(signIn(request)));
+    setFailure(await dispatch(signIn({ ...request, sharedDevice: !ownPhone })));
   });
 
   function switchCredential() {
@@ -87,6 +89,12 @@ export function SignInForm({ cramped }: { cramped: boolean }) {
           autoCapitalize="characters"
           autoCorrect={false}
         />
+      )}
+      {Platform.OS === 'web' && (
+        <View>
+          <Checkbox label={t('device.own')} checked={ownPhone} onChange={setOwnPhone} />
+          {!cramped && <Text variant="caption">{t(ownPhone ? 'device.ownHelp' : 'device.sharedHelp')}</Text>}
+        </View>
       )}
       {failure && <Notice text={failureText(failure)} />}
       <Button

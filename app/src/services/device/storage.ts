@@ -30,3 +30,15 @@ export const deviceStorage: ListedStore = {
 
 /** For choices that say nothing about the person, and outlast a sign-out. */
 export const settings: Store = deviceStorage;
+
+/** For a secret that is needed before anyone has said whose device this is. */
+export const signInSecrets: Store = secrets;
+
+// The rest matters only in a browser. An installed app is on its owner's phone, and runs once.
+
+export const isSharedDevice = () => false;
+export const mayHaveOtherTabs = () => false;
+export const chooseStorage: (choice: { shared: boolean; employeeId: string }) => void = () => undefined;
+
+export type TabListener = (name: string | null, value: string | null) => void;
+export const watchOtherTabs: (listener: TabListener) => () => void = () => () => undefined;

@@ -4,7 +4,7 @@ interface Toast {
   /** A function is put into words as it is drawn, and so follows a change of language. */
   text: string | (() => string);
   detail?: () => string;
-  /** For news that must not be missed: it stays until it is tapped or closed. */
+  /** For news that must not be missed: it stays until it is tapped or closed. Any other goes by itself. */
   stays?: boolean;
   onPress?: () => void;
   /** Names what the message is about, so that it can be withdrawn once that has moved on. */
@@ -24,16 +24,15 @@ function show(toast: Toast | undefined) {
 export const showToast = (text: Toast['text'], options?: Omit<Toast, 'text'>): void =>
   show({ text, ...options });
 
+export const hasToast = (): boolean => shown !== undefined;
+
 export const hideToast = (): void => show(undefined);
 
 export function withdrawToast(hasMovedOn: (about: string) => boolean): void {
   if (shown?.about && hasMovedOn(shown.about)) hideToast();
 }
 
-/**
- * A message follows the person to one more screen, since a write often closes its own. It never goes
- * on a timer, which would hurry a slow reader and move the page under a thumb.
- */
+/** A message follows the person to one more screen, since a write often closes its own. */
 export function carryToastToNextScreen(): void {
   if (carried && !shown?.stays) hideToast();
   else carried = true;

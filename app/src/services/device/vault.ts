@@ -13,10 +13,12 @@ const LARGEST_ENTRY = 1_500_000;
 
 /** One employee's encrypted entries. Operations run in the order they are asked for. */
 export interface Vault {
-  /** Every entry whose name starts so. One that is damaged, or was moved here, is dropped. */
+  /** Every entry whose name starts so. One that is damaged, or was moved here, is dropped. Fails if storage does. */
   read(prefix: string): Promise<unknown[]>;
   write(name: string, value: unknown): Promise<void>;
   remove(prefix: string): Promise<void>;
+  /** Whether a name in the device's storage is that of an entry here whose own name starts so. */
+  holds(storedName: string, prefix: string): boolean;
   /** Removes every entry, and the key. */
   destroy(): Promise<void>;
 }
@@ -48,8 +50,10 @@ export async function openVault(employeeId: string): Promise<Vault> {
   }
 
   async function unseal(at: string): Promise<unknown[]> {
+    // A failed read says nothing about the entry, so it is tried again, and never leads to a removal.
+    const stored = await deviceStorage.get(at).catch(() => deviceStorage.get(at));
     try {
-      const sealed = toByteArray((await deviceStorage.get(at)) ?? '');
+      const sealed = toByteArray(stored ?? '');
       const cipher = xchacha20poly1305(key, sealed.slice(0, NONCE_BYTES), strToU8(at));
       return [JSON.parse(strFromU8(inflateSync(cipher.decrypt(sealed.slice(NONCE_BYTES)))))];
     } catch {
@@ -80,6 +84,7 @@ export async function openVault(employeeId: string): Promise<Vault> {
           : deviceStorage.set(place(name), sealed);
       }),
     remove,
+    holds: (storedName, prefix) => storedName.startsWith(place(prefix)),
     async destroy() {
       await Promise.all([secrets.remove(keyName), remove('')]);
     },

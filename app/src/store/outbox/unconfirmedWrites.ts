@@ -1,4 +1,5 @@
 import type { Application, Kind } from '@employee-records/core';
+import { mayHaveOtherTabs } from '../../services/device/storage';
 import type { Thunk } from '..';
 import { applicationsTopics, selectApplications } from '../applications';
 import { isCurrent } from '../topics';
@@ -9,6 +10,9 @@ import { isAction, type Write } from './write';
 
 /** A write cut off longer ago than this waits for the person to choose Retry. */
 const RESUME_WITHIN_MS = 24 * 3_600_000;
+
+/** A call's timeout, and a little more. */
+const ENDS_WITHIN_MS = 20_000;
 
 function wasMadeFrom(application: Application, { body }: Write): boolean {
   const stored: Record<string, unknown> = application;
@@ -47,11 +51,26 @@ export const settleUnconfirmed: Thunk<Promise<void>> = async (dispatch, getState
   }
 };
 
-/** At the start of a session, finishes the writes that the app was killed in the middle of. */
+/** Another tab may still be waiting for the reply. If so, it will have stored the outcome by then. */
+const resumeIfAbandoned =
+  (slot: string, attempt: OpenAttempt): Thunk =>
+  (dispatch, getState) =>
+    void setTimeout(
+      () => {
+        const held = getState().drafts.attempts[slot];
+        if (held?.state === 'sending' && held.startedAt === attempt.startedAt)
+          void dispatch(sendAttempt({ ...held, startedAt: Date.now() }));
+      },
+      attempt.startedAt + ENDS_WITHIN_MS - Date.now(),
+    );
+
+/** Finishes the writes that the app, or another tab of it, was killed in the middle of. */
 export const resumeInterrupted: Thunk = (dispatch, getState) => {
   for (const [slot, attempt] of Object.entries(getState().drafts.attempts)) {
     if (attempt.state !== 'sending') continue;
-    if (Date.now() - attempt.startedAt < RESUME_WITHIN_MS) void dispatch(sendAttempt(attempt));
+    const age = Date.now() - attempt.startedAt;
+    if (mayHaveOtherTabs() && Math.abs(age) < ENDS_WITHIN_MS) dispatch(resumeIfAbandoned(slot, attempt));
+    else if (age < RESUME_WITHIN_MS) void dispatch(sendAttempt(attempt));
     else dispatch(outbox.actions.stopped({ slot, state: 'unconfirmed' }));
   }
 };

@@ -1,12 +1,15 @@
 import type { LoginRequest, PasswordRequest } from '@employee-records/core';
 import {
   type Credentials,
+  credentialsIn,
+  type Ending,
   openAccount,
   passwordAlreadyChosen,
   requestCredentials,
   storedCredentials,
 } from '../../services/account';
 import { clearAlerts } from '../../services/device/alerts';
+import { SESSION } from '../../services/device/storedNames';
 import { hideToast } from '../../services/device/toast';
 import { hasVault, openVault } from '../../services/device/vault';
 import { type Failure, type Result, sessionExpired } from '../../services/failure';
@@ -19,15 +22,15 @@ import { session } from './slice';
 
 /** Expiry keeps the drafts for the same person's return. Signing out keeps nothing. */
 const end =
-  ({ expiredCode }: { expiredCode?: string }): Thunk<Promise<void>> =>
+  (ending: Ending, expiredCode?: string): Thunk<Promise<void>> =>
   async (dispatch, _, extra) => {
     const { activeSession } = extra;
     if (!activeSession) return;
     extra.activeSession = undefined;
-    const expired = expiredCode !== undefined;
+    const { account, persistence } = activeSession;
     const closing = [
-      activeSession.account.close({ tellServer: !expired }),
-      expired ? activeSession.persistence.forgetCache() : activeSession.persistence.forgetEverything(),
+      account.close(ending),
+      ending === 'signed-out' ? persistence.forgetEverything() : persistence.forgetCache(),
       clearAlerts(),
     ];
     hideToast();
@@ -43,9 +46,7 @@ const begin =
     const persistence = await dispatch(restore(employeeId));
     // A turn later, so that the call which met the expiry can first record what became of it.
     const onExpired = () =>
-      setTimeout(
-        () => extra.activeSession?.account === account && dispatch(end({ expiredCode: employeeCode })),
-      );
+      setTimeout(() => extra.activeSession?.account === account && dispatch(end('expired', employeeCode)));
     const account = openAccount(credentials, onExpired);
     extra.activeSession = { account, persistence, sync: createSync(dispatch) };
     dispatch(session.actions.began({ employeeCode, mustSetPassword }));
@@ -54,7 +55,7 @@ const begin =
 
 /** An iPhone keeps its keychain when the app is removed. Whoever installs it again must sign in. */
 async function endSessionOfRemovedApp(credentials: Credentials): Promise<void> {
-  await openAccount(credentials, () => undefined).close({ tellServer: true });
+  await openAccount(credentials, () => undefined).close('signed-out');
   await (await openVault(credentials.employeeId)).destroy();
 }
 
@@ -77,12 +78,25 @@ export const signIn =
       const { data, error } = await requestCredentials(request);
       if (data) await dispatch(begin(data));
       return error;
-    } catch {
-      return { kind: 'storage' };
+    } catch (error) {
+      return { kind: (error as Error).name === 'SecurityError' ? 'blocked' : 'storage' };
     }
   };
 
-export const signOut = end({});
+export const signOut = end('signed-out');
+
+/** On a person's own phone, all tabs share one session and one set of drafts. */
+export const followOtherTab =
+  (name: string | null, value: string | null): Thunk<Promise<void>> =>
+  async (dispatch, _, { activeSession }) => {
+    if (!activeSession) return;
+    if (name !== null && name !== SESSION) {
+      if (await activeSession.persistence.changedElsewhere(name)) dispatch(resumeInterrupted);
+      return;
+    }
+    const stored = credentialsIn(value);
+    if (!stored || !activeSession.account.adopt(stored)) await dispatch(end('in-another-tab'));
+  };
 
 /** Gives which password is now in force: the one just sent, or one chosen at an earlier try. */
 export const savePassword =

@@ -1,27 +1,19 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { isIdle } from '../../services/device/activity';
 import { prepareAlerts } from '../../services/device/alerts';
 import { watchReachability } from '../../services/device/reachability';
+import { isSharedDevice } from '../../services/device/storage';
 import { probeServer } from '../../services/http';
 import { useLanguage } from '../../strings/language';
-import { useAppDispatch, useOnline } from '../hooks';
+import { useAppDispatch, useInForeground, useOnline } from '../hooks';
+import { profileTopic } from '../session/profile';
 import { synchronise } from '../source';
+import { freshen } from '../topics';
 import { network } from './network';
 
 const POLL_MS = 60_000;
 const FIRST_PROBE_MS = 1_000;
 const SLOWEST_PROBE_MS = 15_000;
-
-function useInForeground(): boolean {
-  const [inForeground, setInForeground] = useState(AppState.currentState !== 'background');
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setInForeground(state !== 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
-  return inForeground;
-}
 
 /** Keeps `network.online` true to life. Our own server is probed, and only while it seems out of reach. */
 export function useReachability(): void {
@@ -69,7 +61,11 @@ export function useSync(): void {
   useEffect(() => {
     if (!online || !inForeground) return;
     void dispatch(synchronise('everything'));
-    const timer = setInterval(() => void dispatch(synchronise('feed')), POLL_MS);
+    const timer = setInterval(() => {
+      void dispatch(synchronise('feed'));
+      // The server ends a shared computer's idle session, and does not take polling for activity.
+      if (isSharedDevice() && !isIdle()) void dispatch(freshen(profileTopic));
+    }, POLL_MS);
     return () => clearInterval(timer);
   }, [dispatch, online, inForeground]);
 }

@@ -3,6 +3,7 @@ import { account } from './account';
 import { applications } from './applications';
 import { approvals } from './approvals';
 import { balances } from './balances';
+import { browser } from './browser';
 import { common } from './common';
 import { forms } from './forms';
 import { home } from './home';
@@ -11,6 +12,7 @@ import { sync } from './sync';
 
 export const en = {
   rules: english,
+  ...browser,
   ...common,
   ...account,
   ...sync,

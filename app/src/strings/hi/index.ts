@@ -4,6 +4,7 @@ import { account } from './account';
 import { applications } from './applications';
 import { approvals } from './approvals';
 import { balances } from './balances';
+import { browser } from './browser';
 import { common } from './common';
 import { forms } from './forms';
 import { home } from './home';
@@ -17,6 +18,7 @@ export const hi: Translation<typeof en> = {
   ...applications,
   ...approvals,
   ...balances,
+  ...browser,
   ...common,
   ...forms,
   ...home,

@@ -1,0 +1,2 @@
+/** Only a shared computer's session ends for want of activity, so an installed app does not watch for any. */
+export const isIdle = (): boolean => false;
