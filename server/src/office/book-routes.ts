@@ -9,7 +9,7 @@ import { sendJsonText } from '../service-book/routes.js';
 import { enterFinished } from './book-entries.js';
 import { answerQuery, listOpenQueries } from './book-queries.js';
 import { addEntry, correctEntry, markMisfiled, openBook, strikeEntry, usualLabels } from './books.js';
-import { wasSaved } from './records.js';
+import { formWasSaved } from './records.js';
 import { forClerks, headers, params } from './route.js';
 import { writeOnce } from './write.js';
 
@@ -22,8 +22,6 @@ const forBookClerks = <Takes extends object>(...route: Parameters<typeof forCler
   ...forClerks(...route),
   preValidation: requireBooks,
 });
-
-const formWasSaved = ({ report }: z.infer<typeof wire.formReply>) => wasSaved(report);
 
 export function bookRoutes(api: Api, context: Context): void {
   api.post(

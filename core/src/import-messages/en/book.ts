@@ -27,7 +27,7 @@ export const book = {
       'Service-book entries corrected: {{count}}. What they said stays in the book’s history.',
     'entries-removed': 'Service-book entries removed: {{count}}. What they said stays in the book’s history.',
   },
-  fields: {},
+  fields: { entries: 'Service-book entries' },
   remedies: {
     redate: 'Ask whoever runs the server to import this file.',
   },

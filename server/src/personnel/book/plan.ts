@@ -183,7 +183,7 @@ export async function planEntries(load: Load): Promise<Plan> {
     added: newRows,
     changed: 'corrections',
     removed: 'removals',
-    changes: previewLines,
+    changes: previewLines(load),
     touched: `(${[newRows, 'corrections', 'removals'].map(ownersOf).join(' union ')})`,
     previewed: `(
       select ${keepsBooks(load) ? 's' : '(place, employee_code, to_date)'}::text from staged_entries s

@@ -1,3 +1,4 @@
+import type { NoteCode } from '@employee-records/core/import-messages';
 import type { BookReport, PreviewedEntry } from '@employee-records/core/office';
 import { jsonObject } from '../../database/json.js';
 import type { Load } from '../load.js';
@@ -53,11 +54,22 @@ export async function readBookReport({ transaction }: Load): Promise<BookReport>
   return report as BookReport;
 }
 
-const linesOf = (rows: string, change: string, effect: string) => `
-  select k.place, '${change}', k.id, k.employee_code, ${NAME}, null, '[]'::json,
-    json_build_object('code', '${effect}', 'values', json_build_object('count', count))
+const linesOf = (rows: string, change: string, fields: string, effect: string) => `
+  select k.place, '${change}', k.id, k.employee_code, ${NAME}, null, ${fields}, ${effect}
   from (select upper(employee_code) as key, count(*) from ${rows} group by 1) counted join named_books k using (key)`;
 
-/** Lines for the general preview and the log, which say whose entries are corrected or removed, and no more. */
-export const previewLines = `${linesOf('corrections', 'changed', 'entries-corrected')}
-  union all ${linesOf('removals', 'removed', 'entries-removed')}`;
+const counted = (code: NoteCode) =>
+  `json_build_object('code', '${code}', 'values', json_build_object('count', count))`;
+
+/**
+ * Lines for the general preview and the log, which say whose book changes and in how many entries, and no more.
+ * The command line's additions replace nothing and can be a whole state's, so they have no lines.
+ */
+export function previewLines({ options }: Load): string {
+  const added = `json_build_array(json_build_object('field', 'entries', 'before', null, 'after', count::text))`;
+  return [
+    linesOf('corrections', 'changed', `'[]'::json`, counted('entries-corrected')),
+    linesOf('removals', 'removed', `'[]'`, counted('entries-removed')),
+    ...(options.clerk ? [linesOf(newRows, 'added', added, 'null')] : []),
+  ].join(' union all ');
+}
