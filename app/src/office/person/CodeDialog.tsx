@@ -1,4 +1,5 @@
 import { codesRequest, type CodesReply } from '@employee-records/core/office';
+import { Dialog } from '../../components/Dialog';
 import { Figures } from '../../components/Figures';
 import { PrintButton } from '../../components/PrintButton';
 import { Text } from '../../components/Text';
@@ -20,7 +21,19 @@ function issued({ items: [slip] }: CodesReply) {
   );
 }
 
-export const CodeDialog = ({ file, id, onClose }: DialogProps) => (
+const AskAnother = ({ file, onClose }: DialogProps) => (
+  <Dialog title={t('code.title')} dismiss={{ label: t('translation:common.close'), onPress: onClose }}>
+    <Text>{t(file.isClerk ? 'code.forClerk' : 'code.forOwnOfficer', file.employee)}</Text>
+    <Text variant="strong" selectable>
+      employee-records codes {file.employee.employeeCode}
+    </Text>
+  </Dialog>
+);
+
+export const CodeDialog = (props: DialogProps) =>
+  props.file.reach.account ? <IssueCode {...props} /> : <AskAnother {...props} />;
+
+const IssueCode = ({ file, id, onClose }: DialogProps) => (
   <ActionDialog
     title={t('code.title')}
     blank={{}}

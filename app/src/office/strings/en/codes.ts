@@ -2,9 +2,12 @@ export const codes = {
   code: {
     title: 'Issue a sign-in code',
     promise:
-      '{{name}} will be signed out everywhere, and the old password will stop working. Be sure of who is asking.',
+      '{{name}} will be signed out everywhere, and the old password will stop working. They will see that you issued it. Be sure of who is asking.',
     done: 'Give it only to {{name}}, who must use it by {{date}}. It is not shown again.',
     print: 'Print the slip',
+    forClerk: '{{name}} is a clerk, so no clerk can issue this code. Ask the server’s operator to run:',
+    forOwnOfficer:
+      '{{name}} may decide your own leave, so you cannot issue this code. Ask another clerk, or ask the server’s operator to run:',
   },
   slips: {
     help: 'A slip lets someone sign in for the first time. For a forgotten password, open the person under People.',
