@@ -18,12 +18,19 @@ function reportDepartmentWide(load: Load): void {
   }
 }
 
-/** The line from the head of a scope upwards, like that of someone handed over, is not this clerk's to change. */
+/**
+ * The line from the head of a scope upwards is not this clerk's to change. Nor, by a file that may know nothing of
+ * it, is that of someone handed over to an outsider. A form may take such a person back.
+ */
 export async function keepLinesOutOfScope(load: Load): Promise<void> {
   if (!load.options.clerk?.scope) return;
+  const takenBack = load.options.byForm
+    ? `s.reporting_officer_code <> '' and e.id in (select employee_id from handover_lines)`
+    : 'false';
   const heads = `known_employees k join reachable_employees e using (id)
     left join named_employees officer on officer.id = e.reporting_officer_id
-    where k.key = s.key_code and not exists (select from reachable_employees inside where inside.id = officer.id)`;
+    where k.key = s.key_code and not exists (select from reachable_employees inside where inside.id = officer.id)
+      and not (${takenBack})`;
   await notePeople(
     load,
     'officer-kept',
