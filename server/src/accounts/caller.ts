@@ -1,5 +1,4 @@
-import type { Context } from '../context.js';
-import { prepared, type BoundStatement, type Prepared, type Queryable } from '../database/database.js';
+import { prepared, type BoundStatement, type Queryable } from '../database/database.js';
 import type { TokenHolder } from '../http/access.js';
 import { Refused } from '../refused.js';
 import { stillSignedIn } from './links.js';
@@ -65,32 +64,4 @@ export async function sessionOf(database: Queryable, holder: TokenHolder): Promi
   const [session] = await database.query<Session>(readSession, tokenValues(holder));
   if (!session) throw new Refused({ code: 'session-expired' });
   return session;
-}
-
-/**
- * A read that checks the session in the same statement. `caller` is the signed-in employee's row, and the
- * statement must give at least one row for it: none means that the session is over. Its own values start at $3.
- */
-export function callerQuery(select: string): Prepared {
-  return prepared(`
-    with caller as not materialized (
-      select e.*, t.session_id, t.subject from access_tokens t join employees e on ${stillSignedIn('t', 'e')}
-      where t.token_hash = $1 and t.expires_at > $2)
-    ${select}`);
-}
-
-export const callerValues = (accessToken: string, now: Date): unknown[] => [
-  hashToken(accessToken),
-  now.toISOString(),
-];
-
-export async function readAsCaller<Row>(
-  { database, now }: Context,
-  accessToken: string,
-  statement: Prepared,
-  values: unknown[] = [],
-): Promise<[Row, ...Row[]]> {
-  const rows = await database.query<Row>(statement, [...callerValues(accessToken, now()), ...values]);
-  if (rows.length === 0) throw new Refused({ code: 'session-expired' });
-  return rows as [Row, ...Row[]];
 }

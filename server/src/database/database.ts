@@ -40,23 +40,6 @@ export function forDriver(statement: string | Prepared, values: Values = []) {
 
 export type BoundStatement = readonly [statement: Prepared, values: Values];
 
-export type Call = readonly [statement: Prepared, values: unknown[]];
-
-/** For a statement with too many values to number. Each `$name` comes from the last object that has it. */
-export function withNamedValues(text: string): (...sources: Record<string, unknown>[]) => Call {
-  const placeholder = /(?<=\$)[a-z_]+/g;
-  const names = [...new Set(text.match(placeholder))];
-  const statement = prepared(text.replace(placeholder, (name) => String(names.indexOf(name) + 1)));
-  return (...sources) => [
-    statement,
-    names.map((name) => {
-      const source = sources.findLast((values) => name in values);
-      if (!source) throw new Error(`No value was given for $${name}.`);
-      return source[name];
-    }),
-  ];
-}
-
 /** Pass JSON values as text, written `$1::text::json`, so that both drivers send the same bytes. */
 export interface Queryable {
   query<Row>(statement: string | Prepared, values?: Values): Promise<Row[]>;

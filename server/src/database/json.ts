@@ -30,5 +30,3 @@ export const jsonObject = (columns: Record<string, string>): string =>
 
 /** SQL for a timestamp as the API writes it. The session's time zone is UTC. */
 export const isoInstant = (value: string): string => `to_char(${value}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
-export { asColumns as asTable, type Columns as Table };

@@ -3,7 +3,7 @@ import { Refused } from '../refused.js';
 import { refusalFor } from './problems.js';
 
 /** Who may call a route. */
-export type Access = 'anyone' | 'employee' | 'employee-in-query' | 'clerk';
+export type Access = 'anyone' | 'employee' | 'clerk';
 
 /** Whoever holds an access token. Only the database can say who that is, or that the session is over. */
 export interface TokenHolder {
@@ -53,8 +53,7 @@ export function guardRoutes(api: FastifyInstance, now: () => Date, checks: Acces
     return checks.arrival?.(request);
   }
   const isUnchecked = (request: FastifyRequest) =>
-    !['anyone', 'employee-in-query'].includes(request.routeOptions.config.access!) &&
-    !request.caller?.checked;
+    request.routeOptions.config.access !== 'anyone' && !request.caller?.checked;
 
   api.decorateRequest('caller');
   api.decorateRequest('checkAccess', async function () {
@@ -80,13 +79,8 @@ export function guardRoutes(api: FastifyInstance, now: () => Date, checks: Acces
 
   // A bad request without a session is still a 401.
   api.setErrorHandler(async (error, request) => {
-    const code = refusalFor(error)?.code ?? '';
-    if (
-      ['malformed', 'too-large', 'invalid'].includes(code) &&
-      request.routeOptions.config.access !== 'anyone' &&
-      !request.caller?.checked
-    )
-      await request.checkAccess();
+    const code = refusalFor(error)?.code;
+    if (code && code !== 'session-expired' && isUnchecked(request)) await request.checkAccess();
     throw error;
   });
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { DatabaseUnavailable, prepared, withNamedValues } from '../../src/database/database.js';
+import { DatabaseUnavailable, forDriver, prepared } from '../../src/database/database.js';
 import { migrate } from '../../src/database/migrate.js';
 import { openPostgres } from '../../src/database/postgres.js';
 import { freePort } from '../support/cluster.js';
@@ -55,13 +55,15 @@ describeOnBoth('the database', (context) => {
   );
 });
 
-it('takes each named value from the last object that has it, and never a missing one for NULL', () => {
-  const call = withNamedValues('select $days, $remarks, $days');
-  expect(call({ days: 1, remarks: 'No' }, { remarks: null })).toMatchObject([
-    { text: 'select $1, $2, $1' },
-    [1, null],
-  ]);
-  expect(() => call({ days: 1 })).toThrow('$remarks');
+it('numbers named values, and refuses a statement that lacks one', () => {
+  const text = 'select $days, $leaveAddress, $days';
+  for (const statement of [text, prepared(text)]) {
+    expect(forDriver(statement, { leaveAddress: null, days: 5, unused: 1 })).toMatchObject({
+      text: 'select $1, $2, $1',
+      values: [5, null],
+    });
+    expect(() => forDriver(statement, { days: 5 })).toThrow('No value was given for $leaveAddress.');
+  }
 });
 
 describe.skipIf(!hasPostgres)('PostgreSQL', () => {
