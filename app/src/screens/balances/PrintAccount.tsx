@@ -25,7 +25,13 @@ export function PrintAccount({ types }: { types: readonly LeaveType[] }) {
     <Card title={t('leaveAccount.title')}>
       <Text variant="small">{t(online ? 'leaveAccount.help' : 'leaveAccount.offline')}</Text>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <ChoiceRow look="chips" label={t('slip.kind')} options={options} value={code} onChange={choose} />
+        <ChoiceRow
+          look="chips"
+          label={t('leaveAccount.type')}
+          options={options}
+          value={code}
+          onChange={choose}
+        />
       </ScrollView>
       <PrintButton
         label={t('leaveAccount.print')}

@@ -85,6 +85,7 @@ export const balances = {
     titled: 'Leave account: {{type}}',
     help: 'Every credit and leave, with a running balance, for audit, transfer or pension.',
     offline: 'Connect to the internet to print it.',
+    type: 'Leave type',
     print: 'Print leave account',
     columns: {
       date: 'Date',

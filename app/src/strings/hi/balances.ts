@@ -87,6 +87,7 @@ export const balances: Translation<typeof english> = {
     titled: 'अवकाश लेखा: {{type}}',
     help: 'हर जमा और अवकाश, शेष के साथ। लेखा परीक्षा, स्थानांतरण या पेंशन के लिए।',
     offline: 'प्रिंट करने के लिए इंटरनेट से जुड़ें।',
+    type: 'अवकाश का प्रकार',
     print: 'अवकाश लेखा प्रिंट करें',
     columns: {
       date: 'तारीख',
