@@ -1,125 +1,121 @@
 import {
   dateInIndia,
-  hasOwnBalance,
   invalid,
   LIMITS,
-  plusYears,
   yearOf,
-  type Refusal,
+  type FieldFault,
+  type LeaveType,
 } from '@employee-records/core';
-import {
-  halfYearStart,
-  type CreditReply,
-  type CreditRequest,
-  type RefusedFor,
+import { wireName, type ImportFault, type ImportReport } from '@employee-records/core/import-messages';
+import type {
+  CreditReply,
+  CreditRequest,
+  ReduceRequest,
+  RefusedFor,
+  WithdrawReply,
+  WithdrawRequest,
 } from '@employee-records/core/office';
 import { readPolicy, typeOf } from '../leave-account/policy.js';
-import { lockFor } from '../database/locks.js';
+import { reduceCredit } from '../personnel/credits/leavers.js';
+import { proposeOrder, type Order } from '../personnel/credits/order.js';
+import { readOutcome, refusedPeople } from '../personnel/credits/outcome.js';
+import { withdrawOrder } from '../personnel/credits/withdraw.js';
 import { Refused } from '../refused.js';
-import { addToLog } from '../personnel/log.js';
-import { findPeople, peopleWithIds, scopeFilter } from './scope.js';
+import { changeAtDesk } from './records.js';
+import { findInReach, findPeople, knownId, peopleWithIds, scopeFilter } from './scope.js';
 import type { Desk } from './write.js';
 
-const BATCH = 5000;
 const PEOPLE_NAMED = 10;
-const EARLIEST = '1900-01-01';
 
-async function peopleAskedFor({ transaction, clerk }: Desk, { employeeIds, designation }: CreditRequest) {
-  const named = employeeIds && (await findPeople(transaction, clerk, employeeIds)).map(({ id }) => id);
-  const rows = await transaction.query<{ id: string }>(
-    `select e.id from employees e
-     where coalesce(e.id = any($1::uuid[]), e.active) and ($2::text is null or lower(e.designation) = lower($2))
-       and ${await scopeFilter(transaction, clerk)} order by e.id`,
-    [named ?? null, designation ?? null],
-  );
-  return rows.map(({ id }) => id);
-}
-
-async function checkTerms({ transaction, now }: Desk, { leaveTypeCode, date }: CreditRequest) {
-  const type = typeOf(await readPolicy(transaction), leaveTypeCode);
+async function findType({ transaction }: Desk, code: string): Promise<LeaveType> {
+  const type = typeOf(await readPolicy(transaction), code);
   if (!type) throw new Refused(invalid('leaveTypeCode', { code: 'unknown-leave-type' }));
-  if (!hasOwnBalance(type)) throw new Refused(invalid('leaveTypeCode', { code: 'no-own-balance' }));
-  const latest = plusYears(dateInIndia(now), LIMITS.yearsAhead);
-  if (date < EARLIEST) throw new Refused(invalid('date', { code: 'too-early', date: EARLIEST }));
-  if (date > latest) throw new Refused(invalid('date', { code: 'too-late', date: latest }));
   return type;
 }
 
-/** Those who do not have the credit yet. If the table would refuse it for anyone, the refusal names them. */
-async function peopleDue(desk: Desk, request: CreditRequest, ids: string[]): Promise<string[]> {
-  const { leaveTypeCode, date, days, orderNumber } = request;
-  const { carriesForward } = await checkTerms(desk, request);
-  const select = (columns: string, table: string, condition: string, ...values: unknown[]) =>
-    desk.transaction.query<{ id: string; days?: number }>(
-      `select distinct ${columns} from ${table}
-       where employee_id in (select unnest($1::uuid[])) and leave_type_code = $2 and ${condition}`,
-      [ids, leaveTypeCode, ...values],
-    );
-  async function refuseFor(rows: { id: string }[], refusal: Refusal) {
-    if (rows.length === 0) return;
-    const people = await peopleWithIds(
-      desk.transaction,
-      rows.slice(0, PEOPLE_NAMED).map(({ id }) => id),
-    );
-    throw new Refused(Object.assign(refusal, { people, peopleTotal: rows.length } satisfies RefusedFor));
-  }
-
-  const holders = await select(
-    'employee_id as id, days',
-    'leave_credits',
-    'date = $3 and order_number = $4',
-    date,
-    orderNumber,
-  );
-  await refuseFor(
-    holders.filter((holder) => holder.days !== days),
-    invalid('days', { code: 'credit-differs' }),
-  );
-  const credited = new Set(holders.map(({ id }) => id));
-  const statedLater = await select(
-    'employee_id as id',
-    'opening_balances',
-    'year > $3 and $4',
-    yearOf(date),
-    carriesForward,
-  );
-  await refuseFor(
-    statedLater.filter(({ id }) => !credited.has(id)),
-    invalid('date', { code: 'credit-before-opening' }),
-  );
-  return ids.filter((id) => !credited.has(id));
+/** The ids as stored, of people who are all in scope. A clerk does nothing for themselves alone. */
+async function findNamed({ transaction, clerk }: Desk, employeeIds: string[]): Promise<string[]> {
+  const ids = (await findPeople(transaction, clerk, employeeIds)).map(({ id }) => id);
+  if (ids.every((id) => id === clerk.id)) throw new Refused({ code: 'not-allowed' });
+  return ids;
 }
 
-export async function credit(desk: Desk, request: CreditRequest): Promise<CreditReply> {
-  const { transaction, clerk, now } = desk;
-  const { leaveTypeCode, date, days, orderNumber, note, employeeIds, designation, dryRun } = request;
-  const asked = await peopleAskedFor(desk, request);
-  const passedOver = employeeIds || designation ? asked.filter((id) => id === clerk.id) : [];
-  const ids = asked.filter((id) => !passedOver.includes(id));
-  if (employeeIds && passedOver.length > 0 && ids.length === 0) throw new Refused({ code: 'not-allowed' });
+async function toOrder(desk: Desk, request: CreditRequest): Promise<Order> {
+  const { transaction, clerk } = desk;
+  const employeeIds = request.employeeIds && (await findNamed(desk, request.employeeIds));
+  const chosen = new Map(request.overrides?.map(({ employeeId, days }) => [knownId(employeeId), days]));
+  if (chosen.size > 0) await findPeople(transaction, clerk, [...chosen.keys()]);
+  return {
+    ...request,
+    employeeIds,
+    overrides: [...chosen].map(([employeeId, days]) => ({ employeeId, days })),
+    type: await findType(desk, request.leaveTypeCode),
+    clerkId: clerk.id,
+    inScope: employeeIds ? 'true' : await scopeFilter(transaction, clerk),
+    forMany: employeeIds?.length !== 1,
+  };
+}
 
-  await transaction.query(`select ${lockFor('deskRequest', '$1')}`, [orderNumber]);
-  const due = await peopleDue(desk, request, ids);
-  const similar = await transaction.query<CreditReply['similar'][number]>(
-    `select order_number as "orderNumber", date, days, count(*) as people from leave_credits
-     where employee_id in (select unnest($1::uuid[])) and leave_type_code = $2 and (date, order_number) <> ($3, $5)
-       and sign(days) = sign($4::numeric) and date >= $6::date and date < $6::date + interval '6 months'
-     group by 1, 2, 3 order by people desc, date limit 10`,
-    [ids, leaveTypeCode, date, days, orderNumber, halfYearStart(date)],
+/** A fault of the rows, as the request's field has it. Its sentence is in the refusal's `report`. */
+function asFieldFault({ code, column }: ImportFault, { date }: Order, now: Date): [string, FieldFault] {
+  const field = column === 'leave_type' ? 'leaveTypeCode' : wireName(column ?? 'body');
+  const lastYear = yearOf(dateInIndia(now)) + LIMITS.yearsAhead;
+  if (code === 'credit-differs' || code === 'no-own-balance') return [field, { code }];
+  if (code === 'credit-before-stated') return [field, { code: 'credit-before-opening' }];
+  if (field === 'date' && date < '1900') return [field, { code: 'too-early', date: '1900-01-01' }];
+  if (field === 'date' && yearOf(date) > lastYear)
+    return [field, { code: 'too-late', date: `${lastYear}-12-31` }];
+  return [field, { code: 'not-valid' }];
+}
+
+async function refusalOf({ transaction, now }: Desk, order: Order, report: ImportReport, first: ImportFault) {
+  const ids = await refusedPeople(transaction, first.code);
+  const people = await peopleWithIds(transaction, ids.slice(0, PEOPLE_NAMED));
+  const refusedFor: RefusedFor = { people, peopleTotal: ids.length };
+  return new Refused(
+    Object.assign(invalid(...asFieldFault(first, order, now)), ids.length > 0 && refusedFor, { report }),
   );
+}
 
-  if (!dryRun && due.length > 0) {
-    for (let start = 0; start < due.length; start += BATCH) {
-      desk.reportProgress((100 * start) / due.length);
-      await transaction.query(
-        `insert into leave_credits
-           (employee_id, leave_type_code, date, days, order_number, note, recorded_by, recorded_at)
-         select unnest($1::uuid[]), $2, $3, $4, $5, $6, $7, $8 on conflict do nothing`,
-        [due.slice(start, start + BATCH), leaveTypeCode, date, days, orderNumber, note, clerk.id, now],
-      );
-    }
-    await addToLog(desk, { action: 'credit', orderNumber, details: { leaveTypeCode, date, days } }, due);
-  }
-  const leftOut = await peopleWithIds(transaction, passedOver);
-  return { added: due.length, unchanged: ids.length - due.length, leftOut, similar };
+/** An order is a form with a row for each person. Its preview shows each balance, so none needs Overwrite. */
+export async function credit(desk: Desk, request: CreditRequest): Promise<CreditReply> {
+  const { transaction, clerk } = desk;
+  const { leaveTypeCode, date, days, orderNumber, dryRun, confirm } = request;
+  const order = await toOrder(desk, request);
+  const report = await changeAtDesk(desk, await proposeOrder(transaction, order), {
+    order,
+    dryRun,
+    expect: confirm,
+    overwrite: true,
+    logAs: { action: 'credit', orderNumber, details: { leaveTypeCode, date, days } },
+  });
+  const [fault] = report.faults;
+  if (fault) throw await refusalOf(desk, order, report, fault);
+
+  const { leavesOutClerk, ...outcome } = await readOutcome(transaction, order);
+  return {
+    ...outcome,
+    added: report.added,
+    unchanged: outcome.bases.given ?? 0,
+    leftOut: await peopleWithIds(transaction, leavesOutClerk ? [clerk.id] : []),
+    fingerprint: report.fingerprint,
+    stale: report.stale,
+  };
+}
+
+export async function withdraw(desk: Desk, request: WithdrawRequest): Promise<WithdrawReply> {
+  const { transaction, clerk } = desk;
+  const { leavesOutClerk, ...outcome } = await withdrawOrder(desk, {
+    ...request,
+    employeeIds: request.employeeIds ? await findNamed(desk, request.employeeIds) : null,
+    type: await findType(desk, request.leaveTypeCode),
+    clerkId: clerk.id,
+    inScope: await scopeFilter(transaction, clerk),
+  });
+  return { ...outcome, leftOut: await peopleWithIds(transaction, leavesOutClerk ? [clerk.id] : []) };
+}
+
+export async function reduce(desk: Desk, id: string, request: ReduceRequest): Promise<WithdrawReply> {
+  const { id: employeeId } = await findInReach(desk, id, 'records');
+  return reduceCredit(desk, { ...request, employeeId, type: await findType(desk, request.leaveTypeCode) });
 }

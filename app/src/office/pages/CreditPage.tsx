@@ -1,9 +1,8 @@
-import { hasOwnBalance, type IsoDate, plusDays } from '@employee-records/core';
+import { datesOfHalf, halfOf, hasOwnBalance, type IsoDate, plusDays, yearOf } from '@employee-records/core';
 import {
   type CreditReply,
   creditRequest,
   type CreditRequest,
-  halfYearStart,
   refusedFor,
 } from '@employee-records/core/office';
 import { useState } from 'react';
@@ -34,7 +33,10 @@ import { useRead, useSender, useToday } from '../store';
 import { counted, personText, t } from '../strings';
 
 /** In a half-year's last month, the credit in hand is the next one's. */
-const usualDate = (today: IsoDate) => halfYearStart(plusDays(today, 31));
+const usualDate = (today: IsoDate) => {
+  const soon = plusDays(today, 31);
+  return datesOfHalf(yearOf(soon), halfOf(soon)).fromDate;
+};
 
 function Confirmation({
   request,

@@ -43,6 +43,8 @@ export const leaveTypes = {
     carries_forward: 'Carries forward',
     carry_limit: 'Limit on carrying',
     credited: 'Credited',
+    yearly: 'yearly',
+    'half-yearly': 'half-yearly',
     credit_days: 'Usual credit',
     enters_book: 'Entered in the service book',
     counts_holidays: 'Counts holidays',

@@ -46,6 +46,8 @@ export const leaveTypes: Translated<typeof english> = {
     carries_forward: 'अगले वर्ष में जुड़ता है',
     carry_limit: 'आगे ले जाने की सीमा',
     credited: 'जमा होता है',
+    yearly: 'वार्षिक',
+    'half-yearly': 'छमाही',
     credit_days: 'सामान्य जमा',
     enters_book: 'सेवा पुस्तिका में दर्ज होता है',
     counts_holidays: 'छुट्टियाँ गिनी जाती हैं',

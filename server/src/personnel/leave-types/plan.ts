@@ -8,6 +8,7 @@ import { codesByName, type NamedType } from './names.js';
 import {
   createTempTable,
   firstFewOf,
+  hasRows,
   mayOverwrite,
   note,
   reportRows,
@@ -196,6 +197,11 @@ const previewLines = `
   from planned_leave_types p left join leave_types t using (code)`;
 
 async function checkChangedTypes(load: Load): Promise<void> {
+  if (load.sheets.some(({ table, onlyNew }) => table === 'leave_types' && onlyNew)) {
+    const stored =
+      'select place, code as value from known_leave_types where place is not null and not is_new';
+    await reportRows(load, 'code', stored, () => message('type-exists'));
+  }
   await reportRows(
     load,
     'code',
@@ -210,7 +216,7 @@ async function checkChangedTypes(load: Load): Promise<void> {
 /** Makes `known_leave_types`, and `planned_leave_types` of those that are new or changed. */
 export async function planLeaveTypes(load: Load): Promise<Plan> {
   const settingsOf = (row: string) => NAMES.map((name) => `${row}.${name}`).join(', ');
-  const given = load.sheets.some(({ table }) => table === 'leave_types');
+  const given = hasRows(load, 'leave_types');
   if (given) await load.transaction.script(readBlanks);
   await mergeByKey(load, {
     table: 'leave_types',
