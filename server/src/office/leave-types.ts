@@ -10,7 +10,7 @@ import { formRows, fromForm } from '../personnel/rows.js';
 import { Refused } from '../refused.js';
 import { streamTable } from '../reports/export.js';
 import type { Clerk } from './clerks.js';
-import { submitForm, wasSaved } from './records.js';
+import { formWasSaved, submitForm } from './records.js';
 import { csv, forClerks, headers } from './route.js';
 import { writeOnce, type Desk } from './write.js';
 
@@ -49,7 +49,6 @@ async function saveType(desk: Desk, code: string, change: wire.LeaveTypeChange, 
 
 export function leaveTypeRoutes(api: Api, context: Context): void {
   const { database, now } = context;
-  const wrote = ({ report }: z.infer<typeof wire.formReply>) => wasSaved(report);
 
   api.get(
     '/office/leave-types',
@@ -64,7 +63,12 @@ export function leaveTypeRoutes(api: Api, context: Context): void {
     '/office/leave-types',
     forClerks('Add a leave type', { headers, body: wire.newLeaveType }, wire.formReply),
     (request) =>
-      writeOnce(context, request, (desk) => saveType(desk, request.body.code, request.body, true), wrote),
+      writeOnce(
+        context,
+        request,
+        (desk) => saveType(desk, request.body.code, request.body, true),
+        formWasSaved,
+      ),
   );
   api.patch(
     '/office/leave-types/:code',
@@ -74,7 +78,12 @@ export function leaveTypeRoutes(api: Api, context: Context): void {
       wire.formReply,
     ),
     (request) =>
-      writeOnce(context, request, (desk) => saveType(desk, request.params.code, request.body, false), wrote),
+      writeOnce(
+        context,
+        request,
+        (desk) => saveType(desk, request.params.code, request.body, false),
+        formWasSaved,
+      ),
   );
   api.get(
     '/office/leave-types/:code/brought-forward',

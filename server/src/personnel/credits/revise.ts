@@ -96,7 +96,7 @@ async function storeRevision(at: Reviser, revision: Revision): Promise<void> {
   await revise('kept', 'kept <> 0');
   const logId = await addToLog(
     at,
-    { action, orderNumber, details: { leaveTypeCode, date, reason } },
+    { action, orderNumber, details: { leaveTypeCode, date, reason: reason ?? undefined } },
     { select: 'select employee_id from revised_credits' },
   );
   await transaction.query('insert into office_log_changes select $1, * from previewed_changes', [logId]);

@@ -1,1 +1,50 @@
-export const leaveTypes = { leaveTypes: { title: 'Leave types' } } as const;
+export const leaveTypes = {
+  leaveTypes: {
+    help: 'These settings hold for the whole department. You will see what a change does to balances before you confirm it.',
+    readOnly:
+      'These settings hold for the whole department, so only a clerk for every employee can change them.',
+    add: 'Add a leave type',
+    edit: 'Edit',
+    retire: 'Retire',
+    retired: 'Retired',
+    offerAgain: 'Offer again',
+    code: 'Short code, such as EL',
+    name: 'Name in English',
+    nameHi: 'Name in Hindi (optional)',
+    ask: {
+      source: 'Where do its days come from?',
+      carriesForward: 'Do unused days carry into the next year?',
+      carryLimit: 'Up to how many days are carried?',
+      credited: 'How often is it credited?',
+      creditDays: 'How many days are usually credited each time?',
+      otherType: 'Which balance is it taken from?',
+      chargeRate: 'How many days does each day take from it?',
+      allowsHalfDay: 'Can half a day be taken?',
+      maxDaysPerApplication: 'At most how many days at a time?',
+      countsHolidays: 'Do Sundays and holidays within it count as leave?',
+      entersBook: 'Is it entered in the service book?',
+    },
+    answer: {
+      yes: 'Yes',
+      no: 'No',
+      unsaid: 'Not said',
+      own: 'Its own balance',
+      other: 'Another type’s balance',
+      none: 'It needs no balance',
+      'half-yearly': 'Each half-year',
+      yearly: 'Once a year',
+      usual: 'Yes, unless it has half days or skips holidays',
+    },
+    blank: {
+      carryLimit: 'No limit',
+      creditDays: 'Not said',
+      chargeRate: '1',
+      maxDaysPerApplication: 'No limit',
+    },
+    answerNow: 'Answer now',
+    untilSaid: 'Until this is answered, an order leaves out anyone whose days depend on it.',
+    whoSays:
+      'A clerk for every employee, or whoever runs the server, can answer this. Until then an order leaves out anyone whose days depend on it.',
+    broughtForward: 'Download the brought-forward figures of {{type}}',
+  },
+} as const;
