@@ -1,4 +1,4 @@
 export * from './dates';
 export * from './matching';
 export * from './values';
-export { list, pairs } from './vocabulary';
+export { list, MONTHS, pairs, SERVING, WEEKDAYS } from './vocabulary';

@@ -67,6 +67,9 @@ export const parseActive = flag(
   [...vocabulary.YES, ...vocabulary.SERVING],
   [...vocabulary.NO, ...vocabulary.LEFT],
 );
+export const parseRetired = orNothing(
+  flag([...vocabulary.YES, ...vocabulary.LEFT], [...vocabulary.NO, ...vocabulary.SERVING]),
+);
 
 const sectionsByName = new Map(
   SECTIONS.flatMap((section) =>

@@ -7,9 +7,9 @@ import { migrate } from '../database/migrate.js';
 import { fromEnvironment } from '../environment.js';
 import { isKnownEncoding } from '../import/files/decode.js';
 import { importFiles, type ImportOptions } from '../import/import.js';
+import { addAnswerFlags, answersIn, type AnswerFlags } from './import-answers.js';
 import { withProgressBar } from './import-progress.js';
 import { describeFaults, describeImport } from '../import/report.js';
-import { wholeNumber } from './options.js';
 import { REFUSED } from './run.js';
 
 async function withEmptyDatabase<Result>(work: (database: Database) => Promise<Result>): Promise<Result> {
@@ -22,13 +22,14 @@ async function withEmptyDatabase<Result>(work: (database: Database) => Promise<R
   }
 }
 
-type Flags = ImportOptions & { json?: boolean; column?: ImportOptions['columns'] };
+type Flags = ImportOptions & AnswerFlags & { json?: boolean };
 
-async function runImport(paths: string[], { json, column: columns, ...options }: Flags) {
+async function runImport(paths: string[], { json, ...options }: Flags) {
+  const sheets = answersIn(options);
   const standsAlone = options.dryRun && !fromEnvironment('DATABASE_URL');
   const notes = standsAlone ? [{ file: null, sheet: null, ...message('empty-database') }] : [];
   const report = await (standsAlone ? withEmptyDatabase : withDatabase)((database) =>
-    withProgressBar((onProgress) => importFiles(database, paths, { ...options, columns, notes, onProgress })),
+    withProgressBar((onProgress) => importFiles(database, paths, { ...options, sheets, notes, onProgress })),
   );
   if (json) console.log(JSON.stringify(report, null, 2));
   if (report.faultCount > 0) {
@@ -42,14 +43,8 @@ function encodingName(name: string): string {
   throw new InvalidArgumentError('Give the name of a code page, such as windows-1252.');
 }
 
-function addMapping(text: string, earlier: [string, string][] = []): [string, string][] {
-  const [, theirs, ours] = /^(.*\S)\s*=\s*([^=]+)$/.exec(text.trim()) ?? [];
-  if (theirs && ours) return [...earlier, [theirs, ours]];
-  throw new InvalidArgumentError('Give a heading and a column, as in "GPF No.=employee_code".');
-}
-
 export function registerImport(program: Command): void {
-  program
+  const command = program
     .command('import')
     .description('load personnel files (CSV, tab-separated text or .xlsx), all or nothing')
     .argument('<paths...>', 'files, or folders of files')
@@ -60,20 +55,18 @@ export function registerImport(program: Command): void {
       'as --overwrite, and make the sections of books and years of holidays that the files name equal to the files',
     )
     .option(
-      '--year <year>',
-      'the year of opening balances in a sheet that names none',
-      wholeNumber(1900, 2999),
+      '--add-entries',
+      'a service-book row that is like a stored entry is another entry, not a correction',
     )
     .option(
-      '--column <THEIRS=ours>',
-      'read a heading as a column, a leave type, "detail" or "ignore"; repeatable',
-      addMapping,
+      '--move-applications',
+      'move the live applications of those whose officer changes to the new officer',
     )
     .option(
       '--encoding <name>',
       'the code page of text files with no byte-order mark, such as windows-1252',
       encodingName,
     )
-    .option('--json', 'print the report as JSON')
-    .action(runImport);
+    .option('--json', 'print the report as JSON');
+  addAnswerFlags(command).action(runImport);
 }

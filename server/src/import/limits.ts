@@ -9,8 +9,11 @@ export const LIMITS = {
   workbookParts: 2_000,
   mergedRanges: 500_000,
   rowBytes: 1 * MB,
+  /** What a file's rows may come to, with ditto marks, merged cells and shared strings written out. */
+  expansion: { bytes: 16 * MB, timesTheFile: 32 },
   cellCharacters: RECORD_LIMITS.cellCharacters,
   columns: 500,
   headingCharacters: 200,
   rowsAboveHeader: 50,
+  shown: { sheets: 100, rows: 5 },
 } as const;

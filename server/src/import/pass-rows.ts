@@ -1,72 +1,74 @@
-import { message } from '@employee-records/core/import-messages';
-import { simplify } from '@employee-records/core/typed-values';
-import { firstFew, quoted } from '../personnel/faults.js';
+import { Unreadable } from '../personnel/faults.js';
+import { formatMegabytes } from '../personnel/limits.js';
 import { RowNotes } from '../personnel/row-notes.js';
-import type { Part } from '../personnel/rows.js';
+import type { GivenRow, Part } from '../personnel/rows.js';
 import { asUnreadable } from './files/find.js';
-import { describeHeadings, DETAIL, IGNORE, type Header, type HeaderOptions } from './rows/columns.js';
-import { readsAs } from './rows/headings.js';
+import { LIMITS } from './limits.js';
+import { placedColumns, type Header } from './rows/columns.js';
+import type { SheetContext } from './rows/record-filter.js';
 import { recordReader } from './rows/records.js';
 import { SwappedDateWatch } from './rows/swapped-dates.js';
-import type { Row, Sheet } from './sheet.js';
+import { lengthOf, longRow, type Row, type Source } from './sheet.js';
 
-/** A sheet, and the headers under which it has been read. A staff list that also has balances has two. */
-export interface SheetInHand {
-  part: Part;
-  headers: Header[];
-}
+/** Counts what a file's rows come to, since a few bytes can repeat a long cell without end. */
+export class Expansion {
+  length = 0;
+  private readonly most: number;
 
-/** Says of each sheet which headings were read as something else, and which were passed over. */
-export function noteHeadings({ part, headers }: SheetInHand, header: Header): void {
-  const { table, columns, others } = header;
-  const described = describeHeadings(header);
-  const renamed = described
-    .filter(({ heading, readAs }) => ![IGNORE, DETAIL, simplify(heading)].includes(simplify(readAs)))
-    .map(({ heading, readAs }) => `${quoted(heading)} → ${readAs}`);
-  if (renamed.length > 0) part.note(message('headings-read', { headings: renamed }));
-
-  // A column that either reading uses is not ignored.
-  const used = headers.flatMap(describeHeadings).filter(({ readAs }) => readAs !== IGNORE);
-  const ignored = described.filter(({ heading }) => !used.some((other) => other.heading === heading));
-  if (ignored.length > 0 && headers[0] === header) {
-    const headings = firstFew(ignored.map(({ heading }) => quoted(heading)));
-    part.note(message('ignored-columns', { table: table.id, headings }));
+  constructor({ bytes = Infinity }: Source) {
+    this.most = LIMITS.expansion.bytes + LIMITS.expansion.timesTheFile * bytes;
   }
 
-  const absentDates = columns.filter(({ column, index }) => column.type === 'date' && index < 0);
-  const notDates = others.filter(
-    (other) => !other.mapped && absentDates.some(({ column }) => readsAs(other, column)),
-  );
-  if (notDates.length > 0)
-    part.note(message('not-dates', { headings: notDates.map(({ label }) => quoted(label)) }));
+  count(row: Row): void {
+    const length = lengthOf(row);
+    if (length > LIMITS.rowBytes) throw longRow(row);
+    this.length += length;
+    if (this.length > this.most)
+      throw new Unreadable('large-expansion', { size: formatMegabytes(this.most) }).atRow(row.number);
+  }
+}
+
+interface Passing extends Pick<SheetContext, 'thisYear' | 'today' | 'marks'> {
+  part: Part;
+  expansion: Expansion;
+  mayHaveLostLetters?: boolean;
+  /** The rows were passed before under another header, and what was skipped has been said. */
+  again: boolean;
 }
 
 /** Passes on the rows under a header as records. */
-export async function passRows(
-  { part, headers }: SheetInHand,
-  sheet: Sheet,
-  header: Header,
-  rows: AsyncIterable<Row[]>,
-  options: HeaderOptions,
-): Promise<void> {
-  const isSecondReading = headers.push(header) > 1;
+export async function passRows(header: Header, rows: AsyncIterable<Row[]>, passing: Passing): Promise<void> {
+  const { part, expansion, marks, mayHaveLostLetters, again } = passing;
   const notes = new RowNotes();
-  const { read, ...given } = recordReader(header, { ...options, notes, report: part.fault });
-  const watches = header.columns
-    .filter(({ column, index }) => column.name.endsWith('date') && index >= 0)
-    .map(({ column, index }) => new SwappedDateWatch(column.name, index));
+  const { read, ...given } = recordReader(header, {
+    ...passing,
+    notes,
+    report: part.fault,
+    count: (row) => expansion.count(row),
+  });
+  const watches = placedColumns(header)
+    .filter(({ column }) => column.isDate)
+    .map(({ column, index }) => new SwappedDateWatch(column.name, header.headings[index]?.label, index));
 
   async function* batches() {
     try {
       for await (const batch of rows) {
-        for (const watch of watches) for (const row of batch) watch.see(row);
-        yield batch.flatMap(read);
+        let [records, start]: [GivenRow[], number] = [[], expansion.length];
+        for (const row of batch) {
+          for (const watch of watches) watch.see(row);
+          records.push(...read(row));
+          if (expansion.length - start < LIMITS.rowBytes) continue;
+          yield records;
+          [records, start] = [[], expansion.length];
+        }
+        yield records;
       }
     } catch (error) {
       throw asUnreadable(error);
     }
     for (const fault of watches.map((watch) => watch.fault())) if (fault) part.fault(fault);
   }
-  await part.stage({ ...given, mayHaveLostLetters: sheet.mayHaveLostLetters, batches: batches() });
-  for (const noted of notes.list()) if (!isSecondReading || !noted.code.endsWith('-rows')) part.note(noted);
+  await part.stage({ ...given, mayHaveLostLetters, batches: batches() });
+  marks.reportTo(part);
+  for (const noted of notes.list()) if (!again || !noted.code.endsWith('-rows')) part.note(noted);
 }

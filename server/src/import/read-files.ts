@@ -2,10 +2,9 @@ import { message } from '@employee-records/core/import-messages';
 import type { Supply } from '../personnel/rows.js';
 import { findFiles, type GivenPath } from './files/find.js';
 import { openFile, type ReadOptions } from './files/open.js';
-import { fromSources } from './read-sheets.js';
-import type { HeaderOptions } from './rows/columns.js';
+import { fromSources, type SheetOptions } from './read-sheets.js';
 
-export type FileOptions = Omit<HeaderOptions, 'thisYear'> & Pick<ReadOptions, 'encoding'>;
+export type FileOptions = SheetOptions & Pick<ReadOptions, 'encoding'>;
 
 /** The rows of these files and folders. `onProgress` is told how much has been read, from 0 to 1. */
 export const fromFiles =
@@ -14,13 +13,14 @@ export const fromFiles =
     const { files, skipped } = await findFiles(paths);
     const totalBytes = files.reduce((sum, { bytes }) => sum + bytes, 0);
 
-    let [bytesBefore, furthest] = [0, 0];
+    let bytesRead = 0;
     const sources = files.map((file) => {
-      const start = bytesBefore;
-      bytesBefore += file.bytes;
+      // A file may be read twice.
+      let furthest = 0;
       const onRead = (share: number) => {
-        furthest = Math.max(furthest, start + share * file.bytes);
-        onProgress?.(furthest / totalBytes);
+        bytesRead += Math.max(0, share - furthest) * file.bytes;
+        furthest = Math.max(furthest, share);
+        onProgress?.(Math.min(1, bytesRead / totalBytes));
       };
       const sheets = { [Symbol.asyncIterator]: () => openFile(file, { encoding: options.encoding, onRead }) };
       return { file: file.name ?? file.path, bytes: file.bytes, sheets };

@@ -1,168 +1,222 @@
-import { message } from '@employee-records/core/import-messages';
+import { basename } from 'node:path';
+import { dateInIndia } from '@employee-records/core';
+import { sheetId, type SheetAnswers, type ShownSheet } from '@employee-records/core/office';
 import { Unreadable } from '../personnel/faults.js';
-import { LIMITS } from './limits.js';
-import { DETAIL, IGNORE, typeColumns, type Header, type HeaderOptions } from './rows/columns.js';
-import {
-  findHeader,
-  findHeaderByType,
-  headerFault,
-  listsApplications,
-  type FoundHeader,
-} from './rows/header.js';
-import { COLUMN_NAMES, holdsHeadings } from './rows/headings.js';
-import type { NamedType } from '../personnel/leave-types/names.js';
-import type { Intake, Supply } from '../personnel/rows.js';
+import type { Intake, Part, Supply } from '../personnel/rows.js';
+import { answersFor, faultsOfAnswers } from './answers.js';
+import { notesOnHeadings, showSheet } from './describe-sheet.js';
 import { asUnreadable } from './files/find.js';
-import { noteHeadings, passRows, type SheetInHand } from './pass-rows.js';
-import { openingsByType } from './rows/leave-names.js';
-import { isOneOf } from '@employee-records/core/typed-values';
-import { noHeaderIn } from './rows/no-header.js';
-import { year } from './rows/tables.js';
+import { LIMITS } from './limits.js';
+import { Expansion, passRows } from './pass-rows.js';
+import type { Header } from './rows/columns.js';
+import { headerFault } from './rows/doubts.js';
+import { legacyFontIn } from './rows/header.js';
+import {
+  headingsKey,
+  interpret,
+  type Choices,
+  type Interpretation,
+  type Interpreting,
+  type SheetTop,
+} from './rows/interpret.js';
+import { Marks } from './rows/marks.js';
+import { openingsByType } from './rows/tables.js';
 import { isBlank, type Row, type Sheet, type Source } from './sheet.js';
 
-/** What the sheets of one import share. */
-interface Reading {
-  intake: Intake;
-  options: HeaderOptions;
+export interface SheetOptions extends Pick<Interpreting, 'recall'> {
+  sheets?: SheetAnswers[];
+  now?: Date;
+  /** Told how each sheet was read, and what the office chose for its headings. */
+  onSheet?(shown: ShownSheet, chosen?: { headings: string; choices: Choices }): void;
+}
+
+interface SheetInHand extends SheetTop {
+  part: Part;
+  position: number;
+  reading?: Interpretation;
+  /** How many of the reading's headers have had their turn. */
+  turns: number;
+  marks?: Marks;
+}
+
+interface FileInHand {
+  source: Source;
+  expansion: Expansion;
   sheets: SheetInHand[];
-  undecided: Undecided[];
 }
 
-/** A few sentences down one column, such as a cover page or instructions, are no table. */
-const isRemarks = (rows: Row[]) =>
-  rows.length < LIMITS.rowsAboveHeader &&
-  rows.every(({ cells }) => cells.filter((cell) => cell.trim()).length === 1 && !holdsHeadings(cells.join()));
+type Context = Interpreting & { today: string };
 
-interface OpenSheet {
-  /** Its first rows that are not blank: enough to hold a header, and to show what stands under it. */
-  top: Row[];
-  /** Passes on the rest of the sheet under a header found in `top`. */
-  stage(inHand: SheetInHand, found: FoundHeader): Promise<void>;
-}
+const TOP_ROWS = 2 * LIMITS.rowsAboveHeader;
 
-async function withOpenSheet(
-  options: HeaderOptions,
+/** Gives `work` a sheet's first rows, and a way to read on from the last few of them. */
+async function withTop(
   sheet: Sheet,
-  work: (open: OpenSheet) => Promise<void>,
-): Promise<void> {
+  work: (top: Row[], rowsFrom: (last: Row[]) => AsyncIterable<Row[]>) => Promise<void>,
+) {
   const batches = (async function* () {
     yield* sheet.batches;
   })();
   try {
     let read: Row[] = [];
-    while (read.length < 2 * LIMITS.rowsAboveHeader) {
+    while (read.length < TOP_ROWS) {
       const next = await batches.next();
       if (next.done) break;
       read = read.concat(next.value.filter((row) => !isBlank(row)));
     }
-    const top = read.slice(0, 2 * LIMITS.rowsAboveHeader);
-    const rowsUnder = async function* ({ rowsBelow }: FoundHeader) {
-      yield read.slice(top.length - rowsBelow.length);
+    const top = read.slice(0, TOP_ROWS);
+    await work(top, async function* (last) {
+      yield read.slice(top.length - last.length);
       yield* batches;
-    };
-    await work({
-      top,
-      stage: (inHand, found) => passRows(inHand, sheet, found.header, rowsUnder(found), options),
     });
   } finally {
     await batches.return();
   }
 }
 
-const lacksYear = (options: HeaderOptions, { columns }: Header) =>
-  options.year === undefined && columns.some(({ column, index }) => column === year && index < 0);
-
-function checkHeader(options: HeaderOptions, { header, row }: FoundHeader): void {
-  const fault = headerFault(header) ?? (lacksYear(options, header) && new Unreadable('needs-year'));
-  if (fault) throw fault.atRow(row);
+/** The remedies of a question name the sheet as a flag would. */
+function ask({ part, origin, reading }: SheetInHand, question: Unreadable): void {
+  question.fault.values = {
+    sheet: sheetId({ ...origin, file: basename(origin.file) }),
+    ...question.fault.values,
+  };
+  part.giveUp(reading?.candidate.row ? question.atRow(reading.candidate.row) : question);
 }
 
-/** A sheet that may have a column for each leave type, which cannot be told until all the types are known. */
-interface Undecided {
-  source: Source;
-  position: number;
-  inHand: SheetInHand;
-  top: Row[];
-  isStaffList: boolean;
+/** The next header under which the sheet's rows can be passed on. Those that cannot be read yet are asked about. */
+function nextHeader(sheet: SheetInHand, context: Context): Header | undefined {
+  const header = sheet.reading?.question ? undefined : sheet.reading?.headers[sheet.turns];
+  if (!header) return undefined;
+  sheet.turns += 1;
+  const details = header.table.id === 'entries' ? header.others : [];
+  const font = legacyFontIn(
+    sheet.top,
+    header,
+    details.map(({ index }) => index),
+  );
+  const fault = font ? new Unreadable('legacy-font', { font }) : headerFault(header, context.thisYear);
+  if (!fault) return header;
+  ask(sheet, fault);
+  return nextHeader(sheet, context);
 }
 
-async function stageSource({ intake, options, sheets, undecided }: Reading, source: Source): Promise<void> {
-  let [position, tables] = [0, 0];
-  for await (const sheet of source.sheets) {
-    const part = intake.open({ file: source.file, sheet: sheet.name });
-    const inHand = { part, headers: [] };
-    sheets.push(inHand);
-    tables += 1;
-    await withOpenSheet(options, sheet, async ({ top, stage }) => {
-      if (top.length === 0 || (sheet.name !== null && isRemarks(top))) {
-        tables -= 1;
-        if (top.length > 0) part.note(message('remarks-sheet'));
-        return;
-      }
-      if (listsApplications(top)) return part.note(message('exported-applications'));
-      const found = findHeader(top, options);
-      const isStaffList = found?.header.table.id === 'employees';
-      if (!found || isStaffList) undecided.push({ source, position, inHand, top, isStaffList });
-      if (!found) return;
-      checkHeader(options, found);
-      await stage(inHand, found);
-    }).catch((error) => part.giveUp(asUnreadable(error)));
-    position += 1;
-  }
-  if (tables === 0) throw new Unreadable('empty-file');
-}
-
-async function stageByType(
-  options: HeaderOptions,
-  { source, position, inHand, top, isStaffList }: Undecided,
-  types: NamedType[],
+function pass(
+  file: FileInHand,
+  inHand: SheetInHand,
+  sheet: Sheet,
+  header: Header,
+  rows: AsyncIterable<Row[]>,
+  context: Context,
 ) {
-  const found = findHeaderByType(top, openingsByType(types), options);
-  if (!found) {
-    if (isStaffList) return;
-    throw noHeaderIn(top, options, types.length > 0);
-  }
-  if (isStaffList && lacksYear(options, found.header)) {
-    const headings = typeColumns(found.header).map(({ column }) => column.name);
-    return inHand.part.note(message('balances-need-year', { headings }));
-  }
-  checkHeader(options, found);
-  let passed = 0;
-  for await (const sheet of source.sheets) {
-    if (passed++ === position)
-      return await withOpenSheet(options, sheet, ({ stage }) => stage(inHand, found));
-  }
+  const { part, origin, answers, reading } = inHand;
+  const marks = new Marks(header, reading?.titles ?? [], origin.file, answers.marks);
+  const again = inHand.marks !== undefined;
+  inHand.marks ??= marks;
+  return passRows(header, rows, {
+    ...context,
+    part,
+    marks,
+    again,
+    expansion: file.expansion,
+    mayHaveLostLetters: sheet.mayHaveLostLetters,
+  });
 }
 
-function reportUnknownMappings({ intake, options }: Reading, types: NamedType[]): void {
-  const columns = [...COLUMN_NAMES, DETAIL, IGNORE];
-  const isKnown = isOneOf([...columns, ...types.map(({ code }) => code)]);
-  for (const [, column] of options.columns ?? []) {
-    if (isKnown(column)) continue;
-    intake.open({ file: '--column', sheet: null }).fault(message('unknown-column', { column, columns }));
+/** Passes on the sheets that are plainly one table. The others may depend on leave types in a later file. */
+async function readPlainSheets(file: FileInHand, intake: Intake, all: SheetAnswers[], context: Context) {
+  let position = -1;
+  for await (const sheet of file.source.sheets) {
+    const origin = { file: file.source.file, sheet: sheet.name };
+    const inHand: SheetInHand = {
+      origin,
+      part: intake.open(origin),
+      position: ++position,
+      top: [],
+      answers: answersFor(origin, all),
+      turns: 0,
+    };
+    await withTop(sheet, async (top, rowsFrom) => {
+      if (top.length === 0) return;
+      inHand.reading = interpret(Object.assign(inHand, { top }), context);
+      file.sheets.push(inHand);
+      const header = inHand.reading.isWhole && nextHeader(inHand, context);
+      if (header) await pass(file, inHand, sheet, header, rowsFrom(header.rowsBelow), context);
+    }).catch((error) => {
+      if (!inHand.reading) file.sheets.push(inHand);
+      inHand.part.giveUp(asUnreadable(error));
+    });
   }
+  if (file.sheets.every(({ reading }) => reading?.note?.code === 'remarks-sheet'))
+    throw new Unreadable('empty-file');
+}
+
+/** Opens the file again for the sheets that had to wait, and once more for the balances beside a staff list. */
+async function readOtherSheets(file: FileInHand, context: Context): Promise<void> {
+  const waiting = new Map(
+    file.sheets.map((sheet) => [sheet.position, { sheet, header: nextHeader(sheet, context) }]),
+  );
+  if (![...waiting.values()].some(({ header }) => header)) return;
+  let position = 0;
+  for await (const sheet of file.source.sheets) {
+    const { sheet: inHand, header } = waiting.get(position++) ?? {};
+    if (!inHand || !header) continue;
+    await withTop(sheet, (_, rowsFrom) =>
+      pass(file, inHand, sheet, header, rowsFrom(header.rowsBelow), context),
+    );
+  }
+  return readOtherSheets(file, context);
+}
+
+function describe(sheet: SheetInHand, isShown: boolean, { onSheet }: SheetOptions, context: Context): void {
+  const { reading, part, marks } = sheet;
+  if (!reading) return;
+  const { note, headers, choices, candidate } = reading;
+  for (const noted of marks ? notesOnHeadings(headers, context.thisYear) : note ? [note] : [])
+    part.note(noted);
+  const chosen =
+    sheet.answers.table && candidate.row > 0 ? { headings: headingsKey(candidate), choices } : undefined;
+  if (isShown) onSheet?.(showSheet(sheet, reading, [...(marks?.seen.values() ?? [])], context), chosen);
 }
 
 /** Finds the table in each sheet of these sources, and gives its rows. */
 export const fromSources =
-  (sources: Source[], chosen: Omit<HeaderOptions, 'thisYear'> = {}): Supply =>
+  (sources: Source[], options: SheetOptions = {}): Supply =>
   async (intake) => {
-    const options = { ...chosen, thisYear: intake.thisYear };
+    const { sheets: answers = [], recall, now = new Date() } = options;
+    const context = {
+      recall,
+      thisYear: intake.thisYear,
+      today: dateInIndia(now),
+      byType: openingsByType([]),
+    };
     const giveUpOn = ({ file }: Source, error: unknown) =>
       intake.open({ file, sheet: null }).giveUp(asUnreadable(error));
     if (sources.reduce((sum, { bytes = 0 }) => sum + bytes, 0) > intake.room.bytes) {
       const largest = sources.reduce((a, b) => ((b.bytes ?? 0) > (a.bytes ?? 0) ? b : a));
       return giveUpOn(largest, intake.room.refusal);
     }
-    const reading: Reading = { intake, options, sheets: [], undecided: [] };
-    for (const source of sources)
-      await stageSource(reading, source).catch((error) => giveUpOn(source, error));
+    const files = sources.map((source): FileInHand => ({
+      source,
+      expansion: new Expansion(source),
+      sheets: [],
+    }));
+    for (const file of files)
+      await readPlainSheets(file, intake, answers, context).catch((error) => giveUpOn(file.source, error));
 
     const types = await intake.leaveTypes();
-    reportUnknownMappings(reading, types);
-    for (const sheet of reading.undecided)
-      await stageByType(options, sheet, types).catch((error) =>
-        sheet.inHand.part.giveUp(asUnreadable(error)),
-      );
-    for (const sheet of reading.sheets) for (const header of sheet.headers) noteHeadings(sheet, header);
+    context.byType = openingsByType(types);
+    const sheets = files.flatMap((file) => file.sheets);
+    for (const sheet of sheets) {
+      if (!sheet.reading || (sheet.reading.isWhole && sheet.reading.table !== 'employees')) continue;
+      sheet.reading = interpret(sheet, context);
+      if (sheet.reading.question) ask(sheet, sheet.reading.question);
+    }
+    for (const file of files)
+      await readOtherSheets(file, context).catch((error) => giveUpOn(file.source, error));
+
+    for (const [index, sheet] of sheets.entries())
+      describe(sheet, index < LIMITS.shown.sheets, options, context);
+    const answered = sheets.map(({ origin, reading }) => ({ origin, headers: reading?.headers ?? [] }));
+    for (const fault of faultsOfAnswers(answers, answered, types))
+      intake.open({ file: 'options', sheet: null }).fault(fault);
   };

@@ -1,6 +1,7 @@
 import type { ImportReport } from '@employee-records/core/import-messages';
 import { counted, printable } from '../text.js';
 import { words } from '../personnel/faults.js';
+import { LIMITS } from '../personnel/limits.js';
 
 const andMore = (total: number, listed: number, noun: string) =>
   total > listed ? [`… and ${counted(total - listed, `more ${noun}`)}.`] : [];
@@ -25,12 +26,12 @@ export function describeFaults(report: ImportReport): string {
 
 /** The words for an import that had no fault. */
 export function describeImport(report: ImportReport): string {
-  const { read, tables, changedOpenings, changedOpeningCount, dryRun } = report;
+  const { read, tables, changes, changeCount, dryRun } = report;
   return [
     ...read.map((sheet) => `${words.origin(sheet)}: ${sheet.table}, ${counted(sheet.rows, 'row')}`),
     '',
-    ...changedOpenings.map(words.opening),
-    ...andMore(changedOpeningCount, changedOpenings.length, 'changed opening'),
+    ...changes.slice(0, LIMITS.listed).map(words.change),
+    ...andMore(changeCount, Math.min(changes.length, LIMITS.listed), 'change'),
     ...tables.map((counts) => `${counts.table}: ${words.counts(counts)}`),
     ...describeNotes(report),
     dryRun

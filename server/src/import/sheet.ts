@@ -1,6 +1,19 @@
-import type { Row } from '../personnel/rows.js';
+import { Unreadable } from '../personnel/faults.js';
+import { formatMegabytes } from '../personnel/limits.js';
+import type { Row as Cells } from '../personnel/rows.js';
+import { LIMITS } from './limits.js';
 
-export type { Row };
+export interface Row extends Cells {
+  /** The font of each cell whose letters only look like an Indian script. */
+  fonts?: (string | undefined)[];
+}
+
+export const lengthOf = (row: Row): number => row.cells.reduce((sum, cell) => sum + cell.length, 0);
+
+export const longRow = (row: Row): Unreadable =>
+  new Unreadable('long-row', { size: formatMegabytes(LIMITS.rowBytes) }).atRow(row.number);
+
+export const filledCells = (row: Row): string[] => row.cells.map((cell) => cell.trim()).filter(Boolean);
 
 export const cellOf = (row: Row, index: number): string => row.cells[index]?.trim() ?? '';
 

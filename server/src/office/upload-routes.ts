@@ -23,9 +23,9 @@ export async function uploadRoutes(api: Api, context: Context): Promise<void> {
     uploads.post(
       '/office/uploads',
       forClerks(
-        'Preview or import files, sent as multipart/form-data',
+        'Preview or import files, sent as multipart/form-data with any `answers` as a field of JSON',
         { headers, querystring: wire.uploadQuery },
-        wire.changeReport,
+        wire.uploadReport,
       ),
       (request) => upload(context, request),
     );

@@ -54,6 +54,7 @@ test.each([
   ['import'],
   ['import', SAMPLES, '--encoding', 'hindi'],
   ['import', SAMPLES, '--column', 'Name'],
+  ['import', SAMPLES, '--table', 'Sheet1=payroll'],
   ['export'],
   ['reassign'],
 ])('wrong usage %# of %s exits with 2', async (...args) => {
@@ -148,7 +149,21 @@ describeOnPostgres('the commands', (context) => {
     const flags = ['--year', '2027', '--column', 'GPF No.=employee_code', '--column', 'Privilege = EL'];
     expect(await run(context.url, 'import', folder, ...flags)).toMatchObject({
       status: 0,
-      stdout: expect.stringMatching(/opening 30 to 45.*"Privilege" → EL/s),
+      stdout: expect.stringMatching(/Meera EL 2027 – Opening: 30 → 45.*"Privilege" → EL/s),
+    });
+  });
+
+  test('each question of the desk has a flag', async () => {
+    const folder = folderOf({
+      'staff.csv': lines('Staff,list,2027', 'A,B,C', 'N1,Dolma Negi,Patwari'),
+      'days.csv': lines('Date,Holiday,Remarks', '02/03/2027,Holi,Shimla district'),
+      'phones.csv': lines('Room,Extension', 'Accounts,21'),
+    });
+    const flags = `--header-row staff.csv=2 --column staff.csv:#1=employee_code --column B=name --column C=designation
+      --set staff.csv:office=Theog --set Deptt=Revenue --table phones.csv=ignore --mark shimla-district=closed`;
+    expect(await run(context.url, 'import', folder, ...flags.split(/\s+/))).toMatchObject({
+      status: 0,
+      stdout: expect.stringMatching(/N1 Dolma Negi.*Revenue.*Imported: 2 added/s),
     });
   });
 

@@ -22,6 +22,8 @@ export const lines = (...rows: string[]) => `${rows.join('\n')}\n`;
 export const person = (code: string, ...more: string[]) =>
   [code, `Person ${code}`, 'Clerk', 'Almora', 'Agriculture', ...more].join();
 
+export const answering = (...sheets: ImportOptions['sheets'] & {}) => ({ sheets });
+
 /** One employee, 007, and one leave type, EL. */
 export const BASE = {
   'base-people.csv': lines(EMPLOYEES, person('007')),

@@ -171,7 +171,7 @@ describeOnBoth('importing', (context) => {
       }),
     ).toMatchObject([cause('yes or no')]);
     expect(await refuse({ 'a.csv': 'vehicle;driver\n', 'b.csv': openings })).toMatchObject([
-      cause('none of the personnel tables'),
+      cause('not clear which'),
     ]);
   });
 
@@ -208,7 +208,9 @@ describeOnBoth('importing beside applications', (context) => {
     importFiles(context.database, [folderOf({ 'a.csv': text })], { now: new Date('2027-03-10'), ...options });
 
   test('an employee with an empty officer cell loads, and cannot submit', async () => {
-    expect(await importText(lines(WITH_OFFICER, person('meera', '')))).toMatchObject({ changed: 1 });
+    expect(await importText(lines(WITH_OFFICER, person('meera', '')), { overwrite: true })).toMatchObject({
+      changed: 1,
+    });
     expect((await office.meera.apply(leave('2027-03-15'))).body.detail).toBe(
       'No reporting officer assigned.',
     );
@@ -219,7 +221,7 @@ describeOnBoth('importing beside applications', (context) => {
     await office.meera.submit(leave('2027-04-01', '2027-04-02'));
     const before = await office.written();
     const report = await importText(lines(OPENINGS, 'meera,EL,2027,45'));
-    expect(describeImport(report)).toContain('meera EL 2027: opening 30 to 45, available 24 to 39');
+    expect(describeImport(report)).toContain('meera Meera EL 2027 – Opening: 30 → 45; Available: 24 → 39');
     expect(await office.meera.balance()).toMatchObject({ opening: 45, used: 4, pending: 2, available: 39 });
     expect(await office.written()).toEqual(before);
   });

@@ -153,7 +153,7 @@ describeOnBoth('text files', (context) => {
     [
       'another table',
       'Vehicle,Driver\nJeep,Ramu\n',
-      cause(/none of the personnel tables.*Employees \(employee_code, name/),
+      cause(/not clear which.*"Vehicle", "Driver".*--table "a.csv=ignore"/),
     ],
     [
       'a column missing',

@@ -48,6 +48,10 @@ describeOnBoth('workbooks', (context) => {
   test('titles and details are what the spreadsheet shows', async () => {
     const details: Record<string, [Cell, string]> = {
       Pay: [{ value: 138100, format: '[>=100000]"₹"##\\,##\\,##0;"₹"##,##0' }, '₹1,38,100'],
+      Arrears: [{ value: 1234567.5, format: 7 }, '₹12,34,567.50'],
+      Fund: [{ value: 4500, format: 44 }, '₹4,500.00'],
+      Drawn: [{ value: 45092, format: 30 }, '15-06-2023'],
+      Booked: [{ value: 45092, format: 57 }, '15-06-2023'],
       Rate: [{ value: 0.45, format: 9 }, '45%'],
       Sum: [{ xml: '<c><f>0.1+0.2</f><v>0.30000000000000004</v></c>' }, '0.3'],
       Account: [123456789012, '123456789012'],
@@ -86,7 +90,7 @@ describeOnBoth('workbooks', (context) => {
     expect(notes).toEqual([expect.stringContaining('sheet "Cover": not read')]);
     for (const Other of [[row('Vehicle,Driver')], [[OPENINGS], ['1,EL,2027,30']]]) {
       expect(await refuse({ 'a.xlsx': workbook({ People, Other }) })).toMatchObject([
-        cause('none of the personnel tables', { sheet: 'Other' }),
+        cause('not clear which', { sheet: 'Other' }),
       ]);
     }
   });

@@ -1,8 +1,14 @@
 import { strToU8, zipSync } from 'fflate';
 
-/** Text, a number or a flag; a number under a format (built-in by id, or a pattern); or a cell's own XML. */
+/** Text, a number or a flag; a number under a format (built-in by id, or a pattern); text in a font; or a cell's own XML. */
 export type Cell =
-  string | number | boolean | null | { value: number; format: number | string } | { xml: string };
+  | string
+  | number
+  | boolean
+  | null
+  | { value: number; format: number | string }
+  | { xml: string }
+  | { text: string; font: string };
 
 interface Options {
   merges?: string[];
@@ -19,6 +25,9 @@ const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relatio
 const escape = (text: string) =>
   text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('"', '&quot;');
 
+const columnName = (index: number): string =>
+  (index >= 26 ? columnName(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+
 export const dateCell = (date: string, format: number | string = 14) => ({
   value: (Date.parse(date) - Date.parse('1899-12-30')) / 86_400_000,
   format,
@@ -31,6 +40,8 @@ export function workbook(
 ) {
   const strings: string[] = [];
   const formats: (number | string)[] = [0];
+  const fonts = ['Calibri'];
+  const fontOfStyle: number[] = [];
   const indexIn = <Item>(list: Item[], item: Item) =>
     list.includes(item) ? list.indexOf(item) : list.push(item) - 1;
 
@@ -39,11 +50,15 @@ export function workbook(
     if (typeof cell === 'string') return `<c r="${reference}" t="s"><v>${indexIn(strings, cell)}</v></c>`;
     if (typeof cell === 'boolean') return `<c r="${reference}" t="b"><v>${Number(cell)}</v></c>`;
     if (typeof cell === 'number') return `<c r="${reference}"><v>${cell}</v></c>`;
+    if ('font' in cell) {
+      fontOfStyle[formats.push(0) - 1] = indexIn(fonts, cell.font);
+      return `<c r="${reference}" s="${formats.length - 1}" t="s"><v>${indexIn(strings, cell.text)}</v></c>`;
+    }
     if ('xml' in cell) return cell.xml.replace('<c', `<c r="${reference}"`);
     return `<c r="${reference}" s="${indexIn(formats, cell.format)}"><v>${cell.value}</v></c>`;
   }
   const rowXml = (cells: Cell[], index: number) =>
-    `<row r="${index + 1}">${cells.map((cell, column) => cellXml(cell, String.fromCharCode(65 + column) + (index + 1))).join('')}</row>`;
+    `<row r="${index + 1}">${cells.map((cell, column) => cellXml(cell, columnName(column) + (index + 1))).join('')}</row>`;
   const mergeXml = merges.length
     ? `<mergeCells>${merges.map((range) => `<mergeCell ref="${range}"/>`).join('')}</mergeCells>`
     : '';
@@ -76,8 +91,8 @@ export function workbook(
           : '',
       )
       .join('') +
-    `</numFmts><cellStyleXfs><xf numFmtId="9"/></cellStyleXfs>` +
-    `<cellXfs>${formats.map((format, index) => `<xf numFmtId="${idOf(format, index)}"/>`).join('')}</cellXfs></styleSheet>`;
+    `</numFmts><fonts>${fonts.map((font) => `<font><name val="${font}"/></font>`).join('')}</fonts><cellStyleXfs><xf numFmtId="9"/></cellStyleXfs>` +
+    `<cellXfs>${formats.map((format, index) => `<xf numFmtId="${idOf(format, index)}" fontId="${fontOfStyle[index] ?? 0}"/>`).join('')}</cellXfs></styleSheet>`;
 
   return Buffer.from(
     zipSync(

@@ -96,6 +96,44 @@ describeOnBoth('uploads', (context) => {
     expect(JSON.stringify(report)).not.toMatch(/Sunita|Kavita/);
   });
 
+  test("a clerk's choices of table and column are remembered for her once saved, and a value is not", async () => {
+    const sheet = (code: string) =>
+      `Staff of the tehsil\nGPF,Who,Cadre,Unit,Boss\n${code},Dolma Negi,Patwari,Theog,meera`;
+    const names = ['employee_code', 'name', 'designation', 'office', 'reporting_officer_code'];
+    const choices = { table: 'employees', columns: names.map((name, at) => [`#${at + 1}`, name]) };
+    const send = (clerk: typeof asha, code: string, answers: object = {}, query = '') => {
+      const form = filesOf({ 'a.csv': sheet(code) });
+      form.append('answers', JSON.stringify({ sheets: [{ of: 'a.csv', ...answers }] }));
+      return clerk.post(`uploads${query}`, form);
+    };
+    const [unread] = (await send(asha, '501')).sheets;
+    expect(unread).toMatchObject({ table: null, headerRow: 2 });
+    expect(unread.columns[1]).toMatchObject({ heading: 'Who', cells: ['Dolma Negi'] });
+
+    const answers = { ...choices, values: { department: 'Revenue' } };
+    const { fingerprint } = await send(asha, '501', answers);
+    expect((await send(asha, '502')).sheets).toMatchObject([{ table: null }]);
+    expect(await send(asha, '501', answers, `?confirm=${fingerprint}`)).toMatchObject({
+      added: 1,
+      dryRun: false,
+      sheets: [],
+    });
+
+    expect(await send(asha, '502')).toMatchObject({
+      faults: [{ code: 'new-people-lack', column: 'department' }],
+      sheets: [{ table: 'employees', remembered: true, columns: names.map((readAs) => ({ readAs })) }],
+    });
+    expect((await send(omkar, '502')).sheets).toMatchObject([{ table: null }]);
+  });
+
+  test('answers that make no sense are refused', async () => {
+    for (const answers of ['{', '{"sheets":[{"table":"payroll"}]}']) {
+      const form = filesOf({ 'a.csv': NEW_HIRE });
+      form.append('answers', answers);
+      expect((await asha.call('POST', 'uploads', form)).status).toBe(422);
+    }
+  });
+
   test('files that together pass the limit are refused, and so is a request with none', async () => {
     const half = new Uint8Array(LARGEST_UPLOAD_BYTES / 2 + 1);
     expect((await asha.call('POST', 'uploads', filesOf({ 'a.csv': half, 'b.csv': half }))).status).toBe(413);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { IMPORT_TABLES, type ImportReport, type Origin } from '../../import-messages/report';
+import { changeReport, IMPORT_TABLES, type Origin } from '../../import-messages/report';
 import { requiredText } from '../fields';
+import { bookAnswers } from './book';
 
 export const LARGEST_UPLOAD_MB = 50;
 export const LARGEST_UPLOAD_BYTES = LARGEST_UPLOAD_MB * 2 ** 20;
@@ -15,6 +16,7 @@ export type UploadQuery = z.output<typeof uploadQuery>;
 
 /** Passes over a sheet or a column. */
 export const IGNORE = 'ignore';
+export const [DETAIL, REMARK] = ['detail', 'remark'];
 export const SHEET_KINDS = [...IMPORT_TABLES, IGNORE] as const;
 export type SheetKind = (typeof SHEET_KINDS)[number];
 
@@ -44,7 +46,7 @@ export type SheetAnswers = z.output<typeof sheetAnswers>;
 /** The field `answers` of an upload, as JSON. All but `sheets` are options of the change itself. */
 export const uploadAnswers = z.object({
   sheets: z.array(sheetAnswers).max(2000).optional(),
-  addEntries: z.boolean().optional(),
+  book: bookAnswers.optional(),
   moveApplications: z.boolean().optional(),
 });
 
@@ -52,34 +54,35 @@ export type UploadAnswers = z.output<typeof uploadAnswers>;
 
 export const sheetId = ({ file, sheet }: Origin): string => (sheet === null ? file : `${file}:${sheet}`);
 
-export interface ShownColumn {
-  heading: string;
-  /** One of the sheet's `choices`. */
-  readAs: string;
-  /** What it may be instead. The desk asks, and the command line passes over it. */
-  mayBe?: string;
-  cells: string[];
-}
+const name = z.string();
 
 /** A sheet's first rows, and how it was read. */
-export interface ShownSheet extends Origin {
-  /** Null until the office says. */
-  table: SheetKind | null;
-  /** Read as this clerk last had a sheet with these headings read. */
-  remembered: boolean;
-  headerRow: number;
-  /** The rows that could be the header. */
-  firstRows: { number: number; text: string }[];
-  columns: ShownColumn[];
-  /** What a column can be. */
-  choices: string[];
-  /** The table's columns that the sheet does not have. */
-  lacks: string[];
-  /** Remarks and group headings that bear on their rows. `meaning` is null until the office says. */
-  marks: { text: string; example: string; meaning: MarkMeaning | null }[];
-}
+const shownSheet = z.object({
+  file: name,
+  sheet: name.nullable(),
+  table: z.enum(SHEET_KINDS).nullable().describe('Null until the office says'),
+  remembered: z.boolean().describe('Read as this clerk last had a sheet with these headings read'),
+  headerRow: z.int(),
+  firstRows: z.array(z.object({ number: z.int(), text: name })).describe('The rows that could be the header'),
+  columns: z.array(
+    z.object({
+      heading: name,
+      readAs: name,
+      mayBe: name.optional().describe('The column that it may be. The desk asks before it saves'),
+      cells: z.array(name),
+    }),
+  ),
+  choices: z.array(name).describe('What a column can be'),
+  lacks: z.array(z.object({ column: name, needed: z.boolean() })),
+  marks: z
+    .array(z.object({ text: name, example: name, meaning: markMeaning.nullable() }))
+    .describe('Remarks and group headings that bear on their rows'),
+});
 
-/** Only a preview has `sheets`. */
-export type UploadReport = ImportReport & { sheets: ShownSheet[] };
+export type ShownSheet = z.infer<typeof shownSheet>;
 
-export const uploadReport = z.custom<UploadReport>((reply) => 'sheets' in Object(reply));
+export const uploadReport = changeReport.extend({
+  sheets: z.array(shownSheet).describe('The first 100. Empty once the files are saved'),
+});
+
+export type UploadReport = z.infer<typeof uploadReport>;

@@ -1,11 +1,22 @@
 import { format, getFormatDateInfo, isDateFormat, isValidFormat } from 'numfmt';
-import { YEARS } from '@employee-records/core/typed-values';
+import { remembering, YEARS } from '@employee-records/core/typed-values';
 import type { WorkbookArchive } from './workbook-archive.js';
+import { legacyFont } from './workbook-text.js';
 
 const DAYS_FROM_1900_TO_1904 = 1462;
 
-/** ECMA-376 part 1, 18.8.30. Formats 14 and 22 follow the computer's region, here India. */
+const forEach = (ids: number[], pattern: string) => Object.fromEntries(ids.map((id) => [id, pattern]));
+const inLakhs = (sign: string, decimals = '') =>
+  String.raw`[>=10000000]${sign}##\,##\,##\,##0${decimals};[>=100000]${sign}##\,##\,##0${decimals};${sign}#,##0${decimals}`;
+
+/** ECMA-376 part 1, 18.8.30. Money and short dates follow the computer's region, here India. */
 const BUILT_IN: Record<string, string> = {
+  ...forEach([5, 6, 42], inLakhs('"₹"')),
+  ...forEach([7, 8, 44], inLakhs('"₹"', '.00')),
+  ...forEach([14, 27, 28, 29, 30, 31, 36, 50, 51, 52, 53, 54, 55, 56, 57, 58], 'dd-mm-yyyy'),
+  ...forEach([21, 32, 33, 34, 35], 'h:mm:ss'),
+  ...forEach([37, 38, 41], '#,##0;(#,##0)'),
+  ...forEach([39, 40, 43], '#,##0.00;(#,##0.00)'),
   1: '0',
   2: '0.00',
   3: '#,##0',
@@ -15,19 +26,13 @@ const BUILT_IN: Record<string, string> = {
   11: '0.00E+00',
   12: '# ?/?',
   13: '# ??/??',
-  14: 'dd-mm-yyyy',
   15: 'd-mmm-yy',
   16: 'd-mmm',
   17: 'mmm-yy',
   18: 'h:mm AM/PM',
   19: 'h:mm:ss AM/PM',
   20: 'h:mm',
-  21: 'h:mm:ss',
   22: 'dd-mm-yyyy hh:mm',
-  37: '#,##0;(#,##0)',
-  38: '#,##0;(#,##0)',
-  39: '#,##0.00;(#,##0.00)',
-  40: '#,##0.00;(#,##0.00)',
   45: 'mm:ss',
   46: '[h]:mm:ss',
   47: 'mm:ss.0',
@@ -68,27 +73,36 @@ function readerFor(pattern: string | undefined, countsFrom1904: boolean): Number
   };
 }
 
-/** A reader for each cell style of the workbook, by the style's index. */
-export async function readNumberFormats(
+export interface CellStyle {
+  readNumber: NumberReader;
+  font?: string;
+}
+
+/** The workbook's cell styles, by their index. */
+export async function readStyles(
   archive: WorkbookArchive,
   part: string,
   countsFrom1904: boolean,
-): Promise<NumberReader[]> {
+): Promise<CellStyle[]> {
   const patterns = new Map(Object.entries(BUILT_IN));
-  const formatIds: string[] = [];
+  const fonts: (string | undefined)[] = [];
+  const styles: { numFmtId: string; fontId: string }[] = [];
   let list = '';
   await archive.parseWhole(part, {
-    open(name, { numFmtId = '0', formatCode = '' }) {
-      if (name === 'numFmts' || name === 'cellXfs') list = name;
+    open(name, { numFmtId = '0', formatCode = '', fontId = '0', val }) {
+      if (name === 'numFmts' || name === 'fonts' || name === 'cellXfs') list = name;
       else if (list === 'numFmts' && name === 'numFmt') patterns.set(numFmtId, formatCode);
-      else if (list === 'cellXfs' && name === 'xf') formatIds.push(numFmtId);
+      else if (list === 'fonts' && name === 'font') fonts.push(undefined);
+      else if (list === 'fonts' && name === 'name') fonts[fonts.length - 1] = legacyFont(val);
+      else if (list === 'cellXfs' && name === 'xf') styles.push({ numFmtId, fontId });
     },
     close(name) {
       if (name === list) list = '';
     },
   });
-  const readers = new Map(
-    [...new Set(formatIds)].map((id) => [id, readerFor(patterns.get(id), countsFrom1904)]),
-  );
-  return formatIds.map((id) => readers.get(id) ?? readPlainNumber);
+  const readerOf = remembering((id) => readerFor(patterns.get(id), countsFrom1904));
+  return styles.map(({ numFmtId, fontId }) => ({
+    readNumber: readerOf(numFmtId),
+    font: fonts[Number(fontId)],
+  }));
 }

@@ -56,6 +56,7 @@ export async function mergedCellFiller(archive: WorkbookArchive, part: string): 
       while (row.cells.length < column) row.cells.push('');
       row.cells[column] = shown;
       if (row.exact) row.exact[column] = source.exact?.[column];
+      if (source.fonts) (row.fonts ??= [])[column] = source.fonts[column];
     }
     for (const merge of byFirstRow.get(row.number) ?? []) open.push({ ...merge, source: row });
   };

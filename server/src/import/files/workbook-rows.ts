@@ -1,59 +1,33 @@
 import { Unreadable } from '../../personnel/faults.js';
-import { formatMegabytes } from '../../personnel/limits.js';
 import { LIMITS } from '../limits.js';
-import type { Row } from '../sheet.js';
+import { lengthOf, longRow, type Row } from '../sheet.js';
 import type { Attributes, WorkbookArchive } from './workbook-archive.js';
-import { readPlainNumber, type NumberReader } from './workbook-formats.js';
+import { readPlainNumber, type CellStyle } from './workbook-formats.js';
 import { columnIndex, mergedCellFiller } from './workbook-merges.js';
+import { legacyFontOf, TextCollector, textOf, type CellText } from './workbook-text.js';
 
 export interface WorkbookLookups {
-  strings: string[];
-  formats: NumberReader[];
+  strings: CellText[];
+  styles: CellStyle[];
 }
 
-/** Gathers the text of a string item or a cell: its runs, without the pronunciation guides (`rPh`). */
-export class TextCollector {
-  private parts = '';
-  private inText = false;
-  private inGuide = false;
-
-  open(name: string): void {
-    if (name === 't' || name === 'v') this.inText = !this.inGuide;
-    else if (name === 'rPh') this.inGuide = true;
-  }
-
-  text(text: string): void {
-    if (this.inText && this.parts.length <= 2 * LIMITS.cellCharacters) this.parts += text;
-  }
-
-  close(name: string): void {
-    this.inText = false;
-    if (name === 'rPh') this.inGuide = false;
-  }
-
-  /** Characters that XML cannot carry are written as `_x000D_`. */
-  take(): string {
-    const text = this.parts;
-    this.parts = '';
-    if (!text.includes('_x')) return text;
-    return text.replace(/_x([0-9A-F]{4})_/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
-  }
-}
-
-function readCell({ t: type = 'n', s: style = '0' }: Attributes, text: string, lookups: WorkbookLookups) {
+function readCell(
+  { t: type = 'n', s: styleIndex = '0' }: Attributes,
+  written: CellText,
+  lookups: WorkbookLookups,
+): { shown: string; exact?: string; font?: string } {
+  const text = textOf(written);
+  const style = lookups.styles[Number(styleIndex)];
   if (type === 'b') return { shown: text === '1' ? 'TRUE' : 'FALSE' };
   if (type === 'd') return { shown: text.replace(/T00:00[:.0]*Z?$/, ''), exact: text.slice(0, 10) };
-  if (type !== 's' && type !== 'n') return { shown: text };
-  const value = Number(text);
-  if (type === 'n' && Number.isFinite(value)) {
+  if (type === 'n' && Number.isFinite(Number(text))) {
     // Without its format, a date or a code with leading zeros would pass for a plain number.
-    const read = lookups.formats[Number(style)];
-    if (!read && style !== '0') throw new Unreadable('damaged-workbook');
-    return (read ?? readPlainNumber)(value);
+    if (!style && styleIndex !== '0') throw new Unreadable('damaged-workbook');
+    return (style?.readNumber ?? readPlainNumber)(Number(text));
   }
-  const shown = lookups.strings[value];
-  if (shown === undefined) throw new Unreadable('damaged-workbook');
-  return { shown };
+  const cell = type === 's' || type === 'n' ? lookups.strings[Number(text)] : written;
+  if (cell === undefined) throw new Unreadable('damaged-workbook');
+  return { shown: textOf(cell), font: legacyFontOf(cell, style?.font) };
 }
 
 export async function* readSheetRows(
@@ -64,15 +38,14 @@ export async function* readSheetRows(
   const fillMerged = await mergedCellFiller(archive, part);
   const collector = new TextCollector();
   let batch: Row[] = [];
-  let row: Required<Row> = { number: 0, cells: [], exact: [] };
-  let rowLength = 0;
+  let row: Row & Required<Pick<Row, 'exact'>> = { number: 0, cells: [], exact: [] };
   let cell: Attributes = {};
   let column = -1;
   let hasFormula = false;
 
   function closeCell() {
     const text = collector.take();
-    if (text === '') {
+    if (textOf(text) === '') {
       if (!hasFormula || cell.t === 'str') return;
       throw new Unreadable('formula-without-result', {
         cell: cell.r ?? `R${row.number}C${column + 1}`,
@@ -80,13 +53,11 @@ export async function* readSheetRows(
     }
     if (column < 0 || column >= LIMITS.columns)
       throw new Unreadable('many-columns', { limit: LIMITS.columns }).atRow(row.number);
-    const { shown, exact }: { shown: string; exact?: string } = readCell(cell, text, lookups);
-    rowLength += shown.length;
-    if (rowLength > LIMITS.rowBytes)
-      throw new Unreadable('long-row', { size: formatMegabytes(LIMITS.rowBytes) }).atRow(row.number);
+    const { shown, exact, font } = readCell(cell, text, lookups);
     while (row.cells.length < column) row.cells.push('');
     row.cells[column] = shown;
     if (exact !== undefined) row.exact[column] = exact;
+    if (font) (row.fonts ??= [])[column] = font;
   }
 
   const pieces = archive.parse(part, {
@@ -98,14 +69,13 @@ export async function* readSheetRows(
       } else if (name === 'row') {
         const number = /^\d{1,7}$/.test(attributes.r ?? '') ? Number(attributes.r) : row.number + 1;
         row = { number, cells: [], exact: [] };
-        rowLength = 0;
         column = -1;
       } else if (name === 'is') {
         // The cell's own text stands for any value that came before it.
         cell = { ...cell, t: 'inlineStr' };
         collector.take();
       } else if (name === 'f') hasFormula = true;
-      else collector.open(name);
+      else collector.open(name, attributes);
     },
     text: (text) => collector.text(text),
     close(name) {
@@ -113,6 +83,7 @@ export async function* readSheetRows(
       if (name === 'c') closeCell();
       if (name !== 'row' || row.cells.length === 0) return;
       fillMerged(row);
+      if (lengthOf(row) > LIMITS.rowBytes) throw longRow(row);
       batch.push(row);
     },
   });

@@ -3,8 +3,9 @@ import { Unreadable } from '../../personnel/faults.js';
 import { LIMITS } from '../limits.js';
 import type { Row, Sheet } from '../sheet.js';
 import { WorkbookArchive } from './workbook-archive.js';
-import { readNumberFormats } from './workbook-formats.js';
-import { readSheetRows, TextCollector } from './workbook-rows.js';
+import { readStyles } from './workbook-formats.js';
+import { readSheetRows } from './workbook-rows.js';
+import { TextCollector, type CellText } from './workbook-text.js';
 
 const WHOLE_ARCHIVE = '';
 
@@ -47,11 +48,11 @@ async function readContents(archive: WorkbookArchive, part: string) {
   return { sheetNames, countsFrom1904 };
 }
 
-async function readSharedStrings(archive: WorkbookArchive, part: string): Promise<string[]> {
-  const strings: string[] = [];
+async function readSharedStrings(archive: WorkbookArchive, part: string): Promise<CellText[]> {
+  const strings: CellText[] = [];
   const collector = new TextCollector();
   await archive.parseWhole(part, {
-    open: (name) => collector.open(name),
+    open: (name, attributes) => collector.open(name, attributes),
     text: (text) => collector.text(text),
     close: (name) => (name === 'si' ? strings.push(collector.take()) : collector.close(name)),
   });
@@ -88,7 +89,7 @@ export async function* readWorkbook(path: string, onRead: (share: number) => voi
     const [stringsPart, stylesPart] = [partOf('sharedStrings'), partOf('styles')];
     const lookups = {
       strings: stringsPart ? await readSharedStrings(archive, stringsPart) : [],
-      formats: stylesPart ? await readNumberFormats(archive, stylesPart, countsFrom1904) : [],
+      styles: stylesPart ? await readStyles(archive, stylesPart, countsFrom1904) : [],
     };
     // Each part may be one sheet only, or a small file could be read without end.
     const unread = new Set(links.map(({ part }) => part.toLowerCase()));

@@ -1,5 +1,5 @@
 import type { Row } from '../sheet.js';
-import type { Header } from './columns.js';
+import { readPlaces, type Header } from './columns.js';
 import { anyOf } from '@employee-records/core/typed-values';
 import { personName } from './tables.js';
 import { DITTO, DITTO_MARKS } from './vocabulary.js';
@@ -11,14 +11,9 @@ const DITTO_CELL = new RegExp(String.raw`^[-–—_.(\s]*${anyOf([...DITTO, ...D
  * Gives a function that takes each record of a sheet in turn, and gives it back with the cell above in place
  * of each ditto mark. `onEmpty` hears of a mark that has nothing above it.
  */
-export function dittoReader(
-  { table, columns, others }: Header,
-  onEmpty: (row: Row, index: number) => void,
-): (row: Row) => Row {
-  const read = [...columns, ...(table.id === 'entries' ? others : [])]
-    .map(({ index }) => index)
-    .filter((index) => index >= 0);
-  const nameAt = columns.find(({ column }) => column === personName)?.index;
+export function dittoReader(header: Header, onEmpty: (row: Row, index: number) => void): (row: Row) => Row {
+  const read = readPlaces(header);
+  const nameAt = header.columns.find(({ column }) => column === personName)?.index;
   let above: Row | undefined;
 
   return (written) => {
@@ -33,9 +28,9 @@ export function dittoReader(
         onEmpty(written, index);
         continue;
       }
-      const exact = [...(row.exact ?? [])];
-      exact[index] = above?.exact?.[index];
-      row = { number: row.number, cells: row.cells.with(index, repeated), exact };
+      if (row === written) row = { ...written, cells: [...written.cells], exact: [...(written.exact ?? [])] };
+      row.cells[index] = repeated;
+      if (row.exact) row.exact[index] = above?.exact?.[index];
     }
     return (above = row);
   };

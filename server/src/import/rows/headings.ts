@@ -2,7 +2,7 @@ import { LIMITS } from '../limits.js';
 import { cellOf, type Row } from '../sheet.js';
 import { anyOf, simplify } from '@employee-records/core/typed-values';
 import { TABLES, type Column } from './tables.js';
-import { AS_ON, HEADING_HINTS } from './vocabulary.js';
+import { AS_ON, HEADING_HINTS, SERIAL_HEADINGS } from './vocabulary.js';
 
 export interface Heading {
   /** As written. Empty where a column has none. */
@@ -43,6 +43,8 @@ export function headedBy(words: Iterable<string>): (heading: Heading) => boolean
   const known = new Set([...words].map(simplify));
   return ({ readings, ownReadings = [] }) => [...readings, ...ownReadings].some((way) => known.has(way));
 }
+
+export const isSerialHeading = headedBy(SERIAL_HEADINGS);
 
 const allColumns = Object.values(TABLES).flatMap(({ columns }) => columns);
 

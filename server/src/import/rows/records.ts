@@ -1,55 +1,19 @@
 import { message } from '@employee-records/core/import-messages';
-import { parseOpening, saysNothing } from '@employee-records/core/typed-values';
+import { parseDay, parseOpening, saysNothing } from '@employee-records/core/typed-values';
 import { APPLICATION_NUMBER } from '../../personnel/book/columns.js';
-import { quoted, type Cause, type FaultDetail } from '../../personnel/faults.js';
-import type { RowNotes } from '../../personnel/row-notes.js';
+import { quoted } from '../../personnel/faults.js';
 import type { GivenRow, GivenRows } from '../../personnel/rows.js';
-import { cellOf, isBlank, type Row } from '../sheet.js';
-import { describeHeadings, typeColumns, type Header, type HeaderOptions } from './columns.js';
-import { dittoReader } from './ditto.js';
-import { rowSkipper } from './skipped-rows.js';
-import { STATED_OPENINGS, statedOpening, TABLES, year } from './tables.js';
+import { cellOf, type Row } from '../sheet.js';
+import { describeHeadings, placeName, placeOf, typeColumns, type Header } from './columns.js';
+import { doubtsAbout } from './doubts.js';
+import { faultAt, recordFilter, type SheetContext } from './record-filter.js';
+import { retired, STATED_OPENINGS, statedOpening, TABLES } from './tables.js';
 
 /** What the export puts before text that a spreadsheet would run as a formula. */
 const FORMULA_GUARD = /^'(?=[-=+@－＝＋＠])/;
 
-interface SheetContext extends HeaderOptions {
-  notes: RowNotes;
-  report(fault: FaultDetail): void;
-}
-
 export interface RecordReader extends Omit<GivenRows, 'batches'> {
   read(row: Row): GivenRow[];
-}
-
-/** Gives a function from each row under a header to itself with its ditto marks filled in, if it is a record. */
-function recordFilter(header: Header, { notes, report }: SheetContext): (row: Row) => Row | undefined {
-  const { headings } = header;
-  const hasUnheaded = headings.some(({ label }) => label === '');
-  const refuse = (row: Row, column: string, index: number, cause: Cause) =>
-    report({ row: row.number, column, value: cellOf(row, index), ...cause });
-  const whySkipped = rowSkipper(header);
-  const withoutDittos = dittoReader(header, (row, index) =>
-    refuse(row, headings[index]?.label ?? '', index, message('ditto-of-nothing')),
-  );
-
-  return (written) => {
-    if (isBlank(written)) return undefined;
-    const skippedAs = whySkipped(written);
-    if (skippedAs) {
-      // The next row's ditto marks repeat this post.
-      if (skippedAs === 'vacant-rows') withoutDittos(written);
-      notes.add(skippedAs, written.number, quoted(written.cells.filter((cell) => cell.trim()).join(', ')));
-      return undefined;
-    }
-    const row = withoutDittos(written);
-    if (row !== written) notes.add('ditto-rows', row.number);
-    if (hasUnheaded || row.cells.length > headings.length) {
-      const stray = row.cells.findIndex((cell, index) => !headings[index]?.label && cell.trim() !== '');
-      if (stray >= 0) refuse(row, String(stray + 1), stray, message('no-heading'));
-    }
-    return row;
-  };
 }
 
 const joinName = (row: Row, parts: number[]) =>
@@ -58,22 +22,66 @@ const joinName = (row: Row, parts: number[]) =>
     .filter((part) => !/^(-*|N\.?\/?A\.?)$/.test(part))
     .join(' ');
 
+/** Gives a function for whether someone has left, by a "Retired" column or by a remark. */
+function leaverTest(header: Header, { thisYear, today, marks, report }: SheetContext): (row: Row) => boolean {
+  const [retiredAt, activeAt] = [placeOf(header, retired.name), placeOf(header, 'active')];
+  const lastDays = new Set(
+    doubtsAbout(header, thisYear).flatMap(({ column, index }) => (column.name === 'left_on' ? [index] : [])),
+  );
+  return (row) => {
+    const hasRetired = retired.parse(cellOf(row, retiredAt), undefined, thisYear);
+    if (typeof hasRetired !== 'string') report(faultAt(header, row, retiredAt, hasRetired));
+    if (hasRetired === 'true' || marks.setsApart(row)) return true;
+    // A date of retirement is passed over only while that leaves nobody active who may have left.
+    for (const index of hasRetired || cellOf(row, activeAt) ? [] : lastDays) {
+      const date = parseDay(cellOf(row, index), row.exact?.[index], thisYear);
+      if (typeof date !== 'string' || date >= today) continue;
+      report(
+        faultAt(
+          header,
+          row,
+          index,
+          message('past-last-day', { heading: header.headings[index]?.label ?? '' }),
+        ),
+      );
+      lastDays.delete(index);
+    }
+    return false;
+  };
+}
+
 /** Turns the rows under a header into records. Values that the sheet does not hold follow its own cells. */
 export function recordReader(header: Header, sheet: SheetContext): RecordReader {
   const { table, others, headings } = header;
   const recordIn = recordFilter(header, sheet);
   const isExport = others.some(({ label }) => label === APPLICATION_NUMBER);
   const types = typeColumns(header);
+  const labelAt = (index: number) => headings[index]?.label || placeName(index);
   const columns: GivenRows['columns'] = {};
   const supplied: ((row: Row) => string)[] = [];
-  const supply = (name: string, valueIn: (row: Row) => string) => {
-    columns[name] = { index: headings.length + supplied.push(valueIn) - 1, heading: name };
+  const supply = (name: string, valueIn: (row: Row) => string, heading = name, emptyIsAbsent = false) => {
+    columns[name] = { index: headings.length + supplied.push(valueIn) - 1, heading, emptyIsAbsent };
   };
-  for (const { column, index, parts } of table.byType ? header.columns.slice(0, 2) : header.columns) {
+  for (const { column, index, parts, value } of header.columns) {
     const name = column === statedOpening ? 'opening' : column.name;
-    if (parts) supply(name, (row) => joinName(row, parts));
-    else if (index >= 0) columns[name] = { index, heading: headings[index]?.label ?? name };
-    else if (column === year) supply(name, () => String(sheet.year));
+    if (column.isType || column === retired) continue;
+    if (parts) supply(name, (row) => joinName(row, parts), labelAt(index));
+    else if (index >= 0) columns[name] = { index, heading: labelAt(index) };
+    else if (value) supply(name, () => value);
+  }
+  if (table.id === 'employees') {
+    const [hasLeft, activeAt, active] = [
+      leaverTest(header, sheet),
+      placeOf(header, 'active'),
+      columns.active,
+    ];
+    const given = header.columns.find(({ column }) => column.name === 'active')?.value;
+    supply(
+      'active',
+      (row) => (hasLeft(row) ? 'no' : (given ?? cellOf(row, activeAt))),
+      active?.heading,
+      !active,
+    );
   }
   const width = headings.length + supplied.length;
   if (table.byType) {
@@ -102,9 +110,14 @@ export function recordReader(header: Header, sheet: SheetContext): RecordReader 
         number: row.number,
         cells: [...row.cells, column.name, shown],
         exact: row.exact && Object.assign([...row.exact], { [width + 1]: exact }),
-        headings: { opening: headings[index]?.label ?? column.name },
+        headings: { opening: labelAt(index) },
       };
     });
+  }
+
+  function isLeftOut(row: Row): boolean {
+    if (table === STATED_OPENINGS) return cellOf(row, columns.opening?.index ?? -1) === '';
+    return table.id === 'holidays' && sheet.marks.setsApart(row);
   }
 
   return {
@@ -113,10 +126,10 @@ export function recordReader(header: Header, sheet: SheetContext): RecordReader 
     details: table.id === 'entries' ? others : [],
     headings: describeHeadings(header),
     wholeOpenings: table === TABLES.openings && others.some(({ label }) => label === 'available'),
+    onlyNew: header.onlyNew,
     read(written) {
       const record = recordIn(written);
-      if (!record || (table === STATED_OPENINGS && cellOf(record, columns.opening?.index ?? -1) === ''))
-        return [];
+      if (!record || isLeftOut(record)) return [];
       const row = withSupplied(record);
       if (isExport) return [{ ...row, cells: row.cells.map((cell) => cell.replace(FORMULA_GUARD, '')) }];
       return table.byType ? openingsByType(row) : [row];

@@ -1,8 +1,7 @@
 import { withLatinDigits } from '@employee-records/core';
 import { cellOf, type Row } from '../sheet.js';
-import type { Header, PlacedColumn } from './columns.js';
-import { isSerialHeading } from './header.js';
-import { readsAs, toHeading } from './headings.js';
+import { placedColumns, placeOf, type Header, type PlacedColumn } from './columns.js';
+import { isSerialHeading, readsAs, toHeading } from './headings.js';
 import {
   beginsWithOneOf,
   hasOneOf,
@@ -41,18 +40,14 @@ function numbersTheColumns(cells: string[]): boolean {
  * Gives a function that takes each row under the header in turn, and says why it is no record, if it is none.
  * A row that may be a person is always a record, so that what it lacks is refused.
  */
-export function rowSkipper({
-  table,
-  columns,
-  others,
-  headings,
-}: Header): (row: Row) => SkippedAs | undefined {
-  const placed = columns.filter(({ index }) => index >= 0);
+export function rowSkipper(header: Header): (row: Row) => SkippedAs | undefined {
+  const { table, others, headings } = header;
+  const placed = placedColumns(header);
   const [key, second = key] = placed as [PlacedColumn, ...PlacedColumn[]];
   const isOfPeople = key.column === employeeCode;
   const isStaffList = table.id === 'employees';
   const nameAt = isStaffList
-    ? second.index
+    ? placeOf(header, 'name')
     : (others.find((other) => readsAs(other, personName))?.index ?? -1);
   const details = table.id === 'entries' ? others.filter((other) => !isSerialHeading(other)) : [];
   /** The columns in which a cell alone may be what is left of a record. */
@@ -119,7 +114,8 @@ export function rowSkipper({
   return (row) => {
     const [code, next] = [cellOf(row, key.index), cellOf(row, second.index)];
     // Nearly every row is settled here.
-    const isPlain = /^[\w/-]*\d{3}/.test(code) && next !== '' && !(isStaffList && saysVacant(next));
+    const isPlain =
+      /^[\w/-]*\d{3}/.test(code) && next !== '' && !(isStaffList && saysVacant(cellOf(row, nameAt)));
     const skippedAs = isPlain ? undefined : classify(row);
     if (skippedAs) return skippedAs;
     lastKey = code || lastKey;

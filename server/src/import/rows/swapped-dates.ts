@@ -17,6 +17,7 @@ export class SwappedDateWatch {
 
   constructor(
     private readonly column: string,
+    private readonly heading: string | undefined,
     private readonly index: number,
   ) {}
 
@@ -39,6 +40,7 @@ export class SwappedDateWatch {
     return {
       ...this.example,
       column: this.column,
+      heading: this.heading,
       ...message('swapped-dates'),
     };
   }

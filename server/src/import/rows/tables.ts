@@ -1,22 +1,24 @@
 import { IMPORT_TABLES, type ImportTable } from '@employee-records/core/import-messages';
-import { parseOpening, simplify } from '@employee-records/core/typed-values';
+import { parseOpening, parseRetired, simplify } from '@employee-records/core/typed-values';
 import type { Column as RecordColumn } from '../../personnel/columns.js';
 import { KINDS } from '../../personnel/kinds.js';
-import { HEADINGS, type Spellings } from './vocabulary.js';
+import { codesByName, type NamedType } from '../../personnel/leave-types/names.js';
+import { BESIDE_A_TYPE, HEADINGS, type Spellings } from './vocabulary.js';
 
 /** A record's column, with the headings by which a sheet may name it. */
 export interface Column extends RecordColumn {
   /** Its simplified headings. The lower the rank, the surer: its own name has 0. */
   ranks: Map<string, number>;
-  /** Simplified headings that were probably meant as this column, and must not be passed over. */
-  nearMiss?: RegExp;
+  isDate: boolean;
+  /** It holds the openings of the leave type that it is named for. */
+  isType?: boolean;
 }
 
 export interface Table {
   id: ImportTable;
   /** The first is the one that says whose or which a row is. */
   columns: [Column, ...Column[]];
-  /** After the employee and the year, each column is a leave type. */
+  /** It has a column for each leave type. */
   byType?: boolean;
 }
 
@@ -24,21 +26,8 @@ export function headed(column: RecordColumn, spellings: Spellings = []): Column 
   const ranked = [[column.name], ...spellings].flatMap((group, rank) =>
     group.map((heading) => [simplify(heading), rank] as const),
   );
-  return { ...column, ranks: new Map(ranked.reverse()), nearMiss: NEAR_MISSES[column.name] };
+  return { ...column, ranks: new Map(ranked.reverse()), isDate: /(date|_on)$/.test(column.name) };
 }
-
-const NEAR_MISSES: Record<string, RegExp> = {
-  reporting_officer_code: /^rep.*(off|to$)|^officer(code)?$/,
-  active: /^(is|in)?activ/,
-  auth_subject: /^auth.*sub/,
-  previous_code: /^prev.*code/,
-  max_days_per_application: /^max.*(days?$|appl)/,
-  carries_forward: /^carr.*(forward|over)$/,
-  carry_limit: /^carr.*(limit|max)|^max.*carr/,
-  counts_holidays: /^(count|includ|exclud).*holiday/,
-  needs_balance: /^need.*bal/,
-  charged_to: /^charge.*to$/,
-};
 
 /** A column that is not here answers only to its own name. */
 const SPELLINGS: Record<ImportTable, Record<string, Spellings>> = {
@@ -49,6 +38,8 @@ const SPELLINGS: Record<ImportTable, Record<string, Spellings>> = {
     department: HEADINGS.department,
     reporting_officer_code: HEADINGS.officerCode,
     active: HEADINGS.active,
+    joined_on: HEADINGS.joinedOn,
+    left_on: HEADINGS.leftOn,
     previous_code: HEADINGS.previousCode,
   },
   leave_types: {
@@ -58,6 +49,9 @@ const SPELLINGS: Record<ImportTable, Record<string, Spellings>> = {
     max_days_per_application: HEADINGS.maximum,
     carries_forward: HEADINGS.carriesForward,
     carry_limit: HEADINGS.carryLimit,
+    credited: HEADINGS.credited,
+    credit_days: HEADINGS.usualCredit,
+    enters_book: HEADINGS.entersBook,
     name_hi: HEADINGS.hindiName,
   },
   holidays: {
@@ -66,7 +60,12 @@ const SPELLINGS: Record<ImportTable, Record<string, Spellings>> = {
     office: HEADINGS.office.slice(0, 2),
     name_hi: HEADINGS.hindiName,
   },
-  openings: { leave_type: HEADINGS.leaveType, year: HEADINGS.year, opening: HEADINGS.opening },
+  openings: {
+    leave_type: HEADINGS.leaveType,
+    year: HEADINGS.year,
+    opening: HEADINGS.opening,
+    as_on: HEADINGS.asOn,
+  },
   credits: {
     leave_type: HEADINGS.leaveType,
     date: HEADINGS.date,
@@ -84,11 +83,17 @@ const SPELLINGS: Record<ImportTable, Record<string, Spellings>> = {
 
 export const employeeCode = headed(KINDS.employees.columns[0], HEADINGS.employeeCode);
 
+/** The opposite of `active`, which it is turned into. */
+export const retired = headed({ name: 'retired', parse: parseRetired, optional: true }, HEADINGS.retired);
+
 const tableOf = (id: ImportTable): Table => ({
   id,
-  columns: KINDS[id].columns.map((column) =>
-    column.name === employeeCode.name ? employeeCode : headed(column, SPELLINGS[id][column.name]),
-  ) as Table['columns'],
+  columns: [
+    ...KINDS[id].columns.map((column) =>
+      column.name === employeeCode.name ? employeeCode : headed(column, SPELLINGS[id][column.name]),
+    ),
+    ...(id === 'employees' ? [retired] : []),
+  ] as Table['columns'],
 });
 
 export const TABLES = Object.fromEntries(IMPORT_TABLES.map((id) => [id, tableOf(id)])) as Record<
@@ -96,7 +101,7 @@ export const TABLES = Object.fromEntries(IMPORT_TABLES.map((id) => [id, tableOf(
   Table
 >;
 
-const columnOf = (id: ImportTable, name: string) =>
+export const columnOf = (id: ImportTable, name: string) =>
   TABLES[id].columns.find((column) => column.name === name) as Column;
 
 export const personName = columnOf('employees', 'name');
@@ -111,8 +116,23 @@ export const STATED_OPENINGS: Table = {
   ) as Table['columns'],
 };
 
+/** Opening balances with a column for each leave type, which is named by its code. */
+export function openingsByType(types: NamedType[]): Table {
+  const names = [...codesByName(types)];
+  const [opening = [], balance = []] = HEADINGS.opening;
+  const columns = types.map(({ code }) => {
+    const own = names.flatMap(([name, owner]) => (owner === code ? [name] : []));
+    const spellings = [[...BESIDE_A_TYPE, ...opening, code], balance].map((words) =>
+      words.flatMap((word) => own.flatMap((name) => [name + word, word + name])),
+    );
+    return { ...headed({ name: code, parse: parseOpening, optional: true }, spellings), isType: true };
+  });
+  const shared = TABLES.openings.columns.filter(({ name }) => name === 'year' || name === 'as_on');
+  return { id: 'openings', columns: [employeeCode, ...shared, ...columns], byType: true };
+}
+
 /** An empty table as CSV, with the mark that makes a spreadsheet keep Hindi. Few offices need `auth_subject`. */
 export function templateOf(id: ImportTable): string {
-  const names = TABLES[id].columns.map(({ name }) => name).filter((name) => name !== 'auth_subject');
+  const names = KINDS[id].columns.map(({ name }) => name).filter((name) => name !== 'auth_subject');
   return `\ufeff${names.join()}\r\n`;
 }

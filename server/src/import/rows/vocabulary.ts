@@ -15,6 +15,9 @@ const CODE_HI = 'कोड, आईडी, संख्या, सं, क्र�
 const OFFICER = `reporting officer, reporting officer's, reporting manager, reporting authority, reports to, reporting to,
   controlling officer, supervisor, manager, leave approver`;
 const OFFICER_HI = 'रिपोर्टिंग अधिकारी, प्रतिवेदक अधिकारी, नियंत्रक अधिकारी, नियंत्रण अधिकारी';
+const SERVICE = 'service, govt service, government service';
+const LEAVING = 'leaving, exit, separation';
+const DATE_HI = 'तिथि, दिनांक, की तिथि, की तारीख, का दिनांक';
 
 export const HEADINGS = {
   employeeCode: [
@@ -71,6 +74,25 @@ export const HEADINGS = {
     list('is active, active/inactive, in service, सक्रिय, कार्यरत'),
     [...pairs(', employee, service, working', 'status'), ...list('स्थिति, सेवा स्थिति')],
   ],
+  retired: [
+    pairs(', is, has, whether', 'retired, left, left service, resigned, inactive, separated, superannuated'),
+    pairs(', क्या', 'सेवानिवृत्त, निष्क्रिय'),
+  ],
+  joinedOn: [
+    [
+      ...pairs('date of', 'first appointment, initial appointment, first joining'),
+      ...pairs('date of joining, date of joining in, date of entry into, date of entry in', SERVICE),
+      ...pairs('प्रथम नियुक्ति, सेवा में प्रवेश, सेवा आरंभ', DATE_HI),
+    ],
+  ],
+  leftOn: [
+    [
+      ...pairs('date of', `${LEAVING}, leaving service`),
+      ...pairs(LEAVING, 'date'),
+      ...list('last working day, last day of service, retired on, resigned on'),
+      ...pairs('सेवा छोड़ने, सेवा समाप्ति', DATE_HI),
+    ],
+  ],
   previousCode: [list('previous employee code, पिछला कोड, पिछला कर्मचारी कोड')],
 
   typeCode: [list('leave code, leave type code, short name, abbreviation, कोड, अवकाश कोड')],
@@ -79,6 +101,9 @@ export const HEADINGS = {
   maximum: [list('maximum days per application, max days at a time, एक बार में अधिकतम दिन')],
   carriesForward: [list('carry forward, is carry forward, अग्रेनीत')],
   carryLimit: [list('carry forward limit, maximum carry forwarded leaves, अग्रेनीत सीमा')],
+  credited: [list('credit frequency, credit period, how credited, जमा की अवधि')],
+  usualCredit: [list('days per credit, days credited, जमा दिन')],
+  entersBook: [list('enters service book, entered in service book, सेवा पुस्तिका में दर्ज')],
   hindiName: [list('hindi name, name in hindi, हिंदी नाम, हिन्दी नाम')],
 
   leaveType: [
@@ -93,6 +118,7 @@ export const HEADINGS = {
       आरंभिक शेष, प्रारंभिक`),
     list('balance, leave balance, bal, leave at credit, शेष, अवकाश शेष, शेष अवकाश, अवशेष'),
   ],
+  asOn: [list('as on date, as of, as at, balance date, स्थिति दिनांक, शेष की तिथि')],
 
   date: [
     list(
@@ -126,6 +152,33 @@ export const HEADINGS = {
   ],
 } satisfies Record<string, Spellings>;
 
+/** Simplified headings that were probably meant as a column, and must not be passed over. */
+export const NEAR_MISSES: Record<string, RegExp> = {
+  reporting_officer_code: /^rep.*(off|to$)|^officer(code)?$/,
+  active: /^(is|in)?activ/,
+  auth_subject: /^auth.*sub/,
+  previous_code: /^prev.*code/,
+  max_days_per_application: /^max.*(days?$|appl)/,
+  carries_forward: /^carr.*(forward|over)$/,
+  carry_limit: /^carr.*(limit|max)|^max.*carr/,
+  counts_holidays: /^(count|includ|exclud).*holiday/,
+  needs_balance: /^need.*bal/,
+  charged_to: /^charge.*to$/,
+};
+
+const ENDS_SERVICE =
+  /retir|retd|superann|reliev|leaving|left|exit|separat|resign|terminat|deceas|death|^do[rls]$|निवृ|मुक्त|त्यागपत्र|मृत/;
+
+/**
+ * Simplified headings that may be a column, if their cells suit it. "Date of Joining" may be that of the present
+ * office, and a date of retirement may be followed by an extension.
+ */
+export const MAY_BE: Record<string, RegExp> = {
+  retired: ENDS_SERVICE,
+  left_on: ENDS_SERVICE,
+  joined_on: /join|appoint|^do[ja]$|नियुक्ति|कार्यग्रहण|कार्यभार/,
+};
+
 /** Other systems split a name over these columns. */
 export const NAME_PARTS = [
   list('first name, employee first name, given name, प्रथम नाम'),
@@ -139,9 +192,26 @@ export const SERIAL_HEADINGS = [
 ];
 
 /** What a list of holidays may also have, and still be nothing else. */
-export const HOLIDAY_EXTRAS =
-  list(`day, days, weekday, day of week, day of the week, month, year, saka date, remarks,
-  दिन, वार, माह, वर्ष, शक संवत, टिप्पणी`);
+export const HOLIDAY_EXTRAS = list(
+  'day, days, weekday, day of week, day of the week, month, year, saka date, दिन, वार, माह, वर्ष, शक संवत',
+);
+
+/** Columns that may say whether the office is closed on a holiday. */
+export const HOLIDAY_REMARKS = [
+  ...pairs(', holiday', 'remark, remarks, note, notes, type, kind, category, nature, status'),
+  ...pairs('type, kind, category, nature', 'of holiday'),
+  ...pairs(', अवकाश का, छुट्टी का', 'प्रकार, श्रेणी, टिप्पणी, अभ्युक्ति, विशेष'),
+];
+
+/** These three lists are looked for among the words of headings and titles. */
+export const LEAVE = list('leave, leaves, अवकाश, छुट्टी, छुट्टियाँ');
+export const LEAVE_TAKEN =
+  list(`availed, availment, taken, used, utilised, utilized, consumed, enjoyed, spent, debited, absence, absent,
+  applied, application, applications, leave sanctioned, sanctioned leave, leave granted, उपभोग, उपभुक्त, लिया, लिए,
+  लिये, ली गई, स्वीकृत अवकाश, अवकाश स्वीकृति, अनुपस्थिति, आवेदन`);
+export const LEAVE_IN_HAND = list(
+  'credit, credits, credited, accrued, balance, balances, opening, entitlement, जमा, शेष, अवशेष',
+);
 
 /** Among the words of a heading, these mark a leave register, whose opening is only one of its figures. */
 export const REGISTER_FIGURES = list(
