@@ -1,6 +1,6 @@
 import type { UploadAnswers, UploadReport } from '@employee-records/core/office';
-import type { ComponentType } from 'react';
 
+/** For what a kind of record asks about an upload. */
 export interface QuestionProps {
   /** The latest preview, which may have faults. */
   report: UploadReport;
@@ -9,6 +9,3 @@ export interface QuestionProps {
   onAnswer(more: UploadAnswers): void;
   disabled: boolean;
 }
-
-/** What each kind of record asks about an upload. One with nothing to ask draws nothing. */
-export const QUESTIONS: ComponentType<QuestionProps>[] = [];
