@@ -1,4 +1,5 @@
 const SAID = 'section, title, from_date, from_precision, to_date, to_precision, details';
+const ENTRY = `employee_id, write_order, id, ${SAID}, updated_at`;
 
 const entryColumns = `
   section text not null,
@@ -83,8 +84,8 @@ const setting = (name: string) => `nullif(current_setting('employee_records.${na
  */
 const setAside = (row: string, from: string, movedToAnotherBook: string) => `
     insert into replaced_entries
-      (employee_id, write_order, id, ${SAID}, updated_at, changed_at, changed_by, reason, misfiled)
-    select ${`employee_id, write_order, id, ${SAID}, updated_at`.replace(/\w+/g, `${row}.$&`)},
+      (${ENTRY}, changed_at, changed_by, reason, misfiled)
+    select ${ENTRY.replace(/\w+/g, `${row}.$&`)},
       coalesce(${setting('changed_at')}::timestamptz, now()), ${setting('clerk_id')}::uuid, ${setting('reason')},
       coalesce(${setting('misfiled')}::boolean or ${movedToAnotherBook}, false)
     ${from} where ${row}.xmin <> pg_current_xact_id()::xid or ${setting('history_written')} is not null`;
@@ -112,27 +113,31 @@ create trigger keep_history_at_commit after update or delete or truncate on serv
   for each statement execute function keep_history_at_commit();
 `;
 
-/** How an entry that was replaced finds the one that now stands for it, the surest way first. */
-const PAIRED_BY = ['id, said', 'said', 'id', 'section, title, from_date'];
+/**
+ * How an entry that was replaced finds the one that now stands for it, the surest way first. `text` is a hash of
+ * the entry as written. Parsing details costs far more, so `meaning` is worked out only for the few that are left.
+ */
+const PAIRED_BY = ['id, text', 'text', 'meaning', 'id', 'section, title, from_date'];
+
+const hashOf = (details: string) => `hash_record_extended((${SAID.replace('details', details)}), 0)`;
 
 /** Pairs rows by sorting them. A join would be planned on the statistics of a table that is always empty. */
 function pairing(key: string, step: number) {
-  const successor = (column: string) => `lead(${column}) over pair as new_${column}`;
+  const said = step < PAIRED_BY.indexOf('meaning') ? 'text' : 'meaning';
+  const meaning = said === 'text' ? '' : `, ${hashOf('meaning_of_details(details::text)::text')} as meaning`;
   return `
     paired_${step} as (
       select *, count(*) over (partition by employee_id, ${key}, nth) = 2 as paired,
-        ${['write_order', 'id', 'said', 'updated_at'].map(successor).join(', ')}
+        (lead(${said}) over pair = ${said}) is true as same,
+        ${['write_order', 'id', 'updated_at'].map((column) => `lead(${column}) over pair as new_${column}`).join(', ')}
       from (
         select *, row_number() over (partition by employee_id, ${key}, turn is null order by write_order) as nth
-        from unpaired_${step}) numbered
+        from (select *${meaning} from unpaired_${step}) entries) numbered
       window pair as (partition by employee_id, ${key}, nth order by turn nulls last)),
-    unpaired_${step + 1} as (
-      select turn, employee_id, write_order, id, section, title, from_date, updated_at, said
-      from paired_${step} where not paired)`;
+    unpaired_${step + 1} as (select turn, ${ENTRY}, text from paired_${step} where not paired)`;
 }
 
-const comparable = `employee_id, write_order, id, section, title, from_date, updated_at,
-  md5((${SAID.replace('details', 'meaning_of_details(details::text)')})::text)::uuid as said`;
+const comparable = `${ENTRY}, ${hashOf('details::text')} as text`;
 
 const followingNewId = (table: string) => `
       update ${table} t set entry_id = r.new_id from rekeyed r where (t.employee_id, t.entry_id) = (r.employee_id, r.id)`;
@@ -155,7 +160,7 @@ begin
     ${PAIRED_BY.map(pairing).join(',')},
     fates as (${PAIRED_BY.map(
       (_, step) => `
-      select turn, employee_id, id, said, updated_at, new_write_order, new_id, new_said, new_updated_at
+      select turn, employee_id, id, same, updated_at, new_write_order, new_id, new_updated_at
       from paired_${step} where turn is not null and (paired or ${step === PAIRED_BY.length - 1})`,
     ).join(' union all ')}),
     rekeyed as (select employee_id, id, new_id from fates where new_id <> id),
@@ -164,14 +169,14 @@ begin
     unchanged as (
       update service_book_entries b set updated_at = f.updated_at from fates f
       where (b.employee_id, b.write_order) = (f.employee_id, f.new_write_order)
-        and f.said = f.new_said and f.new_updated_at = now()::timestamptz(3) and f.new_updated_at <> f.updated_at)
+        and f.same and f.new_updated_at = now()::timestamptz(3) and f.new_updated_at <> f.updated_at)
     insert into service_book_history
       (employee_id, entry_id, change, ${SAID}, updated_at, changed_at, changed_by, reason, misfiled)
     select r.employee_id, coalesce(f.new_id, r.id), case when f.new_id is null then 'removed' else 'corrected' end,
       ${SAID}, r.updated_at, changed_at, changed_by, reason, misfiled
     -- A full join, because that is never planned as a nested loop.
     from fates f full join replaced_entries r using (turn)
-    where f.said is distinct from f.new_said order by turn;
+    where coalesce(not f.same, false) order by turn;
   end if;
   delete from replaced_entries;
   delete from book_transactions;
