@@ -8,6 +8,7 @@ import { Checkbox } from '../../components/form/Checkbox';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { BookQuestions } from '../book/BookQuestions';
 import { BroughtForwardFiles } from '../leave-types/BroughtForwardFiles';
 import { MoveOffer } from '../people/MoveOffer';
 import { Wrap } from '../parts/arrangement';
@@ -23,7 +24,7 @@ import { useUpload } from '../upload/useUpload';
 import { UploadReport } from './UploadReport';
 
 /** Each draws nothing when it has nothing to ask. */
-const QUESTIONS: ComponentType<QuestionProps>[] = [BroughtForwardFiles, MoveOffer];
+const QUESTIONS: ComponentType<QuestionProps>[] = [BookQuestions, BroughtForwardFiles, MoveOffer];
 
 const FOR_ALL_ONLY = ['leave_types', 'holidays'];
 
