@@ -23,14 +23,18 @@ async function countBases(transaction: Queryable, order: Order) {
   return Object.fromEntries(rows.map(({ basis, count }) => [basis, count])) as CreditReply['bases'];
 }
 
+/**
+ * The dates are subqueries to keep them from the planner. A new half-year is not in its statistics, so it would
+ * expect one credit in the whole state, and compare each that it finds with every person of the order.
+ */
 function findSimilar(transaction: Queryable, order: Order) {
   return transaction.query<CreditReply['similar'][number]>(
     `select order_number as "orderNumber", date, counted_days as days, count(*) as people from standing_credits
      where employee_id in (select employee_id from proposed_credits where not is_own)
-       and leave_type_code = $leaveTypeCode and date between $fromDate and $toDate
+       and leave_type_code = $leaveTypeCode and date between (select $fromDate::date) and (select $toDate::date)
        and sign(counted_days) = sign($days::numeric)
-       and (date, order_key(order_number)) <> ($date, order_key($orderNumber))
-     group by 1, 2, 3 order by people desc, date limit 10`,
+     group by 1, 2, 3 having (date, order_key(order_number)) <> ($date, order_key($orderNumber))
+     order by people desc, date limit 10`,
     { ...order, ...datesOfHalf(yearOf(order.date), halfOf(order.date)) },
   );
 }

@@ -128,6 +128,10 @@ const heldByFigure: Rule = {
 const onAnotherDate = `${sameAccount('c')} and date_part('year', c.date) = p.year and c.date <> p.date
   and (least(c.date, p.date), greatest(c.date, p.date)) <> (make_date(p.year, 1, 1), make_date(p.year, 7, 1))`;
 
+/** Keeps a join with the whole table from going through every earlier year's credits. */
+const fromFirstYear = `c.date >= (select make_date(min(year), 1, 1) from planned_credits)
+  and c.leave_type_code = any(array(select distinct leave_type_code from planned_credits))`;
+
 const enteredOnAnotherDate: Rule = {
   name: 'order-on-other-date',
   column: 'date',
@@ -135,7 +139,7 @@ const enteredOnAnotherDate: Rule = {
     isAnswered(load)
       ? null
       : `select p.id, c.date from planned_credits p join standing_credits c on ${onAnotherDate}
-         where c.counted_days is not null and order_key(c.order_number) = p.key_order
+         where c.counted_days is not null and order_key(c.order_number) = p.key_order and ${fromFirstYear}
          union all
          select p.id, c.date from planned_credits p join planned_credits c on ${onAnotherDate}
          where c.key_order = p.key_order and c.place < p.place`,

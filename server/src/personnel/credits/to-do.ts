@@ -1,4 +1,4 @@
-import { aboveLimitInJune, type IsoDate, type LeaveType } from '@employee-records/core';
+import { aboveLimitInJune, yearOf, type IsoDate, type LeaveType } from '@employee-records/core';
 import type { CreditsToDo } from '@employee-records/core/office';
 import { personWithId } from '../../accounts/employee.js';
 import type { Queryable } from '../../database/database.js';
@@ -24,21 +24,30 @@ async function withPeople<Row>(database: Queryable, groups: string, values: obje
   return rows.map(({ ids, ...row }) => row as Row);
 }
 
-const ofAccount = (row: string) => `(${row}.employee_id, ${row}.leave_type_code) = (e.id, t.code)`;
+const PERIOD = 'credit_period($today::date, $credited::text)';
+const ofAccount = (row: string) => `${row}.employee_id = e.id and ${row}.leave_type_code = $code`;
 
-/** Those who have never had any of a type are not waiting for it, unless they have just joined. */
+/**
+ * Those who have never had any of a type are not waiting for it, unless they have just joined. A new period's rows
+ * are too recent for the statistics, so `not exists` could be planned as a loop over all of them for each person.
+ */
 const withoutCredit = (inScope: string) => `
-  select t.code as "leaveTypeCode", lower(t.period) as date, ${PEOPLE}
-  from (select *, credit_period($today::date, credited) as period from leave_types where credited is not null and offered) t,
-    employees e
-  where ${inScope} and ${servesIn('t.period')} and credit_part(coalesce(t.credit_days, 12), t.period, e.joined_on, e.left_on) > 0
-    and not exists (select from standing_credits c where ${ofAccount('c')} and c.date >= lower(t.period)
-      and c.date < upper(t.period) and c.counted_days > 0)
-    and not exists (select from opening_balances o where ${ofAccount('o')}
-      and (${figureHolds('lower(t.period)', 'e.joined_on')} or t.carries_forward and o.year > date_part('year', $today::date)))
-    and (t.period @> e.joined_on or exists (select from opening_balances o where ${ofAccount('o')})
+  with waiting as materialized (
+    select e.id, e.employee_code, e.joined_on from employees e
+    where ${inScope} and ${servesIn(PERIOD)}
+      and credit_part(coalesce($creditDays::numeric, 12), ${PERIOD}, e.joined_on, e.left_on) > 0
+      and e.id not in (
+        select employee_id from standing_credits
+        where leave_type_code = $code and date >= lower(${PERIOD}) and date < upper(${PERIOD}) and counted_days > 0))
+  select $code::text as "leaveTypeCode", lower(${PERIOD}) as date, ${PEOPLE} from waiting e
+  where (
+      select count(*) = 0 from opening_balances o
+      where ${ofAccount('o')} and o.year >= $year
+        and (${figureHolds(`lower(${PERIOD})`, 'e.joined_on')} or $carriesForward and o.year > $year))
+    and (${PERIOD} @> e.joined_on
+      or exists (select from opening_balances o where ${ofAccount('o')})
       or exists (select from leave_credits c where ${ofAccount('c')}))
-  group by 1, 2`;
+  having count(*) > 0`;
 
 const doubled = (inScope: string) => `
   select leave_type_code as "leaveTypeCode", date, order_number as "orderNumber", first_date as "firstDate",
@@ -85,8 +94,12 @@ async function overTheLimit(database: Queryable, inScope: string, type: LeaveTyp
 
 type NotSaid = CreditsToDo['notSaid'][number];
 
-async function settingsNotSaid(database: Queryable, inScope: string, today: IsoDate): Promise<NotSaid[]> {
-  const { types } = await readPolicy(database);
+async function settingsNotSaid(
+  database: Queryable,
+  inScope: string,
+  types: LeaveType[],
+  today: IsoDate,
+): Promise<NotSaid[]> {
   const found = types.every(({ carryingSaid }) => carryingSaid)
     ? []
     : await withPeople<NotSaid>(database, withEarlierYear(inScope), { today });
@@ -105,9 +118,15 @@ export async function readCreditsToDo(
   inScope: string,
   today: IsoDate,
 ): Promise<CreditsToDo> {
+  const { types } = await readPolicy(database);
+  const due: CreditsToDo['due'] = [];
+  for (const type of types.filter(({ credited, offered }) => credited !== null && offered)) {
+    const values = { ...type, today, year: yearOf(today) };
+    due.push(...(await withPeople<(typeof due)[number]>(database, withoutCredit(inScope), values)));
+  }
   return {
-    due: await withPeople(database, withoutCredit(inScope), { today }),
+    due,
     doubled: await withPeople(database, doubled(inScope)),
-    notSaid: await settingsNotSaid(database, inScope, today),
+    notSaid: await settingsNotSaid(database, inScope, types, today),
   };
 }
