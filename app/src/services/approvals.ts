@@ -2,9 +2,12 @@ import type { Application, ApprovalsQuery } from '@employee-records/core';
 import { application, approvals } from '@employee-records/core/replies';
 import { type Call, json } from './http';
 
+/** Only Review shows balances and overlaps, and only a pending application's are worth keeping for it offline. */
+const needsBackground = ({ id, status }: Partial<ApprovalsQuery>) => id !== undefined || status === 'pending';
+
 export const getApprovals = (params: Partial<ApprovalsQuery>) => ({
   url: '/approvals',
-  params,
+  params: needsBackground(params) ? params : { ...params, background: 'false' },
   read: json(approvals),
 });
 

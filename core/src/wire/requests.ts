@@ -116,6 +116,10 @@ export const approvalsQuery = applicationsQuery
     kind: z.enum(KINDS).optional(),
     on: isoDate.optional(),
     forwarded: z.literal('true').optional().describe('Those that the caller forwarded'),
+    background: z
+      .enum(['true', 'false'])
+      .optional()
+      .describe('False leaves out balances and overlaps, and is quicker'),
     name: requiredText(LIMITS.code, 0).optional().describe("Part of the applicant's name or code"),
   })
   .refine(({ kind, on }) => kind ?? on, faulting({ code: 'required' }, 'kind'));

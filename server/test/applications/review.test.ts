@@ -110,6 +110,21 @@ describeOnBoth('what an officer reads', (context) => {
     expect(await idsIn(ravi, 'kind=leave&status=approved')).toEqual([]);
   });
 
+  it('lists the same applications without their background, when asked to', async () => {
+    for (const person of [meera, ravi]) await anil.approve(await person.submit(leave('2027-04-01')));
+    const list = async (more = '') => (await anil.read(`/approvals?kind=leave&status=approved${more}`)).items;
+    const [full, quick] = [await list(), await list('&background=false')];
+    expect(full).toMatchObject(Array(2).fill({ overlapTotal: 1, balances: [{ used: 1 }] }));
+    expect(quick).toMatchObject(
+      full.map(({ application, applicant }: any) => ({
+        application,
+        applicant,
+        balances: [],
+        withoutBackground: true,
+      })),
+    );
+  });
+
   it('finds past decisions by part of a name or code', async () => {
     const meeras = await anil.approve(await meera.submit(leave('2027-04-01')));
     await anil.approve(await ravi.submit(leave('2027-04-01')));

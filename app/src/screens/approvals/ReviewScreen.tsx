@@ -49,7 +49,7 @@ function Summary({ approval, deciding }: { approval: Approval; deciding: boolean
         <Facts facts={particularsOf(application)} />
       </Card>
       {absence && <WholeAbsence absence={absence} />}
-      <Overlaps approval={approval} />
+      {!approval.withoutBackground && <Overlaps approval={approval} />}
     </>
   );
 }

@@ -98,6 +98,10 @@ export const approval = z.object({
     .object({ approved: count, pending: count })
     .meta({ description: "Other people of the applicant's office who are away then, or have only asked" }),
   takenBefore: days.nullable().meta({ description: 'For a type with no balance, the days granted before' }),
+  withoutBackground: z
+    .literal(true)
+    .optional()
+    .meta({ description: 'Asked for so: the five above are blank' }),
   absence: absence.nullable().meta({ description: 'Asked for by id: this leave with any that adjoins it' }),
   staffAway: staffAway
     .nullable()
