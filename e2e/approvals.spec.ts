@@ -12,7 +12,7 @@ test("Review shows the balance of the leave's own year, and names other pending 
   await phone.signIn(officer);
   await phone.tap(/^Pending approvals \(2\) 2 leave, 0 tours/, /10–12 Jan 2028/);
   await phone.reads('Available in 2028, after this application and 2 other pending days 10');
-  await phone.sees('None of your other staff in this office is away', 'Nothing else sent to you');
+  await phone.sees('1 of your 1 staff in this office would be away', 'Nothing else sent to you');
   await phone.seesNo('Available in 2027');
 });
 
@@ -106,7 +106,7 @@ test('an officer cannot decide their own application, even by its address', asyn
   await phone.tap(/^Pending approvals \(0\)/);
   await phone.sees('New applications from your staff will appear here.');
   await phone.open(`approvals/leave/${id}`);
-  await phone.sees('This application was withdrawn, or is now with another officer.');
+  await phone.sees('This application is not with you.');
   await expect(phone.radio('Approve')).toHaveCount(0);
 });
 

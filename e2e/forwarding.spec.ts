@@ -27,13 +27,16 @@ test('maternity leave goes from application through forwarding to the slip, with
   await otherPhone.tap('Forward');
   await otherPhone.sees('We could not confirm');
   await mend();
-  await otherPhone.tap('Retry');
+  await otherPhone.setHidden(true);
+  await otherPhone.setHidden(false);
   await otherPhone.sees('Forwarded to Sunita Rana: Maternity Leave', 'Nothing is waiting for you');
   expect(await office.leaveOf(teacher)).toMatchObject([{ status: 'pending', version: 2, forwards: [{}] }]);
   await otherPhone.tap(otherPhone.radio('Forwarded'), /Meera Thakur.*With Sunita Rana since/);
   await otherPhone.sees('Waiting for Sunita Rana');
   await expect(otherPhone.button('Confirm')).toHaveCount(0);
   await otherPhone.signOut();
+  await phone.tap('Refresh');
+  await phone.sees('Your application was forwarded to Sunita Rana', 'With Sunita Rana since');
 
   await otherPhone.signIn(director);
   await otherPhone.tap(/^Pending approvals \(1\)/, /Meera Thakur.*Forwarded by Kavita Negi/);

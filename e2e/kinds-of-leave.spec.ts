@@ -49,8 +49,8 @@ test('commuted leave says what it takes from, and gives back to, half-pay leave'
     cancelReason: 'Well again',
   });
   await phone.tap(/^Commuted Leave/);
-  await phone.reads('Dates taken 4–9 Mar 2027 Dates restored 10–13 Mar 2027 Days restored 4');
-  await phone.reads('12 days charged to Half Pay Leave, 2027 8 days went back to Half Pay Leave, 2027');
+  await phone.reads('Dates taken 4–9 Mar 2027 Dates cancelled 10–13 Mar 2027 Days cancelled 4');
+  await phone.reads('12 days charged to Half Pay Leave, 2027 4 days cancelled; 8 returned to Half Pay Leave');
 });
 
 test('maternity leave needs no balance, and Review says how much she has had', async ({ office, phone }) => {

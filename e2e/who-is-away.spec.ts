@@ -25,8 +25,8 @@ test("Review leads with the applicant's own office, and folds the other offices"
   await phone.page.setViewportSize({ width: 320, height: 568 });
   await phone.signIn(officer);
   await phone.tap(/^Pending approvals/, new RegExp(`^Sunita Devi ${teachers[0]} · ${SCHOOL}`));
-  await phone.seesUncovered('1 other person in this office is away on these dates.');
-  await phone.seesUncovered('1 more has applied.');
+  await phone.seesUncovered('2 of your 3 staff in this office would be away.');
+  await phone.seesUncovered('1 other has applied for these dates.');
   for (const control of [phone.radio('Approve'), phone.radio('Reject'), phone.button('Confirm')])
     await expect(control).toBeInViewport({ ratio: 0.99 });
 
@@ -39,13 +39,15 @@ test("Review leads with the applicant's own office, and folds the other offices"
 test('who is away is listed by office, for today or a chosen date', async ({ office, phone }) => {
   await phone.signIn((await blockWithASchool(office)).officer);
   await phone.tap(/^Pending approvals/, 'Who is away');
-  await phone.reads(`Today, 10 Mar 2027 All your staff: 2 away, 2 pending ${SCHOOL} 1 away, 2 pending`);
+  await phone.reads(
+    `Today, 10 Mar 2027 Of those who applied to you: 2 away, 2 pending ${SCHOOL} 1 away, 2 pending`,
+  );
   await phone.reads('Block Office, Theog 1 away');
 
   await phone.tap('The day after');
-  await phone.reads('11 Mar 2027 All your staff: 0 away, 1 pending');
+  await phone.reads('11 Mar 2027 Of those who applied to you: 0 away, 1 pending');
   await phone.tap(/^Date: /, phone.checkbox(/^19 Mar 2027/));
-  await phone.sees('Nobody is away');
+  await phone.sees('No leave or tour sent to you falls on this date');
   await phone.tap(/^Date: /, 'Today', /^Anil Kumar/);
   await phone.sees('Approved by Kavita Negi');
 });
@@ -56,9 +58,9 @@ test('leave cut short counts as away only on the dates taken', async ({ office, 
   await office.leave(await office.hire('Anil Kumar', { officer }), '2027-03-09', '2027-03-11');
   await phone.signIn(officer);
   await phone.tap(/^Pending approvals/, /^Anil/);
-  await phone.sees('1 other person in this office is away', 'Earned Leave · Taken 7–9 Mar 2027');
+  await phone.sees('2 of your 2 staff in this office would be away', 'Earned Leave · Taken 7–9 Mar 2027');
   await phone.tap('Back', 'Who is away');
-  await phone.sees('All your staff: 0 away, 1 pending');
+  await phone.sees('Of those who applied to you: 0 away, 1 pending');
   await phone.tap('The day before');
-  await phone.sees('All your staff: 1 away, 1 pending', 'Meera Thakur');
+  await phone.sees('Of those who applied to you: 1 away, 1 pending', 'Meera Thakur');
 });

@@ -1,7 +1,10 @@
 import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colour, space, TARGET, typeScale } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { control as look, Field, type FieldProps } from './Field';
 import { errorText } from './rules';
 
@@ -22,14 +25,32 @@ export function Select<Values extends FieldValues, Output>({
   ...frame
 }: Props<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
-  const chosen = options.some(({ value }) => value === field.value);
+  const chosen = options.find(({ value }) => value === field.value);
+  const [focused, setFocused] = useState(false);
   const still = disabled || field.disabled;
   // The prompt stays after a choice: a phone's picker holds a position, so its rows must not shift.
   const rows = [{ value: '', label: prompt }, ...options];
   return (
     <Field {...frame} error={errorText(fieldState.error)}>
-      <View style={[look.box, styles.box, fieldState.invalid && look.wrong, still && look.still]}>
+      <View
+        style={[
+          look.box,
+          styles.box,
+          focused && look.focused,
+          fieldState.invalid && look.wrong,
+          still && look.still,
+        ]}
+      >
+        {/* A browser cuts its own box off at one line, so that lies unseen over text which can wrap. */}
+        {Platform.OS === 'web' && (
+          <>
+            <Text style={look.value}>{chosen?.label ?? prompt}</Text>
+            <Icon name="down" size={20} />
+          </>
+        )}
         <Picker<string>
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           accessibilityLabel={frame.label}
           mode="dropdown"
           enabled={!still}
@@ -52,15 +73,12 @@ export function Select<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   box: Platform.select({
-    web: { paddingLeft: space.tight, paddingRight: space.gap },
+    web: { paddingVertical: 4, paddingRight: space.tight },
     default: { paddingLeft: 0 },
   }),
-  picker: {
-    minHeight: TARGET,
-    borderWidth: 0,
-    backgroundColor: 'transparent',
-    // A browser would keep the choice to one line, and cut it off in large text.
-    ...Platform.select({ web: { whiteSpace: 'normal' } }),
-  },
+  picker: Platform.select({
+    web: { ...StyleSheet.absoluteFill, width: '100%', opacity: 0 },
+    default: { minHeight: TARGET, backgroundColor: 'transparent' },
+  }),
   wheel: { ...typeScale.body, color: colour.primary, height: 132 },
 });

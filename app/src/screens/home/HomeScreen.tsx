@@ -22,6 +22,7 @@ import { UnsettledNotices } from '../applications/Unsettled';
 import { holdingsIn } from '../balances/holdings';
 import { SignInCodesNotice } from '../profile/SignInCodes';
 import type { ScreenProps } from '../routes';
+import { BookNews } from '../service-book/BookNews';
 import { Grid } from './Grid';
 import { DraftTile, NewsTile, NextLeaveTile } from './reminders';
 import { ApprovalsTile, HoldingTile, LinkTile, WideTile } from './tiles';
@@ -93,6 +94,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           <Holdings />
           <UnsettledNotices />
           <SignInCodesNotice />
+          <BookNews />
           {(isOfficer || hasApprovals) && counts && <ApprovalsTile counts={counts} />}
           {isClerk && OfficeScreen && (
             <WideTile
