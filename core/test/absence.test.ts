@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { prefixAndSuffix, wholeAbsence } from '../src';
+import { firstFreeDate, prefixAndSuffix, wholeAbsence } from '../src';
 
 // 12 March 2027 is a Friday, and the 13th a second Saturday.
 const holidays: any = [
@@ -33,6 +33,12 @@ test('a half day has days off only on its own side', () => {
 test('an office that never works does not search for ever', () => {
   const never: any = [1, 2, 3, 4, 5, 6].map((weekday) => ({ date: null, weekday, week: null }));
   expect(prefixAndSuffix(march(15), never, []).suffixed).toHaveLength(366);
+});
+
+test('the first free date passes over other leave, and over days off if asked to', () => {
+  const bookings: any = [{ blocks: march(15, 20) }];
+  expect(firstFreeDate('2027-03-12', bookings)).toBe('2027-03-13');
+  expect(firstFreeDate('2027-03-12', bookings, holidays)).toBe('2027-03-23');
 });
 
 test('an absence runs through days off and further leave, and ends at a half day worked', () => {
