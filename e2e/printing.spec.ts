@@ -74,7 +74,8 @@ test('a sanction slip proves an approval offline without its reason, and then sh
   expect(slip.text).toContain(
     `Leave sanction slip Application number ${leave.number} Name Meera Thakur Employee code ${employee} ` +
       'Designation Clerk Office Block Office, Theog Department Rural Development Kind of leave Earned Leave ' +
-      'Dates 15–21 Mar 2027 Days 7 days Approved by Kavita Negi, Clerk Approved on 10 Mar 2027',
+      'Dates 15–21 Mar 2027 Days 7 days Prefixed, not charged 13 Mar 2027 (Second Saturday), 14 Mar 2027 (Sunday) ' +
+      'Approved by Kavita Negi, Clerk Approved on 10 Mar 2027',
   );
   expect(slip.text).toContain("Last checked with the department's records on 10 Mar 2027");
   expect(slip.text).not.toMatch(/Family function|Get well soon/);
