@@ -1,9 +1,9 @@
 import { dateInIndia } from '@employee-records/core';
 import type { Queryable } from '../database/database.js';
-import { advisoryLocks } from '../database/locks.js';
 import { attributeChanges } from '../personnel/book/attribute.js';
 import { mergedDetails } from '../personnel/book/details.js';
 import { finishedEntriesOf } from '../personnel/book/finished.js';
+import { takeTurn } from '../personnel/load.js';
 import { entryBytes, LARGEST_BOOK_BYTES } from '../service-book/size.js';
 import { inScope, type Scope } from './scope.js';
 
@@ -32,7 +32,7 @@ export async function enterInServiceBooks(
   now: Date,
   { scope, dryRun = false, clerkId }: { scope?: Scope; dryRun?: boolean; clerkId?: string } = {},
 ): Promise<Entered> {
-  if (!dryRun) await transaction.query(`select pg_advisory_xact_lock(${advisoryLocks.import}, 0)`);
+  if (!dryRun) await takeTurn(transaction);
   await attributeChanges(transaction, { clerkId, now });
   const at = `timestamptz '${now.toISOString()}'`;
   const [entered] = await transaction.query(

@@ -1,10 +1,8 @@
 import type { ServiceBookEntry } from '@employee-records/core';
 import { isoInstant } from '../database/json.js';
 
-/** SQL for each field of the wire's entry, from a row of the book or of its history. */
-export const entryFields = (row: string): Record<keyof ServiceBookEntry, string> => ({
-  id: `${row}.id`,
-  employeeId: `${row}.employee_id`,
+/** SQL for each field of what an entry says, from a row that is stored, replaced or staged. */
+export const saidFields = (row: string) => ({
   section: `${row}.section`,
   title: `${row}.title`,
   fromDate: `${row}.from_date`,
@@ -12,5 +10,12 @@ export const entryFields = (row: string): Record<keyof ServiceBookEntry, string>
   toDate: `${row}.to_date`,
   toPrecision: `${row}.to_precision`,
   details: `${row}.details`,
+});
+
+/** The same for the whole of the wire's entry. */
+export const entryFields = (row: string): Record<keyof ServiceBookEntry, string> => ({
+  id: `${row}.id`,
+  employeeId: `${row}.employee_id`,
+  ...saidFields(row),
   updatedAt: isoInstant(`${row}.updated_at`),
 });

@@ -53,9 +53,10 @@ describeOnBoth("uploading a book's rows", (context) => {
   });
 
   test("an answer can say that the stored entry was someone else's", async () => {
-    await write('personal', 'Details', { Name: 'Ravi' });
+    await write('personal', 'Details', { Name: 'Ravi', Loan: '900' });
     await upload([ROWS[0], ROWS[2]], { all: 'misfiled' });
     expect(await history()).toMatchObject([{ misfiled: true, before: { title: '' } }]);
+    expect(await said()).toEqual(['Details Meera']);
   });
 
   test('an answer for all does not choose between two entries', async () => {

@@ -66,9 +66,12 @@ async function planCorrections(load: Load): Promise<void> {
     [`${end}_date`, `${end}_precision`].map(
       (column) => `case when ${keep} then b.${column} else s.${column} end as ${column}`,
     );
+  // Nothing that was someone else's may stay behind in the entry. A form shows all of it, and so needs no such rule.
+  const outright = `(${replacesBooks(load)} or ${!entry} and l.answer = 'misfiled')`;
+  const keepsStart = `${!entry} and not ${outright} and s.from_date is null`;
   // Leave that was cancelled altogether has no end date, and its row says so.
-  const keepsEnd = `${keepsEndDate(load)} and l.alike_in is not null`;
-  const details = replacesBooks(load) ? 's.details' : mergedDetails('b.details', 's.details', 'removed');
+  const keepsEnd = `${keepsEndDate(load)} and l.alike_in is not null and l.answer <> 'misfiled'`;
+  const details = `case when ${outright} then s.details else ${mergedDetails('b.details', 's.details', 'removed')} end`;
   const said = (row: string) =>
     `(${row}.section, ${row}.title, ${row}.from_date, ${row}.from_precision, ${row}.to_date, ${row}.to_precision,
       meaning_of_details(${row}.details))`;
@@ -79,7 +82,7 @@ async function planCorrections(load: Load): Promise<void> {
      from likenesses l join staged_entries s using (place) join stored_entries b on ${isEntry('l', 'b')},
        (select $removed::text[] as removed) form,
        lateral (
-         select s.section, s.title, ${chosen(`${!entry} and s.from_date is null`, 'from')}, ${chosen(keepsEnd, 'to')},
+         select s.section, s.title, ${chosen(keepsStart, 'from')}, ${chosen(keepsEnd, 'to')},
            ${details} as details) c
      where l.answer <> 'another' and ${said('c')} is distinct from ${said('b')}`,
     { removed: entry?.removeDetails ?? [] },

@@ -1,21 +1,13 @@
 import type { NoteCode } from '@employee-records/core/import-messages';
-import type { BookReport, PreviewedEntry } from '@employee-records/core/office';
+import type { BookReport } from '@employee-records/core/office';
 import { jsonObject } from '../../database/json.js';
+import { saidFields } from '../../service-book/entry.js';
 import type { Load } from '../load.js';
 import { isEntry, newRows } from './matching.js';
 
 const SHOWN = 100;
 
-const entryJson = (row: string) =>
-  jsonObject({
-    section: `${row}.section`,
-    title: `${row}.title`,
-    fromDate: `${row}.from_date`,
-    fromPrecision: `${row}.from_precision`,
-    toDate: `${row}.to_date`,
-    toPrecision: `${row}.to_precision`,
-    details: `${row}.details`,
-  } satisfies Record<keyof PreviewedEntry, string>);
+const entryJson = (row: string) => jsonObject(saidFields(row));
 
 /** Someone who is new in this import has only a staged name. */
 const NAME = `coalesce(
