@@ -1,5 +1,6 @@
 import { changeLanguage } from 'i18next';
-import { datesOf } from '../src/screens/service-book/entryText';
+import { datesOf, startingAt } from '../src/screens/service-book/entryText';
+import { translated } from '../src/screens/service-book/translated';
 import { wholeBook } from '../src/services/serviceBook';
 import { startStrings } from '../src/strings';
 import { bookEntry } from './support/book';
@@ -52,4 +53,42 @@ test.each([
   expect(datesOf(dated)).toBe(hindi);
   await changeLanguage('en');
   expect(datesOf(dated)).toBe(english);
+});
+
+test('an entry keeps its mark when the book is written afresh, and not when it is corrected', () => {
+  const markOf = (text) => read(text).entries[0].mark;
+  const stored = entry('May', '{"Pay": 100}');
+  expect(markOf(stored.replace('"id":"May"', '"id":"new"').replace('2027', '2028'))).toBe(markOf(stored));
+  expect(markOf(stored.replace('100', '101'))).not.toBe(markOf(stored));
+});
+
+test('a section that starts at an entry hides only newer ones', () => {
+  const section = [['New', '2020'], ['Old', '2010'], ['Wife'], ['Son']].map(([title, dates]) =>
+    bookEntry('family', title, dates),
+  );
+  const from = (id) => startingAt(section, id).map(({ title }) => title);
+  expect(from('Old')).toEqual(['Old', 'Wife', 'Son']);
+  expect(from('Son')).toEqual(['Son', 'New', 'Old', 'Wife']);
+  expect(from('Gone')).toEqual(['New', 'Old', 'Wife', 'Son']);
+});
+
+test("what the product wrote is read in Hindi, and an office's own words stay", async () => {
+  const types = [{ name: 'Earned Leave', nameHi: 'अर्जित अवकाश' }];
+  const shown = (...written) => {
+    const { title, details } = translated(bookEntry(...written), types);
+    return [title, ...details.flat()].join(' | ');
+  };
+  await changeLanguage('hi');
+  expect(
+    shown('leave', 'Earned Leave', '', {
+      Days: '0',
+      'Application number': 'L-4',
+      Note: 'Cancelled. No day of it was taken.',
+    }),
+  ).toBe('अर्जित अवकाश | दिन | 0 | आवेदन संख्या | L-4 | टिप्पणी | रद्द। इसका कोई दिन नहीं लिया गया।');
+  expect(shown('tour', 'Tour to Rohru', '', { 'Application number': 'T-1' })).toBe(
+    'Rohru का दौरा | आवेदन संख्या | T-1',
+  );
+  expect(shown('leave', 'Earned Leave', '', { Days: '5' })).toBe('Earned Leave | Days | 5');
+  await changeLanguage('en');
 });

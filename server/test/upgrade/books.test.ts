@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { enterInServiceBooks } from '../../src/reports/book-entries.js';
-import { describeOnPostgres } from '../support/databases.js';
+import { describeOnBoth } from '../support/databases.js';
 import { writtenBy } from './fixtures.js';
 
 for (const release of ['0.1.0', '0.2.0'] as const) {
   const { dump, time } = writtenBy(release);
-  describeOnPostgres(
+  describeOnBoth(
     `the books that ${release} wrote`,
     (context) => {
       const count = async (rows: string) =>
