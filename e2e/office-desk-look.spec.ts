@@ -61,7 +61,7 @@ test('every page of the desk passes axe and clips no word, wide, narrow and in l
   await desk.tap('Change officer');
   await desk.choosePerson('100001');
   await inspect('Change officer');
-  await desk.tap('Close', /100002 · /, 'Hand over staff');
+  await desk.tap('Close', 'Close without saving', /100002 · /, 'Hand over staff');
   await inspect('Hand over');
   await desk.tap('Close');
 

@@ -62,7 +62,8 @@ test("one person's record is put right at phone width, and Back and reload keep 
   await desk.openPerson(code);
   await desk.tap('Change officer');
   await desk.choosePerson('100002');
-  await desk.confirm('The officer is changed.');
+  await desk.tap('Preview');
+  await desk.confirm('Saved.');
   await desk.sees('Rajinder Chauhan');
 
   await desk.tap('Record paper leave');

@@ -80,7 +80,7 @@ export class Desk extends Phone {
   }
 
   async choosePerson(code: string) {
-    await this.page.getByRole('searchbox').fill(code);
+    await this.page.getByRole('searchbox').last().fill(code);
     await this.tap(this.radio(new RegExp(`\\(${code}\\)`)));
   }
 

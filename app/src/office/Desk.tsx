@@ -5,6 +5,7 @@ import {
   mdiClipboardCheckOutline,
   mdiFileChartOutline,
   mdiFileUploadOutline,
+  mdiFormatListChecks,
   mdiHistory,
   mdiKeyOutline,
 } from '@mdi/js';
@@ -21,6 +22,7 @@ import { useStack } from '../screens/routes';
 import { useAppDispatch } from '../store/hooks';
 import { colour, radius, space } from '../theme';
 import { HolidaysPage } from './holidays/HolidaysPage';
+import { LeaveTypesPage } from './leave-types/LeaveTypesPage';
 import { CreditPage } from './pages/CreditPage';
 import { LogPage } from './pages/LogPage';
 import { PeoplePage } from './pages/PeoplePage';
@@ -40,6 +42,7 @@ const CONTENTS = {
   slips: { icon: mdiKeyOutline, Content: SlipsPage },
   credit: { icon: mdiCalendarPlus, Content: CreditPage },
   holidays: { icon: mdiCalendarStar, Content: HolidaysPage },
+  'leave-types': { icon: mdiFormatListChecks, Content: LeaveTypesPage },
   upload: { icon: mdiFileUploadOutline, Content: UploadPage },
   reports: { icon: mdiFileChartOutline, Content: ReportsPage },
   log: { icon: mdiHistory, Content: LogPage },

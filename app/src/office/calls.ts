@@ -1,4 +1,4 @@
-import { changeLine, type ImportReport } from '@employee-records/core/import-messages';
+import { changeLine } from '@employee-records/core/import-messages';
 import * as wire from '@employee-records/core/office';
 import { employee, pageOf } from '@employee-records/core/replies';
 import type * as z from 'zod';
@@ -66,10 +66,9 @@ export const changePerson =
   (id: string) =>
   (data: object): Call<wire.PersonReply> => ({
     ...post(`people/${id}`, wire.personReply)(data),
-    method: 'PATCH' as 'POST',
+    method: 'PATCH',
   });
 export const issueCodes = post('codes', wire.codesReply);
-export const credit = post('credits', wire.creditReply);
 export const recordLeave = (id: string) => post(`people/${id}/leave`, wire.deskApplication);
 export const correct = (id: string) => post(`applications/${id}/correct`, wire.deskApplication);
 export const changeKind = (id: string) => post(`applications/${id}/change-kind`, wire.deskApplication);
@@ -78,9 +77,3 @@ export const reassign = (id: string) => post(`people/${id}/reassign`, wire.moved
 export const handOver = post('handovers', wire.movedReply);
 export const handBack = (id: string) => post(`handovers/${id}/back`, wire.movedReply);
 export const enterInBooks = post('book-entries', wire.bookEntriesReply);
-
-export function upload(files: File[], params: Partial<wire.UploadQuery>): Call<ImportReport> {
-  const form = new FormData();
-  for (const file of files) form.append('files', file);
-  return { ...post('uploads', wire.changeReport)(form), params };
-}

@@ -1,7 +1,17 @@
 import { useRoute } from '@react-navigation/native';
 import { type Routes, type ScreenProps, useStack } from '../screens/routes';
 
-export const PAGES = ['to-do', 'people', 'slips', 'credit', 'holidays', 'upload', 'reports', 'log'] as const;
+export const PAGES = [
+  'to-do',
+  'people',
+  'slips',
+  'credit',
+  'holidays',
+  'leave-types',
+  'upload',
+  'reports',
+  'log',
+] as const;
 export type PageName = (typeof PAGES)[number];
 
 /** Where in the desk the clerk is. It is all in the address, so Back, reload and bookmarks work. */

@@ -1,17 +1,7 @@
 import { commandLineRemedies, english } from './en';
 import { hindi } from './hi';
 import type { Message, MessageValue, Sentences } from './message';
-import type {
-  Change,
-  ChangedEmployee,
-  ChangedOpening,
-  Counts,
-  ImportFault,
-  ImportNote,
-  ImportReport,
-  ImportTable,
-  Origin,
-} from './report';
+import type { Change, Counts, ImportFault, ImportNote, ImportReport, ImportTable, Origin } from './report';
 
 const LANGUAGES = { en: english, hi: hindi } satisfies Record<string, Sentences>;
 
@@ -105,16 +95,6 @@ export function importWords(language: keyof typeof LANGUAGES, reader: 'desk' | '
           ]),
         ),
       ),
-
-    opening: (change: ChangedOpening) => fill(report.opening, { ...change }),
-
-    employee({ employeeCode, name, isNew, changes }: ChangedEmployee): string {
-      const described = changes.map(
-        ({ column, before, after }) =>
-          `${field(column)}: ${isNew ? '' : `${shown(before)} → `}${shown(after)}`,
-      );
-      return `${employeeCode} ${name}${isNew ? ` (${report.added})` : ''} – ${described.join('; ')}`;
-    },
 
     leaveTypes: ({ carryForward, lapse }: ImportReport['leaveTypes']) =>
       fill(report.carrying, {

@@ -27,7 +27,8 @@ export async function changeAtDesk(desk: Desk, rows: Supply, options: LoadOption
     onProgress: (phase, share) => desk.reportProgress(percentOf(phase, share)),
   });
   // A change can wait long for its turn, and the clerk may have been removed meanwhile.
-  if (wasSaved(report) && (await clerkOf(transaction, id)).underId !== underId)
+  const present = wasSaved(report) ? await clerkOf(transaction, id) : clerk;
+  if (present.underId !== underId || present.books !== clerk.books)
     throw new Refused({ code: 'not-allowed' });
   return report;
 }

@@ -1,12 +1,13 @@
-import { PassThrough, type Readable, type Writable } from 'node:stream';
+import type { Readable, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { importWords, type Change } from '@employee-records/core/import-messages';
-import { stringify } from 'csv-stringify';
 import type { Context } from '../context.js';
 import type { Transaction } from '../database/database.js';
+import { firstLoans } from '../personnel/employees/known.js';
 import { changeJson, LINE_ORDER } from '../personnel/preview.js';
-import { CSV } from '../reports/export.js';
-import { inSnapshot, scanRows } from '../reports/snapshot.js';
+import { csvOf } from '../reports/csv.js';
+import { streamTable } from '../reports/export.js';
+import { scanRows } from '../reports/snapshot.js';
 import type { Clerk } from './clerks.js';
 import { scopeFilter } from './scope.js';
 
@@ -23,22 +24,19 @@ const STAFF_COLUMNS = [
 ];
 
 /** In the columns of an upload. It names everyone's usual officer, so it stays true when a handover ends. */
-export function streamStaffList({ database }: Context, clerk: Clerk): Readable {
-  const sheet = new PassThrough();
-  inSnapshot(database, async (snapshot) => {
-    const rows = snapshot.scan(`
-      with staff as (select * from employees e where ${await scopeFilter(snapshot, clerk)})
-      select e.employee_code, e.name, e.designation, e.office, e.department, e.joined_on, e.left_on,
-        officer.employee_code as reporting_officer_code, case when e.active then 'yes' else 'no' end as active
-      from staff e
-      left join (select distinct on (employee_id) * from handover_lines order by employee_id, write_order) loan
-        on loan.employee_id = e.id
-      left join staff officer on officer.id = coalesce(loan.officer_before, e.reporting_officer_id)
-      order by e.employee_code collate "C"`);
-    await pipeline(rows, stringify({ ...CSV, columns: STAFF_COLUMNS }), sheet);
-  }).catch((error: Error) => sheet.destroy(error));
-  return sheet;
-}
+export const streamStaffList = (context: Context, clerk: Clerk): Readable =>
+  streamTable(context, {
+    columns: STAFF_COLUMNS.map((header) => ({ header, key: header })),
+    async *rows(snapshot) {
+      yield* snapshot.scan<object>(`
+        with staff as (select * from employees e where ${await scopeFilter(snapshot, clerk)})
+        select e.employee_code, e.name, e.designation, e.office, e.department, e.joined_on, e.left_on,
+          officer.employee_code as reporting_officer_code, case when e.active then 'yes' else 'no' end as active
+        from staff e left join ${firstLoans} loan on loan.employee_id = e.id
+        left join staff officer on officer.id = coalesce(loan.officer_before, e.reporting_officer_id)
+        order by e.employee_code collate "C"`);
+    },
+  });
 
 /** A deduction stays a number, where as text it would be taken for a formula. */
 const asCell = (text: string) => (/^-\d+(\.\d+)?$/.test(text) ? Number(text) : text);
@@ -68,5 +66,6 @@ export function writePreview(transaction: Transaction, language: 'en' | 'hi', to
         yield [...subject, ...field, line.effect && words.say(line.effect)];
     }
   }
-  return pipeline(rows, stringify({ ...CSV, columns: words.sheetHeadings }), to);
+  const columns = words.sheetHeadings.map((header, index) => ({ header, key: String(index) }));
+  return pipeline(csvOf(columns, rows()), to);
 }

@@ -59,12 +59,18 @@ async function withoutBalance({ context, inScope }: Asking): Promise<Listing> {
     (type) => type.offered && hasOwnBalance(type),
   );
   const lacking = types.map(({ carriesForward }, index) => {
-    const [type, since] = [`$${index + 1}::text`, carriesForward ? 1900 : year];
-    return `select e.id, e.employee_code, ${type} as code from employees e where e.active and ${inScope}
-      and not exists (select from opening_balances
-        where employee_id = e.id and leave_type_code = ${type} and year between ${since} and ${year})
-      and not exists (select from counted_credits
-        where employee_id = e.id and leave_type_code = ${type} and date between '${since}-01-01' and '${year}-12-31')`;
+    const type = `$${index + 1}::text`;
+    const stated = `select employee_id from opening_balances where leave_type_code = ${type} and year <= ${year}`;
+    const credited = `select employee_id from counted_credits where leave_type_code = ${type} and date <= '${year}-12-31'`;
+    const isNotAmong = (holders: string) =>
+      `not exists (select from (${holders}) holder where employee_id = e.id)`;
+    // A type that carries has years of credits, so they are looked up only for the few who have no opening.
+    const lacks = carriesForward
+      ? isNotAmong(stated)
+      : isNotAmong(`${stated} and year = ${year} union all ${credited} and date >= '${year}-01-01'`);
+    return `(with unstated as materialized (select e.id, e.employee_code from employees e where e.active and ${inScope} and ${lacks})
+      select *, ${type} as code from unstated e
+      where not ${carriesForward} or (${credited} and employee_id = e.id limit 1) is null)`;
   });
   const nobody = 'select id, employee_code, null::text as code from employees where false';
   return {

@@ -7,7 +7,9 @@ import { Notice } from '../../components/Notice';
 import { NotYet } from '../../components/Placeholder';
 import { Text } from '../../components/Text';
 import { dayText, figureText, leaveTypeText, rangeText } from '../../strings/format';
+import { BookQueriesToDo } from '../book/BookQueriesToDo';
 import { getToDo, getToDoList } from '../calls';
+import { CreditsToDo } from '../credits/CreditsToDo';
 import { Wrap } from '../parts/arrangement';
 import { useLeaveTypeName } from '../parts/fields';
 import { PersonRow } from '../parts/PersonRow';
@@ -90,7 +92,15 @@ function EveryList() {
 export function ToDoPage() {
   const { id } = usePlace();
   const list = TO_DO_LISTS.find((name) => name === id);
-  if (!list) return <EveryList />;
+  if (!list) {
+    return (
+      <>
+        <CreditsToDo />
+        <BookQueriesToDo />
+        <EveryList />
+      </>
+    );
+  }
   return (
     <Pages call={(page) => getToDoList({ list, ...page })} empty={t('toDo.none')}>
       {(items, total) => <ListCard list={list} items={items} total={total} />}

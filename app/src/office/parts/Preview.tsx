@@ -21,8 +21,10 @@ function valueText(value: string | null, name?: string | null): string {
 }
 
 function fieldText(change: Change['change'], item: Change['fields'][number]): string {
-  const text = (value: string | null, name?: string | null) =>
-    item.field === 'reporting_officer_code' && value === '' ? t('outsideOfficer') : valueText(value, name);
+  function text(value: string | null, name?: string | null) {
+    if (item.field === 'reporting_officer_code' && value === '') return t('outsideOfficer');
+    return item.field === 'credited' && value ? deskWords().field(value) : valueText(value, name);
+  }
   const [before, after] = [text(item.before, item.beforeName), text(item.after, item.afterName)];
   return `${deskWords().field(item.field)}: ${{ added: after, changed: `${before} → ${after}`, removed: before }[change]}`;
 }

@@ -1,12 +1,14 @@
 import { fieldAtFault, type ImportReport } from '@employee-records/core/import-messages';
 import { type ReactNode, useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { type Failure, refusalIn } from '../../services/failure';
 import type { Call } from '../../services/http';
 import { faultText } from '../../strings/format';
+import { space } from '../../theme';
 import { useSender } from '../store';
 import { t } from '../strings';
 import type { Typed } from './fields';
@@ -70,35 +72,35 @@ export function RecordDialog<Reply extends { report: ImportReport }>(props: Prop
       </Dialog>
     );
   }
-  if (closing) {
-    return (
-      <Dialog
-        title={t('changes.discardTitle')}
-        dismiss={{ label: t('changes.edit'), onPress: () => setClosing(false) }}
-        confirm={{ label: t('changes.discard'), onPress: onClose }}
-      >
-        <Text>{t('changes.discardText')}</Text>
-      </Dialog>
-    );
-  }
-  const close = () => (isDirty ? setClosing(true) : onClose());
-  const [way, leave] =
-    preview && fields
-      ? [t('changes.edit'), () => setPreview(undefined)]
-      : [t('translation:common.close'), close];
+  const edit = {
+    label: t('changes.edit'),
+    onPress: () => (closing ? setClosing(false) : setPreview(undefined)),
+  };
+  const close = {
+    label: t('translation:common.close'),
+    onPress: () => (isDirty ? setClosing(true) : onClose()),
+  };
+  const way = closing || (preview && fields) ? edit : close;
   return (
     <Dialog
       title={title}
-      dismiss={{ label: way, onPress: () => sender.sending || leave() }}
-      confirm={{ label: t(preview ? 'confirm' : 'preview'), busy: sender.sending, onPress: send }}
+      dismiss={{ ...way, onPress: () => sender.sending || way.onPress() }}
+      confirm={
+        closing
+          ? { label: t('changes.discard'), onPress: onClose }
+          : { label: t(preview ? 'confirm' : 'preview'), busy: sender.sending, onPress: send }
+      }
     >
-      {preview ? (
+      {/* Hidden rather than removed, so that a search for a person keeps what it found. */}
+      <View style={{ gap: space.gap, display: preview || closing || !fields ? 'none' : 'flex' }}>
+        {fields?.(form.control)}
+      </View>
+      {closing && <Text>{t('changes.discardText')}</Text>}
+      {preview && !closing && (
         <>
           <Preview report={preview.report} call={call(form.getValues(), { dryRun: true })} />
           {offers?.(preview, form.control)}
         </>
-      ) : (
-        fields?.(form.control)
       )}
       {unplaced.map((sentence) => (
         <Notice key={sentence} text={sentence} />

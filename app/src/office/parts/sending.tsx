@@ -76,7 +76,11 @@ export function DownloadButton({ label, saveAs, ...source }: DownloadProps) {
         busy={sender.sending}
         onPress={download}
       />
-      <SendingStatus sender={sender} />
+      {sender.error?.kind === 'unreadable' ? (
+        <Notice text={t('sending.cutOff')} />
+      ) : (
+        <SendingStatus sender={sender} />
+      )}
     </>
   );
 }

@@ -2,7 +2,9 @@ import type { IsoDate } from '@employee-records/core';
 import { useState } from 'react';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { PostingOffer } from '../book/PostingOffer';
 import { changePerson } from '../calls';
+import { ReduceCreditsOffer } from '../credits/ReduceCreditsOffer';
 import { DateField, type Typed, typedDate } from '../parts/fields';
 import { RecordDialog } from '../parts/RecordDialog';
 import type { DialogProps } from '../person/dialog';
@@ -52,6 +54,7 @@ export function EditDetailsDialog({ file, id, onClose }: DialogProps) {
         </>
       )}
       call={(typed, step) => changePerson(id)({ ...editsIn(typed, blank), ...step })}
+      outcome={({ employee }) => employee && <PostingOffer before={before} after={employee} />}
       onClose={onClose}
     />
   );
@@ -71,6 +74,7 @@ export function LeavingDialog({ file: { employee, staff }, id, onClose }: Dialog
       call={(typed, step) => changePerson(id)({ ...typed, ...step })}
       outcome={() => (
         <>
+          <ReduceCreditsOffer employeeId={id} />
           {staff > 0 && (
             <Notice tone="warning" text={t('leaving.staff', { name: employee.name, ...counted(staff) })} />
           )}

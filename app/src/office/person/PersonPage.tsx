@@ -7,7 +7,9 @@ import { PersonLine } from '../../components/PersonLine';
 import { NotYet } from '../../components/Placeholder';
 import { Text } from '../../components/Text';
 import { dateText, dayText } from '../../strings/format';
+import { BookCard } from '../book/BookCard';
 import { getPerson } from '../calls';
+import { ReduceCreditsOffer } from '../credits/ReduceCreditsOffer';
 import { Wrap } from '../parts/arrangement';
 import { PersonRow } from '../parts/PersonRow';
 import { SendingStatus } from '../parts/sending';
@@ -124,8 +126,12 @@ export function PersonPage() {
         <Identity {...section} />
         <Reporting {...section} />
       </Wrap>
+      {file.employee.leftOn && section.mayChange && !asked && (
+        <ReduceCreditsOffer employeeId={file.employee.id} />
+      )}
       <Balances {...section} />
       <Applications {...section} />
+      <BookCard {...section} />
       {asked && <asked.Dialog file={file} id={asked.id} onClose={() => setAsked(undefined)} />}
     </>
   );

@@ -30,8 +30,6 @@ export const english = {
     column: 'column {{column}}',
     value: 'value "{{value}}"',
     counts: '{{added}} added, {{changed}} changed, {{unchanged}} unchanged, {{removed}} removed',
-    opening:
-      '{{employeeCode}} {{leaveTypeCode}} {{year}}: opening {{openingBefore}} to {{openingAfter}}, available {{availableBefore}} to {{availableAfter}}',
     carrying: 'Leave types that carry forward: {{carryForward}}. Leave types that lapse: {{lapse}}.',
     added: 'new',
     changed: 'changed',

@@ -31,8 +31,6 @@ export const hindi: Sentences = {
     column: 'कॉलम {{column}}',
     value: 'मान "{{value}}"',
     counts: '{{added}} नए, {{changed}} में बदलाव, {{unchanged}} यथावत, {{removed}} हटे',
-    opening:
-      '{{employeeCode}} {{leaveTypeCode}} {{year}}: प्रारंभिक शेष {{openingBefore}} से {{openingAfter}}, उपलब्ध {{availableBefore}} से {{availableAfter}}',
     carrying: 'अग्रेनीत होने वाले अवकाश: {{carryForward}}। व्यपगत होने वाले अवकाश: {{lapse}}।',
     added: 'नया अभिलेख',
     changed: 'बदला',

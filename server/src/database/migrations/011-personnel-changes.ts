@@ -70,8 +70,8 @@ alter table holidays add name_hi text;
 
 -- To do asks who has no balance, one leave type at a time.
 drop index openings_of_year, credits_of_date;
-create index openings_of_type on opening_balances (leave_type_code, year) include (employee_id);
-create index credits_of_type on leave_credits (leave_type_code, date) include (employee_id, order_number);
+create index openings_of_type on opening_balances (leave_type_code, year, employee_id);
+create index credits_of_type on leave_credits (leave_type_code, date, employee_id) include (order_number);
 
 -- How a clerk last had a sheet with these headings read.
 create table sheet_choices (

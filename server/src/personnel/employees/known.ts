@@ -22,15 +22,15 @@ export async function findNamedEmployees(load: Load): Promise<void> {
   await createTempTable(
     load,
     'named_employees',
-    `with recursive above (id) as (
-       (select id from employees where ${withoutZeros('upper(employee_code)')} in (select ${withoutZeros('key')} from named_codes)
-        union select id from employees where upper(auth_subject) in (table named_codes)
-        ${clerk ? `union select ${idLiteral(clerk.id)}` : ''})
-       union
-       select officer_id from above join (
-         select id, reporting_officer_id from employees union all select employee_id, officer_before from handover_lines
-       ) line (id, officer_id) using (id))
-     select e.* from above join employees e using (id)`,
+    `with recursive meant as (
+       select id from employees
+       where ${withoutZeros('upper(employee_code)')} in (select ${withoutZeros('key')} from named_codes)
+       union select id from employees where upper(auth_subject) in (table named_codes)
+       ${clerk ? `union select ${idLiteral(clerk.id)}` : ''}),
+     above (id) as (
+       (table meant union select officer_before from handover_lines where employee_id in (table meant))
+       union select (select reporting_officer_id from employees where id = above.id) from above)
+     select * from employees where id = any(array(table above))`,
   );
   await createTempTable(
     load,
@@ -46,6 +46,10 @@ export const inScope = ({ options: { clerk } }: Load, id: string): string =>
     : 'true';
 
 const AFTER = 'id, employee_code, name, reporting_officer_id, active, auth_subject';
+
+/** One row for each person who is handed over, whose `officer_before` is their usual officer. */
+export const firstLoans =
+  '(select distinct on (employee_id) * from handover_lines order by employee_id, write_order)';
 
 /** The planned rows `p` of people who are stored, as `e`. */
 export const changedEmployees = 'planned_employees p join reachable_employees e using (id)';

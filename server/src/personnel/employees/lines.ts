@@ -7,15 +7,21 @@ import { EFFECTS } from './consequences.js';
 const plain = (names: string[]) =>
   Object.fromEntries(names.map((name): [string, [string, string]] => [name, [`e.${name}`, `p.${name}`]]));
 
-/** Empty for a stand-in from outside the scope. */
-const FORMER_OFFICER = `case when e.reporting_officer_id is not null then coalesce(former.employee_code, '') end`;
+/** Empty for an officer outside the scope. */
+const officerCode = (row: string, officer: string) =>
+  `case when ${row}.reporting_officer_id is not null then coalesce(${officer}.employee_code, '') end`;
 
 /** A new person's line already bears their code and name, and that they are active goes without saying. */
 const fields = changedFields({
   employee_code: ['coalesce(e.employee_code, p.employee_code)', 'p.employee_code'],
   name: ['coalesce(e.name, p.name)', 'p.name'],
   ...plain(DETAILS.filter((name) => name !== 'name')),
-  reporting_officer_code: [FORMER_OFFICER, 'officer.employee_code', 'former.name', 'officer.name'],
+  reporting_officer_code: [
+    officerCode('e', 'former'),
+    officerCode('p', 'officer'),
+    'former.name',
+    'officer.name',
+  ],
   active: ['coalesce(e.active, true)', 'p.active'],
   auth_subject: ['nullif(e.auth_subject, e.employee_code)', 'nullif(p.auth_subject, p.employee_code)'],
   ...plain(['joined_on', 'left_on']),

@@ -13,7 +13,7 @@ import { mergeByKey } from '../merge.js';
 import { checkPlannedEmployees, leaveOutStoredPeople } from './checks.js';
 import { DETAILS, employees, FIELDS, fieldsOf, PLAIN_FIELDS, UNIQUE_FIELDS } from './columns.js';
 import { noteConsequences } from './consequences.js';
-import { listKnownEmployees, noteUnequalCodes, reportUnknownEmployees } from './known.js';
+import { firstLoans, listKnownEmployees, noteUnequalCodes, reportUnknownEmployees } from './known.js';
 import { employeeLines } from './lines.js';
 import { keepLaterWork, leaveOutFormerCodes, rememberDeskEdits } from './old-files.js';
 import { planRenumberings } from './renumbering.js';
@@ -53,8 +53,7 @@ const rowsAsEmployees = ({ options: { today, byForm = false } }: Load) => `
   join known_employees k on k.key = m.key_code
   left join reachable_employees e on e.id = k.id
   left join known_employees officer on officer.key = upper(m.reporting_officer_code)
-  left join (select distinct on (employee_id) * from handover_lines order by employee_id, write_order) loan
-    on loan.employee_id = k.id`;
+  left join ${firstLoans} loan on loan.employee_id = k.id`;
 
 /** Someone whose code or subject is still another's has their id in its place, until that is given up. */
 const addEmployees = `

@@ -48,20 +48,20 @@ export const desk = {
     saved: 'Saved.',
     edit: 'Go back and edit',
     saveAll: 'Save the whole preview for Excel',
-    discardTitle: 'Close without saving?',
     discardText: 'What you have typed will be lost.',
     discard: 'Close without saving',
     operator: 'Whoever runs the server',
   },
   sending: {
     working: 'Working. Keep this page open.',
+    cutOff: 'The file did not arrive whole, so it was not saved. Try again.',
     safeToRepeat: 'It is safe to try again. Nothing is done twice.',
     earlierTry:
       'Your earlier try had gone through, without your latest edits. Check the Log before you do it again.',
     notAllowed: 'You may not do this. Ask another clerk, or whoever runs the server.',
     leftOut: 'Left out: {{names}}',
     leftOutWhy:
-      'A clerk may not change their own record, or issue a code to any clerk. Ask another clerk, or whoever runs the server.',
+      'A clerk may not do this for themselves, for an officer who may decide their leave, or, with sign-in codes, for any clerk. Ask another clerk, or whoever runs the server.',
   },
   toDo: {
     none: 'Nothing is stuck.',
