@@ -1,4 +1,5 @@
 import { issueCodes, recipientsByCode } from '../server/src/accounts/codes.js';
+import { Desk } from './support/desk.js';
 import type { Office } from './support/office.js';
 import type { Phone } from './support/phone.js';
 import { PASSWORD } from './support/servers.js';
@@ -166,4 +167,44 @@ test('a changed password must be new, and is confirmed after a lost reply', asyn
 test('an employee code in Devanagari digits signs in', async ({ phone }) => {
   await phone.signIn('१००००३');
   await phone.sees('Sunita Sharma');
+});
+
+test('slips come back after a lost reply, and their owner learns who issued and used them', async ({
+  office,
+  phone,
+  otherPhone,
+}) => {
+  const code = await office.hire('Meera Thakur');
+  const { database } = office.server.records!;
+  await database.query('delete from accounts where subject = upper($1)', [code]);
+  const desk = new Desk(otherPhone.page, otherPhone.origin);
+  await desk.signIn('100007');
+  await desk.tap(/^Office desk/, 'Go to Sign-in slips');
+  await desk.sees('1 person needs a slip.');
+  let oneTimeCode = '';
+  await desk.page.route(
+    '**/office/codes',
+    async (route) => {
+      [{ oneTimeCode }] = (await (await route.fetch()).json()).items;
+      await route.fulfill({ status: 502 });
+    },
+    { times: 1 },
+  );
+  await desk.tap('Issue 1 slip');
+  await desk.sees('It is safe to try again.');
+  await desk.tap('Retry');
+  await desk.sees('1 slip is ready');
+
+  await fillCode(phone, { code, oneTimeCode });
+  await phone.tap('Sign in');
+  await fillPassword(phone, NEW_PASSWORD);
+  await phone.tap('Save password');
+  const { employee: clerk } = await office.call('100007', 'GET', '/me');
+  const history = `Issued by ${clerk.name} Issued 10 Mar 2027`;
+  await phone.reads(history);
+  await phone.reads('Used 10 Mar 2027');
+  await phone.tap('I have checked these');
+  await phone.seesNo('Sign-in codes for your account');
+  await phone.tap('Profile');
+  await phone.reads(history);
 });

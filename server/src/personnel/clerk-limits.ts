@@ -1,12 +1,10 @@
 import { message } from '@employee-records/core/import-messages';
-import { beyondReach, type Act } from '../accounts/reach.js';
+import { beyondReach } from '../accounts/reach.js';
 import { countRows, createTempTable, named, note, notePeople, reportRows, type Load } from './load.js';
 import { employeesAfter, withoutZeros } from './employees/known.js';
 
 /** The database records this setting as who stated an opening. It is empty for the command line. */
 export const CLERK_ID = `nullif(current_setting('employee_records.clerk_id'), '')::uuid`;
-
-const beyond = ({ options }: Load, act: Act) => beyondReach(options.clerk!.id, act, options.now);
 
 function reportDepartmentWide(load: Load): void {
   for (const { part, table, columns } of load.sheets) {
@@ -43,9 +41,9 @@ export async function keepLinesOutOfScope(load: Load): Promise<void> {
 }
 
 /** Leaves out of the staged rows a renumbering of someone whose account is beyond the clerk's reach. */
-async function keepGuardedCodes(load: Load): Promise<void> {
+async function keepGuardedCodes(load: Load, clerkId: string): Promise<void> {
   const renumbers = `upper(e.employee_code) = upper(s.previous_code)
-    and upper(s.employee_code) <> upper(s.previous_code) and e.id in (${beyond(load, 'account')})`;
+    and upper(s.employee_code) <> upper(s.previous_code) and e.id in (${beyondReach(clerkId, 'account', load.options.now)})`;
   await notePeople(
     load,
     'clerks-kept',
@@ -70,7 +68,7 @@ export async function limitToScope(load: Load): Promise<void> {
       delete from staged_leave_types; delete from staged_holidays;
       update staged_employees set auth_subject = null where auth_subject is not null`);
   }
-  if (load.sheets.some(({ columns }) => 'previous_code' in columns)) await keepGuardedCodes(load);
+  if (load.sheets.some(({ columns }) => 'previous_code' in columns)) await keepGuardedCodes(load, clerk.id);
 }
 
 /** Removes the rows that would change the clerk's own records, and says so. */
@@ -100,10 +98,11 @@ const GUARDED_COLUMNS = [
 
 /** Puts back in `planned_employees` what the clerk may not change of others. The clerk's own row goes whole, later. */
 export async function protectClerks(load: Load): Promise<void> {
-  if (!load.options.clerk) return;
+  const { clerk, now } = load.options;
+  if (!clerk) return;
   for (const { act, unchanged, code } of GUARDED_COLUMNS) {
     const [columns, values] = [Object.keys(unchanged), Object.values(unchanged)];
-    const changes = `e.id = p.id and e.id <> ${CLERK_ID} and e.id in (${beyond(load, act)})
+    const changes = `e.id = p.id and e.id <> ${CLERK_ID} and e.id in (${beyondReach(clerk.id, act, now)})
       and (${columns.map((column) => `p.${column}`)}) is distinct from (${values})`;
     await notePeople(
       load,

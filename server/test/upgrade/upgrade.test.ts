@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import type { FastifyInstance } from 'fastify';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { storedAccounts } from '../../src/accounts/accounts.js';
@@ -6,9 +5,9 @@ import { buildServer } from '../../src/server.js';
 import { differencesIn } from '../exactness/rig/personnel.js';
 import { describeOnBoth } from '../support/databases.js';
 import { clientOf, leave } from '../support/office.js';
+import { writtenBy } from './fixtures.js';
 
-const fixture = (name: string) => readFileSync(new URL(`0.1.0/${name}`, import.meta.url), 'utf8');
-const { time, passwords, codes, tokens, reads, writes } = JSON.parse(fixture('replies.json'));
+const { dump, time, passwords, codes, tokens, reads, writes } = writtenBy('0.1.0');
 
 // These share one database, and those that change it come last.
 describeOnBoth(
@@ -115,5 +114,5 @@ describeOnBoth(
       expect(await differencesIn(context.database)).toEqual([]);
     });
   },
-  fixture('database.sql'),
+  dump,
 );

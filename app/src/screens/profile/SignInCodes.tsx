@@ -1,5 +1,5 @@
 import { dateInIndia, countDates, type SignInCode } from '@employee-records/core';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,14 +18,17 @@ export function SignInCodes({ codes, children }: { codes: SignInCode[]; children
     <Card title={t('signInCodes.title')}>
       <Text variant="small">{t('signInCodes.help')}</Text>
       {codes.map(({ issuedAt, issuedBy, usedAt }, index) => (
-        <Facts
-          key={index}
-          facts={[
-            [t('signInCodes.issuedBy'), issuedBy?.name ?? t('signInCodes.operator')],
-            [t('signInCodes.issued'), momentText(issuedAt)],
-            [t('signInCodes.used'), usedAt ? momentText(usedAt) : t('signInCodes.notUsed')],
-          ]}
-        />
+        <Fragment key={index}>
+          <Text variant="smallStrong" level={3}>
+            {issuedBy ? t('signInCodes.byClerk', { name: issuedBy.name }) : t('signInCodes.byOperator')}
+          </Text>
+          <Facts
+            facts={[
+              [t('signInCodes.issued'), momentText(issuedAt)],
+              [t('signInCodes.used'), usedAt ? momentText(usedAt) : t('signInCodes.notUsed')],
+            ]}
+          />
+        </Fragment>
       ))}
       {children}
     </Card>

@@ -30,8 +30,8 @@ export const account = {
   signInCodes: {
     title: 'Sign-in codes for your account',
     help: 'Whoever uses a code can sign in as you. If one was used and not by you, tell your reporting officer.',
-    issuedBy: 'Issued by',
-    operator: 'The server’s operator',
+    byClerk: 'Issued by {{name}}',
+    byOperator: 'Issued by the server’s operator',
     issued: 'Issued',
     used: 'Used',
     notUsed: 'Not used',

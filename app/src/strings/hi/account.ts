@@ -31,8 +31,8 @@ export const account: Translation<typeof english> = {
   signInCodes: {
     title: 'आपके खाते के साइन इन कोड',
     help: 'कोड से कोई भी आपके नाम से साइन इन कर सकता है। यदि कोई कोड किसी और ने इस्तेमाल किया है, तो अपने रिपोर्टिंग अधिकारी को बताएँ।',
-    issuedBy: 'जारीकर्ता',
-    operator: 'सर्वर संचालक',
+    byClerk: '{{name}} ने जारी किया',
+    byOperator: 'सर्वर संचालक ने जारी किया',
     issued: 'कब जारी हुआ',
     used: 'कब इस्तेमाल हुआ',
     notUsed: 'इस्तेमाल नहीं हुआ',
