@@ -32,12 +32,23 @@ export function asBalances(type: LeaveType, years: readonly AccountYear[], thisY
 }
 
 /** One person's balances of one type, earliest year first. */
-export const balancesFrom = (type: LeaveType, account: LeaveAccount, thisYear: number): Balance[] =>
-  hasOwnBalance(type) ? asBalances(type, yearsOf(type, account, thisYear), thisYear) : [];
+export function balancesFrom(
+  type: LeaveType,
+  account: LeaveAccount,
+  thisYear: number,
+  fromYear = 0,
+): Balance[] {
+  const years = hasOwnBalance(type) ? yearsOf(type, account, thisYear) : [];
+  return asBalances(
+    type,
+    years.filter(({ year }) => year >= fromYear),
+    thisYear,
+  );
+}
 
 /** One year's balance as it stands during that year, however far ahead it lies. */
 export const balanceIn = (year: number, type: LeaveType, account: LeaveAccount): Balance | undefined =>
-  balancesFrom(type, account, year).find((balance) => balance.year === year);
+  balancesFrom(type, account, year, year).find((balance) => balance.year === year);
 
 /** The types that someone with these balances can apply for. */
 export function typesOffered(types: readonly LeaveType[], balances: readonly Balance[]): LeaveType[] {

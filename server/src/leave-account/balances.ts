@@ -12,14 +12,17 @@ import type { Queryable } from '../database/database.js';
 import { heldPolicy, holidaysAt, policyUnless, type LeavePolicy } from './policy.js';
 import { accountOfType, accountsWhere, type StoredAccounts } from './stored.js';
 
-export { accountOf, accountsOf, type StoredAccounts } from './stored.js';
-
 export const yearAt = (now: Date): number => yearOf(dateInIndia(now));
 
 /** By year, and then by type. */
-export const toBalances = (accounts: StoredAccounts, policy: LeavePolicy, thisYear: number): Balance[] =>
+export const toBalances = (
+  accounts: StoredAccounts,
+  policy: LeavePolicy,
+  thisYear: number,
+  fromYear = 0,
+): Balance[] =>
   policy.types
-    .flatMap((type) => balancesFrom(type, accountOfType(accounts, type.code), thisYear))
+    .flatMap((type) => balancesFrom(type, accountOfType(accounts, type.code), thisYear, fromYear))
     .sort((a, b) => a.year - b.year);
 
 interface AccountsRow {
@@ -44,9 +47,12 @@ export async function balancesOf(
 }
 
 /** Earlier years matter only for the types that carry. */
+const stillCounts = `leave_type_code = any(array(select code from leave_types where carries_forward))
+  or year >= $lastYear::int`;
+
 const readOwnAccounts = callerRead<AccountsRow & { office: string }>(`
-  select office, ${policyUnless('$policyVersion')} as policy, ${accountsWhere(`employee_id = caller.id
-    and (year >= $lastYear::int or leave_type_code in (select code from leave_types where carries_forward))`)} as accounts
+  select office, ${policyUnless('$policyVersion')} as policy,
+    ${accountsWhere(`employee_id = caller.id and (${stillCounts})`)} as accounts
   from caller`);
 
 /** The caller's balances and holidays from last year on, and the types that they can apply for. */
@@ -55,7 +61,7 @@ export async function listBalances({ database, now, cache }: Context, caller: Ca
   const lastYear = yearAt(now()) - 1;
   const [row] = await readOwnAccounts(database, caller, { policyVersion: held.version, lastYear });
   const policy = held.current(row.policy);
-  const items = toBalances(row.accounts, policy, lastYear + 1).filter(({ year }) => year >= lastYear);
+  const items = toBalances(row.accounts, policy, lastYear + 1, lastYear);
   return {
     items,
     leaveTypes: typesOffered(policy.types, items),

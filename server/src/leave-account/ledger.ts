@@ -16,7 +16,7 @@ import { isoInstant } from '../database/json.js';
 import { Refused } from '../refused.js';
 import { yearAt } from './balances.js';
 import { heldPolicy, policyUnless, typeOf, type LeavePolicy } from './policy.js';
-import { accountOf, jsonRows, type StoredAccounts } from './stored.js';
+import { accountOf, accountOfType, jsonRows, type StoredAccounts } from './stored.js';
 
 const ofThisBalance = (row: string, year = `${row}.year`) =>
   `${row}.employee_id = caller.id and ${row}.leave_type_code = $code and ${year} = $year::int`;
@@ -122,7 +122,7 @@ export async function readLedger(
     policyVersion: held.version,
   });
   const type = typeOf(held.current(policy), code);
-  const years = type && hasOwnBalance(type) ? yearsOf(type, account, yearAt(now())) : [];
+  const years = type && hasOwnBalance(type) ? yearsOf(type, accountOfType(account, code), yearAt(now())) : [];
   const balance = years.find((candidate) => candidate.year === year);
   if (!balance) throw new Refused({ code: 'not-found' });
 

@@ -20,12 +20,12 @@ import type { Context } from '../context.js';
 import { Refused } from '../refused.js';
 import { takenAs } from './ledger.js';
 import { heldPolicy, policyUnless, typeOf, type LeavePolicy } from './policy.js';
-import { accountOf, jsonRows, type StoredAccounts } from './stored.js';
+import { accountOf, accountOfType, jsonRows, type StoredAccounts } from './stored.js';
 
 interface Row extends Pick<AccountInFull, 'credits' | 'withdrawn'> {
   employee: Person;
   policy: LeavePolicy | null;
-  account: StoredAccounts;
+  stored: StoredAccounts;
   leave: (Span & Pick<StatementItem, 'takenAs' | 'orderNumber'> & { number: string; isPending: boolean })[];
 }
 
@@ -52,7 +52,7 @@ const leave = jsonRows(
 
 const readInFull = callerRead<Row>(`
   select ${personJson('caller')} as employee, ${policyUnless('$policyVersion')} as policy,
-    ${accountOf('caller.id', '$code')} as account, ${leave} as leave,
+    ${accountOf('caller.id', '$code')} as stored, ${leave} as leave,
     ${creditsIn('counted_credits', 'note')} as credits, ${creditsIn('withdrawn_credits', 'reason')} as withdrawn
   from caller`);
 
@@ -63,13 +63,14 @@ export async function readStatement(
   code: string,
 ): Promise<Statement> {
   const held = heldPolicy(cache);
-  const [{ employee, policy, account, leave, credits, withdrawn }] = await readInFull(database, caller, {
+  const [{ employee, policy, stored, leave, credits, withdrawn }] = await readInFull(database, caller, {
     code: isStorable(code) ? code : null,
     policyVersion: held.version,
   });
   const leaveType = typeOf(held.current(policy), code);
   if (!leaveType || !hasOwnBalance(leaveType)) throw new Refused({ code: 'not-found' });
 
+  const account = accountOfType(stored, code);
   const today = dateInIndia(now());
   const thisYear = yearOf(today);
   const taken = leave.filter(({ isPending }) => !isPending);

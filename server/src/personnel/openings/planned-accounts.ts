@@ -5,7 +5,7 @@ import {
   type LeaveAccount,
   type LeaveType,
 } from '@employee-records/core';
-import { accountOf, jsonRows } from '../../leave-account/stored.js';
+import { accountOf, accountOfType, jsonRows, type StoredAccounts } from '../../leave-account/stored.js';
 import { readTypes } from '../leave-types/plan.js';
 import type { Load } from '../load.js';
 
@@ -107,7 +107,10 @@ const plannedAccounts = (accounts: string) => `
   left join planned_employees planned on planned.id = a.employee_id
   order by 2, 4`;
 
-type AccountRow = Omit<PlannedAccount, 'typeBefore' | 'typeAfter' | 'setting'> & { code: string };
+type AccountRow = Omit<PlannedAccount, 'typeBefore' | 'typeAfter' | 'setting' | 'stored'> & {
+  code: string;
+  stored: StoredAccounts;
+};
 
 /**
  * The accounts that the planned openings, credits and settings touch, a batch at a time. `only` is SQL for other
@@ -131,7 +134,7 @@ export async function* readPlannedAccounts(load: Load, only?: string): AsyncGene
     const rows = await transaction.query<AccountRow>(`fetch ${ACCOUNTS_AT_A_TIME} from planned_accounts`);
     yield rows.flatMap((row) => {
       const type = types.get(row.code);
-      return type ? [{ ...row, ...type }] : [];
+      return type ? [{ ...row, ...type, stored: accountOfType(row.stored, row.code) }] : [];
     });
     more = rows.length === ACCOUNTS_AT_A_TIME;
   }
