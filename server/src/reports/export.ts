@@ -2,7 +2,6 @@ import { createWriteStream, mkdirSync, mkdtempSync, readdirSync, renameSync, rmS
 import { join } from 'node:path';
 import { PassThrough, type Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import type { Options } from 'csv-stringify';
 import { CommandError } from '../command-error.js';
 import type { Context } from '../context.js';
 import { csvOf } from './csv.js';
@@ -11,15 +10,6 @@ import { inSnapshot, type Snapshot } from './snapshot.js';
 
 export type ExportFile = keyof typeof TABLES;
 export const EXPORT_FILES = Object.keys(TABLES) as [ExportFile, ...ExportFile[]];
-
-/** The mark makes a spreadsheet read Hindi as Hindi. A negative number is no formula, and stays a number. */
-export const CSV: Options = {
-  header: true,
-  bom: true,
-  escape_formulas: true,
-  quoted_match: /[;\t\r]/,
-  cast: { boolean: String, number: (value) => ({ value: String(value), escape_formulas: false }) },
-};
 
 /** Gives the number of rows. */
 async function writeCsv(snapshot: Snapshot, { columns, rows }: Table, to: Writable): Promise<number> {
