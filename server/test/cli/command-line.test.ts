@@ -83,10 +83,14 @@ describe('demo', { timeout: 120_000 }, () => {
 
   it("previews a department's own files, or names their faults", async () => {
     const file = join(folder, 'staff.csv');
-    const args = ['demo', '--port', '0', '--from', file];
+    const args = ['demo', '--port', '0', '--from', file, '--clerk', '007'];
     writeFileSync(file, 'employee_code,name,designation,office,department\n007,Meera,Clerk,Theog,Revenue\n');
     const preview = program.start(args);
-    expect((await login(await preview.origin, '007')).body.employee.name).toBe('Meera');
+    const { employee, accessToken: token } = (await login(await preview.origin, '007')).body;
+    expect(employee.name).toBe('Meera');
+    expect(
+      (await request(`${await preview.origin}/office/people/${employee.id}/book`, { token })).status,
+    ).toBe(200);
     expect((await login(await preview.origin, '100001')).status).toBe(401);
     expect((await preview.stop()).stdout).toContain('Nothing is saved');
 
