@@ -10,8 +10,8 @@ import type { Server } from './rig/pair.js';
  */
 function sideBySide(reply: any, model: any): [unknown, unknown] {
   if (model === String) return [typeof reply, 'string'];
+  if (typeof model === 'function' && reply) return sideBySide(reply, model(reply));
   if (!(model instanceof Object && reply instanceof Object)) return [reply, model];
-  if (typeof model === 'function') return sideBySide(reply, model(reply));
   const [trimmed, workedOut]: any[] = Array.isArray(reply) ? [[...reply], []] : [{}, {}];
   for (const key of Object.keys(model)) [trimmed[key], workedOut[key]] = sideBySide(reply[key], model[key]);
   return [trimmed, workedOut];

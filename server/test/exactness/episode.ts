@@ -1,11 +1,13 @@
 import { yearIn } from './model/calendar.js';
-import { chooseTime, type Dice } from './model/choices.js';
+import { anyoneActive, chooseTime, type Dice } from './model/choices.js';
+import { amend } from './model/credentials.js';
 import type { Pair } from './rig/pair.js';
 import { setScene, type Step, type Weighted } from './scene.js';
 import { accountSteps, openYear } from './steps/account.js';
 import { cycleSteps } from './steps/cycle.js';
 import { identitySteps } from './steps/identity.js';
 import { officerSteps } from './steps/officers.js';
+import { orderSteps } from './steps/orders.js';
 
 /** A few years in the life of one office. */
 export async function startEpisode(pair: Pair, dice: Dice) {
@@ -16,12 +18,16 @@ export async function startEpisode(pair: Pair, dice: Dice) {
     const year = yearIn(register.today);
     scene.attempt = ['move the clock'];
     await scene.moveClock(chooseTime(dice, register));
+    for (const member of register.members) {
+      if (member.active && member.leftOn && member.leftOn < register.today) amend(member, { active: false });
+    }
+    // The server notices the new date at its next request, which a step by SQL would otherwise come before.
+    await compare.home(anyoneActive(dice, register));
     if (yearIn(register.today) > year) {
       await compare.everyBalance();
       await openYear(scene, year + 2);
       return 'clock across New Year';
     }
-    await compare.home(dice.pick(register.members));
     return `clock to ${/12-31|02-29/.exec(register.today)?.[0] ?? 'another time'}`;
   }
 
@@ -29,6 +35,7 @@ export async function startEpisode(pair: Pair, dice: Dice) {
     [16, moveClock],
     ...cycleSteps(scene),
     ...officerSteps(scene),
+    ...orderSteps(scene),
     ...(await accountSteps(scene)),
     ...(await identitySteps(scene)),
   ];

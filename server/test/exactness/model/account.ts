@@ -1,5 +1,5 @@
-// One person's days of one leave type. No balance is stored: each is counted afresh from the marks against
-// single dates, and whatever can still be applied for is found by trying.
+// One person's days of one leave type, kept as a clerk would: one running figure, down the page from half-year to
+// half-year. Leave is marks against single dates, and whatever can still be applied for is found by trying.
 import { yearIn } from './calendar.js';
 
 export interface LeaveType {
@@ -8,6 +8,7 @@ export interface LeaveType {
   maximum: number | null;
   carries: boolean;
   limit: number | null;
+  credited: 'yearly' | 'half-yearly' | null;
   countsHolidays: boolean;
   needsBalance: boolean;
   chargedTo: string | null;
@@ -24,132 +25,148 @@ export interface Mark {
   state: 'reserved' | 'taken' | 'returned';
 }
 
-interface Charge {
-  year: number;
+export interface Charge {
+  date: string;
   cost: number;
 }
 
-interface Year {
-  year: number;
-  stated: number | undefined;
-  late: number;
-  credited: number;
-  used: number;
-  pending: number;
+export interface Credit {
+  date: string;
+  days: number;
+  orderNumber: string;
+  withdrawn?: boolean;
 }
+
+/** The days of leave in each half-year, by its name. */
+type Leave = Record<string, number>;
 
 export const tidy = (days: number) => Math.round(days * 10) / 10 + 0;
 
+/** `2027 first` or `2027 second`. */
+export const halfOf = (date: string) => `${yearIn(date)} ${Number(date.split('-')[1]) <= 6 ? 'first' : 'second'}`;
+
+export const isSameOrder = (one: string, other: string) =>
+  one.toLowerCase().split(' ').join('') === other.toLowerCase().split(' ').join('');
+
+function tally(charges: Charge[], onTopOf: Leave = {}) {
+  const leave = { ...onTopOf };
+  for (const { date, cost } of charges) leave[halfOf(date)] = (leave[halfOf(date)] ?? 0) + cost;
+  return leave;
+}
+
 export class Account {
-  /** By year, with the late changes that have come since the figure was stated. */
-  stated = new Map<number, { days: number; late: number }>();
-  credits: { date: string; days: number; orderNumber: string }[] = [];
+  /** By year, with a copy of the leave register as it was when the figure was written: sanctioned leave only. */
+  stated = new Map<number, { days: number; asOn: string; register: Leave }>();
+  credits: Credit[] = [];
   /** Those that are reserved or taken. */
   marks: Mark[] = [];
   ledger: { year: number; applicationId: string; kind: string; change: number }[] = [];
 
   constructor(public type: LeaveType) {}
 
+  counted() {
+    return this.credits.filter(({ withdrawn }) => !withdrawn);
+  }
+
   /** The years in which the office has put something, or leave is charged. */
   recordedYears() {
-    const charged = this.marks.filter(({ cost }) => cost > 0);
-    const years = [...charged.map(({ year }) => year), ...this.credits.map(({ date }) => yearIn(date))];
-    return [...new Set([...this.stated.keys(), ...years])];
+    const dated = [...this.marks.filter(({ cost }) => cost > 0), ...this.counted()];
+    return [...new Set([...this.stated.keys(), ...dated.map(({ date }) => yearIn(date))])];
   }
 
-  /** Every year from the first on record to the last, and as far as those named. */
-  private years(...named: number[]): Year[] {
-    const ends = [...this.recordedYears(), ...named];
-    const years = new Map<number, Year>();
-    for (let year = Math.min(...ends); year <= Math.max(...ends); year++) {
-      const { days: stated, late = 0 } = this.stated.get(year) ?? {};
-      years.set(year, { year, stated, late, credited: 0, used: 0, pending: 0 });
-    }
-    for (const { date, days } of this.credits) years.get(yearIn(date))!.credited += days;
-    for (const { year, cost, state } of this.marks) {
-      if (cost > 0) years.get(year)![state === 'taken' ? 'used' : 'pending'] += cost;
-    }
-    return [...years.values()];
+  /** Whether the clerk rules the page off on 30 June too. */
+  isSplit(year: number) {
+    return this.type.credited === 'half-yearly' && (this.stated.get(year)?.asOn ?? '') <= `${year}-07-01`;
   }
 
-  /** Goes down the page, a year to a line. */
-  private workOut(years: Year[]) {
+  /** Gives a function that writes out the whole account, up to a year, for any leave register. */
+  private pageWriter(...named: number[]) {
     const { carries, limit } = this.type;
-    let carried = 0;
-    return years.map(({ year, stated, late, credited, used, pending }) => {
-      const parts = {
-        stated: stated ?? 0,
-        brought_forward: stated === undefined ? carried : 0,
-        credit: tidy(credited),
-        late_change: carries ? late : 0,
-      };
-      const opening = tidy(parts.stated + parts.brought_forward + parts.credit + parts.late_change);
-      const available = tidy(opening - used - pending);
-      carried = carries ? Math.min(available, limit ?? Infinity) : 0;
-      return { year, parts, opening, used, pending, available, carried };
-    });
+    const copied = [...this.stated.values()].flatMap(({ register }) => Object.keys(register).map((half) => parseInt(half)));
+    const years = [...this.recordedYears(), ...copied, ...named];
+    const credits = tally(this.counted().map(({ date, days }) => ({ date, cost: days })));
+    const topUps = this.counted().flatMap(({ date, days }) => (days > 0 ? [halfOf(date)] : []));
+    const thoughtCarried = new Map<number, number>();
+
+    const write = (leave: Leave, lastYear = Math.max(...years)) => {
+      const lines = [];
+      let inHand = 0;
+      for (let year = Math.min(...years); year <= lastYear; year++) {
+        const [first, second] = [`${year} first`, `${year} second`];
+        const stated = this.stated.get(year);
+        const parts = { stated: stated?.days ?? 0, brought_forward: stated ? 0 : inHand, credit: 0, late_change: 0 };
+        if (stated) {
+          if (!thoughtCarried.has(year)) thoughtCarried.set(year, write(stated.register, year - 1).at(-1)?.carried ?? 0);
+          parts.late_change = tidy(inHand - thoughtCarried.get(year)!);
+          inHand = stated.days + parts.late_change;
+        }
+
+        inHand = tidy(inHand + (credits[first] ?? 0) - (leave[first] ?? 0));
+        const ruledOff = this.isSplit(year) ? [inHand] : [];
+        if (this.isSplit(year) && topUps.includes(second) && limit !== null && inHand > limit) {
+          parts.late_change = tidy(parts.late_change - (inHand - limit));
+          inHand = limit;
+        }
+        const available = tidy(inHand + (credits[second] ?? 0) - (leave[second] ?? 0));
+        parts.credit = tidy((credits[first] ?? 0) + (credits[second] ?? 0));
+        inHand = carries ? Math.min(available, limit ?? Infinity) : 0;
+        lines.push({ year, parts, available, carried: inHand, ruledOff: [...ruledOff, available] });
+      }
+      return lines;
+    };
+    return write;
   }
 
-  /** Gives each stated year of `after` the difference that leave has made to what the year before it leaves. */
-  private addLateChanges(before: Year[], after: Year[]) {
-    const earlier = this.workOut(before);
-    for (let line = 1; line < after.length; line++) {
-      if (after[line].stated === undefined) continue;
-      const difference = this.workOut(after)[line - 1].carried - earlier[line - 1].carried;
-      after[line].late = tidy(after[line].late + difference);
-    }
+  /** Gives a test of whether further days can be had: no figure that they lower may be ruled off below zero. */
+  private trial(years: number[]) {
+    const write = this.pageWriter(...years);
+    const leave = tally(this.marks);
+    const figures = (charges: Charge[]) => write(tally(charges, leave)).flatMap(({ ruledOff }) => ruledOff);
+    const before = figures([]);
+    return (charges: Charge[]) => figures(charges).every((figure, line) => figure >= Math.min(0, before[line]));
   }
 
-  /** Whether these days can be had: no year that they lower may end below zero. */
   canMeet(charges: Charge[]) {
-    const before = this.years(...charges.map(({ year }) => year));
-    const after = before.map((line) => ({ ...line }));
-    for (const { year, cost } of charges) after.find((line) => line.year === year)!.pending += cost;
-    this.addLateChanges(before, after);
-    const earlier = this.workOut(before);
-    return this.workOut(after).every(
-      ({ available }, line) => available >= Math.min(0, earlier[line].available),
-    );
+    return this.trial(charges.map(({ date }) => yearIn(date)))(charges);
   }
 
-  /** Tries ever longer leave, on top of any other charges, in big strides and then in small ones. */
-  usable(year: number, others: Charge[] = []) {
+  /** Tries ever longer leave on a date, on top of any other charges, in big strides and then in small ones. */
+  usable(date: string, others: Charge[] = []) {
+    const canMeet = this.trial([...others, { date }].map((charge) => yearIn(charge.date)));
     let days = 0;
     for (const stride of [100, 30, 10, 3, 1, 0.3, 0.1]) {
-      while (this.canMeet([...others, { year, cost: days + stride }])) days = tidy(days + stride);
+      while (canMeet([...others, { date, cost: days + stride }])) days = tidy(days + stride);
     }
     return days;
   }
 
   balance(year: number) {
-    return this.workOut(this.years(year)).find((line) => line.year === year)!;
+    const line = this.pageWriter(year)(tally(this.marks), year).at(-1)!;
+    const [used, pending] = ['taken', 'reserved'].map((state) =>
+      tidy(this.marks.reduce((sum, mark) => sum + (mark.year === year && mark.state === state ? mark.cost : 0), 0)),
+    );
+    return { ...line, used, pending, opening: tidy(line.available + used + pending) };
+  }
+
+  /** What the first half leaves, whether or not the page is ruled off there. */
+  inJune(year: number) {
+    const { parts, ruledOff } = this.balance(year);
+    const movements = [...this.counted().map(({ date, days }) => ({ date, cost: -days })), ...this.marks];
+    if (ruledOff.length > 1) return ruledOff[0];
+    return tidy(parts.stated + parts.brought_forward + parts.late_change - (tally(movements)[`${year} first`] ?? 0));
   }
 
   /** Puts marks in a state, adding those that are new. */
   move(marks: Mark[], state: Mark['state']) {
-    const touched = marks.map(({ year }) => year);
-    const before = this.years(...touched);
     for (const mark of marks) mark.state = state;
     this.marks = [...new Set([...this.marks, ...marks])].filter((mark) => mark.state !== 'returned');
-    const after = this.years(...touched);
-    this.addLateChanges(before, after);
-    for (const { year, stated, late } of after) {
-      if (stated !== undefined) this.stated.set(year, { days: stated, late });
-    }
   }
 
-  /** `null` removes the stated opening. */
-  state(year: number, days: number | null) {
+  /** `null` removes the stated opening. A corrected figure keeps its date. */
+  state(year: number, days: number | null, asOn: string) {
+    const earlier = this.stated.get(year);
+    const register = tally(this.marks.filter((mark) => mark.state === 'taken' && mark.year < year));
     if (days === null) this.stated.delete(year);
-    else if (this.stated.get(year)?.days !== days) this.stated.set(year, { days, late: 0 });
-  }
-
-  credit(entry: Account['credits'][number]): 'added' | 'repeated' | 'refused' {
-    const { date, days, orderNumber } = entry;
-    const first = this.credits.find((other) => other.date === date && other.orderNumber === orderNumber);
-    if (first) return first.days === days ? 'repeated' : 'refused';
-    if (this.type.carries && [...this.stated.keys()].some((year) => year > yearIn(date))) return 'refused';
-    this.credits.push(entry);
-    return 'added';
+    else if (earlier?.days !== days) this.stated.set(year, { days, asOn: earlier?.asOn ?? asOn, register });
   }
 }

@@ -2,7 +2,7 @@
 import { hash } from 'node:crypto';
 import type { LeaveType } from './account.js';
 import { fiveYearsAfter, startOf, turn, yearIn } from './calendar.js';
-import { PLAIN_TYPE, yearsOf, type Form, type Holiday, type Member, type Register } from './register.js';
+import { hasOwnBalance, PLAIN_TYPE, yearsOf, type Form, type Holiday, type Member, type Register } from './register.js';
 import type { Request } from './rules.js';
 
 export function seededDice(seed: string) {
@@ -24,15 +24,24 @@ export const anyOpening = (dice: Dice) => dice.pick([0, 0.5, 2, 4.5, 7.3, 8, 12,
 
 export const anyYear = (dice: Dice, { today }: Register) => yearIn(today) + dice.pick([-1, 0, 0, 1, 1, 2]);
 
+export const anyAsOn = (dice: Dice, year: number) => `${year}-${dice.pick(['01-01', '01-01', '01-01', '03-10', '07-01', '07-02'])}`;
+
+export const typeWithBalance = (dice: Dice, { types }: Register) =>
+  dice.pick(['EL', 'EL', ...types.filter(hasOwnBalance).map(({ code }) => code)]);
+
+/** An import takes as long as twenty other steps. */
+export const anyWay = (dice: Dice) => (dice.percent(12) ? 'import' : 'SQL');
+
 /** The types that always have a balance of their own, so that others can be charged to them. */
 export const WITH_BALANCE = ['CL', 'EL', 'HPL'];
 export const OFFICES = ['Kullu', 'Mandi'];
 
 /** A setting or two of one type, which do not contradict its others. */
 export function chooseTypeChange(dice: Dice, type: LeaveType): Partial<LeaveType> {
-  const { carries, limit, needsBalance, chargedTo, rate } = PLAIN_TYPE;
-  const lapsing = { carries, limit, needsBalance, chargedTo, rate };
-  const carrying = { ...lapsing, carries: true, limit: dice.pick([null, 5, 12.5, 30, 300]) };
+  const { carries, limit, credited, needsBalance, chargedTo, rate } = PLAIN_TYPE;
+  const lapsing = { carries, limit, credited, needsBalance, chargedTo, rate };
+  const anyPeriod = () => dice.pick([null, 'yearly', 'half-yearly', 'half-yearly', 'half-yearly'] as const);
+  const carrying = { ...lapsing, carries: true, credited: anyPeriod(), limit: dice.pick([null, 5, 12.5, 30, 300]) };
   const withoutBalance = [
     { ...lapsing, needsBalance: false },
     { ...lapsing, chargedTo: dice.pick(WITH_BALANCE), rate: dice.pick([1, 2, 3]) },
@@ -43,7 +52,7 @@ export function chooseTypeChange(dice: Dice, type: LeaveType): Partial<LeaveType
     { halfDays: !type.halfDays },
     { countsHolidays: !type.countsHolidays },
     { maximum: dice.pick([null, 5, 180]) },
-    lapsing,
+    { ...lapsing, credited: anyPeriod() },
     carrying,
     ...(WITH_BALANCE.includes(type.code) ? [carrying, carrying] : withoutBalance),
   ]);
@@ -72,6 +81,11 @@ function chooseDates(dice: Dice, register: Register, applicant: Member) {
   if (dice.percent(8)) {
     const newYear = `${yearIn(turn(today, -5)) + 1}-01-01`;
     return { fromDate: turn(newYear, -1 - dice.below(3)), toDate: turn(newYear, dice.below(4)) };
+  }
+  if (dice.percent(8)) {
+    const july = `${yearIn(turn(today, 155))}-07-01`;
+    const fromDate = turn(july, 1 - dice.below(8));
+    return { fromDate, toDate: turn(fromDate, dice.below(9)) };
   }
   const own = register.entriesOf(applicant).filter(({ toDate }) => toDate >= turn(today, -10));
   const fromDate = dice.pick([
@@ -109,6 +123,7 @@ export function chooseAction(dice: Dice, register: Register): Request {
     'approve',
     'approve',
     'approve',
+    'forward',
     'reject',
     'delete',
     'cancel',
@@ -126,7 +141,7 @@ export function chooseAction(dice: Dice, register: Register): Request {
   );
   if (!entry) return chooseSubmission(dice, register);
 
-  const entitled = action === 'approve' || action === 'reject' ? entry.approver : entry.applicant;
+  const entitled = action === 'delete' || action === 'cancel' ? entry.applicant : entry.approver;
   const caller = entitled && dice.percent(88) ? entitled : anyoneActive(dice, register);
   return { action, caller, entry, version: entry.version + (dice.percent(92) ? 0 : dice.pick([-1, 1])) };
 }
@@ -134,7 +149,7 @@ export function chooseAction(dice: Dice, register: Register): Request {
 /** Always forward: to either side of a midnight in India, or of the one in Greenwich, 5½ hours later. */
 export function chooseTime(dice: Dice, { time, today }: Register) {
   const year = yearIn(today);
-  const landmarks = [turn(`${year}-03-01`, -1), `${year}-12-20`, `${year}-12-31`, `${year + 1}-01-01`];
+  const landmarks = [turn(`${year}-03-01`, -1), `${year}-06-28`, `${year}-12-20`, `${year}-12-31`, `${year + 1}-01-01`];
   const landmark = landmarks.find((date) => date > today)!;
   const wanted = dice.percent(30) ? landmark : turn(today, dice.pick([0, 1, 1, 1, 1, 2, 3, 35]));
   const date = wanted < landmark ? wanted : landmark;

@@ -1,6 +1,6 @@
 // Reporting lines, and the applications that follow them.
 import { officerOf, type Entry, type Member, type Register } from './register.js';
-import { announce } from './rules.js';
+import { moveTo } from './rules.js';
 
 export function transfer(member: Member, officer: Member | null) {
   if (member.officer !== officer) Object.assign(member, { officer, lent: [] });
@@ -9,17 +9,22 @@ export function transfer(member: Member, officer: Member | null) {
 export const isLive = ({ today }: Register, { status, toDate }: Entry) =>
   status === 'pending' || (status === 'approved' && toDate >= today);
 
-/** Moves what is still live to each applicant's present officer, and gives what it moved. */
+/** A forwarded application belongs above its last forwarder, or failing that with him, and so on downwards. */
+function rightfulHolder({ applicant, forwards }: Entry) {
+  const above = forwards.toReversed().flatMap(({ by }) => [officerOf(by), by]);
+  return [...above, officerOf(applicant)].find((officer) => officer?.active && officer !== applicant);
+}
+
+/** Whose reporting line an application follows. */
+const followsLineOf = ({ applicant, forwards }: Entry, staff: Member[]) =>
+  staff.includes(applicant) || staff.includes(forwards.at(-1)?.by as Member);
+
+/** Moves what is still live to its rightful holder, and gives what it moved. */
 export function reassign(register: Register, held: Entry[]) {
-  const moving = held.filter(
-    (entry) => isLive(register, entry) && ![null, entry.approver].includes(officerOf(entry.applicant)),
-  );
+  const moving = held.filter((entry) => isLive(register, entry) && ![undefined, entry.approver].includes(rightfulHolder(entry)));
   for (const entry of moving) {
-    const from = entry.approver;
-    entry.approver = officerOf(entry.applicant);
-    entry.version++;
-    announce(register, entry, entry.status === 'pending' ? 'submitted' : 'approved', 'reassigned');
-    announce(register, entry, 'deleted', 'reassigned', [from]);
+    entry.lentBy = [];
+    moveTo(register, entry, rightfulHolder(entry)!);
   }
   return moving;
 }
@@ -34,17 +39,23 @@ export function handOver(register: Register, from: Member, to: Member, handover:
     member.officer = member === to ? from.officer : to;
     member.lent.push({ handover, from });
   }
-  reassign(
-    register,
-    register.heldBy(from).filter(({ applicant }) => moving.includes(applicant)),
-  );
+  for (const entry of register.heldBy(from).filter((entry) => isLive(register, entry))) {
+    if (entry.forwards.length === 0) {
+      if (moving.includes(entry.applicant)) reassign(register, [entry]);
+      continue;
+    }
+    const standIn = entry.applicant === to ? rightfulHolder(entry) : to;
+    if (!standIn || standIn === from) continue;
+    entry.lentBy.push(from);
+    moveTo(register, entry, standIn);
+  }
 }
 
 /**
  * The staff's applications come back from everyone who stood in. Someone whom a later handover has moved on stays
  * there, and comes all the way back when that one ends.
  */
-export function handBack(register: Register, handover: string) {
+export function handBack(register: Register, handover: string, owner: Member) {
   const isThis = (link: Member['lent'][number]) => link.handover === handover;
   const staff = register.members.filter(({ lent }) => lent.some(isThis));
   const standIns = new Set<Member | null>();
@@ -58,7 +69,12 @@ export function handBack(register: Register, handover: string) {
       member.officer = from;
     }
   }
-  const theirs = register.entries.filter(({ applicant }) => staff.includes(applicant));
+  const lent = register.entries.filter((entry) => isLive(register, entry) && entry.lentBy.includes(owner));
+  for (const entry of lent) {
+    entry.lentBy.splice(entry.lentBy.indexOf(owner));
+    if (entry.approver !== owner) moveTo(register, entry, owner);
+  }
+  const theirs = register.entries.filter((entry) => !lent.includes(entry) && followsLineOf(entry, staff));
   reassign(
     register,
     theirs.filter(({ approver }) => standIns.has(approver)),

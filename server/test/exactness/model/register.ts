@@ -7,6 +7,8 @@ export interface Member extends Person {
   token: string;
   office: string;
   officer: Member | null;
+  joinedOn?: string | null;
+  leftOn?: string | null;
   /** The open handovers that led to the present officer, earliest first, each with the officer before it. */
   lent: { handover: string; from: Member }[];
   accounts: Map<string, Account>;
@@ -29,6 +31,10 @@ export interface Entry extends Form {
   applicant: Member;
   /** Nobody, for leave that the office recorded for someone with no officer. */
   approver: Member | null;
+  /** Earliest first. */
+  forwards: { by: Member; to: Member }[];
+  /** The officers who held it, once forwarded, when their staff were handed over. */
+  lentBy: Member[];
   status: 'pending' | 'approved' | 'rejected' | 'cancelled' | 'deleted';
   version: number;
   /** What it was charged to. */
@@ -72,6 +78,7 @@ export const PLAIN_TYPE = {
   maximum: null,
   carries: false,
   limit: null,
+  credited: null,
   countsHolidays: true,
   needsBalance: true,
   chargedTo: null,
@@ -88,8 +95,8 @@ export class Register {
   holidays: Holiday[] = [];
   types: LeaveType[] = [
     { ...PLAIN_TYPE, code: 'CL', halfDays: true, maximum: 5, countsHolidays: false },
-    { ...PLAIN_TYPE, code: 'EL', maximum: 180, carries: true, limit: 30 },
-    { ...PLAIN_TYPE, code: 'HPL', carries: true },
+    { ...PLAIN_TYPE, code: 'EL', maximum: 180, carries: true, limit: 30, credited: 'half-yearly' },
+    { ...PLAIN_TYPE, code: 'HPL', carries: true, credited: 'half-yearly' },
     { ...PLAIN_TYPE, code: 'ML' },
     { ...PLAIN_TYPE, code: 'COM', chargedTo: 'HPL', rate: 2 },
     { ...PLAIN_TYPE, code: 'MAT', needsBalance: false, maximum: 180 },
@@ -124,10 +131,18 @@ export class Register {
     return this.entries.filter(({ approver }) => approver === officer);
   }
 
+  seenBy(officer: Member) {
+    return this.entries.filter((entry) => entry.approver === officer || entry.forwards.some(({ by }) => by === officer));
+  }
+
   waitingFor(officer: Member) {
     return this.heldBy(officer).filter(({ status }) => status === 'pending');
   }
 }
+
+/** Whoever holds it, has forwarded it, or decided it as an officer. */
+export const readersOf = ({ approver, forwards, decidedBy }: Entry) =>
+  [...new Set([approver, ...forwards.map(({ by }) => by), decidedBy])].filter((one): one is Member => one !== null && 'news' in one);
 
 export function officerOf(member: Member) {
   return member.officer?.active && member.officer !== member ? member.officer : null;
@@ -140,6 +155,7 @@ export function shown(entry: Entry) {
     ...{ id, kind, fromDate, toDate, status, version, days: total(marks), ...entry.times },
     ...{ employeeId: entry.applicant.id, approverId: (entry.approver ?? decidedBy)!.id },
     ...{ decidedBy: decidedBy && { id: decidedBy.id }, cancelledBy: cancelledBy && { id: cancelledBy.id } },
+    forwards: entry.forwards.map(({ by, to }) => ({ by: { id: by.id }, to: { id: to.id } })),
     ...(kind === 'leave' && {
       leaveTypeCode: type,
       halfDay,

@@ -1,13 +1,13 @@
 // The leave rules a second time, one date at a time. Nothing in this folder imports from the product.
 import type { Mark } from './account.js';
 import type { Person } from './credentials.js';
-import { blocking, chargesOf, officerOf, shown } from './register.js';
+import { blocking, chargesOf, officerOf, readersOf, shown } from './register.js';
 import type { Entry, Expected, Form, Member, Register } from './register.js';
 import { assess, refuse, refuseField } from './submission.js';
 
 export type Request = { caller: Member; key?: string } & (
   | { action: 'submit'; form: Form }
-  | { action: 'approve' | 'reject' | 'delete' | 'cancel'; entry: Entry; version: number }
+  | { action: 'approve' | 'reject' | 'forward' | 'delete' | 'cancel'; entry: Entry; version: number }
 );
 
 const SIGNS = { reserve: -1, release: 1, debit: -1, restore: 1 };
@@ -26,10 +26,10 @@ export function announce(
   entry: Entry,
   event: string,
   cause: string | null = null,
-  hearers = [entry.applicant, entry.approver],
+  hearers = [entry.applicant, ...readersOf(entry)],
 ) {
   for (const hearer of hearers)
-    hearer?.news.push({ event, cause, at: register.now, application: { id: entry.id } });
+    hearer.news.push({ event, cause, at: register.now, application: { id: entry.id } });
 }
 
 /** With a clerk, records leave that was sanctioned on paper. */
@@ -50,6 +50,8 @@ export function submit(
     applicant,
     approver: officerOf(applicant),
     status: clerk ? 'approved' : 'pending',
+    forwards: [],
+    lentBy: [],
     version: 1,
     decidedBy: clerk ?? null,
     cancelledBy: null,
@@ -87,15 +89,38 @@ function cancel(register: Register, entry: Entry, firstRestored: string, by: Per
 
 const asItStands = (entry: Entry) => (entry.status === 'deleted' ? null : shown(entry));
 
+/** The applicant and the new holder hear of it as it stands. To everyone else, it has gone. */
+export function moveTo(register: Register, entry: Entry, officer: Member) {
+  const others = readersOf(entry).filter((reader) => reader !== officer);
+  entry.approver = officer;
+  entry.version++;
+  announce(register, entry, entry.status === 'pending' ? 'submitted' : 'approved', 'reassigned', [entry.applicant, officer]);
+  announce(register, entry, 'deleted', 'reassigned', others);
+}
+
+function forward(register: Register, entry: Entry, by: Member): Expected {
+  const to = officerOf(by);
+  const unfit = [entry.applicant, ...entry.forwards.flatMap((earlier) => [earlier.by, earlier.to])];
+  if (!to || unfit.includes(to)) return refuse(422, 'no-reporting-officer');
+  entry.forwards.push({ by, to });
+  entry.lentBy = [];
+  moveTo(register, entry, to);
+  return { status: 200, body: shown(entry) };
+}
+
 function change(register: Register, request: Request & { entry: Entry }): Expected {
   const { caller, action, entry, version } = request;
-  const deciding = action === 'approve' || action === 'reject';
+  const deciding = action !== 'delete' && action !== 'cancel';
   if (deciding && caller === entry.applicant) return refuse(403, 'own-application');
-  if (caller !== (deciding ? entry.approver : entry.applicant)) return refuse(404, 'not-found');
+  const concerned = deciding ? register.seenBy(caller).includes(entry) : caller === entry.applicant;
+  if (!concerned) return refuse(404, 'not-found');
   if (version !== entry.version || entry.status !== (action === 'cancel' ? 'approved' : 'pending')) {
     return refuse(409, 'changed', { current: asItStands(entry) });
   }
 
+  if (deciding && caller !== entry.approver) return refuse(404, 'not-found');
+
+  if (action === 'forward') return forward(register, entry, caller);
   if (action === 'cancel') {
     return register.today > entry.toDate
       ? refuse(422, 'already-ended')
@@ -141,7 +166,7 @@ export function perform(register: Register, request: Request, newId: string): Ex
   const first = key && caller.keys.get(key);
   if (first) {
     if (first.content === content) return { ...first.reply, repeat: true };
-    const theirs = caller === first.entry.applicant || caller === first.entry.approver;
+    const theirs = [first.entry.applicant, ...readersOf(first.entry)].includes(caller);
     return refuse(422, 'key-reused', { first: theirs ? asItStands(first.entry) : null });
   }
 

@@ -1,7 +1,7 @@
 // What an application would be charged, and the first rule that it breaks.
-import type { Account, LeaveType, Mark } from './account.js';
+import { halfOf, tidy, type Account, type LeaveType, type Mark } from './account.js';
 import { everyDate, fiveYearsAfter, turn, yearIn } from './calendar.js';
-import { blocking, chargesOf, officerOf, total } from './register.js';
+import { blocking, officerOf, total } from './register.js';
 import type { Entry, Expected, Form, Member, Register } from './register.js';
 
 export const refuse = (status: number, code: string, more = {}): Expected => ({
@@ -20,17 +20,20 @@ function marksFor(register: Register, applicant: Member, form: Form, type?: Leav
 }
 
 function shortfall(account: Account, { rate }: LeaveType, marks: Mark[]) {
-  const met = [];
-  for (const charge of chargesOf(marks)) {
-    if (!account.canMeet([...met, charge])) {
-      // Days that lapse belong to their own year, so only the short year's are counted.
-      const earlier = account.type.carries ? met.reduce((sum, { cost }) => sum + cost, 0) : 0;
-      const days = Number((earlier + account.usable(charge.year, met)).toFixed(1));
-      const available = rate > 1 ? Math.floor(days / rate) : days;
-      const detail = `Insufficient balance: ${available} ${available === 1 ? 'day' : 'days'} available.`;
-      return refuse(422, 'insufficient-balance', { available, year: charge.year, detail });
-    }
-    met.push(charge);
+  const periodOf = ({ date, year }: Mark) => (account.isSplit(year) ? halfOf(date) : year);
+  const charged = marks.filter(({ cost }) => cost > 0);
+  for (const period of new Set(charged.map(periodOf))) {
+    const own = charged.filter((mark) => periodOf(mark) === period);
+    const [{ date, year }] = own;
+    const met = charged.filter((mark) => mark.date < date);
+    if (account.canMeet([...met, ...own])) continue;
+    // Days that lapse belong to their own year, so only the short year's are counted.
+    const earlier = met.filter((mark) => account.type.carries || mark.year === year);
+    const days = tidy(total(earlier, 'cost') + account.usable(date, met));
+    const available = rate > 1 ? Math.floor(days / rate) : days;
+    const sentence = `Insufficient balance: ${available} ${available === 1 ? 'day' : 'days'} available.`;
+    const detail = (given: string) => (given.startsWith(sentence) ? given : sentence);
+    return refuse(422, 'insufficient-balance', { available, year, detail });
   }
 }
 
@@ -54,6 +57,8 @@ export function assess(register: Register, applicant: Member, form: Form, onPape
   if (toDate < fromDate) return refuseField('toDate');
   if (fromDate < turn(register.today, -30) && !onPaper) return refuseField('fromDate');
   if (toDate > fiveYearsAfter(register.today)) return refuseField('toDate');
+  if (fromDate < (applicant.joinedOn ?? '')) return refuseField('fromDate');
+  if (toDate > (applicant.leftOn ?? toDate)) return refuseField('toDate');
   if (halfDay && (!type!.halfDays || fromDate !== toDate)) return refuseField('halfDay');
 
   const marks = marksFor(register, applicant, form, type);

@@ -15,7 +15,7 @@ function balanceOf(register: Register, account: Account, year: number) {
   const past = year < yearIn(register.today);
   return {
     ...{ leaveTypeCode: account.type.code, year, opening, used, pending, available },
-    usable: account.usable(year),
+    usable: account.usable(`${year}-12-31`),
     carriedForward: past ? carried : null,
     lapsed: past ? Math.max(0, tidy(available - carried)) : null,
   };
@@ -75,11 +75,12 @@ export function ledgerViews(register: Register, account: Account, only?: number[
 }
 
 export function approvalViews(register: Register, officer: Member, kind: string): Views {
-  const held = register.heldBy(officer);
+  const held = register.seenBy(officer);
+  const isAway = ({ active, leftOn }: Member, date: string) => date <= (leftOn ?? date) && (active || date < register.today);
   const approvals = ofKind(register.waitingFor(officer), kind).map((entry) => {
     const { account, marks, fromDate, toDate } = entry;
     const overlaps = held.filter(
-      (other) => other !== entry && blocking(other).some(({ date }) => fromDate <= date && date <= toDate),
+      (other) => other !== entry && blocking(other).some(({ date }) => fromDate <= date && date <= toDate && isAway(other.applicant, date)),
     );
     const charged = chargesOf(marks).map(({ year }) => year);
     // A year in which it has only free dates may be shown too.

@@ -75,6 +75,7 @@ const decide =
 export const actions = {
   approve: decide('approve'),
   reject: decide('reject'),
+  forward: (who: Signed, { id, version }: Seen) => post(who, `/approvals/${id}/forward`, { version }),
   cancel: (who: Signed, { kind, id, version }: Seen) =>
     post(who, `/${kind}-applications/${id}/cancel`, { version, cancelReason: 'Recalled' }),
   delete: (who: Signed, { kind, id, version }: Seen): Call => ({
@@ -98,8 +99,8 @@ export const desk = {
     }),
   correct: (clerk: Signed, { id, version }: Seen, restoreFrom: string) =>
     post(clerk, `/office/applications/${id}/correct`, { version, restoreFrom, reason: 'Rejoined early' }),
-  credit: (clerk: Signed, { employee, type, ...entry }: Credit) =>
-    post(clerk, '/office/credits', { ...entry, leaveTypeCode: type, employeeIds: [employee.id] }),
+  credit: (clerk: Signed, { employee, type, ...entry }: Credit, more = {}) =>
+    post(clerk, '/office/credits', { ...entry, ...more, leaveTypeCode: type, employeeIds: [employee.id] }),
   handOver: (clerk: Signed, from: Known, to: Known) =>
     post(clerk, '/office/handovers', { fromId: from.id, toId: to.id }),
   handBack: (clerk: Signed, { id }: Known) => post(clerk, `/office/handovers/${id}/back`, {}),

@@ -37,6 +37,7 @@ export const typeColumns = (type: LeaveType) => ({
   max_days_per_application: type.maximum,
   carries_forward: type.carries,
   carry_limit: type.limit,
+  credited: type.credited,
   counts_holidays: type.countsHolidays,
   needs_balance: type.needsBalance,
   charged_to: type.chargedTo,
@@ -47,16 +48,16 @@ export const typeColumns = (type: LeaveType) => ({
 /** What the personnel system does, by writing its tables directly or by an import. */
 export function personnelSystem(database: Database) {
   /** `null` removes it. */
-  const setOpening = ({ id }: Known, type: string, year: number, opening: number | null) =>
+  const setOpening = ({ id }: Known, type: string, year: number, opening: number | null, asOn = `${year}-01-01`) =>
     opening === null
       ? database.query(
           'delete from opening_balances where (employee_id, leave_type_code, year) = ($1, $2, $3)',
           [id, type, year],
         )
       : database.query(
-          `insert into opening_balances values ($1, $2, $3, $4)
+          `insert into opening_balances (employee_id, leave_type_code, year, opening, as_on) values ($1, $2, $3, $4, $5)
            on conflict (employee_id, year, leave_type_code) do update set opening = $4`,
-          [id, type, year, opening],
+          [id, type, year, opening, asOn],
         );
 
   async function add(person: Particulars & { office: string; officerId?: string }) {

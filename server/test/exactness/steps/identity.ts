@@ -89,6 +89,9 @@ export async function identitySteps(scene: Scene): Promise<Weighted> {
     ];
     await (way === 'SQL' ? personnel.amend(wanted) : personnel.load(wanted.map(asRecord), now()));
     for (const [person, change] of wanted) amend(person, change);
+    for (const member of register.members) {
+      if (member.active && member.leftOn && member.leftOn < register.today) member.leftOn = null;
+    }
     await checkCredentials(wanted.map(([person]) => person));
     return `${what} by ${way}`;
   }

@@ -56,7 +56,7 @@ export function officerSteps(scene: Scene): Weighted {
     if (!handover) return handOverOne();
     scene.attempt = ['hand back', handover.from.code];
     assertAgrees('reply', await send(anyServer(), desk.handBack(clerk, handover)), { status: 200 });
-    handBack(register, handover.id);
+    handBack(register, handover.id, handover.from);
     await compareHomes();
     return 'hand back';
   }
