@@ -27,8 +27,7 @@ const packages = (names) => `node_modules/(${names.join('|')})/`;
 
 export default {
   forbidden: [
-    // The store's slices and its state's type name each other, which is gone once compiled.
-    forbid('no-cycle', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid('no-cycle', {}, { circular: true }),
     ...noUpwardImports('server/src', serverLayers),
     ...noUpwardImports('app/src', appLayers),
     // `import.ts` hands the rows of files to `personnel`, and nothing else there knows of a database.
