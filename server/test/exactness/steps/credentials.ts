@@ -51,7 +51,7 @@ export function credentialsIn(scene: Scene) {
     /** Issues a one-time code, which takes the account back. */
     async issueCode(person: Person, useIt: boolean) {
       const [issued] = await database.transaction((transaction) =>
-        issueCodesTo(transaction, now(), [person.id]),
+        issueCodesTo(transaction, [person.id], { now: now(), issuerId: null, onlyNew: false }),
       );
       makeVoid([...person.secrets, ...person.sessions]);
       // One that is put by may be past its week when it is tried.
