@@ -151,11 +151,12 @@ export function officerOf(member: Member) {
 /** An application as the API should show it. */
 export function shown(entry: Entry) {
   const { id, kind, fromDate, toDate, status, version, type, halfDay, marks, decidedBy, cancelledBy } = entry;
+  const forwards = entry.forwards.map(({ by, to }) => ({ by: { id: by.id }, to: { id: to.id } }));
   return {
     ...{ id, kind, fromDate, toDate, status, version, days: total(marks), ...entry.times },
     ...{ employeeId: entry.applicant.id, approverId: (entry.approver ?? decidedBy)!.id },
     ...{ decidedBy: decidedBy && { id: decidedBy.id }, cancelledBy: cancelledBy && { id: cancelledBy.id } },
-    forwards: entry.forwards.map(({ by, to }) => ({ by: { id: by.id }, to: { id: to.id } })),
+    ...(forwards.length > 0 && { forwards }),
     ...(kind === 'leave' && {
       leaveTypeCode: type,
       halfDay,

@@ -19,7 +19,7 @@ function marksFor(register: Register, applicant: Member, form: Form, type?: Leav
   });
 }
 
-function shortfall(account: Account, { rate }: LeaveType, marks: Mark[]) {
+export function shortfall(account: Account, { rate }: LeaveType, marks: Mark[]) {
   const periodOf = ({ date, year }: Mark) => (account.isSplit(year) ? halfOf(date) : year);
   const charged = marks.filter(({ cost }) => cost > 0);
   for (const period of new Set(charged.map(periodOf))) {

@@ -89,6 +89,8 @@ export function cycleSteps(scene: Scene): Weighted {
     scene.attempt = ['correct', entry.status, entry.fromDate, entry.toDate, restoreFrom];
     const reply = await send(anyServer(), desk.correct(clerk, { ...entry, version }, restoreFrom));
     const expected = correct(register, entry, version, restoreFrom, clerk);
+    // A clerk is not shown who forwarded it, or with what remarks.
+    delete expected.body.forwards;
     assertAgrees('reply', reply, expected);
     if (expected.status < 300) await compare.afterWrite(entry);
     return refusalOf(expected) ?? `correct what was ${wanted}`;
