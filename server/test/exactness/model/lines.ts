@@ -29,14 +29,17 @@ export function reassign(register: Register, held: Entry[]) {
   return moving;
 }
 
-/** A stand-in who is one of the staff reports upward instead, if there is anyone there. */
+/** Whoever is the stand-in, or is above him, reports upward instead, if there is anyone there. */
 export function handOver(register: Register, from: Member, to: Member, handover: string) {
   const staff = register.members.filter(
     (member) => member.active && member !== from && member.officer === from,
   );
-  const moving = staff.filter((member) => member !== to || ![null, from, to].includes(from.officer));
+  const aboveStandIn = [to];
+  for (const { officer } of aboveStandIn) if (officer && !aboveStandIn.includes(from) && !aboveStandIn.includes(officer)) aboveStandIn.push(officer);
+  const upward = aboveStandIn.includes(from.officer!) ? null : from.officer;
+  const moving = staff.filter((member) => upward || !aboveStandIn.includes(member));
   for (const member of moving) {
-    member.officer = member === to ? from.officer : to;
+    member.officer = aboveStandIn.includes(member) ? upward : to;
     member.lent.push({ handover, from });
   }
   for (const entry of register.heldBy(from).filter((entry) => isLive(register, entry))) {
@@ -46,7 +49,8 @@ export function handOver(register: Register, from: Member, to: Member, handover:
     }
     const standIn = entry.applicant === to ? rightfulHolder(entry) : to;
     if (!standIn || standIn === from) continue;
-    entry.lentBy.push(from);
+    if (entry.lentBy.includes(standIn)) entry.lentBy.splice(entry.lentBy.indexOf(standIn));
+    else entry.lentBy.push(from);
     moveTo(register, entry, standIn);
   }
 }
@@ -69,14 +73,11 @@ export function handBack(register: Register, handover: string, owner: Member) {
       member.officer = from;
     }
   }
-  const lent = register.entries.filter((entry) => isLive(register, entry) && entry.lentBy.includes(owner));
-  for (const entry of lent) {
-    entry.lentBy.splice(entry.lentBy.indexOf(owner));
-    if (entry.approver !== owner) moveTo(register, entry, owner);
+  for (const entry of register.entries.filter((entry) => isLive(register, entry))) {
+    if (entry.lentBy.includes(owner)) {
+      if (entry.approver === owner) continue;
+      entry.lentBy.splice(entry.lentBy.indexOf(owner));
+      moveTo(register, entry, owner);
+    } else if (followsLineOf(entry, staff) && standIns.has(entry.approver)) reassign(register, [entry]);
   }
-  const theirs = register.entries.filter((entry) => !lent.includes(entry) && followsLineOf(entry, staff));
-  reassign(
-    register,
-    theirs.filter(({ approver }) => standIns.has(approver)),
-  );
 }
