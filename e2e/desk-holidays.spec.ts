@@ -29,13 +29,10 @@ for (const { language, words, done, month, type } of JOURNEYS) {
     await desk.goTo(words.pages.holidays);
     const row = page.getByRole('row', { name: `Fair ${month}` });
     await expect(row).toBeVisible();
-    await page.screenshot({ path: `/tmp/shots/list-${language}.png` });
     await desk.tap(row.getByRole('button', { name: words.holidays.edit }));
     await desk.fill({ [words.fields.date]: `२०/${month}/27` });
-    await page.screenshot({ path: `/tmp/shots/form-${language}.png` });
     await desk.tap(words.preview);
     await desk.tap(page.getByRole('checkbox', { name: new RegExp(employee) }));
-    await page.screenshot({ path: `/tmp/shots/preview-${language}.png` });
     expect(await axeFindings(page)).toEqual([]);
     await desk.tap(words.confirm);
     await desk.sees(words.holidays.recounted.replace('{{n}}', '1'));
@@ -48,7 +45,6 @@ for (const { language, words, done, month, type } of JOURNEYS) {
     await desk.tap(new RegExp(`${employee} · `), words.record.title);
     await desk.fill({ [words.fields.leaveType]: type, [words.record.from]: '1/2/27', [words.record.to]: '5/2/27' });
     await desk.sees('30 → 25');
-    await page.screenshot({ path: `/tmp/shots/record-${language}.png` });
     await desk.fill({ [words.record.from]: `12/${month}/27`, [words.record.to]: `12/${month}/27` });
     await desk.sees(new RegExp(words.paperLeave.overlap.split('{{')[0]));
   });
