@@ -35,7 +35,7 @@ export async function startEpisode(pair: Pair, dice: Dice) {
     [16, moveClock],
     ...cycleSteps(scene),
     ...officerSteps(scene),
-    ...orderSteps(scene).slice(0, 0),
+    ...orderSteps(scene),
     ...(await accountSteps(scene)),
     ...(await identitySteps(scene)),
   ];
