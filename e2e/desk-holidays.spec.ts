@@ -8,7 +8,9 @@ test.use({ viewport: { width: 1366, height: 768 } });
 
 // The app's files are CommonJS to Node, which cannot name their exports.
 const load = createRequire(import.meta.url);
-const [{ en }, { hi }] = ['en', 'hi'].map((language) => load(`../app/src/office/strings/${language}/index.ts`));
+const [{ en }, { hi }] = ['en', 'hi'].map((language) =>
+  load(`../app/src/office/strings/${language}/index.ts`),
+);
 
 const JOURNEYS = [
   { language: 'en', words: en, done: 'Done', month: '04', type: 'Earned Leave' },
@@ -16,11 +18,17 @@ const JOURNEYS = [
 ] as const;
 
 for (const { language, words, done, month, type } of JOURNEYS) {
-  test(`a clerk moves a wrong holiday, recounts the leave, and previews paper leave (${language})`, async ({ phone, office }) => {
+  test(`a clerk moves a wrong holiday, recounts the leave, and previews paper leave (${language})`, async ({
+    phone,
+    office,
+  }) => {
     const { page } = phone;
     const desk = new Desk(page, phone.origin);
     const { employee } = await office.team();
-    await office.call('100007', 'POST', '/office/holidays', { date: `2027-${month}-13`, name: `Fair ${month}` });
+    await office.call('100007', 'POST', '/office/holidays', {
+      date: `2027-${month}-13`,
+      name: `Fair ${month}`,
+    });
     await office.leave(employee, `2027-${month}-12`, `2027-${month}-13`, { leaveTypeCode: 'SPL' });
     await phone.signIn('100007');
     await desk.tap(/^Office desk/);
@@ -43,7 +51,11 @@ for (const { language, words, done, month, type } of JOURNEYS) {
     await desk.goTo(words.pages.people);
     await page.getByRole('searchbox').fill(employee);
     await desk.tap(new RegExp(`${employee} · `), words.record.title);
-    await desk.fill({ [words.fields.leaveType]: type, [words.record.from]: '1/2/27', [words.record.to]: '5/2/27' });
+    await desk.fill({
+      [words.fields.leaveType]: type,
+      [words.record.from]: '1/2/27',
+      [words.record.to]: '5/2/27',
+    });
     await desk.sees('30 → 25');
     await desk.fill({ [words.record.from]: `12/${month}/27`, [words.record.to]: `12/${month}/27` });
     await desk.sees(new RegExp(words.paperLeave.overlap.split('{{')[0]));

@@ -40,18 +40,42 @@ export function startAccount(dice: Dice) {
 
   const stored = () => ({ openings, credits: model.counted(), usage: usageOf(leave) });
   const { code, needsBalance, chargedTo } = type;
-  const settings = () => ({ code, needsBalance, chargedTo, carriesForward: type.carries, carryLimit: type.limit, credited: type.credited }) as core.LeaveType;
+  const settings = () =>
+    ({
+      code,
+      needsBalance,
+      chargedTo,
+      carriesForward: type.carries,
+      carryLimit: type.limit,
+      credited: type.credited,
+    }) as core.LeaveType;
   const balances = () => core.balancesFrom(settings(), stored(), THIS_YEAR);
-  const anyDate = () => turn(`${dice.pick(YEARS)}-${dice.pick(['01-01', '04-01', '07-01', '10-01'])}`, dice.below(16) - 8);
+  const anyDate = () =>
+    turn(`${dice.pick(YEARS)}-${dice.pick(['01-01', '04-01', '07-01', '10-01'])}`, dice.below(16) - 8);
 
   function apply() {
     const [fromDate, rate] = [anyDate(), dice.pick([1, 1, 1, 2])];
-    const span = { fromDate, toDate: turn(fromDate, dice.pick([0, 1, 4, 9, 24])), chargedTo: code, chargeRate: rate };
-    const marks = everyDate(fromDate, span.toDate).map((date): Mark => ({ date, year: yearIn(date), worth: 1, cost: rate, state: 'reserved' }));
+    const span = {
+      fromDate,
+      toDate: turn(fromDate, dice.pick([0, 1, 4, 9, 24])),
+      chargedTo: code,
+      chargeRate: rate,
+    };
+    const marks = everyDate(fromDate, span.toDate).map((date): Mark => ({
+      date,
+      year: yearIn(date),
+      worth: 1,
+      cost: rate,
+      state: 'reserved',
+    }));
     attempt = ['apply', span];
     const short = core.shortfallOf(span, balances());
     const expected = shortfall(model, { ...type, rate: 1 }, marks)?.body;
-    assertAgrees('shortfall', short && [short.year, short.tenths / 10], expected ? [expected.year, expected.available] : null);
+    assertAgrees(
+      'shortfall',
+      short && [short.year, short.tenths / 10],
+      expected ? [expected.year, expected.available] : null,
+    );
     if (short) return 'refused: insufficient-balance';
     model.move(marks, 'reserved');
     leave.push({ span, marks, pending: true });
@@ -80,7 +104,10 @@ export function startAccount(dice: Dice) {
   function state() {
     const year = dice.pick(YEARS);
     const earlier = model.stated.get(year);
-    const [days, asOn] = [earlier && dice.percent(50) ? null : anyOpening(dice), earlier?.asOn ?? anyAsOn(dice, year)];
+    const [days, asOn] = [
+      earlier && dice.percent(50) ? null : anyOpening(dice),
+      earlier?.asOn ?? anyAsOn(dice, year),
+    ];
     attempt = ['state', year, days, asOn];
     model.state(year, days, asOn);
     ({ openings } = core.withOpening(stored(), year, days === null ? null : { opening: days, asOn }));
@@ -106,7 +133,24 @@ export function startAccount(dice: Dice) {
     return 'change a type';
   }
 
-  const steps = [apply, apply, apply, apply, apply, decide, decide, decide, cancel, state, state, credit, credit, credit, withdraw, changeType];
+  const steps = [
+    apply,
+    apply,
+    apply,
+    apply,
+    apply,
+    decide,
+    decide,
+    decide,
+    cancel,
+    state,
+    state,
+    credit,
+    credit,
+    credit,
+    withdraw,
+    changeType,
+  ];
   return {
     async step() {
       const outcome = dice.pick(steps)();
@@ -116,7 +160,11 @@ export function startAccount(dice: Dice) {
         return { year, opening, used, pending, available };
       });
       assertAgrees('balances', listed, inModel);
-      assertAgrees('missing years', model.recordedYears().filter((year) => !listed.some((one) => one.year === year)), []);
+      assertAgrees(
+        'missing years',
+        model.recordedYears().filter((year) => !listed.some((one) => one.year === year)),
+        [],
+      );
       const one = dice.pick(listed);
       if (one) assertAgrees(`usable in ${one.year}`, one.usable, model.usable(`${one.year}-12-31`));
       return outcome;

@@ -18,7 +18,15 @@ async function onServers<Result>(work: (subject: Subject) => Promise<Result>) {
   }
 }
 
-async function run({ steps, core, seed = String(randomInt(1e9)) }: { steps: number; core?: boolean; seed?: string }) {
+async function run({
+  steps,
+  core,
+  seed = String(randomInt(1e9)),
+}: {
+  steps: number;
+  core?: boolean;
+  seed?: string;
+}) {
   console.log(`Seed ${seed}, ${steps} steps`);
   const tell = (done: number) => done % (core ? 100_000 : 5000) === 0 && console.log(`${done} steps agree`);
   const work = (subject: Subject) => simulate(subject, seed, steps, tell);

@@ -31,9 +31,14 @@ export const accountInCore: Subject = { stepsInEpisode: 80, start: async (dice) 
 export class Disagreement extends Error {}
 
 /** Takes random steps on the product and the model together. Gives how often each outcome came. */
-export async function simulate({ start, stepsInEpisode }: Subject, seed: string, steps: number, onProgress?: (done: number) => void) {
+export async function simulate(
+  { start, stepsInEpisode }: Subject,
+  seed: string,
+  steps: number,
+  onProgress?: (done: number) => void,
+) {
   const outcomes: Record<string, number> = {};
-  for (let done = 0; done < steps; ) {
+  for (let done = 0; done < steps;) {
     // Each episode has dice of its own, so that a late one can be run again without those before it.
     const episodeSeed = done > 0 ? `${seed}.${done / stepsInEpisode + 1}` : seed;
     const episode = await start(seededDice(episodeSeed));
@@ -48,7 +53,8 @@ export async function simulate({ start, stepsInEpisode }: Subject, seed: string,
       await episode.finish?.();
     } catch (error) {
       const place = `Seed ${episodeSeed}, step ${step + 1}, ${episode.lastAttempt()}`;
-      if (!(error instanceof AssertionError)) throw new Error(`${place}: ${(error as Error).stack}`, { cause: error });
+      if (!(error instanceof AssertionError))
+        throw new Error(`${place}: ${(error as Error).stack}`, { cause: error });
       throw new Disagreement(`${place}: the product (+) and the model (-) differ.\n${error.message}`);
     }
   }

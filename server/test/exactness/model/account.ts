@@ -43,7 +43,8 @@ type Leave = Record<string, number>;
 export const tidy = (days: number) => Math.round(days * 10) / 10 + 0;
 
 /** `2027 first` or `2027 second`. */
-export const halfOf = (date: string) => `${yearIn(date)} ${Number(date.split('-')[1]) <= 6 ? 'first' : 'second'}`;
+export const halfOf = (date: string) =>
+  `${yearIn(date)} ${Number(date.split('-')[1]) <= 6 ? 'first' : 'second'}`;
 
 export const isSameOrder = (one: string, other: string) =>
   one.toLowerCase().split(' ').join('') === other.toLowerCase().split(' ').join('');
@@ -82,7 +83,9 @@ export class Account {
   /** Gives a function that writes out the whole account, up to a year, for any leave register. */
   private pageWriter(...named: number[]) {
     const { carries, limit } = this.type;
-    const copied = [...this.stated.values()].flatMap(({ register }) => Object.keys(register).map((half) => parseInt(half)));
+    const copied = [...this.stated.values()].flatMap(({ register }) =>
+      Object.keys(register).map((half) => parseInt(half)),
+    );
     const years = [...this.recordedYears(), ...copied, ...named];
     const credits = tally(this.counted().map(({ date, days }) => ({ date, cost: days })));
     const topUps = this.counted().flatMap(({ date, days }) => (days > 0 ? [halfOf(date)] : []));
@@ -94,9 +97,15 @@ export class Account {
       for (let year = Math.min(...years); year <= lastYear; year++) {
         const [first, second] = [`${year} first`, `${year} second`];
         const stated = this.stated.get(year);
-        const parts = { stated: stated?.days ?? 0, brought_forward: stated ? 0 : inHand, credit: 0, late_change: 0 };
+        const parts = {
+          stated: stated?.days ?? 0,
+          brought_forward: stated ? 0 : inHand,
+          credit: 0,
+          late_change: 0,
+        };
         if (stated) {
-          if (!thoughtCarried.has(year)) thoughtCarried.set(year, write(stated.register, year - 1).at(-1)?.carried ?? 0);
+          if (!thoughtCarried.has(year))
+            thoughtCarried.set(year, write(stated.register, year - 1).at(-1)?.carried ?? 0);
           parts.late_change = tidy(inHand - thoughtCarried.get(year)!);
           inHand = stated.days + parts.late_change;
         }
@@ -123,7 +132,8 @@ export class Account {
     const leave = tally(this.marks);
     const figures = (charges: Charge[]) => write(tally(charges, leave)).flatMap(({ ruledOff }) => ruledOff);
     const before = figures([]);
-    return (charges: Charge[]) => figures(charges).every((figure, line) => figure >= Math.min(0, before[line]));
+    return (charges: Charge[]) =>
+      figures(charges).every((figure, line) => figure >= Math.min(0, before[line]));
   }
 
   canMeet(charges: Charge[]) {
@@ -143,7 +153,12 @@ export class Account {
   balance(year: number) {
     const line = this.pageWriter(year)(tally(this.marks), year).at(-1)!;
     const [used, pending] = ['taken', 'reserved'].map((state) =>
-      tidy(this.marks.reduce((sum, mark) => sum + (mark.year === year && mark.state === state ? mark.cost : 0), 0)),
+      tidy(
+        this.marks.reduce(
+          (sum, mark) => sum + (mark.year === year && mark.state === state ? mark.cost : 0),
+          0,
+        ),
+      ),
     );
     return { ...line, used, pending, opening: tidy(line.available + used + pending) };
   }
@@ -153,7 +168,9 @@ export class Account {
     const { parts, ruledOff } = this.balance(year);
     const movements = [...this.counted().map(({ date, days }) => ({ date, cost: -days })), ...this.marks];
     if (ruledOff.length > 1) return ruledOff[0];
-    return tidy(parts.stated + parts.brought_forward + parts.late_change - (tally(movements)[`${year} first`] ?? 0));
+    return tidy(
+      parts.stated + parts.brought_forward + parts.late_change - (tally(movements)[`${year} first`] ?? 0),
+    );
   }
 
   /** Puts marks in a state, adding those that are new. */

@@ -2,7 +2,15 @@
 import { hash } from 'node:crypto';
 import type { LeaveType } from './account.js';
 import { fiveYearsAfter, startOf, turn, yearIn } from './calendar.js';
-import { hasOwnBalance, PLAIN_TYPE, yearsOf, type Form, type Holiday, type Member, type Register } from './register.js';
+import {
+  hasOwnBalance,
+  PLAIN_TYPE,
+  yearsOf,
+  type Form,
+  type Holiday,
+  type Member,
+  type Register,
+} from './register.js';
 import type { Request } from './rules.js';
 
 export function seededDice(seed: string) {
@@ -24,7 +32,8 @@ export const anyOpening = (dice: Dice) => dice.pick([0, 0.5, 2, 4.5, 7.3, 8, 12,
 
 export const anyYear = (dice: Dice, { today }: Register) => yearIn(today) + dice.pick([-1, 0, 0, 1, 1, 2]);
 
-export const anyAsOn = (dice: Dice, year: number) => `${year}-${dice.pick(['01-01', '01-01', '01-01', '03-10', '07-01', '07-02'])}`;
+export const anyAsOn = (dice: Dice, year: number) =>
+  `${year}-${dice.pick(['01-01', '01-01', '01-01', '03-10', '07-01', '07-02'])}`;
 
 export const typeWithBalance = (dice: Dice, { types }: Register) =>
   dice.pick(['EL', 'EL', ...types.filter(hasOwnBalance).map(({ code }) => code)]);
@@ -41,7 +50,12 @@ export function chooseTypeChange(dice: Dice, type: LeaveType): Partial<LeaveType
   const { carries, limit, credited, needsBalance, chargedTo, rate } = PLAIN_TYPE;
   const lapsing = { carries, limit, credited, needsBalance, chargedTo, rate };
   const anyPeriod = () => dice.pick([null, 'yearly', 'half-yearly', 'half-yearly', 'half-yearly'] as const);
-  const carrying = { ...lapsing, carries: true, credited: anyPeriod(), limit: dice.pick([null, 5, 12.5, 30, 300]) };
+  const carrying = {
+    ...lapsing,
+    carries: true,
+    credited: anyPeriod(),
+    limit: dice.pick([null, 5, 12.5, 30, 300]),
+  };
   const withoutBalance = [
     { ...lapsing, needsBalance: false },
     { ...lapsing, chargedTo: dice.pick(WITH_BALANCE), rate: dice.pick([1, 2, 3]) },
@@ -149,7 +163,13 @@ export function chooseAction(dice: Dice, register: Register): Request {
 /** Always forward: to either side of a midnight in India, or of the one in Greenwich, 5½ hours later. */
 export function chooseTime(dice: Dice, { time, today }: Register) {
   const year = yearIn(today);
-  const landmarks = [turn(`${year}-03-01`, -1), `${year}-06-28`, `${year}-12-20`, `${year}-12-31`, `${year + 1}-01-01`];
+  const landmarks = [
+    turn(`${year}-03-01`, -1),
+    `${year}-06-28`,
+    `${year}-12-20`,
+    `${year}-12-31`,
+    `${year + 1}-01-01`,
+  ];
   const landmark = landmarks.find((date) => date > today)!;
   const wanted = dice.percent(30) ? landmark : turn(today, dice.pick([0, 1, 1, 1, 1, 2, 3, 35]));
   const date = wanted < landmark ? wanted : landmark;

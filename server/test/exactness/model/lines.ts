@@ -21,7 +21,9 @@ const followsLineOf = ({ applicant, forwards }: Entry, staff: Member[]) =>
 
 /** Moves what is still live to its rightful holder, and gives what it moved. */
 export function reassign(register: Register, held: Entry[]) {
-  const moving = held.filter((entry) => isLive(register, entry) && ![undefined, entry.approver].includes(rightfulHolder(entry)));
+  const moving = held.filter(
+    (entry) => isLive(register, entry) && ![undefined, entry.approver].includes(rightfulHolder(entry)),
+  );
   for (const entry of moving) {
     entry.lentBy = [];
     moveTo(register, entry, rightfulHolder(entry)!);
@@ -35,7 +37,9 @@ export function handOver(register: Register, from: Member, to: Member, handover:
     (member) => member.active && member !== from && member.officer === from,
   );
   const aboveStandIn = [to];
-  for (const { officer } of aboveStandIn) if (officer && !aboveStandIn.includes(from) && !aboveStandIn.includes(officer)) aboveStandIn.push(officer);
+  for (const { officer } of aboveStandIn)
+    if (officer && !aboveStandIn.includes(from) && !aboveStandIn.includes(officer))
+      aboveStandIn.push(officer);
   const upward = aboveStandIn.includes(from.officer!) ? null : from.officer;
   const moving = staff.filter((member) => upward || !aboveStandIn.includes(member));
   for (const member of moving) {

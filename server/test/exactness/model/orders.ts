@@ -18,7 +18,9 @@ const dependsOnUnsaidSetting = (account: Account, { date, days }: Credit) =>
 
 /** One credit for one person, with every stop that can be overridden overridden. */
 export function credit(account: Account, entry: Credit, way: Way): 'added' | 'repeated' | 'refused' {
-  const first = account.credits.find(({ date, orderNumber }) => date === entry.date && isSameOrder(orderNumber, entry.orderNumber));
+  const first = account.credits.find(
+    ({ date, orderNumber }) => date === entry.date && isSameOrder(orderNumber, entry.orderNumber),
+  );
   if (first) return first.days === entry.days || (first.withdrawn && way === 'desk') ? 'repeated' : 'refused';
   if (isBeforeStatedYear(account, entry.date)) return 'refused';
   if (way !== 'SQL' && dependsOnUnsaidSetting(account, entry)) return 'refused';
@@ -26,7 +28,8 @@ export function credit(account: Account, entry: Credit, way: Way): 'added' | 're
   return 'added';
 }
 
-export const serves = ({ joinedOn, leftOn }: Member, date: string) => date >= (joinedOn ?? '') && date <= (leftOn ?? '9');
+export const serves = ({ joinedOn, leftOn }: Member, date: string) =>
+  date >= (joinedOn ?? '') && date <= (leftOn ?? '9');
 
 /** What an order for the whole office gives one person, for a type that is credited by the year or half-year. */
 export function shareOf(member: Member, account: Account, { date, days }: Credit) {
@@ -40,6 +43,8 @@ export function shareOf(member: Member, account: Account, { date, days }: Credit
     (day) => account.type.credited === 'yearly' || halfOf(day) === halfOf(date),
   );
   const months = [...new Set(period.map((day) => day.slice(0, 7)))];
-  const completed = months.filter((month) => period.every((day) => !day.startsWith(month) || serves(member, day)));
+  const completed = months.filter((month) =>
+    period.every((day) => !day.startsWith(month) || serves(member, day)),
+  );
   return Math.floor((days * completed.length) / months.length + 0.5);
 }

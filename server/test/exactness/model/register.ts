@@ -132,7 +132,9 @@ export class Register {
   }
 
   seenBy(officer: Member) {
-    return this.entries.filter((entry) => entry.approver === officer || entry.forwards.some(({ by }) => by === officer));
+    return this.entries.filter(
+      (entry) => entry.approver === officer || entry.forwards.some(({ by }) => by === officer),
+    );
   }
 
   waitingFor(officer: Member) {
@@ -142,7 +144,9 @@ export class Register {
 
 /** Whoever holds it, has forwarded it, or decided it as an officer. */
 export const readersOf = ({ approver, forwards, decidedBy }: Entry) =>
-  [...new Set([approver, ...forwards.map(({ by }) => by), decidedBy])].filter((one): one is Member => one !== null && 'news' in one);
+  [...new Set([approver, ...forwards.map(({ by }) => by), decidedBy])].filter(
+    (one): one is Member => one !== null && 'news' in one,
+  );
 
 export function officerOf(member: Member) {
   return member.officer?.active && member.officer !== member ? member.officer : null;

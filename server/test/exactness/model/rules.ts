@@ -94,7 +94,10 @@ export function moveTo(register: Register, entry: Entry, officer: Member) {
   const others = readersOf(entry).filter((reader) => reader !== officer);
   entry.approver = officer;
   entry.version++;
-  announce(register, entry, entry.status === 'pending' ? 'submitted' : 'approved', 'reassigned', [entry.applicant, officer]);
+  announce(register, entry, entry.status === 'pending' ? 'submitted' : 'approved', 'reassigned', [
+    entry.applicant,
+    officer,
+  ]);
   announce(register, entry, 'deleted', 'reassigned', others);
 }
 

@@ -76,11 +76,16 @@ export function ledgerViews(register: Register, account: Account, only?: number[
 
 export function approvalViews(register: Register, officer: Member, kind: string): Views {
   const held = register.seenBy(officer);
-  const isAway = ({ active, leftOn }: Member, date: string) => date <= (leftOn ?? date) && (active || date < register.today);
+  const isAway = ({ active, leftOn }: Member, date: string) =>
+    date <= (leftOn ?? date) && (active || date < register.today);
   const approvals = ofKind(register.waitingFor(officer), kind).map((entry) => {
     const { account, marks, fromDate, toDate } = entry;
     const overlaps = held.filter(
-      (other) => other !== entry && blocking(other).some(({ date }) => fromDate <= date && date <= toDate && isAway(other.applicant, date)),
+      (other) =>
+        other !== entry &&
+        blocking(other).some(
+          ({ date }) => fromDate <= date && date <= toDate && isAway(other.applicant, date),
+        ),
     );
     const charged = chargesOf(marks).map(({ year }) => year);
     // A year in which it has only free dates may be shown too.

@@ -48,7 +48,13 @@ export const typeColumns = (type: LeaveType) => ({
 /** What the personnel system does, by writing its tables directly or by an import. */
 export function personnelSystem(database: Database) {
   /** `null` removes it. */
-  const setOpening = ({ id }: Known, type: string, year: number, opening: number | null, asOn = `${year}-01-01`) =>
+  const setOpening = (
+    { id }: Known,
+    type: string,
+    year: number,
+    opening: number | null,
+    asOn = `${year}-01-01`,
+  ) =>
     opening === null
       ? database.query(
           'delete from opening_balances where (employee_id, leave_type_code, year) = ($1, $2, $3)',

@@ -47,8 +47,16 @@ export async function accountSteps(scene: Scene): Promise<Weighted> {
     const asOn = anyAsOn(dice, year);
     scene.attempt = [what, member.code, type, year, days, asOn, way];
 
-    const record = { employee_code: member.code, leave_type: type, year, opening: days ?? 'remove', as_on: account.stated.has(year) ? null : asOn };
-    await (way === 'SQL' ? personnel.setOpening(member, type, year, days, asOn) : personnel.load([record], now()));
+    const record = {
+      employee_code: member.code,
+      leave_type: type,
+      year,
+      opening: days ?? 'remove',
+      as_on: account.stated.has(year) ? null : asOn,
+    };
+    await (way === 'SQL'
+      ? personnel.setOpening(member, type, year, days, asOn)
+      : personnel.load([record], now()));
     account.state(year, days, asOn);
     await compare.account(member, type, year);
     return `${what} an opening by ${way}`;
@@ -61,7 +69,9 @@ export async function accountSteps(scene: Scene): Promise<Weighted> {
     ];
     Object.assign(type, chooseTypeChange(dice, type));
     scene.attempt = ['change', type, way];
-    await (way === 'SQL' ? personnel.setType(type) : personnel.load([{ ...typeColumns(type), credited: type.credited ?? 'remove' }], now()));
+    await (way === 'SQL'
+      ? personnel.setType(type)
+      : personnel.load([{ ...typeColumns(type), credited: type.credited ?? 'remove' }], now()));
     await compare.everyBalance();
     return `change a type by ${way}`;
   }

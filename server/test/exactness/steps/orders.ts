@@ -1,6 +1,6 @@
 // Credits by SQL, by import and at the desk, orders for the whole office, withdrawals, joiners and leavers.
 import { assertAgrees } from '../comparison.js';
-import { isSameOrder } from '../model/account.js';
+import { halfOf, isSameOrder } from '../model/account.js';
 import { turn, yearIn } from '../model/calendar.js';
 import { anyoneActive, anyWay, anyYear, typeWithBalance } from '../model/choices.js';
 import { credit, shareOf } from '../model/orders.js';
@@ -53,11 +53,15 @@ export function orderSteps(scene: Scene): Weighted {
   async function creditEveryone() {
     const type = dice.pick(register.types.filter(({ credited }) => credited));
     if (!type) return creditOne();
-    const date = `${yearIn(register.today) + dice.pick([0, 0, 1])}-${dice.pick(['01-01', '07-01', '07-01'])}`;
+    const within = turn(register.today, dice.pick([0, 0, 0, -60, 180]));
+    const date = `${yearIn(within)}-${halfOf(within).endsWith('first') ? '01' : '07'}-01`;
     const order = { date, days: dice.pick([15, 10]), orderNumber: `Everyone ${orders++}` };
     scene.attempt = ['credit everyone', type, order];
     const employeeIds = register.members.map(({ id }) => id);
-    await succeed(anyServer(), post(clerk, '/office/credits', { ...order, leaveTypeCode: type.code, employeeIds }));
+    await succeed(
+      anyServer(),
+      post(clerk, '/office/credits', { ...order, leaveTypeCode: type.code, employeeIds }),
+    );
     const shares = register.members.map((member) => {
       const account = register.account(member, type.code);
       const days = shareOf(member, account, order);
@@ -65,7 +69,9 @@ export function orderSteps(scene: Scene): Weighted {
       return days;
     });
     await compare.everyBalance();
-    return shares.some((days) => days > 0 && days < order.days) ? 'an order with a part' : 'an order for everyone';
+    return shares.some((days) => days > 0 && days < order.days)
+      ? 'an order with a part'
+      : 'an order for everyone';
   }
 
   async function withdraw() {
@@ -76,9 +82,17 @@ export function orderSteps(scene: Scene): Weighted {
     const { date, orderNumber } = order;
     const from = dice.percent(50) ? [one] : undefined;
     scene.attempt = ['withdraw', type, order, from?.[0].code];
-    const body = { leaveTypeCode: type, date, orderNumber, reason: 'Issued in error', employeeIds: from && [one.id] };
+    const body = {
+      leaveTypeCode: type,
+      date,
+      orderNumber,
+      reason: 'Issued in error',
+      employeeIds: from && [one.id],
+    };
     await succeed(anyServer(), post(clerk, '/office/credits/withdraw', body));
-    for (const entry of (from ?? register.members).flatMap((member) => register.account(member, type).credits)) {
+    for (const entry of (from ?? register.members).flatMap(
+      (member) => register.account(member, type).credits,
+    )) {
       if (entry.date === date && isSameOrder(entry.orderNumber, orderNumber)) entry.withdrawn = true;
     }
     await compare.everyBalance();
@@ -92,14 +106,18 @@ export function orderSteps(scene: Scene): Weighted {
     member.joinedOn = dice.percent(50) ? turn(register.today, -dice.below(70)) : null;
     member.leftOn = mayLeave && dice.percent(50) ? turn(register.today, dice.below(40)) : null;
     scene.attempt = ['dates of service', member.code, member.joinedOn, member.leftOn];
-    await database.query('update employees set joined_on = $2, left_on = $3 where id = $1', [member.id, member.joinedOn, member.leftOn]);
+    await database.query('update employees set joined_on = $2, left_on = $3 where id = $1', [
+      member.id,
+      member.joinedOn,
+      member.leftOn,
+    ]);
     return member.leftOn ? 'a leaver' : 'a joiner';
   }
 
   return [
     [8, creditOne],
-    [1, creditEveryone],
+    [2, creditEveryone],
     [1, withdraw],
-    [2, changeService],
+    [3, changeService],
   ];
 }
