@@ -37,7 +37,6 @@ export function shareOf(member: Member, account: Account, { date, days }: Credit
   const stated = account.stated.get(year);
   const isJoiner = stated?.days === 0 && member.joinedOn?.startsWith(`${year}`);
   if ((stated && stated.asOn > date && !isJoiner) || isBeforeStatedYear(account, date)) return 0;
-  if (!member.active && !member.leftOn) return 0;
 
   const period = everyDate(`${year}-01-01`, `${year}-12-31`).filter(
     (day) => account.type.credited === 'yearly' || halfOf(day) === halfOf(date),
