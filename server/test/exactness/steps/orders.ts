@@ -11,6 +11,7 @@ import type { Scene, Weighted } from '../scene.js';
 
 export function orderSteps(scene: Scene): Weighted {
   const { register, dice, database, personnel, compare, clerk, anyServer, now } = scene;
+  const anyDays = () => dice.pick([15, 15, 15, 2.5, -4, -30]);
   let orders = 0;
 
   const crediting = {
@@ -37,12 +38,13 @@ export function orderSteps(scene: Scene): Weighted {
     const [employee, type] = [anyoneActive(dice, register), typeWithBalance(dice, register)];
     const way = dice.percent(15) ? 'desk' : anyWay(dice);
     const account = register.account(employee, type);
-    const { date, orderNumber } = (dice.percent(30) && account.credits.at(-1)) || {
+    const { date, orderNumber, days } = (dice.percent(45) && account.credits.at(-1)) || {
+      days: anyDays(),
       date: `${anyYear(dice, register)}-${dice.pick(['01-01', '06-30', '07-01', '07-01', '12-31'])}`,
       orderNumber: `Order ${dice.below(3)}`,
     };
     const typed = dice.pick([orderNumber, orderNumber.toUpperCase().replace(' ', '')]);
-    const entry = { date, orderNumber: typed, days: dice.pick([15, 15, 15, 2.5, -4, -30]) };
+    const entry = { date, orderNumber: typed, days: dice.percent(70) ? days : anyDays() };
     scene.attempt = ['credit', employee.code, type, entry, way];
     const outcome = await crediting[way]({ employee, type, ...entry });
     assertAgrees('outcome', outcome, credit(account, entry, way));
