@@ -1,5 +1,6 @@
 import type { Office } from './support/office.js';
 import { expect, test } from './support/test.js';
+import { loseNextReply } from './support/writes.js';
 
 /** The office's clerk hands an officer's staff to a stand-in, Rajesh Verma. */
 async function handOver(office: Office, officer: string) {
@@ -68,4 +69,33 @@ test('after a handover he is told where they went, keeps his remarks, and reads 
   await expect(phone.button(/Approved by Kavita Negi/)).toHaveCount(2);
   await phone.page.getByRole('searchbox').fill('meera');
   await expect(phone.button(/Approved by Kavita Negi/)).toHaveText([/Meera Thakur/]);
+});
+
+test('an alert goes with its application, and the list says how a decision in doubt ended', async ({
+  office,
+  phone,
+}) => {
+  const { officer, employee } = await office.team();
+  await phone.signIn(officer);
+  await office.leave(employee, '2027-04-01');
+  await phone.tap(/^Pending approvals/, /Meera Thakur/, phone.radio('Approve'));
+  await phone.settled();
+  const { mend } = await loseNextReply(phone);
+  await phone.tap('Confirm');
+  await phone.sees('We could not confirm');
+  await phone.tap(phone.radio('Reject'));
+  await phone.field('Remarks').fill('Exams are on');
+  await phone.tap('Retry');
+  await phone.settled();
+  await phone.tap('Back');
+  await mend();
+  await phone.tap('Refresh');
+  await phone.sees('Meera Thakur, Earned Leave, 1 Apr 2027. Status now: Approved.');
+
+  const withdrawn = await office.tour(employee, '2027-05-03');
+  await phone.tap('Refresh');
+  await phone.sees('Meera Thakur applied for tour');
+  await office.withdraw(withdrawn);
+  await phone.tap('Refresh');
+  await phone.seesNo('Meera Thakur applied for tour');
 });

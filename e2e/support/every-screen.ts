@@ -77,7 +77,8 @@ export async function visitEveryScreen(phone: Phone, office: Office, stop: (name
   await visit('tour', /^Tour to Shimla/);
   await visit('approvals', 'Back', 'Back', /^Pending approvals/);
   await visit('review', /रमेश/, phone.radio('Reject'), 'Confirm');
-  await visit('who is away', 'Back', 'Who is away');
+  await visit('forward', 'Forward to Kavita Negi');
+  await visit('who is away', 'Close', 'Back', 'Who is away');
   await visit('day to look at', /^Date: /);
   await visit('staff away', phone.checkbox(/^16 Mar/));
   await visit('cancellations', 'Back', phone.radio('Cancelled'));
