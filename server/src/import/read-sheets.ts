@@ -137,6 +137,8 @@ async function readPlainSheets(file: FileInHand, intake: Intake, all: SheetAnswe
     };
     await withTop(sheet, async (top, rowsFrom) => {
       if (top.length === 0) return;
+      // These rows are held until every file has been read.
+      for (const row of top) file.expansion.count(row);
       inHand.reading = interpret(Object.assign(inHand, { top }), context);
       file.sheets.push(inHand);
       const header = inHand.reading.isWhole && nextHeader(inHand, context);

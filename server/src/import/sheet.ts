@@ -8,7 +8,7 @@ export interface Row extends Cells {
   fonts?: (string | undefined)[];
 }
 
-export const lengthOf = (row: Row): number => row.cells.reduce((sum, cell) => sum + cell.length, 0);
+export const lengthOf = (row: Row): number => row.cells.reduce((sum, cell) => sum + cell.length + 1, 0);
 
 export const longRow = (row: Row): Unreadable =>
   new Unreadable('long-row', { size: formatMegabytes(LIMITS.rowBytes) }).atRow(row.number);

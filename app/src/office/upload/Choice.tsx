@@ -40,5 +40,7 @@ const STYLE = {
   background: colour.card,
   color: colour.primary,
   fontFamily: typeScale.body.fontFamily,
-  fontSize: typeScale.body.fontSize,
+  fontSize: typeScale.small.fontSize,
+  whiteSpace: 'nowrap',
+  textOverflow: 'ellipsis',
 };

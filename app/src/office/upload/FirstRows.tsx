@@ -61,4 +61,4 @@ export function FirstRows({ sheet, readings, disabled, onChoose }: Props) {
   );
 }
 
-const CELL = { minWidth: 150, maxWidth: 260, padding: `4px ${space.tight}px`, textAlign: 'start' } as const;
+const CELL = { minWidth: 160, maxWidth: 260, padding: `4px ${space.tight}px`, textAlign: 'start' } as const;

@@ -10,7 +10,7 @@ export const upload = {
       'Each opens in Excel with its headings. Format the code columns as Text, so that leading zeros stay, and save it as a workbook.',
     faults_one: '{{n}} fault. Nothing was saved.',
     faults_other: '{{n}} faults. Nothing was saved.',
-    fix: 'Put these right in Excel, save, and choose the file again.',
+    fix: 'Do as each says. If you change the file, save it and choose it again.',
     more: 'And {{n}} more.',
     file: 'File',
     row: 'Row',
