@@ -22,18 +22,25 @@ const joinName = (row: Row, parts: number[]) =>
     .filter((part) => !/^(-*|N\.?\/?A\.?)$/.test(part))
     .join(' ');
 
+/** Gives a function for a row's cell in a column, or else the one value that the office gave for it. */
+function valueOf({ columns }: Header, name: string): (row: Row) => string {
+  const { index = -1, value } = columns.find(({ column }) => column.name === name) ?? {};
+  return (row) => value ?? cellOf(row, index);
+}
+
 /** Gives a function for whether someone has left, by a "Retired" column or by a remark. */
 function leaverTest(header: Header, { thisYear, today, marks, report }: SheetContext): (row: Row) => boolean {
-  const [retiredAt, activeAt] = [placeOf(header, retired.name), placeOf(header, 'active')];
+  const [retiredIn, activeIn] = [valueOf(header, retired.name), valueOf(header, 'active')];
   const lastDays = new Set(
     doubtsAbout(header, thisYear).flatMap(({ column, index }) => (column.name === 'left_on' ? [index] : [])),
   );
   return (row) => {
-    const hasRetired = retired.parse(cellOf(row, retiredAt), undefined, thisYear);
-    if (typeof hasRetired !== 'string') report(faultAt(header, row, retiredAt, hasRetired));
+    const hasRetired = retired.parse(retiredIn(row), undefined, thisYear);
+    if (typeof hasRetired !== 'string')
+      report(faultAt(header, row, placeOf(header, retired.name), hasRetired));
     if (hasRetired === 'true' || marks.setsApart(row)) return true;
     // A date of retirement is passed over only while that leaves nobody active who may have left.
-    for (const index of hasRetired || cellOf(row, activeAt) ? [] : lastDays) {
+    for (const index of hasRetired || activeIn(row) ? [] : lastDays) {
       const date = parseDay(cellOf(row, index), row.exact?.[index], thisYear);
       if (typeof date !== 'string' || date >= today) continue;
       report(
@@ -70,18 +77,9 @@ export function recordReader(header: Header, sheet: SheetContext): RecordReader 
     else if (value) supply(name, () => value);
   }
   if (table.id === 'employees') {
-    const [hasLeft, activeAt, active] = [
-      leaverTest(header, sheet),
-      placeOf(header, 'active'),
-      columns.active,
-    ];
-    const given = header.columns.find(({ column }) => column.name === 'active')?.value;
-    supply(
-      'active',
-      (row) => (hasLeft(row) ? 'no' : (given ?? cellOf(row, activeAt))),
-      active?.heading,
-      !active,
-    );
+    const [hasLeft, activeIn, { active }] = [leaverTest(header, sheet), valueOf(header, 'active'), columns];
+    // Where the sheet has no such column, nothing is said of those who have not left.
+    supply('active', (row) => (hasLeft(row) ? 'no' : activeIn(row)), active?.heading, !active);
   }
   const width = headings.length + supplied.length;
   if (table.byType) {
