@@ -18,7 +18,7 @@ import { readLog, readLoggedChanges } from './log.js';
 import { readOverview } from './people.js';
 import { peopleRoutes } from './people-routes.js';
 import { readToDo, readToDoList } from './to-do.js';
-import { readProgress, writeOnce } from './write.js';
+import { readProgress } from './write.js';
 
 function reads(api: Api, context: Context): void {
   api.get(

@@ -52,26 +52,27 @@ const applications = ({ clerk, inScope }: Asking, conditions: string[], ...value
   values,
 });
 
+/** SQL for those in scope with no balance of one type in a year. `type` is SQL for its code. */
+function lackingType(inScope: string, type: string, carriesForward: boolean, year: number): string {
+  const stated = `select employee_id from opening_balances where leave_type_code = ${type} and year <= ${year}`;
+  const credited = `select employee_id from counted_credits where leave_type_code = ${type} and date <= '${year}-12-31'`;
+  const notAmong = (holders: string) => `
+    select e.id, e.employee_code, ${type} as code from employees e
+    where e.active and ${inScope} and not exists (select from (${holders}) holder where employee_id = e.id)`;
+  if (!carriesForward)
+    return notAmong(`${stated} and year = ${year} union all ${credited} and date >= '${year}-01-01'`);
+  // A type that carries has years of credits, so they are looked up only for the few who have no opening.
+  return `(with unstated as materialized (${notAmong(stated)})
+    select * from unstated e where (${credited} and employee_id = e.id limit 1) is null)`;
+}
+
 /** Those who lack a balance of some type that they are offered. An opening of 0 is a balance. */
 async function withoutBalance({ context, inScope }: Asking): Promise<Listing> {
-  const year = yearAt(context.now());
-  const types = (await readPolicy(context.database)).types.filter(
-    (type) => type.offered && hasOwnBalance(type),
+  const { types: allTypes } = await readPolicy(context.database);
+  const types = allTypes.filter((type) => type.offered && hasOwnBalance(type));
+  const lacking = types.map(({ carriesForward }, index) =>
+    lackingType(inScope, `$${index + 1}::text`, carriesForward, yearAt(context.now())),
   );
-  const lacking = types.map(({ carriesForward }, index) => {
-    const type = `$${index + 1}::text`;
-    const stated = `select employee_id from opening_balances where leave_type_code = ${type} and year <= ${year}`;
-    const credited = `select employee_id from counted_credits where leave_type_code = ${type} and date <= '${year}-12-31'`;
-    const isNotAmong = (holders: string) =>
-      `not exists (select from (${holders}) holder where employee_id = e.id)`;
-    // A type that carries has years of credits, so they are looked up only for the few who have no opening.
-    const lacks = carriesForward
-      ? isNotAmong(stated)
-      : isNotAmong(`${stated} and year = ${year} union all ${credited} and date >= '${year}-01-01'`);
-    return `(with unstated as materialized (select e.id, e.employee_code from employees e where e.active and ${inScope} and ${lacks})
-      select *, ${type} as code from unstated e
-      where not ${carriesForward} or (${credited} and employee_id = e.id limit 1) is null)`;
-  });
   const nobody = 'select id, employee_code, null::text as code from employees where false';
   return {
     found: `select id, min(employee_code collate "C") as rank, array_agg(code) as codes

@@ -57,7 +57,8 @@ export interface Intake {
   /** Those stored, and those staged so far. */
   leaveTypes(): Promise<NamedType[]>;
   /** How much more text can be staged, and what to say when it is used up. */
-  room: { bytes: number; refusal: Unreadable };
+  capacity: { bytes: number; refusal: Unreadable };
+  room: Intake['capacity'];
 }
 
 export type Supply = (intake: Intake) => Promise<void>;

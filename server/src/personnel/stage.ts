@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { IMPORT_TABLES, type ImportTable, type Origin } from '@employee-records/core/import-messages';
 import { rowEncoder } from './encode.js';
 import { Unreadable } from './faults.js';
@@ -5,9 +6,12 @@ import { KINDS } from './kinds.js';
 import type { NamedType } from './leave-types/names.js';
 import { LIMITS } from './limits.js';
 import { note, ROWS_PER_PART, type Load, type StagedSheet } from './load.js';
-import { roomIn } from './room.js';
+import { capacityOf } from './capacity.js';
 import { RowNotes } from './row-notes.js';
 import type { GivenRows, Intake, Part, Supply } from './rows.js';
+
+/** Another clerk's form asks the database a hundred times, and each answer waits for one stretch of these rows. */
+const ROWS_AT_A_STRETCH = 50;
 
 function stagedColumns(table: ImportTable): string[] {
   const { columns, reshaped } = KINDS[table];
@@ -18,7 +22,7 @@ function stagedColumns(table: ImportTable): string[] {
   ];
 }
 
-function openPart(load: Load, room: Intake['room'], origin: Origin): Part {
+function openPart(load: Load, capacity: Intake['capacity'], origin: Origin): Part {
   const part = load.faults.register(origin);
 
   function giveUp({ fault }: Unreadable): void {
@@ -41,10 +45,12 @@ function openPart(load: Load, room: Intake['room'], origin: Origin): Part {
       try {
         for await (const batch of batches) {
           let text = '';
-          for (const row of batch) text += `${part * ROWS_PER_PART + row.number}\t${encode(row)}\n`;
-          staged.rows += batch.length;
-          room.bytes -= text.length;
-          if (room.bytes < 0) throw room.refusal;
+          for (const row of batch) {
+            text += `${part * ROWS_PER_PART + row.number}\t${encode(row)}\n`;
+            if (++staged.rows % ROWS_AT_A_STRETCH === 0) await setImmediate();
+          }
+          capacity.bytes -= text.length;
+          if (capacity.bytes < 0) throw capacity.refusal;
           if (text) yield text;
         }
       } catch (error) {
@@ -76,11 +82,12 @@ export async function stageRows(load: Load, supply: Supply): Promise<void> {
   const forEachTable = (statement: (table: ImportTable) => string) =>
     transaction.script(IMPORT_TABLES.map(statement).join(';'));
   await forEachTable((table) => `create temp table staged_${table} (${stagedColumns(table)}) on commit drop`);
-  const room = await roomIn(transaction);
+  const capacity = await capacityOf(transaction);
   await supply({
-    room,
+    capacity,
+    room: capacity,
     thisYear: load.options.thisYear,
-    open: (origin) => openPart(load, room, origin),
+    open: (origin) => openPart(load, capacity, origin),
     leaveTypes: () => transaction.query<NamedType>(stagedAndStoredTypes),
   });
   await forEachTable((table) => `analyze staged_${table}`);

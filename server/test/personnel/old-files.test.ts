@@ -105,6 +105,12 @@ describeOnPostgres('a file changes only what it says', (context) => {
     );
   });
 
+  test('a new code that is shorter than those stored is pointed out', async () => {
+    await run([EMPLOYEES, '004513,Uma,Clerk,Theog,Revenue']);
+    const { noteDetails } = await run([EMPLOYEES, '4512,Nisha,Clerk,Theog,Revenue']);
+    expect(noteDetails).toContainEqual(expect.objectContaining({ values: { codes: ['004513', '4512'] } }));
+  });
+
   test('a list that names the usual officer leaves a handover alone, even with overwrite', async () => {
     const { id } = await omkar.post('handovers', { fromId: ids.anil, toId: ids.sunita });
     expect(await run([OFFICER, 'meera,anil', 'ravi,kavita'], { overwrite: true })).toMatchObject({

@@ -19,6 +19,8 @@ interface Props<Reply> {
   title: string;
   /** What the fields hold at first. Each has the name of its column on the wire, as `employeeCode`. */
   blank: Typed;
+  /** Fields that the server would let be blank, since blank changes nothing. */
+  required?: string[];
   fields?(control: Control<Typed>): ReactNode;
   /** The request for what was typed, with `dryRun` for the preview and then `confirm` to save it. */
   call(typed: Typed, step: { dryRun: true } | { confirm?: string }): Call<Reply>;
@@ -40,7 +42,7 @@ function faultsIn(failure: Failure | undefined): [field: string, sentence: strin
 
 /** A form for personnel records: fill in, preview, confirm. The rules are the server's, as for a file. */
 export function RecordDialog<Reply extends { report: ImportReport }>(props: Props<Reply>) {
-  const { title, blank, fields, call, offers, outcome, onClose } = props;
+  const { title, blank, required = [], fields, call, offers, outcome, onClose } = props;
   const form = useForm<Typed>({ defaultValues: blank });
   const [previewing, saving] = [useSender<Reply>({ writes: false }), useSender<Reply>({ writes: true })];
   const [preview, setPreview] = useState<Reply>();
@@ -52,6 +54,9 @@ export function RecordDialog<Reply extends { report: ImportReport }>(props: Prop
   async function send() {
     const step = preview ? { confirm: preview.report.fingerprint ?? undefined } : { dryRun: true as const };
     form.clearErrors();
+    const empty = required.find((field) => !form.getValues(field).trim());
+    if (empty)
+      return form.setError(empty, { message: faultText({ code: 'required' }) }, { shouldFocus: true });
     const { data, error } = await sender.send(call(form.getValues(), step));
     const faults = faultsIn(error);
     for (const [field, message] of [...faults].reverse())

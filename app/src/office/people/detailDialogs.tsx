@@ -65,6 +65,7 @@ export function LeavingDialog({ file: { employee, staff }, id, onClose }: Dialog
     <RecordDialog
       title={t('leaving.title')}
       blank={{ leftOn: asTyped(employee.leftOn) }}
+      required={['leftOn']}
       fields={(control) => (
         <>
           <DateField control={control} name="leftOn" label={t('person.leftOn')} />

@@ -106,9 +106,14 @@ export async function reportUnknownEmployees(load: Load, table: string, column =
 
 /** Not a fault, because some departments do number their staff 1, 2, … 100. */
 export async function noteUnequalCodes(load: Load): Promise<void> {
+  const { byForm, clerk } = load.options;
+  if (byForm) return;
+  const stored = clerk?.scope
+    ? ''
+    : 'union all select employee_code from employees e where not exists (select from renumberings r where r.id = e.id)';
   const codes = await firstFewOf(
     load,
-    `select min(key) from known_employees
+    `select min(key) from (select key from known_employees ${stored}) code
      where key ~ '^[0-9]+$' and exists (select from known_employees where is_new and key ~ '^[0-9]+$')
      group by length(key)`,
   );

@@ -78,11 +78,15 @@ export async function checkReportingLines(load: Load): Promise<void> {
 
 const withNewOfficer = `${changedEmployees} where (${MOVES} or p.ends_loan) and p.reporting_officer_id <> p.id`;
 
+/** An application follows the line of whoever sent it on last: its forwarder, or else its applicant. */
+const sentOnBy = (id: string) =>
+  `(a.employee_id = ${id} and a.forwarded_by is null or a.forwarded_by = ${id})`;
+
 export const countMovableApplications = (load: Load): Promise<void> =>
   withIndexLookups(load, async () => {
     const [row] = await load.transaction.query<{ count: number }>(
       `select count(*) from (select p.* from ${withNewOfficer}) moved
-       join applications a on a.employee_id = moved.id and a.approver_id <> moved.reporting_officer_id
+       join applications a on ${sentOnBy('moved.id')} and a.approver_id <> moved.reporting_officer_id
        where ${isLive(load)}`,
     );
     load.report.movableApplications = row?.count ?? 0;
@@ -95,7 +99,7 @@ export const moveApplications = (load: Load): Promise<void> =>
     // something to move are given. A single one is given anyway, which waits for a submission that is under way.
     const people = await transaction.query<{ id: string }>(
       `select p.id from ${withNewOfficer} and (${Boolean(options.byForm)}
-         or exists (select from applications a where a.employee_id = p.id and ${isLive(load)}))`,
+         or exists (select from applications a where ${sentOnBy('p.id')} and ${isLive(load)}))`,
     );
     const { moved } = await reassignApplications(transaction, {
       employeeIds: people.map(({ id }) => id),
