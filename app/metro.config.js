@@ -10,11 +10,14 @@ const ALIASES = {
   '@react-native-vector-icons/material-design-icons': join(__dirname, 'src/components/PaperGlyph.tsx'),
 };
 
-/** Parts that a package only re-exports, and that nothing here calls. Metro would ship them all the same. */
+/** Parts that a package only re-exports or offers, and that nothing here calls. Metro would ship them all the same. */
 const UNUSED = [
   'zod/v4/locales/index.js',
   'zod/v4/core/compile.js',
   'zod/v4/core/serialize.js',
+  'zod/v4/core/json-schema-generator.js',
+  'zod/v4/core/json-schema-processors.js',
+  'zod/v4/core/to-json-schema.js',
   'zod/v4/classic/deserialize.js',
   'zod/v4/classic/from-json-schema.js',
   'jsonc-parser/lib/esm/impl/edit.js',
@@ -23,6 +26,8 @@ const UNUSED = [
   'react-i18next/dist/es/TransWithoutContext.js',
   'react-i18next/dist/es/IcuTrans.js',
   'react-i18next/dist/es/IcuTransWithoutContext.js',
+  'axios/lib/adapters/fetch.js',
+  'react-native-paper/lib/module/components/FAB/FABGroup.js',
   'react-native-progress/Bar.js',
   'react-native-progress/Pie.js',
   'react-native-progress/CircleSnail.js',

@@ -36,10 +36,13 @@ function checkSize(name, files, most) {
   if (bytes > most) fail(`${name} is too large.`);
 }
 
-/** esbuild would rewrite whatever the oldest browser cannot read. It also distrusts `?.`, which Chrome 80 has. */
+/** esbuild would rewrite whatever the oldest browser cannot read. It also distrusts these two, which Chrome 80 has. */
 function checkSyntax(file) {
   const rewritten = (target) =>
-    transformSync(readFileSync(file), { target, supported: { 'optional-chain': true } }).code;
+    transformSync(readFileSync(file), {
+      target,
+      supported: { 'optional-chain': true, 'regexp-unicode-property-escapes': true },
+    }).code;
   if (rewritten(OLDEST_BROWSER) !== rewritten('esnext'))
     fail(`${file} has syntax that ${OLDEST_BROWSER} cannot read.`);
 }

@@ -5,15 +5,24 @@ const subsetFont = require('subset-font');
 
 /** Every glyph that shaping can reach from these stays too: conjuncts, half forms and marks. */
 const KEPT = {
-  latin: [0x20, 0xff],
-  devanagari: [0x900, 0x97f],
+  ascii: [0x20, 0x7e],
+  latinSigns: [0xa0, 0xbf],
+  times: [0xd7, 0xd7],
+  devanagari: [0x901, 0x94d],
+  om: [0x950, 0x950],
+  nuktaLetters: [0x958, 0x95f],
+  dandasAndDigits: [0x964, 0x970],
   punctuationAndJoiners: [0x2000, 0x206f],
   rupee: [0x20b9, 0x20b9],
   minus: [0x2212, 0x2212],
   dottedCircle: [0x25cc, 0x25cc],
 };
 
-const RARE = { accentedLatin: [0x100, 0x17f], transliteration: [0x1e00, 0x1eff] };
+const RARE = {
+  accentedLatin: [0xc0, 0x17f],
+  otherDevanagari: [0x900, 0x97f],
+  transliteration: [0x1e00, 0x1eff],
+};
 
 const charactersIn = (ranges) =>
   Object.values(ranges)
