@@ -102,7 +102,7 @@ test("between polls, an officer's counts move with the list", async ({ office, p
 
   await office.withdraw(leave);
   await phone.tap(/^Meera Thakur T/);
-  await phone.sees('This application was withdrawn');
+  await phone.sees('The applicant has withdrawn this application.');
   await phone.tap('Back');
   await expect(phone.tab('Leave (0)')).toBeVisible();
   await expect(phone.button(/^Meera Thakur T/)).toHaveCount(0);

@@ -174,7 +174,7 @@ test('a decision that fails after Back is told, and marked on its row and on Hom
   await phone.tap('Confirm', 'Back');
   await expect(phone.button(/^Meera Thakur/)).toContainText('Sending your decision…');
   release('fails');
-  await expect(phone.page.getByRole('alert')).toContainText(`${DOUBT} that your decision was sent.`);
+  await expect(phone.page.getByRole('alert').first()).toContainText(`${DOUBT} that your decision was sent.`);
   await expect(phone.button(/^Meera Thakur/)).toContainText(DOUBT);
   await phone.tap('Back', 'View', 'Retry');
   await write.isDone();
@@ -186,7 +186,7 @@ test('word of a doubt is withdrawn when the doubt is given up', async ({ office,
   await phone.tap('Confirm', 'Back');
   await phone.sees('Sending your decision…');
   release('fails');
-  await expect(phone.page.getByRole('alert')).toContainText(DOUBT);
+  await expect(phone.page.getByRole('alert').first()).toContainText(DOUBT);
   await phone.tap(/^Meera Thakur/, 'Do not try again');
   await phone.seesNo(DOUBT);
 });

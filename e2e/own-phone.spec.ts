@@ -47,7 +47,7 @@ test("a shared computer's calls count as activity only while the person is there
   await phone.signIn('100001');
   const nextProfile = async () => (await phone.page.waitForRequest('**/me')).headers()['x-background'];
   const whileReading = nextProfile();
-  await phone.page.mouse.wheel(0, 10);
+  await phone.page.keyboard.press('ArrowDown');
   await phone.page.clock.fastForward(60_000);
   expect(await whileReading).toBeUndefined();
 

@@ -76,6 +76,17 @@ test('a damaged cache is dropped and fetched again, and the draft outlives it', 
   expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Grandmother is unwell');
 });
 
+test('an entry that could not be read is kept, and one failed read is not even noticed', async () => {
+  const vault = await openVault('clerk');
+  await vault.write('drafts/1', 'Apple harvest');
+  const failOnce = () => jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Disk busy'));
+  failOnce();
+  failOnce();
+  await expect(vault.read('drafts/1')).rejects.toThrow('Disk busy');
+  failOnce();
+  expect(await vault.read('drafts/1')).toEqual(['Apple harvest']);
+});
+
 test('expiry clears the cache and keeps the draft for its writer alone', async () => {
   launch();
   await startDraft('100001');

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
+import { Platform } from 'react-native';
 import { PrintButton } from '../src/components/PrintButton';
 import { html } from '../src/printing/html';
 import { print } from '../src/printing/print';
@@ -23,6 +24,16 @@ test('a phone is given an A4 page in which every value is text', async () => {
 test("closing the iPhone's print dialog is no failure", async () => {
   printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
   await expect(print(paper)).resolves.toBeUndefined();
+});
+
+test("Android's printing gives up on a page that never loads, while an iPhone's dialog may stay open", async () => {
+  jest.useFakeTimers();
+  printAsync.mockReturnValueOnce(new Promise(() => undefined));
+  const onFailure = jest.fn();
+  print(paper).catch(onFailure);
+  await jest.advanceTimersByTimeAsync(30_000);
+  jest.useRealTimers();
+  expect(onFailure).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('a phone that cannot print says so', async () => {

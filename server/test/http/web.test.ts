@@ -11,6 +11,7 @@ const bundle = `index-${'0a'.repeat(16)}.js`;
 mkdirSync(webRoot);
 writeFileSync(join(webRoot, 'index.html'), '<title>Employee Records</title>');
 writeFileSync(join(webRoot, bundle), 'start();'.repeat(500));
+writeFileSync(join(webRoot, 'worker.js'), 'keep();');
 writeFileSync(join(folder, 'outside.txt'), 'private');
 afterAll(() => rmSync(folder, { recursive: true }));
 
@@ -58,6 +59,12 @@ describe('the web build', () => {
     expect(Object.entries(runInNewContext(`${body}; appSettings`))).toEqual([
       ['departmentName', departmentName],
     ]);
+  });
+
+  it('lets the service worker answer for the bare address, and has each release check reach the server', async () => {
+    const worker = await get('/app/worker.js');
+    expect(worker.headers).toMatchObject({ 'service-worker-allowed': '/', 'cache-control': 'no-cache' });
+    expect((await get('/app/settings.js')).headers['cache-control']).toBe('no-cache');
   });
 
   it('insists on HTTPS behind a TLS proxy', async () => {

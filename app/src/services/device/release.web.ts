@@ -1,5 +1,5 @@
 // The service worker keeps one release's files. The next release's worker waits until this page lets it in.
-import { msSinceTouch } from './activity.web';
+import { msSinceTouch } from './activity';
 import type * as Native from './release';
 
 const LOOK_EVERY_MS = 500;

@@ -32,6 +32,13 @@ function firstArea(): Storage {
 let chosen: Storage | undefined;
 const area = () => (chosen ??= firstArea());
 
+// At once, so that a second reload straight after the first is still known for one.
+try {
+  area();
+} catch {
+  // Site data is blocked, which signing in will say.
+}
+
 const storeIn = (storage: () => Storage): Native.ListedStore => ({
   get: async (name) => storage().getItem(name),
   set: async (name, value) => storage().setItem(name, value),

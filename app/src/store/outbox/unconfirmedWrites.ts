@@ -2,11 +2,12 @@ import type { Application, Kind } from '@employee-records/core';
 import { mayHaveOtherTabs } from '../../services/device/storage';
 import type { Thunk } from '..';
 import { applicationsTopics, selectApplications } from '../applications';
+import { bookTopic, checkBook } from '../service-book';
 import { isCurrent } from '../topics';
 import type { OpenAttempt } from './attempt';
 import { conclude, lookUp, sendAttempt } from './sending';
 import { outbox } from './slice';
-import { isAction, type Write } from './write';
+import { slotOf, type Write } from './write';
 
 /** A write cut off longer ago than this waits for the person to choose Retry. */
 const RESUME_WITHIN_MS = 24 * 3_600_000;
@@ -34,6 +35,18 @@ const settleSubmission =
     dispatch(conclude(attempt, { kind: wasLatest ? 'done' : 'earlier', application }));
   };
 
+/** A report shows in the book under its key. */
+const settleReport =
+  (attempt: OpenAttempt, note: string): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (attempt.state === 'unconfirmed') await dispatch(checkBook);
+    const made = bookTopic
+      .select(getState())
+      .data?.value.queries.find(({ requestKey }) => requestKey === attempt.key);
+    if (made && getState().drafts.attempts[slotOf(attempt.write)] === attempt)
+      dispatch(conclude(attempt, { kind: made.note === note ? 'done' : 'earlier' }));
+  };
+
 /** Ends each unconfirmed write whose outcome can now be known, without ever carrying anything out. */
 export const settleUnconfirmed: Thunk<Promise<void>> = async (dispatch, getState) => {
   const attempts = () => getState().drafts.attempts;
@@ -42,7 +55,8 @@ export const settleUnconfirmed: Thunk<Promise<void>> = async (dispatch, getState
     if (attempt?.state !== 'unconfirmed' && attempt?.state !== 'refused') continue;
     const { write } = attempt;
     if (write.type === 'submit') dispatch(settleSubmission(attempt, write.kind));
-    else if (isAction(write)) {
+    else if (write.type === 'report') void dispatch(settleReport(attempt, write.body.note));
+    else {
       // Once the version has moved on, sending again can only fetch the first reply, or a refusal.
       const present = await dispatch(lookUp(write, write.id));
       const movedOn = present !== undefined && present?.version !== write.body.version;

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
-import { isIdle } from '../../services/device/activity';
+import { msSinceTouch } from '../../services/device/activity';
 import { prepareAlerts } from '../../services/device/alerts';
 import { watchReachability } from '../../services/device/reachability';
 import { isSharedDevice } from '../../services/device/storage';
 import { probeServer } from '../../services/http';
 import { useLanguage } from '../../strings/language';
+import type { Thunk } from '..';
 import { useAppDispatch, useInForeground, useOnline } from '../hooks';
+import { me } from '../session/me';
 import { profileTopic } from '../session/profile';
 import { synchronise } from '../source';
 import { freshen } from '../topics';
@@ -48,6 +50,12 @@ export function useReachability(): void {
   }, [online, inForeground, networksJoined]);
 }
 
+/** The server ends a shared computer's idle session and ignores polls, so someone who only reads or types must be told of. */
+const reportActivity: Thunk = (dispatch, getState) => {
+  const { fulfilledTimeStamp: toldAt = 0 } = me.select(undefined)(getState());
+  if (isSharedDevice() && Date.now() - msSinceTouch() > toldAt) void dispatch(freshen(profileTopic));
+};
+
 /** While someone is signed in: polls on opening, on coming back, and every minute. Never in the background. */
 export function useSync(): void {
   const dispatch = useAppDispatch();
@@ -63,8 +71,7 @@ export function useSync(): void {
     void dispatch(synchronise('everything'));
     const timer = setInterval(() => {
       void dispatch(synchronise('feed'));
-      // The server ends a shared computer's idle session, and does not take polling for activity.
-      if (isSharedDevice() && !isIdle()) void dispatch(freshen(profileTopic));
+      dispatch(reportActivity);
     }, POLL_MS);
     return () => clearInterval(timer);
   }, [dispatch, online, inForeground]);
