@@ -103,6 +103,8 @@ export function checkBalance(span: Span, balances: readonly Balance[], givenBack
   if (!shortfall) return null;
   const { year, half, tenths } = shortfall;
   const { chargeRate = 1 } = span;
+  const { available = 0, firstHalf } = balances.find((balance) => balance.year === year) ?? {};
+  const moreFromJuly = half === 1 && firstHalf && available > firstHalf.available;
   return {
     code: 'insufficient-balance',
     year,
@@ -111,7 +113,7 @@ export function checkBalance(span: Span, balances: readonly Balance[], givenBack
       available: Math.floor(tenths / (chargeRate * ONE_DAY)),
       inBalance: toDays(tenths),
     }),
-    ...(half === 1 && { untilJune: true }),
+    ...(moreFromJuly && { untilJune: true }),
   };
 }
 

@@ -8,7 +8,14 @@ const casual = { ...earned, allowsHalfDay: true, maxDaysPerApplication: 5 };
 function refusalOf(
   fromDate,
   toDate,
-  { halfDay = false, type = earned, days = { 2027: 25 }, held = [], hasOfficer = true }: any = {},
+  {
+    halfDay = false,
+    type = earned,
+    days = { 2027: 25 },
+    held = [],
+    credits = [],
+    hasOfficer = true,
+  }: any = {},
 ) {
   const openings = Object.entries(days).map(([year, opening]) => ({
     year: Number(year),
@@ -18,7 +25,7 @@ function refusalOf(
   }));
   const leave = {
     type,
-    balances: balancesFrom(type, { openings, credits: [], usage: [] }, 2027),
+    balances: balancesFrom(type, { openings, credits, usage: [] }, 2027),
     holidays: [],
   };
   const facts = { today: TODAY, hasOfficer, bookings: bookingsOf(held, { name: 'Meera' }), leave };
@@ -37,6 +44,13 @@ test('a negative or missing balance is reported as 0, for the earliest year that
     year: 2027,
   });
   expect(refusalOf('2027-12-30', '2028-01-02')).toMatchObject({ available: 0, year: 2028 });
+});
+
+test("a shortfall before July mentions July's credit only once there is one", () => {
+  const type = { ...earned, carriesForward: true, carryLimit: 300, credited: 'half-yearly' };
+  const inJune = (credits) => refusalOf('2027-06-01', '2027-06-30', { type, credits });
+  expect(inJune([])).not.toHaveProperty('untilJune');
+  expect(inJune([{ date: '2027-07-01', days: 15 }])).toMatchObject({ available: 25, untilJune: true });
 });
 
 test('30 days back passes, and 31 names the earliest date', () => {
