@@ -1,6 +1,6 @@
+import { scopeSql } from '../accounts/scope.js';
 import type { Scope } from '../reports/scope.js';
 import type { Clerk } from './clerks.js';
-import { scopeSql } from './scope.js';
 
 export const reportScope = ({ underId }: Clerk): Scope | undefined =>
   underId === null ? undefined : { select: scopeSql(underId), values: [] };

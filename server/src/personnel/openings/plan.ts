@@ -85,11 +85,13 @@ export async function planOpenings(load: Load): Promise<Plan> {
     previewed: '(select employee_code, leave_type_code, year, opening, stored, as_on from planned_openings)',
     changes: newPeoplesLines,
     touched: 'planned_openings',
+    // One statement states every figure, so an approval meanwhile comes before them all or after them all.
     apply: () =>
       load.transaction.script(`
         delete from opening_balances o using planned_openings p where p.opening is null and ${sameYear};
-        update opening_balances o set opening = p.opening, as_on = p.as_on from planned_openings p
-        where p.opening is not null and p.stored is not null and ${sameYear};
+        with restated as (
+          update opening_balances o set opening = p.opening, as_on = p.as_on from planned_openings p
+          where p.opening is not null and p.stored is not null and ${sameYear})
         insert into opening_balances (employee_id, leave_type_code, year, opening, as_on)
         select employee_id, leave_type_code, year, opening, as_on from planned_openings
         where stored is null order by employee_id`),
