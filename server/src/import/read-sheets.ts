@@ -193,9 +193,9 @@ export const fromSources =
     };
     const giveUpOn = ({ file }: Source, error: unknown) =>
       intake.open({ file, sheet: null }).giveUp(asUnreadable(error));
-    if (sources.reduce((sum, { bytes = 0 }) => sum + bytes, 0) > intake.room.bytes) {
+    if (sources.reduce((sum, { bytes = 0 }) => sum + bytes, 0) > intake.capacity.bytes) {
       const largest = sources.reduce((a, b) => ((b.bytes ?? 0) > (a.bytes ?? 0) ? b : a));
-      return giveUpOn(largest, intake.room.refusal);
+      return giveUpOn(largest, intake.capacity.refusal);
     }
     const files = sources.map((source): FileInHand => ({
       source,

@@ -29,6 +29,7 @@ describeOnPostgres('an import that asks', (context) => {
         'कर्मचारी कोड,अवकाश का प्रकार,दिनांक,दिनांक से,दिनांक तक,दिन,आदेश संख्या',
         '007,EL,02/01/2027,04/01/2027,08/01/2027,5,9/27',
       ],
+      [`${CREDITS},Start Date,End Date`, '007,EL,02/01/2027,5,9/27,04/01/2027,08/01/2027'],
       ['Code,Leave Type,From,To,Days', '007,EL,04/01/2027,08/01/2027,5'],
       [`Register of leave availed\n${CREDITS}`, '007,EL,02/01/2027,5,9/27'],
       ['वर्ष में उपभोग किया गया अवकाश\nकोड,वर्ष,CL,EL', '007,2027,3,10'],
@@ -84,6 +85,7 @@ describeOnPostgres('an import that asks', (context) => {
         '02/03/2027,Holi,GH',
         '03/03/2027,Other,RH',
       ],
+      ['No,Holiday,Date', '1,Holi,02/03/2027', 'Part II,Restricted,', '1,Other,03/03/2027'],
       ['No,Holiday,Date', '1,Holi,02/03/2027', 'No,Restricted Holiday,Date', '1,Other,03/03/2027'],
     ])('that are not closed days are left out and named: %s %s %s', async (...rows) => {
       const { notes } = await load(csv(...rows));
@@ -106,6 +108,7 @@ describeOnPostgres('an import that asks', (context) => {
     test.each([
       ['For women employees', 'Date,Holiday,Remarks', '03/03/2027,Other,For women employees'],
       ['B', 'Date,Holiday,Category', '03/03/2027,Other,B'],
+      ['0.5', 'Date,Holiday,Days', '03/03/2027,Other,0.5'],
       ['Other*', 'Date,Holiday', '03/03/2027,Other*'],
       ['Annexure II', 'No,Date,Holiday', 'Annexure II,,', '1,03/03/2027,Other'],
       ['Public and optional holidays', 'Public and optional holidays', 'Date,Holiday', '03/03/2027,Other'],
@@ -161,7 +164,7 @@ describeOnPostgres('an import that asks', (context) => {
       expect(await active()).toEqual(['502']);
     });
 
-    test.each(['Date of Retirement', 'Retired', 'सेवानिवृत्ति तिथि', 'DOR'])(
+    test.each(['Date of Retirement', 'Retired', 'सेवानिवृत्ति तिथि', 'DOR', 'End of service'])(
       'are asked about when %s has passed',
       async (heading) => {
         const files = staff(heading, '30/06/2019', '30/06/2040');
@@ -177,6 +180,16 @@ describeOnPostgres('an import that asks', (context) => {
       expect(await refuse(files)).toMatchObject([cause('--mark "Expired=left"')]);
       await load(files, { ...answering({ marks: { expired: 'left' } }), overwrite: true });
       expect(await active()).toEqual([]);
+    });
+
+    test.each([
+      ['Currently working', 'No', 'Yes'],
+      ['Ex-employee', 'Y', 'N'],
+      ['Year of retirement', '2015', '2040'],
+    ])('are not left active under %s', async (...cells) => {
+      expect(await refuse(staff(...(cells as [string, string, string])))).toMatchObject([
+        cause(`--column "${cells[0]}=`),
+      ]);
     });
 
     test('a date of joining, and of a retirement to come, are passed over and named', async () => {

@@ -1,5 +1,5 @@
 import { DETAIL, IGNORE, REMARK, type SheetAnswers } from '@employee-records/core/office';
-import { saysNothing, simplify } from '@employee-records/core/typed-values';
+import { parseDate, saysNothing, simplify } from '@employee-records/core/typed-values';
 import { cellOf, type Row } from '../sheet.js';
 import { headedBy, rankOf, readsAs, toHeading, type Heading } from './headings.js';
 import { personName, retired, type Column, type Table } from './tables.js';
@@ -55,7 +55,8 @@ export const holds = ({ column, index }: PlacedColumn, rows: Row[], thisYear: nu
     const cell = cellOf(row, index);
     if (saysNothing(cell)) return false;
     if (column.name === 'designation') return !PLACE_IN_A_LIST.test(cell);
-    const isValue = typeof column.parse(cell, row.exact?.[index], thisYear) === 'string';
+    const isValue =
+      typeof (column.isDate ? parseDate : column.parse)(cell, row.exact?.[index], thisYear) === 'string';
     return isValue || (column.isDate && MEANT_AS_DATE.test(cell));
   });
 

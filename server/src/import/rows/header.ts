@@ -38,7 +38,7 @@ export const withoutHeader = (rows: Row[]): Candidate => ({
   rowsBelow: rows,
 });
 
-const CODE_OR_DATE = /^[\w/-]*\d{3}|^\d\d?\W+\S+\W+\d\d|^\S+day$/i;
+const CODE_OR_DATE = /^[\w/-]*\d{3}|^(\d\d?\W+\S+|\S+ \d\d?)\W+\d\d|^\S+day$/i;
 
 /** A first record must not be lost by being taken for the header, even if the office maps its cells. */
 export const isRecord = ({ headings }: Candidate): boolean =>

@@ -17,7 +17,7 @@ export const OPEN = [
 /** The day may be a holiday for some people, or for some hours. */
 export const FOR_SOME =
   list(`only, except, not, non, half, after, till, local, sectional, bank, banks, women, ladies,
-  vacation, floating, flexi, flexible, discretionary, elective, voluntary, limited, partial, pm, p.m., noon,
+  vacation, floating, flexi, flexible, discretionary, elective, voluntary, limited, partial, pm, p.m., noon, A/N, F/N,
   स्वैच्छिक, आंशिक, अर्ध, अर्द्ध, अर्धावकाश, दोपहर, बजे, केवल, स्थानीय, बैंक, महिला, महिलाओं, आधा, आधे, बाद`);
 
 /** These say nothing either way. */

@@ -1,7 +1,14 @@
 import { basename } from 'node:path';
 import { message } from '@employee-records/core/import-messages';
 import type { MarkMeaning, ShownSheet } from '@employee-records/core/office';
-import { anyOf, hasOneOf, saysNothing, SERVING, simplify } from '@employee-records/core/typed-values';
+import {
+  anyOf,
+  hasOneOf,
+  isOneOf,
+  saysNothing,
+  SERVING,
+  simplify,
+} from '@employee-records/core/typed-values';
 import { abridge, firstFew, quoted } from '../../personnel/faults.js';
 import { LIMITS } from '../../personnel/limits.js';
 import type { Part } from '../../personnel/rows.js';
@@ -46,7 +53,7 @@ function ofHoliday(text: string, isRemark = false): Mark | undefined {
 function ofHolidayName(text: string): Mark | undefined {
   if (saysOpen(text)) return ofHoliday(text);
   const added = /(?:[([,]| [-–] ).*/s.exec(text)?.[0] ?? '';
-  if (saysForSome(added) || /[*#†]|\(R\)/.test(text)) return { text, meaning: null };
+  if (saysForSome(added) || /[*#†½]|\(R\)|^(0?\.5|1\/2|half)$/i.test(text)) return { text, meaning: null };
   return saysClosed(added) ? { text, meaning: 'closed' } : undefined;
 }
 
@@ -84,7 +91,7 @@ function staffRules(header: Header): MarkRules {
     return saysServing(text) ? { text, meaning: 'serving' } : undefined;
   }
   function inCell(cell: string): Mark | undefined {
-    const word = LEFT_WORD.exec(cell);
+    const word = LEFT_WORD.exec(cell) ?? /^(left|inactive)$/i.exec(cell);
     return word ? { text: word[0], meaning: null } : undefined;
   }
   return {
@@ -100,6 +107,7 @@ function staffRules(header: Header): MarkRules {
   };
 }
 
+const isKind = isOneOf([...CLOSED, ...OPEN]);
 const NAMES_A_KIND = /^[^(]*(holiday|अवकाश|छुट्टि|छुट्टी)/i;
 
 /** A row with no date that names a kind of holiday heads the rows below it, in whichever column it stands. */
@@ -110,7 +118,7 @@ export function isHolidayCaption(header: Header, row: Row): boolean {
   const date = cellOf(row, placeOf(header, 'date'));
   const remarks = remarkColumns(header).map(({ index }) => cellOf(row, index));
   const namesKind = (cell: string) =>
-    NAMES_A_KIND.test(cell) && !remarks.includes(cell) && ofHoliday(cell) !== undefined;
+    (NAMES_A_KIND.test(cell) || isKind(cell)) && !remarks.includes(cell) && ofHoliday(cell) !== undefined;
   return (/^(\d{4})?$/.test(date) || isKnownHeading(toHeading(date))) && cells.some(namesKind);
 }
 

@@ -1,5 +1,5 @@
 import { message } from '@employee-records/core/import-messages';
-import { parseDay, parseOpening, saysNothing } from '@employee-records/core/typed-values';
+import { lastDayOf, parseDate, parseOpening, saysNothing } from '@employee-records/core/typed-values';
 import { APPLICATION_NUMBER } from '../../personnel/book/columns.js';
 import { quoted } from '../../personnel/faults.js';
 import type { GivenRow, GivenRows } from '../../personnel/rows.js';
@@ -41,8 +41,8 @@ function leaverTest(header: Header, { thisYear, today, marks, report }: SheetCon
     if (hasRetired === 'true' || marks.setsApart(row)) return true;
     // A date of retirement is passed over only while that leaves nobody active who may have left.
     for (const index of hasRetired || activeIn(row) ? [] : lastDays) {
-      const date = parseDay(cellOf(row, index), row.exact?.[index], thisYear);
-      if (typeof date !== 'string' || date >= today) continue;
+      const date = parseDate(cellOf(row, index), row.exact?.[index], thisYear);
+      if (typeof date !== 'string' || date === '' || lastDayOf(date) >= today) continue;
       report(
         faultAt(
           header,

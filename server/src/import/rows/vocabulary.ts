@@ -167,13 +167,14 @@ export const NEAR_MISSES: Record<string, RegExp> = {
 };
 
 const ENDS_SERVICE =
-  /retir|retd|superann|reliev|leaving|left|exit|separat|resign|terminat|deceas|death|^do[rls]$|निवृ|मुक्त|त्यागपत्र|मृत/;
+  /retir|retd|superann|reliev|leaving|left|exit|separat|resign|terminat|deceas|death|endofserv|serviceend|lastday|^ex(emp|staff)|^do[rls]$|निवृ|मुक्त|त्यागपत्र|मृत/;
 
 /**
  * Simplified headings that may be a column, if their cells suit it. "Date of Joining" may be that of the present
  * office, and a date of retirement may be followed by an extension.
  */
 export const MAY_BE: Record<string, RegExp> = {
+  active: /(employ|job|current|present).*status|working$|serving$|inservice|onroll/,
   retired: ENDS_SERVICE,
   left_on: ENDS_SERVICE,
   joined_on: /join|appoint|^do[ja]$|नियुक्ति|कार्यग्रहण|कार्यभार/,
@@ -203,7 +204,10 @@ export const HOLIDAY_REMARKS = [
   ...pairs(', अवकाश का, छुट्टी का', 'प्रकार, श्रेणी, टिप्पणी, अभ्युक्ति, विशेष'),
 ];
 
-/** These three lists are looked for among the words of headings and titles. */
+/** These four lists are looked for among the words of headings and titles. */
+export const PERIOD = list(
+  'from, to, upto, till, start, end, period, duration, से, तक, अवधि, आरंभ, प्रारंभ, समाप्ति',
+);
 export const LEAVE = list('leave, leaves, अवकाश, छुट्टी, छुट्टियाँ');
 export const LEAVE_TAKEN =
   list(`availed, availment, taken, used, utilised, utilized, consumed, enjoyed, spent, debited, absence, absent,

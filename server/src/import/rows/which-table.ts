@@ -17,7 +17,7 @@ import {
 } from './columns.js';
 import { headedBy, isKnownHeading, isSerialHeading, readsAs, type Heading } from './headings.js';
 import { columnOf, employeeCode, STATED_OPENINGS, TABLES, type Table } from './tables.js';
-import { HOLIDAY_REMARKS, LEAVE, LEAVE_IN_HAND, LEAVE_TAKEN } from './vocabulary.js';
+import { HOLIDAY_REMARKS, LEAVE, LEAVE_IN_HAND, LEAVE_TAKEN, PERIOD } from './vocabulary.js';
 
 /** One row of headings, read as each table's. */
 export type Readings = Record<Table['id'] | 'byType', Header>;
@@ -74,7 +74,7 @@ const saysTaken = hasOneOf(LEAVE_TAKEN);
 const saysInHand = hasOneOf(LEAVE_IN_HAND);
 const speaksOfLeave = hasOneOf([...LEAVE, ...LEAVE_NAMES.flat()]);
 const namesLeave = isOneOf(LEAVE_NAMES.flat());
-const saysPeriod = hasOneOf(['from', 'to', 'upto', 'period', 'duration', 'से', 'तक', 'अवधि']);
+const saysPeriod = hasOneOf(PERIOD);
 
 export const titlesSayTaken = (titles: string[]): boolean =>
   titles.some((title) => saysTaken(title) && !saysInHand(title));
