@@ -68,7 +68,12 @@ function asFieldFault({ code, column }: ImportFault, { date }: Order, now: Date)
   return [field, { code: 'not-valid' }];
 }
 
-async function refusalOf({ transaction, now }: Desk, order: Order, report: ImportReport, first: ImportFault) {
+async function refusalOfOrder(
+  { transaction, now }: Desk,
+  order: Order,
+  report: ImportReport,
+  first: ImportFault,
+) {
   const ids = await refusedPeople(transaction, first.code);
   const people = await peopleWithIds(transaction, ids.slice(0, PEOPLE_NAMED));
   const refusedFor: RefusedFor = { people, peopleTotal: ids.length };
@@ -90,7 +95,7 @@ export async function credit(desk: Desk, request: CreditRequest): Promise<Credit
     logAs: { action: 'credit', orderNumber, details: { leaveTypeCode, date, days } },
   });
   const [fault] = report.faults;
-  if (fault) throw await refusalOf(desk, order, report, fault);
+  if (fault) throw await refusalOfOrder(desk, order, report, fault);
 
   const { leavesOutClerk, ...outcome } = await readOutcome(transaction, order);
   return {

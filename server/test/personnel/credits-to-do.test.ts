@@ -126,6 +126,34 @@ describeOnBoth('a setting that is not said', (context) => {
     expect([await available('meera', 2028), await available('meera', 2029)]).toEqual([300, 240]);
   });
 
+  test('an old file neither undoes what the desk has since changed in a type, nor is stopped by it', async () => {
+    await setType('carries_forward = null, carry_limit = null');
+    const file = (days: number) => [
+      [
+        `${TYPES},carries_forward,carry_limit,max_days_per_application`,
+        'HPL,Half Pay Leave,no,no,,',
+        `EL,Earned Leave,no,,,${days}`,
+      ],
+    ];
+    for (const carryLimit of [240, 300])
+      await omkar.call('PATCH', 'leave-types/EL', { carriesForward: true, carryLimit });
+    const earned = async () => (await omkar.get('leave-types')).items[1];
+    expect(await importing(file(120))).toMatchObject({
+      changed: 1,
+      noteDetails: [{ code: 'desk-setting-kept' }],
+    });
+    expect(await earned()).toMatchObject({
+      carriesForward: true,
+      carryLimit: 300,
+      maxDaysPerApplication: 120,
+    });
+    await importing(file(180), { overwrite: true });
+    expect(await earned()).toMatchObject({ carriesForward: false, carryLimit: null });
+    const limited = [[`${TYPES},carries_forward,carry_limit`, 'EL,Earned Leave,no,yes,240']];
+    await office.sql('delete from opening_balances');
+    expect(await importing(limited)).toMatchObject({ changed: 1, noteDetails: [] });
+  });
+
   test('a leave type is added, edited and retired by form, under the rules of its file', async () => {
     const commuted = {
       code: 'com',

@@ -32,6 +32,8 @@ export const leaveTypes = {
     'said-for-every-year': 'This setting of {{type}} applies to every year, past ones too.',
     'changed-for-every-year':
       "The changed setting of {{type}} applies to every year, past ones too. That is right for correcting a mistake. To change the rule only from now on, first state each person's brought-forward figure as on 1 January. [[broughtForward]]",
+    'desk-setting-kept':
+      'The desk has since changed a setting that is given for these types, so it was left as it is: {{types}}. To put it back: [[overwrite]]',
     'type-retired': 'Nobody can apply for {{type}} any more. Leave already applied for stays as it is.',
     'types-read': 'Leave types were read as follows: {{types}}.',
   },

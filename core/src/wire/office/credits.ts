@@ -116,7 +116,8 @@ export const refusedFor = z.object({ people: z.array(person), peopleTotal: count
 const revision = { ...orderKey, reason: optionalText(LIMITS.longText), dryRun: flag };
 
 /** A preview needs none. */
-const hasReason = ({ reason, dryRun }: { reason: string | null; dryRun: boolean }) => dryRun || reason !== null;
+const hasReason = ({ reason, dryRun }: { reason: string | null; dryRun: boolean }) =>
+  dryRun || reason !== null;
 const reasonRequired = faulting({ code: 'required' }, 'reason');
 
 export const withdrawRequest = z

@@ -4,6 +4,8 @@ import { REMOVE, simplify } from '@employee-records/core/typed-values';
 import { typeColumns } from '../../leave-account/policy.js';
 import { firstFew, quoted } from '../faults.js';
 import { LIMITS } from '../limits.js';
+import { keepDeskEdits } from './desk-edits.js';
+import { NAMES, SETTINGS, shown } from './settings.js';
 import { codesByName, type NamedType } from './names.js';
 import {
   createTempTable,
@@ -18,25 +20,6 @@ import {
 } from '../load.js';
 import { mergeByKey } from '../merge.js';
 import { changedFields } from '../preview.js';
-
-/** Each setting's type, and what a new leave type has when its file lacks the column. */
-const SETTINGS = {
-  name: ['text', 'null'],
-  name_hi: ['text', 'null'],
-  allows_half_day: ['boolean', 'false'],
-  max_days_per_application: ['integer', 'null'],
-  carries_forward: ['boolean', 'null'],
-  carry_limit: ['numeric', 'null'],
-  credited: ['text', 'null'],
-  credit_days: ['numeric', 'null'],
-  counts_holidays: ['boolean', 'true'],
-  needs_balance: ['boolean', 'true'],
-  charged_to: ['text', 'null'],
-  charge_rate: ['integer', '1'],
-  enters_book: ['boolean', 'null'],
-  offered: ['boolean', 'true'],
-};
-const NAMES = Object.keys(SETTINGS);
 
 /** An absent column keeps what is stored, so a file from before a setting existed does not reset it. */
 const rowsAsTypes = `
@@ -178,9 +161,6 @@ async function noteSettings(load: Load): Promise<void> {
     note(load, message(wasSaid ? 'changed-for-every-year' : 'said-for-every-year', { type }));
 }
 
-const shown = (row: string, name: string) =>
-  ['carry_limit', 'credit_days'].includes(name) ? `trim_scale(${row}.${name})` : `${row}.${name}`;
-
 /** A new type is compared with the defaults, so that its line has only what was chosen. */
 const previewLines = `
   select p.place, case when p.is_new then 'added' else 'changed' end, null::uuid, null::text, p.name, p.code,
@@ -231,6 +211,7 @@ export async function planLeaveTypes(load: Load): Promise<Plan> {
     await load.transaction.script(`
       update known_leave_types t set charged_to = nullif(other.code, t.code)
       from known_leave_types other where upper(other.code) = upper(t.charged_to)`);
+    if (!mayOverwrite(load)) await keepDeskEdits(load);
   }
   await createTempTable(
     load,
