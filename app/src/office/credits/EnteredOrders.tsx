@@ -16,9 +16,10 @@ import { peopleText } from './wording';
 
 function reachText({ people, withdrawn }: EnteredOrder): string {
   if (people === 0) return t('orders.withdrawn');
-  return withdrawn === 0
-    ? peopleText(people)
-    : t('orders.partly', { people: peopleText(people), ...counted(withdrawn) });
+  return t(withdrawn === 0 ? 'orders.given' : 'orders.partly', {
+    people: peopleText(people),
+    ...counted(withdrawn),
+  });
 }
 
 interface Props {

@@ -25,13 +25,14 @@ import {
 import { BroughtForwardFiles } from './BroughtForwardFiles';
 import { addLeaveType, changeLeaveType, getLeaveTypes } from './calls';
 import { useMayChangeTypes } from './NotSaidNotice';
-import { Questions } from './Questions';
+import { Questions, useOtherTypes } from './Questions';
 
 function TypeDialog({ type, onClose }: { type?: LeaveTypeSettings; onClose(): void }) {
+  const otherType = useOtherTypes(type)[0]?.value ?? '';
   return (
     <RecordDialog
       title={type ? leaveTypeText(type) : t('leaveTypes.add')}
-      blank={type ? answersOf(type) : NEW_TYPE}
+      blank={{ ...(type ? answersOf(type) : NEW_TYPE), otherType: type?.chargedTo ?? otherType }}
       fields={(control) => (
         <>
           {!type && (
@@ -63,7 +64,10 @@ function TypeCard({ type }: { type: LeaveTypeSettings }) {
   const typeName = useLeaveTypeName();
   const [editing, setEditing] = useState(false);
   const [offering, setOffering] = useState<boolean>();
-  const answers = answersOf(type);
+  const answers = answersOf({
+    ...type,
+    entersBook: type.entersBook ?? (!type.allowsHalfDay && type.countsHolidays),
+  });
   function answerTo(question: Question): string {
     const answer = answers[question] ?? '';
     if (isChoice(question)) return t(`leaveTypes.answer.${answer as (typeof CHOICES)[Choice][number]}`);

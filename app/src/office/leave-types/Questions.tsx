@@ -26,6 +26,12 @@ function ChoiceField({ control, name, options }: ChoiceProps) {
   );
 }
 
+/** The balances that a type could be taken from. */
+export const useOtherTypes = (type?: LeaveType) =>
+  (useOverview().data?.leaveTypes ?? [])
+    .filter((other) => hasOwnBalance(other) && other.code !== type?.code)
+    .map((other) => ({ value: other.code, label: leaveTypeText(other) }));
+
 interface Props {
   control: Control<Typed>;
   /** Absent for a new one. */
@@ -35,13 +41,12 @@ interface Props {
 
 export function Questions({ control, type, questions }: Props) {
   const answers = useWatch({ control }) as Typed;
-  const otherTypes = (useOverview().data?.leaveTypes ?? [])
-    .filter((other) => hasOwnBalance(other) && other.code !== type?.code)
-    .map((other) => ({ value: other.code, label: leaveTypeText(other) }));
+  const otherTypes = useOtherTypes(type);
   // Whether a type carries can be corrected, but not left unsaid again.
   const optionsOf = (name: Choice) =>
     CHOICES[name]
       .filter((value) => !(name === 'carriesForward' && value === 'unsaid' && type?.carryingSaid))
+      .filter((value) => value !== 'other' || otherTypes.length > 0)
       .map((value) => ({ value, label: t(`leaveTypes.answer.${value}`) }));
 
   return questions(answers).map((name) =>

@@ -39,9 +39,19 @@ export function answersOf(type: LeaveType & Partial<LeaveTypeSettings>): Typed {
 }
 
 export const NEW_TYPE: Typed = {
-  ...{ code: '', name: '', nameHi: '', source: 'own', otherType: '', chargeRate: '1' },
-  ...{ carriesForward: 'unsaid', carryLimit: '', credited: 'unsaid', creditDays: '' },
-  ...{ allowsHalfDay: 'no', maxDaysPerApplication: '', countsHolidays: 'yes', entersBook: 'usual' },
+  code: '',
+  name: '',
+  nameHi: '',
+  source: 'own',
+  carriesForward: 'unsaid',
+  carryLimit: '',
+  credited: 'unsaid',
+  creditDays: '',
+  chargeRate: '1',
+  allowsHalfDay: 'no',
+  maxDaysPerApplication: '',
+  countsHolidays: 'yes',
+  entersBook: 'usual',
 };
 
 /** Those that say how a balance of its own is kept. */
@@ -81,7 +91,11 @@ export function settingsOf(answers: Typed): Change {
   const { source, otherType, chargeRate, entersBook } = answers;
   const { name, nameHi, allowsHalfDay, maxDaysPerApplication, countsHolidays } = answers;
   return {
-    ...{ name, nameHi, allowsHalfDay, maxDaysPerApplication, countsHolidays },
+    name,
+    nameHi,
+    allowsHalfDay,
+    maxDaysPerApplication,
+    countsHolidays,
     ...balanceSettings(source === 'own' ? answers : NO_BALANCE),
     needsBalance: source !== 'none',
     chargedTo: source === 'other' ? otherType : null,

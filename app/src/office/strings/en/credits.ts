@@ -73,6 +73,7 @@ export const credits = {
     reach: 'Given to',
     withdraw: 'Withdraw',
     withdrawn: 'Withdrawn',
+    given: '{{people}}',
     partly: '{{people}}; withdrawn from {{n}}',
   },
   withdrawal: {

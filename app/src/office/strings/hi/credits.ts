@@ -76,7 +76,8 @@ export const credits: Translation<typeof english> = {
     reach: 'किन्हें मिला',
     withdraw: 'वापस लें',
     withdrawn: 'वापस लिया गया',
-    partly: '{{people}}; {{n}} से वापस लिया गया',
+    given: '{{people}} को',
+    partly: '{{people}} को; {{n}} से वापस लिया गया',
   },
   withdrawal: {
     title: 'आदेश {{order}} वापस लें ({{type}}, {{date}})',
