@@ -98,6 +98,8 @@ test('a search in Latin or Devanagari leads to its entry', async ({ phone }) => 
     await phone.tap('Back');
     await expect(box).toHaveValue(typed);
   }
+  await box.fill('Sundernagar 2020');
+  await phone.reads('match the date. Transferred to Shimla');
   await box.fill('(.*');
   await phone.sees('Nothing matches “(.*”');
 });

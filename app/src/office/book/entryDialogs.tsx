@@ -96,6 +96,7 @@ export function CorrectDialog(about: About & { entry: BookEntry }) {
       fields={(control) => (
         <>
           <ReportedMistake control={control} query={query} />
+          <ReasonFields control={control} />
           <Select
             control={control}
             name="section"
@@ -105,7 +106,6 @@ export function CorrectDialog(about: About & { entry: BookEntry }) {
           />
           <EntryFields control={control} entry={entry} />
           {entry.details.length > 0 && <Text variant="small">{t('keeping.emptyRemoves')}</Text>}
-          <ReasonFields control={control} />
         </>
       )}
       call={(typed, step) =>

@@ -18,10 +18,12 @@ interface CardProps {
   singledOut?: string;
   /** Beside the title. */
   corner?: ReactNode;
+  /** Under the title, where it is seen however long the entry is. */
+  status?: ReactNode;
   children?: ReactNode;
 }
 
-export function EntryCard({ entry, singledOut, corner, children }: CardProps) {
+export function EntryCard({ entry, singledOut, corner, status, children }: CardProps) {
   const { icon, layout: look } = SECTION_LOOK[entry.section];
   const dates = datesOf(entry);
   const facts = entry.details.map(factOf);
@@ -50,6 +52,7 @@ export function EntryCard({ entry, singledOut, corner, children }: CardProps) {
         </View>
         {corner}
       </View>
+      {status}
       {facts.length > 0 && <Facts facts={facts} />}
       {children}
     </Card>

@@ -8,7 +8,7 @@ import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import type { EntryText, PastEntry } from '../../store/service-book';
 import { dayText } from '../../strings/format';
-import { colour } from '../../theme';
+import { colour, space } from '../../theme';
 import { Differences } from './Differences';
 import { datesOf, factOf } from './entryText';
 import { Link } from './Link';
@@ -44,7 +44,12 @@ function History({ label, title, changes, present, action }: Props) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Link icon={{ path: mdiHistory }} label={label} onPress={() => setOpen(true)} />
+      <Link
+        icon={{ path: mdiHistory }}
+        label={label}
+        onPress={() => setOpen(true)}
+        style={{ paddingRight: space.gap }}
+      />
       {open && (
         <Dialog title={title} dismiss={{ label: t('common.close'), onPress: () => setOpen(false) }}>
           {changes.map((past, index) => {

@@ -40,15 +40,14 @@ export const OwnEntry = memo(function OwnEntry({
       onPress={() => onReport(entry)}
     />
   );
+  const status = (unseen || reported || changes) && (
+    <View style={layout.spread}>
+      {unseen && <Chip tone="pending" text={t(changes ? 'book.marks.corrected' : 'book.marks.added')} />}
+      {reported && <Chip tone="plain" text={t('book.marks.reported')} />}
+      {changes && <Corrections entry={entry} changes={changes} />}
+    </View>
+  );
   return (
-    <EntryRow {...row} singledOut={found ? t('book.foundEntry') : undefined} corner={flag}>
-      {(unseen || reported || changes) && (
-        <View style={layout.spread}>
-          {unseen && <Chip tone="pending" text={t(changes ? 'book.marks.corrected' : 'book.marks.added')} />}
-          {reported && <Chip tone="plain" text={t('book.marks.reported')} />}
-          {changes && <Corrections entry={entry} changes={changes} />}
-        </View>
-      )}
-    </EntryRow>
+    <EntryRow {...row} singledOut={found ? t('book.foundEntry') : undefined} corner={flag} status={status} />
   );
 });

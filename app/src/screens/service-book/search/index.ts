@@ -111,7 +111,11 @@ export function search(index: readonly IndexedEntry[], terms: readonly Term[]) {
   const found = terms.length > 0 ? fitting(index, terms) : [];
   const dates = terms.filter(({ period }) => period);
   const dateOnly = found.length === 0 && dates.length > 0 && dates.length < terms.length;
-  return { found: dateOnly ? fitting(index, dates) : found, dateOnly };
+  if (!dateOnly) return { found, dateOnly };
+  // Words that fit nothing on a date are mostly a place, so the posting of that time comes first.
+  const postingFirst = (a: IndexedEntry, b: IndexedEntry) =>
+    Number(b.standing === 'place') - Number(a.standing === 'place');
+  return { found: fitting(index, dates).sort(postingFirst), dateOnly };
 }
 
 /** The details that explain why an entry was found, the best first. A date is answered with the office or the pay. */
