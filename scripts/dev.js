@@ -22,9 +22,17 @@ const routeOf = ({ url }) => ({
   target: forMetro.test(url) ? `http://localhost:${metroPort}` : `http://127.0.0.1:${serverPort}`,
 });
 
+/** A service worker that `npm start` left at this address would go on showing that build. This one keeps nothing. */
+const retireWorker = (response) =>
+  response
+    .writeHead(200, { 'content-type': 'text/javascript', 'service-worker-allowed': '/' })
+    .end('self.skipWaiting();');
+
 const proxy = createProxyServer();
 const front = createServer((request, response) =>
-  proxy.web(request, response, routeOf(request)).catch(() => response.destroy()),
+  request.url === '/app/worker.js'
+    ? retireWorker(response)
+    : proxy.web(request, response, routeOf(request)).catch(() => response.destroy()),
 ).on('upgrade', (request, socket) =>
   proxy.ws(request, socket, routeOf(request)).catch(() => socket.destroy()),
 );
