@@ -57,8 +57,6 @@ function checkWithin({ fromDate, toDate }: DateRange, allowed: DateRange): Refus
   return null;
 }
 
-export const checkDates = (dates: DateRange, today: IsoDate) => checkWithin(dates, allowedDates(today));
-
 type Check = (span: Span, facts: SubmissionFacts) => Refusal | null;
 
 const noSuchType = invalid('leaveTypeCode', { code: 'unknown-leave-type' });
@@ -67,7 +65,7 @@ const typeExists: Check = (_, { leave }) => (leave?.type === null ? noSuchType :
 
 const typeOffered: Check = (_, { leave }) => (leave && !leave.type?.offered ? noSuchType : null);
 
-const datesAllowed: Check = (span, { today }) => checkDates(span, today);
+const datesAllowed: Check = (span, { today }) => checkWithin(span, allowedDates(today));
 
 const datesOfAnyAge: Check = (span, { today }) =>
   checkWithin(span, { fromDate: span.fromDate, toDate: allowedDates(today).toDate }) ??

@@ -23,7 +23,7 @@ import { Text } from '../../components/Text';
 import { useApplications } from '../../store/applications';
 import { useBalances } from '../../store/balances';
 import { useAttempt, useOnWritten } from '../../store/outbox/hooks';
-import { isUnsettled } from '../../store/outbox/slice';
+import { isUnsettled } from '../../store/outbox/attempt';
 import { cancelledText, takesOwnBalance } from '../../strings/days';
 import { colour, space } from '../../theme';
 import { FORM_ROUTE, type ScreenProps, useStack } from '../routes';

@@ -6,7 +6,7 @@ import { useHeldApplications } from '../../store/applications';
 import { useDraft } from '../../store/drafts';
 import { useAppSelector, useToday } from '../../store/hooks';
 import { useAttempt } from '../../store/outbox/hooks';
-import { isUnsettled } from '../../store/outbox/slice';
+import { isUnsettled } from '../../store/outbox/attempt';
 import { applicationTitle, momentText, rangeText } from '../../strings/format';
 import { KindIcon } from '../applications/KindIcon';
 import { FORM_ROUTE, useStack } from '../routes';
