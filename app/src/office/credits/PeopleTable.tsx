@@ -49,8 +49,8 @@ export function PeopleTable({ listed, query, onQuery, why, action }: Props) {
   const isWhole = total === items.length && query.q === undefined;
   useEffect(() => {
     if (!isWhole && q !== (query.q ?? '')) onQuery({ q: q || undefined, cursor: undefined });
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- Only a new search asks again.
-  }, [q]);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- A search typed during another request is asked after it.
+  }, [q, listed]);
 
   const rows = isWhole ? items.filter((item) => nameOf(item).toLowerCase().includes(q.toLowerCase())) : items;
   const columns: Column<CreditItem>[] = [

@@ -58,7 +58,7 @@ export const leaveTypes = {
   remedies: {
     sayCarrying: 'A clerk for the whole department answers that under Leave types.',
     sayCredited: 'A clerk for the whole department answers that under Leave types.',
-    broughtForward: 'Download those figures below, and upload them before you confirm this.',
+    broughtForward: 'Download those figures from this preview, and upload them before you confirm it.',
   },
   commandLineRemedies: {
     sayCarrying: 'Import the leave types with yes or no under carries_forward.',
