@@ -45,6 +45,7 @@ test('at the ceiling, she reads why 315 stayed 315, and prints the account that 
   await desk.tap(/^Office desk/);
   await desk.openPerson(employee);
   await desk.tap('See and print');
+  await expect(desk.page.getByText('Lapsed: above the limit of 300')).toBeInViewport();
   await desk.reads('30 Jun 2027 Lapsed: above the limit of 300 10 300');
   expect((await printed(desk.page, () => desk.tap('Print leave account'))).text).toBe(paper.text);
 });

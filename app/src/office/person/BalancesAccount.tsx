@@ -40,6 +40,9 @@ const columns = (): Column<AccountLine>[] => [
   ],
 ];
 
+/** The account opens below the balances, which may be the last thing in view. */
+const scrollTo = (start: HTMLElement | null) => start?.scrollIntoView();
+
 interface Props {
   employeeId: string;
   type: LeaveType;
@@ -55,6 +58,7 @@ export function LeaveAccount({ employeeId, type, onClose }: Props) {
   const pending = pendingLines(account).map((leave) => `${leave.reference}, ${leave.title}: ${leave.days}`);
   return (
     <>
+      <div key={type.code} ref={scrollTo} />
       <Text variant="strong" level={3}>
         {title}
       </Text>
