@@ -32,14 +32,24 @@ const charactersIn = (ranges) =>
 
 /** What shaping uses by itself. Small capitals, old-style figures and other options go. */
 const FEATURES = {
-  anyScript: ['kern', 'liga'],
+  anyScript: ['liga'],
   devanagari: 'nukt akhn rphf rkrf blwf half vatu cjct pres abvs blws psts haln abvm blwm'.split(' '),
 };
 
-/** A phone holds the first. A browser downloads the second, and draws the rare letters in its own fonts. */
+const shaping = Object.values(FEATURES).flat();
+
+/**
+ * A phone holds the first. A browser downloads the second, which leaves the rare letters to its own fonts and
+ * does without kerning, a tenth of the file.
+ */
 const COPIES = [
-  { extension: '.ttf', targetFormat: 'sfnt', characters: charactersIn({ ...KEPT, ...RARE }) },
-  { extension: '.woff2', targetFormat: 'woff2', characters: charactersIn(KEPT) },
+  {
+    extension: '.ttf',
+    targetFormat: 'sfnt',
+    keepFeatures: [...shaping, 'kern'],
+    characters: charactersIn({ ...KEPT, ...RARE }),
+  },
+  { extension: '.woff2', targetFormat: 'woff2', keepFeatures: shaping, characters: charactersIn(KEPT) },
 ];
 
 /** The licence and its address, which the Open Font License asks every copy to carry. */
@@ -47,7 +57,6 @@ const LICENCE_NAMES = [13, 14];
 
 const options = {
   noHinting: true,
-  keepFeatures: Object.values(FEATURES).flat(),
   preserveNameIds: LICENCE_NAMES,
 };
 
@@ -56,10 +65,10 @@ const changedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?
 async function write(folder, fonts) {
   mkdirSync(folder, { recursive: true });
   for (const font of fonts) {
-    for (const { extension, targetFormat, characters } of COPIES) {
+    for (const { extension, characters, ...copy } of COPIES) {
       const target = join(folder, basename(font, '.ttf') + extension);
       if (changedAt(target) > Math.max(changedAt(font), changedAt(__filename))) continue;
-      const subset = await subsetFont(readFileSync(font), characters, { ...options, targetFormat });
+      const subset = await subsetFont(readFileSync(font), characters, { ...options, ...copy });
       // Another bundler may be reading it.
       writeFileSync(`${target}.${process.pid}`, subset);
       renameSync(`${target}.${process.pid}`, target);

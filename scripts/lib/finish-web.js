@@ -43,12 +43,11 @@ function addBoot(folder) {
   writeFileSync(page, readFileSync(page, 'utf8').replace(tag, loader));
 }
 
-/** What the app needs with no network. The office desk is not among it, as it is of no use then. */
+/** What the app needs with no network: what the page names, and the fonts. The office desk is of no use then. */
 export function offlineFilesIn(folder) {
   const page = join(folder, 'index.html');
   const html = readFileSync(page, 'utf8');
-  const isNeeded = (file) =>
-    html.includes(`"${addressOf(folder, file)}"`) || addressOf(folder, file).startsWith('/app/assets/');
+  const isNeeded = (file) => html.includes(`"${addressOf(folder, file)}"`) || file.endsWith('.woff2');
   return [page, ...filesIn(folder).filter(isNeeded)];
 }
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Checkbox as PaperCheckbox } from 'react-native-paper';
-import { colour, radius } from '../../theme';
+import { colour, radius, space } from '../../theme';
 import { layout } from '../layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -31,5 +31,11 @@ export function Checkbox({ label, checked, onChange, disabled }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, borderRadius: radius.control },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingRight: space.tight,
+    borderRadius: radius.control,
+  },
 });
