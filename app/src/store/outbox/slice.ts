@@ -5,8 +5,6 @@ import { drafts, without } from '../drafts/slice';
 import type { Attempt, Attempts, OpenAttempt } from './attempt';
 import { slotOf, type Write } from './write';
 
-export { isUnsettled } from './attempt';
-
 /** An `application` is as it now stands, or `null` once it is gone. */
 export type Outcome =
   /** What is on the screen went through. The application is absent if its present state could not be had. */
