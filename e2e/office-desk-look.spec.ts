@@ -76,12 +76,16 @@ test('every page of the desk passes axe and clips no word, wide, narrow and in l
   });
   await desk.tap('Preview');
   await inspect('Credit preview');
+
+  await desk.goTo('People');
+  await desk.tap('Add person');
+  await inspect('Add person');
   await desk.tap('Close');
 
   await desk.goTo('Upload');
   const Balances = [
-    ['employee_code', 'leave_type', 'year', 'opening'],
-    [employee, 'EL', 2027, 10],
+    ['employee_code', 'leave_type', 'year', 'opening', 'as_on'],
+    [employee, 'EL', 2027, 10, '2027-01-01'],
   ];
   const Encashed = [
     ['employee_code', 'leave_type', 'date', 'days', 'order_number'],
@@ -90,7 +94,7 @@ test('every page of the desk passes axe and clips no word, wide, narrow and in l
   await desk.chooseFile('leave.xlsx', workbook({ Balances, Encashed }));
   await desk.sees('Nothing was saved.');
   await inspect('Upload faults');
-  await desk.tap(page.getByRole('checkbox'));
+  await desk.tap(desk.checkbox('Overwrite what is stored'));
   await desk.sees('Nothing is saved yet.');
   await inspect('Upload preview');
   await desk.tap('Confirm');

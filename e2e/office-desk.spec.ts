@@ -84,7 +84,7 @@ test("one person's record is put right at phone width, and Back and reload keep 
     'Order number': '6',
     'Reason, which the employee will see': 'Converted',
   });
-  await desk.sees('2–3 Feb 2027 will become Casual Leave, and the old type gets back 2 days.');
+  await desk.sees('2–3 Feb 2027 will become Casual Leave.');
   await desk.confirm('2–3 Feb 2027, 2 days');
 
   await desk.tap('Credit or deduct days');
@@ -107,13 +107,13 @@ test('a template, filled in and dropped on the page, is previewed', async ({ pho
   const desk = new Desk(page, phone.origin);
   await desk.open('office/upload');
   await desk.enterCredentials(CLERK);
-  const filled = `${await desk.download('Holidays')}2027-11-09,दीपावली,\n`;
+  const filled = `${await desk.download(desk.button('Holidays').last())}2027-11-09,दीपावली\n`;
   const dataTransfer = await page.evaluateHandle((text) => {
     const dragged = new DataTransfer();
     dragged.items.add(new File([text], 'holidays.csv'));
     return dragged;
   }, filled);
-  await page.route('**/office/uploads?*', async (route) => {
+  await page.route('**/office/uploads*', async (route) => {
     await desk.sees('Working. Keep this page open.');
     await route.continue();
   });

@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import { storedAccounts } from '../../server/src/accounts/accounts.js';
 import { openPostgres } from '../../server/src/database/postgres.js';
 import { webRoot } from '../../server/src/package.js';
@@ -92,7 +92,7 @@ export class Desk extends Phone {
     ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
   }
 
-  async download(button: string): Promise<string> {
+  async download(button: string | Locator): Promise<string> {
     const saved = this.page.waitForEvent('download');
     await this.tap(button);
     return Buffer.concat(await (await (await saved).createReadStream()).toArray()).toString();

@@ -8,7 +8,7 @@ import { addPerson, changeOfficer, changePerson } from './person-forms.js';
 import { formWasSaved } from './records.js';
 import { sendToPresentOfficer } from './reporting-lines.js';
 import { csv, forClerks, headers, params } from './route.js';
-import { streamStaffList } from './sheets.js';
+import { streamStaffList } from './staff-list.js';
 import { writeOnce } from './write.js';
 
 export function peopleRoutes(api: Api, context: Context): void {

@@ -6,7 +6,7 @@ import type { Context } from '../context.js';
 import { MB } from '../personnel/limits.js';
 import { Refused } from '../refused.js';
 import type { Clerk } from './clerks.js';
-import { writePreview } from './sheets.js';
+import { writePreview } from './preview-sheet.js';
 
 /** One write of a clerk's. Its effects, its log entry and its receipt commit together. */
 export interface Desk {

@@ -58,7 +58,6 @@ export interface Intake {
   leaveTypes(): Promise<NamedType[]>;
   /** How much more text can be staged, and what to say when it is used up. */
   capacity: { bytes: number; refusal: Unreadable };
-  room: Intake['capacity'];
 }
 
 export type Supply = (intake: Intake) => Promise<void>;

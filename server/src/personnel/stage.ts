@@ -85,7 +85,6 @@ export async function stageRows(load: Load, supply: Supply): Promise<void> {
   const capacity = await capacityOf(transaction);
   await supply({
     capacity,
-    room: capacity,
     thisYear: load.options.thisYear,
     open: (origin) => openPart(load, capacity, origin),
     leaveTypes: () => transaction.query<NamedType>(stagedAndStoredTypes),

@@ -1,5 +1,10 @@
 import { isIsoDate } from '@employee-records/core';
-import { type Change, type ImportReport, importWords } from '@employee-records/core/import-messages';
+import {
+  type Change,
+  type ImportNote,
+  type ImportReport,
+  importWords,
+} from '@employee-records/core/import-messages';
 import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -76,7 +81,18 @@ export const SavePreviewButton = ({ call }: { call: Call<unknown> }) => (
 
 /** These notes sum up for the command line what the lines say of each person. */
 const SAID_BY_LINES = ['renumbered', 'leavers', 'reports-to-self', 'officer-cleared'];
+/** These go above the lines, where they are read before Confirm. */
+const WARNINGS = [
+  'changed-for-every-year',
+  'former-codes',
+  'leaver-kept',
+  'officer-not-removed',
+  'desk-edit-kept',
+];
 const FITS_A_GLANCE = 10;
+
+/** A form has no file to name. */
+const noteText = (note: ImportNote) => (note.file ? deskWords().note(note) : deskWords().say(note));
 
 interface PreviewProps {
   report: ImportReport;
@@ -86,10 +102,14 @@ interface PreviewProps {
 
 /** What a form or an upload would change. */
 export function Preview({ report: { changes, changeCount, noteDetails, stale }, call }: PreviewProps) {
-  const notes = noteDetails.filter(({ code }) => !SAID_BY_LINES.includes(code));
+  const warnings = noteDetails.filter(({ code }) => WARNINGS.includes(code));
+  const notes = noteDetails.filter(({ code }) => ![...SAID_BY_LINES, ...WARNINGS].includes(code));
   return (
     <>
       {stale && <Notice tone="warning" text={t('upload.stale')} />}
+      {warnings.map((note, index) => (
+        <Notice key={index} tone="warning" text={noteText(note)} />
+      ))}
       {changeCount === 0 ? (
         <Notice tone="plain" text={t('changes.none')} />
       ) : (
@@ -101,7 +121,7 @@ export function Preview({ report: { changes, changeCount, noteDetails, stale }, 
       {call && changeCount > FITS_A_GLANCE && <SavePreviewButton call={call} />}
       {notes.map((note, index) => (
         <Text key={index} variant="small">
-          {note.file ? deskWords().note(note) : deskWords().say(note)}
+          {noteText(note)}
         </Text>
       ))}
     </>
