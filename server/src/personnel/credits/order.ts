@@ -51,6 +51,8 @@ const ROWS_AT_A_TIME = 2000;
 /** Makes `proposed_credits`, with everyone whom an order covers, and gives their rows. */
 export async function proposeOrder(transaction: Transaction, order: Order): Promise<Supply> {
   const { leaveTypeCode, date, orderNumber, note, type, employeeIds = null, designation = null } = order;
+  // The usual time limit is meant for the API, and this may be a whole state.
+  await transaction.script('set local statement_timeout = 0');
   await transaction.query(`create temp table proposed_credits on commit drop as ${proposal(order.inScope)}`, {
     ...order,
     employeeIds,

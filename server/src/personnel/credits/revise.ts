@@ -111,7 +111,7 @@ export async function reviseCredits(
   revision: Revision,
 ): Promise<CreditItems & { people: number }> {
   const { transaction } = at;
-  await transaction.script('set local statement_timeout = 0; analyze revised_credits');
+  await transaction.script('analyze revised_credits');
   await previewRevision(at, revision);
   const people = `select employee_id, max(kept) - sum(days) as days, 'withdrawn' as basis, true as is_usual
     from revised_credits group by 1`;

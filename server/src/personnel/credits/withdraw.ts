@@ -50,6 +50,8 @@ async function settleOwnRow(transaction: Queryable, withdrawal: Withdrawal): Pro
 export async function withdrawOrder(at: Reviser, withdrawal: Withdrawal) {
   const { transaction } = at;
   if (!withdrawal.dryRun) await takeTurn(transaction);
+  // The usual time limit is meant for the API, and this may be a whole state.
+  await transaction.script('set local statement_timeout = 0');
   await transaction.query(
     `create temp table revised_credits on commit drop as ${rowsOfOrder(withdrawal.inScope)}`,
     withdrawal,
