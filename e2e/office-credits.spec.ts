@@ -41,7 +41,13 @@ async function hireOffice(office: Office) {
   await office.amend(ravi, { left_on: '2027-10-31' });
   const figures = { [kavita]: 40, [asha]: 50, [meera]: 315, [nisha]: 0, [ravi]: 200 };
   await office.load(
-    Object.entries(figures).map(([employee_code, opening]) => ({ employee_code, leave_type: 'EL', year: 2027, opening, as_on: '2027-01-01' })),
+    Object.entries(figures).map(([employee_code, opening]) => ({
+      employee_code,
+      leave_type: 'EL',
+      year: 2027,
+      opening,
+      as_on: '2027-01-01',
+    })),
   );
   const appointment = JSON.stringify({ employeeCode: asha, under: kavita });
   const headers = { 'content-type': 'application/json' };
@@ -49,15 +55,23 @@ async function hireOffice(office: Office) {
   return { asha, meera, nisha, ravi, kavita };
 }
 
-for (const [language, words] of [['en', en], ['hi', hi]] as const) {
-  test(`a clerk gives July's credit with no arithmetic, withdraws some, and reduces a leaver's (${language})`, async ({ office, phone }) => {
+for (const [language, words] of [
+  ['en', en],
+  ['hi', hi],
+] as const) {
+  test(`a clerk gives July's credit with no arithmetic, withdraws some, and reduces a leaver's (${language})`, async ({
+    office,
+    phone,
+  }) => {
     await office.setClock('2027-07-02T10:00:00+05:30');
     const { asha, meera, nisha, ravi, kavita } = await hireOffice(office);
     const desk = await openDesk(phone, asha, language);
     const row = (code: string) => desk.page.getByRole('row', { name: code });
-    const figures = (code: string, ...values: string[]) => expect(row(code).getByRole('cell')).toContainText([code, ...values]);
+    const figures = (code: string, ...values: string[]) =>
+      expect(row(code).getByRole('cell')).toContainText([code, ...values]);
     const earned = async (code: string) =>
-      (await office.call(code, 'GET', '/leave-balances')).items.find((item: any) => item.year === 2027).available;
+      (await office.call(code, 'GET', '/leave-balances')).items.find((item: any) => item.year === 2027)
+        .available;
 
     await desk.sees(words.creditsToDo.dueHelp);
     await inspect(desk, 'to-do');
@@ -102,12 +116,16 @@ for (const [language, words] of [['en', en], ['hi', hi]] as const) {
     expect(await earned(meera)).toBe(305);
   });
 
-  test(`a clerk adds a leave type, answers for it at its first order, and retires it (${language})`, async ({ phone }) => {
+  test(`a clerk adds a leave type, answers for it at its first order, and retires it (${language})`, async ({
+    phone,
+  }) => {
     const { ask, answer, ...page } = words.leaveTypes;
     const [code, name] = [`ST${language.toUpperCase()}`, { en: 'Study Leave', hi: 'अध्ययन अवकाश' }[language]];
     const desk = await openDesk(phone, '100007', language);
     const choose = (question: string, name: string) =>
-      desk.tap(desk.page.getByRole('radiogroup', { name: question }).getByRole('radio', { name, exact: true }));
+      desk.tap(
+        desk.page.getByRole('radiogroup', { name: question }).getByRole('radio', { name, exact: true }),
+      );
 
     await desk.goTo(words.pages['leave-types']);
     await desk.sees(ask.carryLimit);
@@ -134,7 +152,9 @@ for (const [language, words] of [['en', en], ['hi', hi]] as const) {
     await expect(desk.field(words.credit.days)).toHaveValue('6');
 
     await desk.goTo(words.pages['leave-types']);
-    await desk.tap(desk.heading(`${name} (${code})`).locator('..').getByRole('button', { name: page.retire }));
+    await desk.tap(
+      desk.heading(`${name} (${code})`).locator('..').getByRole('button', { name: page.retire }),
+    );
     await desk.sees(new RegExp(`${code}.*(any more|नहीं कर सकेगा)`));
     await desk.tap(words.confirm, DONE[language]);
     await desk.sees(`${name} (${code}) · ${page.retired}`);

@@ -8,7 +8,6 @@ import { Refused } from '../refused.js';
 import type { Clerk } from './clerks.js';
 import type { Desk } from './write.js';
 
-export { scopeSql };
 
 const uuid = z.guid().toLowerCase();
 
