@@ -74,6 +74,7 @@ test('an entry added meanwhile is there when the book opens, and when the app is
   await phone.sees('Home town');
 
   await phone.setHidden(true);
+  await phone.settled();
   await writeEntries(office, code, [{ section: 'personal', title: 'Blood group' }]);
   await phone.setHidden(false);
   await phone.sees('Blood group');
