@@ -8,7 +8,6 @@ import { Refused } from '../refused.js';
 import type { Clerk } from './clerks.js';
 import type { Desk } from './write.js';
 
-
 const uuid = z.guid().toLowerCase();
 
 /** An id from an address or a body. One that is malformed names nothing. */
