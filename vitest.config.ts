@@ -5,11 +5,7 @@ import { defineConfig } from 'vitest/config';
 const LONG = '**/*.long.test.ts';
 
 /** These start whole programs or PostgreSQL servers of their own, or read large files. */
-const slow = [
-  '**/{exactness,import,cli,upgrade}/**',
-  '**/{command*,failover,uploads}.test.ts',
-  'stand-in/**',
-];
+const slow = ['**/{exactness,import,cli,upgrade}/**', '**/{command*,uploads}.test.ts', 'stand-in/**'];
 
 const forBothEngines = () =>
   readdirSync(join(import.meta.dirname, 'server/test'), { recursive: true, encoding: 'utf8' })
@@ -29,6 +25,10 @@ const onServer = (name: string, engine: 'PostgreSQL' | 'PGlite', files: object) 
     env: { TZ: 'America/Toronto' },
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    // Each suite has a database of its own, and loading the server anew for each file would take a fifth of the time.
+    isolate: false,
+    restoreMocks: true,
+    unstubEnvs: true,
     ...files,
   },
 });
@@ -39,10 +39,7 @@ const include = ['{server,stand-in}/test/**/*.test.ts'];
 export default defineConfig(({ mode }) => ({
   test: {
     projects: {
-      quick: () => [
-        core,
-        onServer('server', 'PostgreSQL', { include, exclude: [LONG, ...slow], isolate: false }),
-      ],
+      quick: () => [core, onServer('server', 'PostgreSQL', { include, exclude: [LONG, ...slow] })],
       long: () => [
         onServer('long', 'PostgreSQL', { include: [`server/test/${LONG}`] }),
         onServer('embedded', 'PGlite', { include: forBothEngines() }),

@@ -60,6 +60,6 @@ describe.skipIf(!hasPostgres)('connections to PostgreSQL', () => {
     const outcomes = await behindLock(office, migrationLock, () =>
       Promise.allSettled([migrate(openForTest(url)), migrate(openForTest(url))]),
     );
-    expect(outcomes).toEqual(Array(2).fill({ status: 'fulfilled', value: undefined }));
+    expect(outcomes).toEqual(Array(2).fill({ status: 'fulfilled', value: [] }));
   });
 });

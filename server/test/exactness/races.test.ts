@@ -123,7 +123,11 @@ describe.skipIf(!hasPostgres)('races across two server processes', () => {
 });
 
 describe.skipIf(!hasPostgres)('the same race with the lock on the applicant taken out', () => {
-  const { hireTwo, race, balanceOf } = usePair([/pg_advisory_xact_lock(?=\(\$\{advisoryLocks\[)/, 'least']);
+  const { hireTwo, race, balanceOf } = usePair([
+    'server/src/database/locks.ts',
+    '`pg_advisory_xact_lock(',
+    '`least(',
+  ]);
 
   it('overdraws the balance, so these races do collide', async () => {
     const { applicant } = await hireTwo();
