@@ -107,7 +107,10 @@ test('a report whose reply was lost is made once, and is answered', async ({ off
   await phone.tap(/^Service Book/, phone.tab(/^Family/), 'Report a mistake');
   await phone.field('What is missing?').fill('My son');
   await office.fault('lost-reply', '/service-book/queries');
-  await phone.tap('Send report', 'Retry', 'My reports (1)');
+  await phone.tap('Send report');
+  await phone.sees('Your report has gone to the office.');
+  expect(phone.callsTo('/service-book/queries')).toBe(1);
+  await phone.tap('My reports (1)');
   await phone.sees('Waiting');
 
   const desk = await openDesk(otherPhone);

@@ -10,7 +10,7 @@ export const book = {
     'starts-after-end':
       'The stored entry that this row corrects ends before this date. Give its end date too.',
     'needs-books':
-      'Only a clerk who keeps the service books can upload their rows, except for finished leave and tours. Whoever runs the server appoints one with "clerk --books".',
+      'Only a clerk who keeps the service books can upload their rows, except for finished leave and tours. Ask whoever runs the server.',
     'stored-undated':
       'This entry is already stored without dates, with "{{heading}}" as a detail, and would now be there twice. [[redate]]',
     'long-book': 'This service book would have {{count}} entries. The limit is {{limit}}.',

@@ -43,7 +43,8 @@ const candidatesByOrder = `
 const fetchEntriesOfSameDate = `
   insert into stored_entries
   select ${STORED_COLUMNS} from named_books k join service_book_entries b on b.employee_id = k.id
-  where (k.key, b.section, b.from_date) in (select upper(employee_code), section, from_date from unmatched_rows)
+  where (b.employee_id, b.section, b.from_date) in (
+      select n.id, section, from_date from unmatched_rows s join named_books n on n.key = upper(s.employee_code))
     and not exists (select from stored_entries held where ${isEntry('held', 'b')});
   analyze stored_entries`;
 

@@ -29,7 +29,10 @@ import {
 import { keepsBooks, type NamedEntry, replacesBooks } from './options.js';
 import { previewLines, readBookReport } from './preview.js';
 
-/** Makes `stored_entries`: those that the files could repeat, correct or, with `replace`, remove. */
+/**
+ * Makes `stored_entries`: those that the files could repeat, correct or, with `replace`, remove. Only the entry's own
+ * columns are looked for, or the planner may first pair every entry with every row of its title.
+ */
 function fetchStoredEntries(load: Load): Promise<void> {
   const named = replacesBooks(load) ? ['section'] : ['section', 'title'];
   const columnsOf = (row: string) => named.map((column) => `${row}.${column}`).join(', ');
@@ -37,7 +40,8 @@ function fetchStoredEntries(load: Load): Promise<void> {
     load,
     'stored_entries',
     `select ${STORED_COLUMNS} from named_books k join service_book_entries b on b.employee_id = k.id
-     where k.stored > 0 and (k.key, ${columnsOf('b')}) in (select upper(s.employee_code), ${columnsOf('s')} from staged_entries s)`,
+     where k.stored > 0 and (b.employee_id, ${columnsOf('b')}) in (
+       select n.id, ${columnsOf('s')} from staged_entries s join named_books n on n.key = upper(s.employee_code))`,
   );
 }
 
