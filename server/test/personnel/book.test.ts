@@ -13,6 +13,14 @@ describeOnBoth('service-book rows', (context) => {
     async () => void (await load({ ...BASE, ...book(CLERK, ASSISTANT) }, { now: new Date('2027-01-01') })),
   );
 
+  test('a title that differs only by a no-break space is the same entry', async () => {
+    await load(book('007,service,Senior Clerk,2023-01-01,,Almora,300'));
+    expect(await load(book('007,service,Senior\u00a0Clerk,2023-01-01,,Almora,300'))).toMatchObject({
+      added: 0,
+      changed: 0,
+    });
+  });
+
   test('new rows are added, and identical ones skipped, within the files too', async () => {
     const course = '007,training,Accounts,,,Shimla,';
     expect(await load(book(CLERK, course, course))).toMatchObject({

@@ -21,7 +21,7 @@ import { CancelDialog } from './CancelDialog';
 import { ChangedNotice, withoutChanged } from './ChangedNotice';
 import { Charges } from './Charges';
 import { DeleteDialog } from './DeleteDialog';
-import { DoubtNotice } from './DoubtNotice';
+import { UnconfirmedNotice } from './UnconfirmedNotice';
 import { factsOf } from './facts';
 import { FollowUpButton } from './FollowUp';
 import { StatusHistory } from './StatusHistory';
@@ -77,8 +77,8 @@ export function ApplicationScreen({
     <Screen title={t(`${kind}.detail`)} sources={[source]}>
       <ChangedNotice writer={writer} gone={application === null} />
       {application && (
-        <View style={writer.unconfirmed && styles.doubt}>
-          <DoubtNotice application={application} writer={writer} />
+        <View style={writer.unconfirmed && styles.unconfirmed}>
+          <UnconfirmedNotice application={application} writer={writer} />
         </View>
       )}
       <Page>
@@ -102,4 +102,4 @@ export function ApplicationScreen({
   );
 }
 
-const styles = StyleSheet.create({ doubt: { paddingHorizontal: space.page, paddingTop: space.page } });
+const styles = StyleSheet.create({ unconfirmed: { paddingHorizontal: space.page, paddingTop: space.page } });

@@ -15,8 +15,8 @@ export function ChangedNotice({ writer, gone = false }: { writer: Writer; gone?:
   const { t } = useTranslation();
   const draft = useDraft(writer.slot);
   const changed = refusalIn(writer.failure)?.code === 'changed';
-  const inDoubt = writer.sending || writer.unconfirmed || writer.overtaken;
-  const undecided = !inDoubt && draft?.decision !== undefined && (changed || gone);
+  const unsettled = writer.sending || writer.unconfirmed || writer.overtaken;
+  const undecided = !unsettled && draft?.decision !== undefined && (changed || gone);
   if (!changed && !undecided && !writer.overtaken) return null;
 
   const typed = draft?.remarks || draft?.cancelReason;

@@ -2,7 +2,7 @@
 import { message } from '@employee-records/core/import-messages';
 import { countRows, type Load, mayOverwrite, note, reportRows, withIndexLookups } from '../load.js';
 import { applicationNumberIn, detailText, detailValues, ORDER_LABEL } from './details.js';
-import { isEntry, keyOf, nameRows, STORED_COLUMNS, unmatchedEntries } from './matching.js';
+import { isEntry, keyOf, nameRows, STORED_COLUMNS, unmatchedEntries, plainTitle } from './matching.js';
 import { givesDetail, replacesBooks } from './options.js';
 
 /** Among very many entries with one key, a row is compared only with those written about as early. */
@@ -37,7 +37,7 @@ const candidatesByOrder = `
   from (${withOrder('unmatched_rows', 'l.place = x.place')}) s
   join (${withOrder(unmatchedEntries, isEntry('l', 'x'))}) b
     on (upper(s.employee_code), s.section, s.order_key) = (b.employee_code, b.section, b.order_key)
-  where (s.title = b.title or s.from_date = b.from_date) and ${mayBeOneApplication}`;
+  where (${plainTitle('s')} = ${plainTitle('b')} or s.from_date = b.from_date) and ${mayBeOneApplication}`;
 
 /** So far only the entries with a row's title have been fetched. */
 const fetchEntriesOfSameDate = `

@@ -4,7 +4,11 @@ import { countRows, createTempTable, firstFewOf, type Load, note, ROWS_PER_PART 
 import { detailValues } from './details.js';
 import { replacesBooks } from './options.js';
 
-const titleOf = (row: string) => `upper(${row}.employee_code), ${row}.section, ${row}.title`;
+/** A title is stored as written, but one pasted from a web page has no-break spaces and is still the same title. */
+export const plainTitle = (row: string): string => `replace(${row}.title, chr(160), ' ')`;
+
+export const titleOf = (row: string): string =>
+  `upper(${row}.employee_code), ${row}.section, ${plainTitle(row)}`;
 
 /** What a correction shares with the entry that it corrects. Joins need plain equality, which null would fail. */
 export const keyOf = (row: string): string => `${titleOf(row)}, coalesce(${row}.from_date, 'infinity')`;

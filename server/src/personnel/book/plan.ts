@@ -23,7 +23,9 @@ import {
   keepsEndDate,
   matchStoredEntries,
   newRows,
+  plainTitle,
   STORED_COLUMNS,
+  titleOf,
   unmatchedEntries,
 } from './matching.js';
 import { keepsBooks, type NamedEntry, replacesBooks } from './options.js';
@@ -34,8 +36,8 @@ import { previewLines, readBookReport } from './preview.js';
  * columns are looked for, or the planner may first pair every entry with every row of its title.
  */
 function fetchStoredEntries(load: Load): Promise<void> {
-  const named = replacesBooks(load) ? ['section'] : ['section', 'title'];
-  const columnsOf = (row: string) => named.map((column) => `${row}.${column}`).join(', ');
+  const columnsOf = (row: string) =>
+    replacesBooks(load) ? `${row}.section` : `${row}.section, ${plainTitle(row)}`;
   return createTempTable(
     load,
     'stored_entries',
@@ -116,7 +118,7 @@ async function reportEntriesStoredUndated(load: Load): Promise<void> {
     `select distinct s.place, s.title as value, h.heading
      from (select * from ${newRows}) s
      join date_headings h on h.part = s.place / ${ROWS_PER_PART}
-     join ${unmatchedEntries} b on (b.employee_code, b.section, b.title) = (upper(s.employee_code), s.section, s.title)
+     join ${unmatchedEntries} b on (${titleOf('b')}) = (${titleOf('s')})
      where b.from_date is null and strpos(b.details, to_json(h.heading) || ':') > 0`,
     ({ heading }) => message('stored-undated', { heading }),
   );

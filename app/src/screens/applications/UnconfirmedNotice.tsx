@@ -9,7 +9,7 @@ import { CancelDialog } from './CancelDialog';
 import { type ActionDialogProps, DeleteDialog } from './DeleteDialog';
 
 /** Heads one's own application while its deletion or cancellation is unconfirmed, with both ways to settle that. */
-export function DoubtNotice({ application, writer }: Omit<ActionDialogProps, 'onClose'>) {
+export function UnconfirmedNotice({ application, writer }: Omit<ActionDialogProps, 'onClose'>) {
   const { t } = useTranslation();
   const today = useToday();
   const [askedAbout, setAskedAbout] = useState<number>();
