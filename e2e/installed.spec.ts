@@ -1,3 +1,4 @@
+import { fullChromium } from './support/browser.js';
 import { cpSync, mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,6 +15,8 @@ import { installed, newTab } from './support/devices.js';
 import { Phone } from './support/phone.js';
 import { expect, test } from './support/test.js';
 
+// Only the whole browser can say whether an app can be installed.
+test.use({ launchOptions: fullChromium });
 test.use({ serviceWorkers: 'allow' });
 
 async function startDraft(phone: Phone) {

@@ -1,13 +1,21 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const onPath = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
-  (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)),
-);
+const findOnPath = (...names: string[]) =>
+  names
+    .flatMap((name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)))
+    .find(existsSync);
 
-export const launchOptions = {
-  executablePath: process.env.CHROMIUM || onPath.find(existsSync),
+export const fullChromium = {
+  executablePath: process.env.CHROMIUM || findOnPath('chromium', 'chromium-browser', 'google-chrome'),
   args: ['--disable-gpu', '--disable-quic'],
+};
+
+/** The whole browser draws its own toolbars for every test, which the headless shell has none of. */
+export const launchOptions = {
+  ...fullChromium,
+  executablePath:
+    process.env.CHROMIUM || (findOnPath('chromium-headless-shell') ?? fullChromium.executablePath),
 };
 
 export const PHONE = {
