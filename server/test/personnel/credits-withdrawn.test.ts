@@ -149,6 +149,57 @@ describeOnBoth("a clerk's own row", (context) => {
     expect([await available('asha'), await available('ravi')]).toEqual([30, 30]);
   });
 
+  const order = (days: number, orderNumber: string, more = {}) =>
+    asha.post('credits', { ...JULY, days, orderNumber, ...more });
+  const withdrawFrom = (...employeeIds: string[]) =>
+    asha.post('credits/withdraw', withdrawalOf({ ...JULY, orderNumber: 'A' }, { employeeIds }));
+
+  test.each<[string, (() => Promise<unknown>)[]]>([
+    [
+      'spelling the order otherwise for herself',
+      [
+        () => order(200, 'A', { employeeIds: others() }),
+        () => order(200, 'a'),
+        () => order(-200, 'B', { employeeIds: others() }),
+      ],
+    ],
+    ['deducting first', [() => order(-200, 'B', { employeeIds: others() }), () => order(200, 'A')]],
+    [
+      'withdrawing from one and then deducting from another',
+      [
+        () => order(200, 'A'),
+        () => withdrawFrom(ids.meera),
+        () => order(-200, 'B', { employeeIds: [ids.ravi] }),
+      ],
+    ],
+    [
+      'deducting from one and then withdrawing from another',
+      [
+        () => order(200, 'A'),
+        () => order(-200, 'B', { employeeIds: [ids.ravi] }),
+        () => withdrawFrom(ids.meera),
+      ],
+    ],
+  ])('she keeps nothing by %s', async (_, steps) => {
+    await setType('credit_days = null');
+    for (const step of steps) await step();
+    expect([await available('asha'), await available('ravi')]).toEqual([30, 30]);
+  });
+
+  test('giving the others a different figure each does not leave hers as the commonest', async () => {
+    await setType('credit_days = null');
+    await order(200, 'A');
+    await order(-1, 'B', { overrides: [...giving(-200, 'meera'), ...giving(-199, 'ravi')] });
+    expect(await available('asha')).toBe(31);
+  });
+
+  test('she cannot choose to have a credit that her own stated figure holds', async () => {
+    await office.setOpening('asha', 'EL', 2027, 30);
+    await office.sql(`update opening_balances set as_on = '2027-09-01' where employee_id = $1`, ids.asha);
+    await order(15, 'A', { overrides: giving(15, 'asha') });
+    expect([await available('asha'), await available('ravi')]).toEqual([30, 45]);
+  });
+
   test("her colleagues' separate encashments leave her usual credit alone, and one order takes no more than it", async () => {
     await asha.post('credits', JULY);
     for (const id of others())

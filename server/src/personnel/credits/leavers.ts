@@ -13,7 +13,7 @@ const wholeCredit = `(
 const excessCredits = `
   select * from (
     select c.employee_id, c.leave_type_code, c.date, c.order_number, c.counted_days as days,
-      credit_part(${wholeCredit}, credit_period(c.date, t.credited), e.joined_on, e.left_on) as kept
+      credit_part(greatest(${wholeCredit}, c.days), credit_period(c.date, t.credited), e.joined_on, e.left_on) as kept
     from standing_credits c join employees e on e.id = c.employee_id join leave_types t on t.code = c.leave_type_code
     where e.id = $employeeId and t.credited is not null and c.counted_days > 0
       and e.left_on + 1 < upper(credit_period(c.date, t.credited))

@@ -3,11 +3,24 @@ import { CLERK_ID } from '../clerk-limits.js';
 import { note, type Load } from '../load.js';
 import { setAside } from './rules.js';
 
-/** Before any part, and counting as 0 whoever the clerk left out, or whose credit stays withdrawn. */
+/**
+ * Before any part, and counting as 0 whoever the clerk left out, or whose credit stays withdrawn. The lower median
+ * is the days of any majority, and cannot be raised by giving everyone else a different figure.
+ */
 const whatMostOthersGet = `
-  select mode() within group (order by case when gone.reason = 'withdrawn' then 0 else c.before_part end)
+  select percentile_disc(0.5) within group (order by case when gone.reason = 'withdrawn' then 0 else c.before_part end)
   from proposed_credits c left join set_aside_credits gone using (employee_id)
   where c.employee_id <> ${CLERK_ID} and coalesce(gone.reason, 'withdrawn') = 'withdrawn'`;
+
+const deductedInAYear = (employeeId: string) => `(
+  select coalesce(-sum(counted_days), 0) from standing_credits
+  where (employee_id, leave_type_code, recorded_by) = (${employeeId}, t.code, p.employee_id)
+    and days < 0 and recorded_at > $today::date - 366)`;
+
+/** With no usual credit to bound it, deducting from most others first and then crediting everyone must gain nothing. */
+const unshared = `case when t.credit_days is null then greatest(0, (
+  select percentile_disc(0.5) within group (order by ${deductedInAYear('other.employee_id')})
+  from proposed_credits other where other.employee_id <> p.employee_id) - ${deductedInAYear('p.employee_id')}) else 0 end`;
 
 const periodOf = (date: string) => `credit_period(${date}, t.credited)`;
 
@@ -25,7 +38,7 @@ const isDue = `
 export async function limitOwnRow(load: Load): Promise<void> {
   const { order, today } = load.options;
   if (!order) return;
-  const usual = 'least(most.days, t.credit_days)';
+  const usual = `least(greatest(0, most.days - ${unshared}), t.credit_days)`;
   await load.transaction.query(
     `update planned_credits p set days = case
        when most.days is null then 0
@@ -53,13 +66,15 @@ const deductedSince = `
       and (t.credit_days is null or order_key(order_number) = first.key_order)
   ) deductions group by 1`;
 
-/** The lower median is the most that more than half of them have lost. */
+/** The lower median is the most that more than half of them have lost, by deduction or withdrawal. */
 const stillOwed = `
   with deducted as (${deductedSince})
-  select least(own.days, percentile_disc(0.5) within group (order by coalesce(deducted.days, 0)))
+  select least(own.days, percentile_disc(0.5) within group (order by
+      coalesce(deducted.days, 0) + other.days - coalesce(other.counted_days, 0)))
     - coalesce((select days from deducted where employee_id = own.employee_id), 0)
-  from leave_credits other left join deducted using (employee_id)
-  where (other.leave_type_code, other.date, other.order_number) = (t.code, own.date, own.order_number)
+  from standing_credits other left join deducted using (employee_id)
+  where (other.leave_type_code, other.date) = (t.code, own.date)
+    and order_key(other.order_number) = order_key(own.order_number)
     and other.employee_id <> own.employee_id
   having count(*) > 0`;
 
@@ -80,7 +95,9 @@ export async function shareInDeductions(load: Load): Promise<void> {
        (id, place, employee_id, employee_code, is_new, leave_type_code, date, year, days, order_number, key_order, note)
      select -first.id, first.place, e.id, e.employee_code, false, t.code, first.date, first.year, -owed.days,
        first.order_number, first.key_order, first.note
-     from (select distinct on (leave_type_code) * from planned_credits where days < 0 order by leave_type_code, place) first
+     from (
+       select distinct on (leave_type_code) * from planned_credits where days < 0
+       order by leave_type_code, count(*) over (partition by leave_type_code, date, key_order) desc, place) first
      join known_leave_types t on t.code = first.leave_type_code
      join employees e on e.id = ${CLERK_ID},
      lateral (

@@ -1,5 +1,6 @@
 import { message, type Cause } from '@employee-records/core/import-messages';
 import { LARGEST_CREDIT, type CreditBasis } from '@employee-records/core/office';
+import { CLERK_ID } from '../clerk-limits.js';
 import { creditsOverTheLimit, secondYears } from '../leave-types/not-said.js';
 import { hasOwnBalance } from '../leave-types/plan.js';
 import { LIMITS } from '../limits.js';
@@ -111,8 +112,8 @@ const heldByFigure: Rule = {
     const { order } = load.options;
     if (!order?.forMany && isAnswered(load)) return null;
     const joinedOn = 'case when planned.id is null then e.joined_on else planned.joined_on end';
-    const chosen =
-      'exists (select from proposed_credits c where c.employee_id = p.employee_id and c.chosen is not null)';
+    const chosen = `exists (select from proposed_credits c
+      where c.employee_id = p.employee_id and c.chosen is not null and c.employee_id <> ${CLERK_ID})`;
     return withFigures(
       'p.id, o.as_on',
       `t.credited is not null and ${figureHolds('p.date', joinedOn)} ${order ? `and not ${chosen}` : ''}`,

@@ -15,7 +15,7 @@ export interface Withdrawal extends Omit<WithdrawRequest, 'employeeIds'> {
 
 /** Every row of the order within the scope, withdrawn or not. */
 const rowsOfOrder = (inScope: string) => `
-  select employee_id, c.order_number, counted_days as days, 0::numeric as kept, recorded_by,
+  select employee_id, c.order_number, counted_days as days, 0::numeric as kept, recorded_by, c.recorded_at,
     coalesce(employee_id = any($employeeIds::uuid[]), true) as is_asked,
     copy.employee_id is not null and c.order_number = $orderNumber as is_copy
   from standing_credits c join employees e on e.id = c.employee_id
@@ -30,6 +30,11 @@ async function narrowToSecondCopies(transaction: Queryable): Promise<boolean> {
   return copies.length > 0;
 }
 
+const isDeductedAgain = `other.days > 0 and other.days <= (
+  select -sum(counted_days) from standing_credits c
+  where (c.employee_id, c.leave_type_code, c.recorded_by) = (other.employee_id, $leaveTypeCode, $clerkId)
+    and c.days < 0 and c.recorded_at >= other.recorded_at)`;
+
 /**
  * The clerk's own row goes exactly when most others' have gone, asked for or not. A deduction that someone else made
  * stays. Tells whether it was asked for in vain.
@@ -37,8 +42,8 @@ async function narrowToSecondCopies(transaction: Queryable): Promise<boolean> {
 async function settleOwnRow(transaction: Queryable, withdrawal: Withdrawal): Promise<boolean> {
   const [own] = await transaction.query<{ inVain: boolean }>(
     `update revised_credits own set is_asked = (own.days > 0 or own.recorded_by = $clerkId) is true and (
-       select 2 * count(*) filter (where is_asked or days is null) > count(*)
-       from revised_credits where employee_id <> $clerkId)
+       select 2 * count(*) filter (where is_asked or days is null or ${isDeductedAgain}) > count(*)
+       from revised_credits other where employee_id <> $clerkId)
      where employee_id = $clerkId and days is not null
      returning not is_asked and coalesce(employee_id = any($employeeIds::uuid[]), true) as "inVain"`,
     withdrawal,
