@@ -3,7 +3,7 @@ import type { Context } from '../context.js';
 import type { Api } from '../http/api.js';
 import { changeKind, correct, record } from './applications.js';
 import { forClerks, headers, params } from './route.js';
-import { writeOnce } from './write.js';
+import { writeUnlessDryRun } from './write.js';
 
 export function applicationRoutes(api: Api, context: Context): void {
   api.post(
@@ -15,14 +15,11 @@ export function applicationRoutes(api: Api, context: Context): void {
       201,
     ),
     async (request, reply) =>
-      reply.code(request.body.dryRun ? 200 : 201).send(
-        await writeOnce(
-          context,
-          request,
-          (desk) => record(desk, request.params.id, request.body),
-          () => !request.body.dryRun,
+      reply
+        .code(request.body.dryRun ? 200 : 201)
+        .send(
+          await writeUnlessDryRun(context, request, (desk) => record(desk, request.params.id, request.body)),
         ),
-      ),
   );
   api.post(
     '/office/applications/:id/correct',
@@ -32,12 +29,7 @@ export function applicationRoutes(api: Api, context: Context): void {
       wire.leaveOutcome,
     ),
     (request) =>
-      writeOnce(
-        context,
-        request,
-        (desk) => correct(desk, request.params.id, request.body),
-        () => !request.body.dryRun,
-      ),
+      writeUnlessDryRun(context, request, (desk) => correct(desk, request.params.id, request.body)),
   );
   api.post(
     '/office/applications/:id/change-kind',
@@ -47,11 +39,6 @@ export function applicationRoutes(api: Api, context: Context): void {
       wire.leaveOutcome,
     ),
     (request) =>
-      writeOnce(
-        context,
-        request,
-        (desk) => changeKind(desk, request.params.id, request.body),
-        () => !request.body.dryRun,
-      ),
+      writeUnlessDryRun(context, request, (desk) => changeKind(desk, request.params.id, request.body)),
   );
 }

@@ -90,23 +90,20 @@ interface Step {
   take(office: ClerkAtWork): Promise<Application>;
 }
 
-/** Takes one step of the cycle and logs it. A dry run takes it too and then undoes it, so its figures are the real ones. */
+/** Takes one step of the cycle, logs it, and tells what it did to the balances. */
 async function step(desk: Desk, { action, employeeId, dryRun, take }: Step): Promise<LeaveOutcome> {
   const { transaction, clerk, now } = desk;
   const readBalances = async () =>
     (await balancesOf(transaction, [employeeId], yearAt(now))).get(employeeId) ?? [];
   await transaction.query(`select ${lockFor('applicant', '$1::uuid')}`, [employeeId]);
   const before = await readBalances();
-  await transaction.script('savepoint step');
   const application = await seenOrRefused(desk, take({ transaction, clerkId: clerk.id, now, dryRun }));
   const balances = changedBalances(before, await readBalances());
 
   const { number, restoredFrom, fromDate, toDate, days } = application;
   const { leaveTypeCode, orderNumber } = application.kind === 'leave' ? application : {};
   const details = { number, leaveTypeCode, fromDate: restoredFrom ?? fromDate, toDate };
-  await (dryRun
-    ? transaction.script('rollback to step')
-    : addToLog(desk, { action, orderNumber, details }, [employeeId]));
+  await addToLog(desk, { action, orderNumber, details }, [employeeId]);
 
   const type = typeOf(await readPolicy(transaction), leaveTypeCode ?? null);
   const maximum = (action !== 'correct' && type?.maxDaysPerApplication) || Infinity;

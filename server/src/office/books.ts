@@ -15,10 +15,12 @@ import { submitForm, wasSaved } from './records.js';
 import { findOther, findPerson, knownId, scopeFilter } from './scope.js';
 import type { Desk } from './write.js';
 
-/** The book as JSON text, with all of its history, whoever's it was. */
+/** The book as JSON text, with all of its history, whoever's it was. A clerk reads her own as any owner does. */
 export async function openBook({ database, now }: Context, clerk: Clerk, personId: string): Promise<string> {
   const { id } = await findPerson(database, clerk, personId);
-  const { json } = await readBook(database, callerWithId(id), { reader: 'clerk' });
+  const { json } = await readBook(database, callerWithId(id), {
+    reader: id === clerk.id ? 'owner' : 'clerk',
+  });
   await addToLog({ transaction: database, clerk, now: now() }, { action: 'book-open' }, [id]);
   return json as string;
 }

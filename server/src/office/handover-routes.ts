@@ -3,7 +3,7 @@ import type { Context } from '../context.js';
 import type { Api } from '../http/api.js';
 import { handBack, handOver } from './handovers.js';
 import { forClerks, headers, params } from './route.js';
-import { writeOnce } from './write.js';
+import { writeUnlessDryRun } from './write.js';
 
 export function handoverRoutes(api: Api, context: Context): void {
   api.post(
@@ -15,11 +15,13 @@ export function handoverRoutes(api: Api, context: Context): void {
       201,
     ),
     async (request, reply) =>
-      reply.code(201).send(await writeOnce(context, request, (desk) => handOver(desk, request.body))),
+      reply
+        .code(request.body.dryRun ? 200 : 201)
+        .send(await writeUnlessDryRun(context, request, (desk) => handOver(desk, request.body))),
   );
   api.post(
     '/office/handovers/:id/back',
-    forClerks('Hand them back', { headers, params }, wire.movedReply),
-    (request) => writeOnce(context, request, (desk) => handBack(desk, request.params.id)),
+    forClerks('Hand them back', { headers, params, body: wire.dryRunRequest }, wire.movedReply),
+    (request) => writeUnlessDryRun(context, request, (desk) => handBack(desk, request.params.id)),
   );
 }

@@ -2,15 +2,11 @@ import { invalid, type Employee } from '@employee-records/core';
 import type { HandoverRequest, MovedReply } from '@employee-records/core/office';
 import { scopesHolding } from '../accounts/scope.js';
 import { reassignApplications, type Reassignment } from '../applications/reassign.js';
-import { advisoryLocks } from '../database/locks.js';
+import { takeTurn } from '../personnel/load.js';
 import { addToLog, type Logged } from '../personnel/log.js';
 import { Refused } from '../refused.js';
 import { findInReach, findPerson, knownId, oneInScope, splitByReach } from './scope.js';
 import type { Desk } from './write.js';
-
-/** Changes to reporting lines take turns with each other and with imports, so that each sees true scopes. */
-const takeTurn = ({ transaction }: Desk) =>
-  transaction.query(`select pg_advisory_xact_lock(${advisoryLocks.import}, 0)`);
 
 async function selectIds({ transaction }: Desk, statement: string, values: object): Promise<string[]> {
   return (await transaction.query<{ id: string }>(statement, values)).map(({ id }) => id);
@@ -63,7 +59,7 @@ const lendLines = `
 
 export async function handOver(desk: Desk, request: HandoverRequest): Promise<MovedReply & { id: string }> {
   const { transaction, clerk, now } = desk;
-  await takeTurn(desk);
+  await takeTurn(transaction);
   const from = await findPerson(transaction, clerk, request.fromId);
   const handover = { fromId: from.id, toId: knownId(request.toId) };
   await checkStandIn(desk, from, handover.toId);
@@ -104,7 +100,7 @@ const returnLines = `
 export async function handBack(desk: Desk, handoverId: string): Promise<MovedReply> {
   const { transaction, clerk } = desk;
   const id = knownId(handoverId);
-  await takeTurn(desk);
+  await takeTurn(transaction);
   const [handover] = await transaction.query<{ fromId: string; toId: string }>(
     'select from_id as "fromId", to_id as "toId" from handovers where id = $id',
     { id },

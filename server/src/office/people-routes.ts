@@ -9,7 +9,7 @@ import { formWasSaved } from './records.js';
 import { sendToPresentOfficer } from './reporting-lines.js';
 import { csv, forClerks, headers, params } from './route.js';
 import { streamStaffList } from './staff-list.js';
-import { writeOnce } from './write.js';
+import { writeOnce, writeUnlessDryRun } from './write.js';
 
 export function peopleRoutes(api: Api, context: Context): void {
   api.get(
@@ -77,7 +77,11 @@ export function peopleRoutes(api: Api, context: Context): void {
   );
   api.post(
     '/office/people/:id/reassign',
-    forClerks('Send live applications to the present officer', { headers, params }, wire.movedReply),
-    (request) => writeOnce(context, request, (desk) => sendToPresentOfficer(desk, request.params.id)),
+    forClerks(
+      'Send live applications to the present officer',
+      { headers, params, body: wire.dryRunRequest },
+      wire.movedReply,
+    ),
+    (request) => writeUnlessDryRun(context, request, (desk) => sendToPresentOfficer(desk, request.params.id)),
   );
 }

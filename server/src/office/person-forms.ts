@@ -14,6 +14,7 @@ import { formRows, fromForm, type Fields, type GivenRows } from '../personnel/ro
 import { Refused } from '../refused.js';
 import { issueSlips } from './codes.js';
 import { changeAtDesk, refusalOf, wasSaved } from './records.js';
+import { sendToPresentOfficer } from './reporting-lines.js';
 import { findInReach, findPerson } from './scope.js';
 import type { Desk } from './write.js';
 
@@ -125,5 +126,8 @@ export async function changeOfficer(
     moveApplications: reassign,
     logAs: { action: 'officer', officerId },
   });
+  // The officer may be the present one already, with applications still held by the last.
+  if (reassign && wasSaved(report) && report.changed === 0)
+    return { ...(await sendToPresentOfficer(desk, id)), report };
   return { people: report.changed, applications: report.movedApplications ?? 0, leftOut: [], report };
 }

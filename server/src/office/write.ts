@@ -151,3 +151,19 @@ export async function writeOnce<Reply>(
   await sending;
   return outcome;
 }
+
+/** The same for work that has no preview of its own. A dry run does it and then undoes it, so its reply is true. */
+export function writeUnlessDryRun<Reply>(
+  context: Context,
+  request: WriteRequest & { body: { dryRun: boolean } },
+  work: (desk: Desk) => Promise<Reply>,
+): Promise<Reply> {
+  const { dryRun } = request.body;
+  async function rehearse(desk: Desk): Promise<Reply> {
+    await desk.transaction.script('savepoint rehearsal');
+    const reply = await work(desk);
+    await desk.transaction.script('rollback to rehearsal');
+    return reply;
+  }
+  return writeOnce(context, request, dryRun ? rehearse : work, () => !dryRun);
+}

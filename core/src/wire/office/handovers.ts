@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { count, id } from '../replies/common';
-import { givenId, leftOut } from './common';
+import { flag, givenId, leftOut } from './common';
 
-export const handoverRequest = z.object({ fromId: givenId, toId: givenId });
+export const dryRunRequest = z.object({ dryRun: flag });
+export const handoverRequest = dryRunRequest.extend({ fromId: givenId, toId: givenId });
 export const movedReply = z.object({ people: count, applications: count, leftOut });
 export const handoverReply = movedReply.extend({ id });
 

@@ -34,5 +34,4 @@ export const leaveTypeSettings = leaveType.extend({ entersBook: z.boolean().null
 export const leaveTypeList = z.object({ items: z.array(leaveTypeSettings) });
 
 export type LeaveTypeChange = z.output<typeof leaveTypeChange>;
-export type NewLeaveType = z.output<typeof newLeaveType>;
 export type LeaveTypeSettings = z.infer<typeof leaveTypeSettings>;

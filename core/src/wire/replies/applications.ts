@@ -141,7 +141,6 @@ export type Brief = z.infer<typeof brief>;
 export type Approval = z.infer<typeof approval>;
 export type Approvals = z.infer<typeof approvals>;
 export type Absence = z.infer<typeof absence>;
-export type StaffAway = z.infer<typeof staffAway>;
 export type Forward = z.infer<typeof forward>;
 export type Change = z.infer<typeof change>;
 export type Changes = z.infer<typeof changes>;
