@@ -45,11 +45,13 @@ test('Back after submitting does not return to the form that was sent', async ({
   await phone.isOn('Home');
 });
 
-test("the browser's Back takes an open dialog away with its screen", async ({ office, phone }) => {
+test("the browser's Back closes an open dialog, and then leaves its screen", async ({ office, phone }) => {
   await prepare('delete', office, phone);
   await phone.page.goBack();
-  await phone.isOn('My Leave');
   await phone.seesNo('Delete this application?');
+  await phone.isOn('Leave Detail');
+  await phone.page.goBack();
+  await phone.isOn('My Leave');
 });
 
 test('after signing out, Back shows no record', async ({ phone }) => {

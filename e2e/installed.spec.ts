@@ -1,4 +1,3 @@
-import { fullChromium } from './support/browser.js';
 import { cpSync, mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -10,6 +9,7 @@ import { readSettings } from '../server/src/http/settings.js';
 import { webRoot } from '../server/src/package.js';
 import { buildServer } from '../server/src/server.js';
 import { TABS } from './support/books.js';
+import { fullChromium } from './support/browser.js';
 import { START } from './support/calendar.js';
 import { installed, newTab } from './support/devices.js';
 import { Phone } from './support/phone.js';

@@ -107,7 +107,7 @@ test('a template, filled in and dropped on the page, is previewed', async ({ pho
   const desk = new Desk(page, phone.origin);
   await desk.open('office/upload');
   await desk.enterCredentials(CLERK);
-  const filled = `${await desk.download(desk.button('Holidays').last())}2027-11-09,दीपावली\n`;
+  const filled = `${await desk.download(desk.button('Holidays').nth(1))}2027-11-09,दीपावली\n`;
   const dataTransfer = await page.evaluateHandle((text) => {
     const dragged = new DataTransfer();
     dragged.items.add(new File([text], 'holidays.csv'));

@@ -16,6 +16,11 @@ interface Fixtures {
 /** Gives a phone, and fails the test if its page threw or so much as tried to reach another host. */
 async function lendPhone(context: BrowserContext, origin: string, use: (phone: Phone) => Promise<void>) {
   const offences: string[] = [];
+  // A real browser tells of a lost network both ways. The headless shell's emulation sends only the window's event.
+  await context.addInitScript(() => {
+    for (const type of ['online', 'offline'])
+      addEventListener(type, () => (navigator as any).connection.dispatchEvent(new Event('change')));
+  });
   context.on('weberror', (thrown) => offences.push(`Page error: ${thrown.error().stack}`));
   context.on('request', (request) => {
     if (!request.url().startsWith(`${origin}/`)) offences.push(`Request to ${request.url()}`);

@@ -44,6 +44,7 @@ export function ReportDialog({
     keep();
     return writer.send({ type: 'report', body });
   });
+  const drop = { label: t('earlier.drop'), onPress: () => (writer.discard(), onClose()) };
   return (
     <Dialog
       title={t('book.report.title')}
@@ -64,7 +65,7 @@ export function ReportDialog({
         multiline
       />
       <Text variant="small">{t('book.report.goesTo')}</Text>
-      {writer.overtaken && <Notice tone="warning" text={t('book.report.earlierTry')} />}
+      {writer.overtaken && <Notice tone="warning" text={t('book.report.earlierTry')} action={drop} />}
       <WriteStatus writer={writer} />
     </Dialog>
   );

@@ -37,14 +37,19 @@ const settleSubmission =
 
 /** A report shows in the book under its key. */
 const settleReport =
-  (attempt: OpenAttempt, note: string): Thunk<Promise<void>> =>
+  (
+    attempt: OpenAttempt,
+    { note, entryId }: Extract<Write, { type: 'report' }>['body'],
+  ): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
     if (attempt.state === 'unconfirmed') await dispatch(checkBook);
-    const made = bookTopic
-      .select(getState())
-      .data?.value.queries.find(({ requestKey }) => requestKey === attempt.key);
-    if (made && getState().drafts.attempts[slotOf(attempt.write)] === attempt)
-      dispatch(conclude(attempt, { kind: made.note === note ? 'done' : 'earlier' }));
+    const book = bookTopic.select(getState()).data?.value;
+    if (!book || getState().drafts.attempts[slotOf(attempt.write)] !== attempt) return;
+    const made = book.queries.find(({ requestKey }) => requestKey === attempt.key);
+    if (made) return void dispatch(conclude(attempt, { kind: made.note === note ? 'done' : 'earlier' }));
+    // Retry is offered beside the entry. Once that is gone, sending again can only be refused, which ends the doubt.
+    const entryIsGone = entryId && !book.entries.some(({ id }) => id === entryId);
+    if (entryIsGone && attempt.state === 'unconfirmed') await dispatch(sendAttempt(attempt));
   };
 
 /** Ends each unconfirmed write whose outcome can now be known, without ever carrying anything out. */
@@ -55,7 +60,7 @@ export const settleUnconfirmed: Thunk<Promise<void>> = async (dispatch, getState
     if (attempt?.state !== 'unconfirmed' && attempt?.state !== 'refused') continue;
     const { write } = attempt;
     if (write.type === 'submit') dispatch(settleSubmission(attempt, write.kind));
-    else if (write.type === 'report') void dispatch(settleReport(attempt, write.body.note));
+    else if (write.type === 'report') void dispatch(settleReport(attempt, write.body));
     else {
       // Once the version has moved on, sending again can only fetch the first reply, or a refusal.
       const present = await dispatch(lookUp(write, write.id));

@@ -18,7 +18,7 @@ function findFinishedRows(load: Load): Promise<void> {
     `with numbered as (
        select s.*, k.id as employee_id, ${applicationNumberIn('s.details')} as number
        from staged_entries s join known_employees k on k.key = upper(s.employee_code)
-       where ${givesDetail(load, APPLICATION_NUMBER) && !load.options.entryForm} and s.section in ('leave', 'tour')),
+       where ${givesDetail(load, APPLICATION_NUMBER) && !load.options.entryForm?.entry} and s.section in ('leave', 'tour')),
      people as (select e.* from employees e where id in (select employee_id from numbered)),
      applied as (
        select e.id as employee_id, a.* from people e,
