@@ -37,8 +37,9 @@ export const outbox = createSlice({
     },
     feedRead(attempts, { payload: changes }: PayloadAction<Change[]>) {
       for (const held of Object.values(attempts)) {
-        if (held.state !== 'overtaken' && changes.some(({ requestKey }) => requestKey === held.key))
-          held.inFeed = true;
+        // Another tab may be the one that is sending, and storing this would write over the outcome that it learns.
+        if (held.state === 'sending' || held.state === 'overtaken') continue;
+        if (changes.some(({ requestKey }) => requestKey === held.key)) held.inFeed = true;
       }
     },
     settled: without<Attempt>,
