@@ -22,7 +22,8 @@ export function officerSteps(scene: Scene): Weighted {
     await (way === 'SQL'
       ? personnel.transfer(member, officer?.id ?? null)
       : personnel.load([{ ...personnel.rowOf(member), reporting_officer_code: officer?.code }], now()));
-    transfer(member, officer);
+    // A staff list that names the usual officer leaves a handover as it is.
+    if (way === 'SQL' || member.lent[0]?.from !== officer) transfer(member, officer);
     await compare.home(member);
     return `transfer by ${way}`;
   }
