@@ -168,6 +168,8 @@ export function perform(register: Register, request: Request, newId: string): Ex
   const content = contentOf(request);
   const first = key && caller.keys.get(key);
   if (first) {
+    // A deletion erases what was written on the application, its forwarding included.
+    if (first.entry.status === 'deleted' && first.reply.body?.forwards) first.reply.body.forwards = [];
     if (first.content === content) return { ...first.reply, repeat: true };
     const theirs = [first.entry.applicant, ...readersOf(first.entry)].includes(caller);
     return refuse(422, 'key-reused', { first: theirs ? asItStands(first.entry) : null });
