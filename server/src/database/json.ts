@@ -12,6 +12,10 @@ export function asColumns(columns: Record<string, string>, from: string): string
   return `(select ${jsonObject(lists)} from (select ${selectList(columns)} ${from}) rows)`;
 }
 
+/** SQL for a JSON list of the rows of `select columns from…`. */
+export const jsonRows = (columns: Record<string, string>, from: string): string =>
+  `(select coalesce(json_agg(item), '[]') from (select ${selectList(columns)} from ${from}) item)`;
+
 export const selectList = (columns: Record<string, string>): string =>
   Object.entries(columns)
     .map(([field, value]) => `${value} as "${field}"`)

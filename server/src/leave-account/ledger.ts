@@ -12,11 +12,11 @@ import { callerRead, type Caller } from '../accounts/caller.js';
 import { personWithId } from '../accounts/employee.js';
 import { numberOf } from '../applications/rows.js';
 import type { Context } from '../context.js';
-import { isoInstant } from '../database/json.js';
+import { isoInstant, jsonRows } from '../database/json.js';
 import { Refused } from '../refused.js';
 import { yearAt } from './balances.js';
 import { heldPolicy, policyUnless, typeOf, type LeavePolicy } from './policy.js';
-import { accountOf, accountOfType, jsonRows, type StoredAccounts } from './stored.js';
+import { accountOf, accountOfType, type StoredAccounts } from './stored.js';
 
 const ofThisBalance = (row: string, year = `${row}.year`) =>
   `${row}.employee_id = caller.id and ${row}.leave_type_code = $code and ${year} = $year::int`;

@@ -17,10 +17,11 @@ import { callerRead, type Caller } from '../accounts/caller.js';
 import { personJson } from '../accounts/employee.js';
 import { numberOf } from '../applications/rows.js';
 import type { Context } from '../context.js';
+import { jsonRows } from '../database/json.js';
 import { Refused } from '../refused.js';
 import { takenAs } from './ledger.js';
 import { heldPolicy, policyUnless, typeOf, type LeavePolicy } from './policy.js';
-import { accountOf, accountOfType, jsonRows, type StoredAccounts } from './stored.js';
+import { accountOf, accountOfType, type StoredAccounts } from './stored.js';
 
 interface Row extends Pick<AccountInFull, 'credits' | 'withdrawn'> {
   employee: Person;

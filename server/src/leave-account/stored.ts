@@ -1,6 +1,6 @@
 import type { Credit, LeaveAccount, Opening, Usage } from '@employee-records/core';
 import type { Queryable } from '../database/database.js';
-import { jsonObject, selectList } from '../database/json.js';
+import { jsonObject } from '../database/json.js';
 
 /** Rows as one list for each column, with each row's leave type. The lists are null where there is no row. */
 type Columns<Row> = { [Field in keyof Row]: Row[Field][] } & { code: string[] | null };
@@ -80,7 +80,3 @@ export async function accountsOf(
   );
   return new Map(rows.map(({ id, account }) => [id, accountOfType(account, typeCode)]));
 }
-
-/** SQL for a JSON list of the rows of `select columns from…`. */
-export const jsonRows = (columns: Record<string, string>, from: string): string =>
-  `(select coalesce(json_agg(item), '[]') from (select ${selectList(columns)} from ${from}) item)`;

@@ -5,7 +5,8 @@ import {
   type LeaveAccount,
   type LeaveType,
 } from '@employee-records/core';
-import { accountOf, accountOfType, jsonRows, type StoredAccounts } from '../../leave-account/stored.js';
+import { jsonRows } from '../../database/json.js';
+import { accountOf, accountOfType, type StoredAccounts } from '../../leave-account/stored.js';
 import { readTypes } from '../leave-types/plan.js';
 import type { Load } from '../load.js';
 
